@@ -1,0 +1,9 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // The server address is fixed at build time. Tests set it as they run.
+    ...(process.env.NODE_ENV === 'test'
+      ? []
+      : [['transform-inline-environment-variables', { include: ['SMART_COMPANION_URL'] }]]),
+  ],
+};
