@@ -1,0 +1,94 @@
+/** Bodies and refusals of the backend's HTTP routes. */
+import * as v from 'valibot';
+import { Ticket } from './bluetooth';
+import { Digest, Id, Nonce, Serial, text, Timestamp } from './fields';
+import { nameProblem, supportProblem } from './input';
+import { MAX_DEVICES, MAX_NAME_LENGTH, MAX_SUPPORT_LENGTH, MIN_UPDATE_BATTERY_PCT } from './limits';
+import { BodyColor, Device, User } from './records';
+import { Snapshot } from './settings';
+
+/** Each refusal's stable code, with its status and message. */
+export const REFUSALS = {
+  invalid_request: [400, 'The request is not valid.'],
+  unauthorized: [401, 'Sign in again: the session token is missing, wrong or expired.'],
+  invalid_id_token: [401, "The account provider's ID token was not accepted."],
+  invalid_proof: [403, "The robot's proof is wrong or has lapsed. Pair with the robot again."],
+  not_found: [404, 'There is no such route or record for this account.'],
+  unknown_serial: [404, 'No robot with this serial number is registered.'],
+  already_bound: [409, 'This robot is bound to another account, whose owner must unbind it.'],
+  robot_offline: [409, 'The robot is not connected to the backend.'],
+  battery_low: [409, `An update needs a battery of ${MIN_UPDATE_BATTERY_PCT}% or more.`],
+  not_on_wifi: [409, 'An update needs the robot to be on Wi-Fi.'],
+  up_to_date: [409, 'The robot already has the latest firmware.'],
+  wrong_binding: [409, 'The snapshot belongs to another binding of this robot.'],
+  body_too_large: [413, 'The request body is too large.'],
+  unsupported_media_type: [415, 'Send the body as application/json.'],
+  device_limit: [422, `An account can bind at most ${MAX_DEVICES} robots.`],
+  rate_limited: [429, 'Too many requests. Try again shortly.'],
+  internal: [500, 'The server failed to handle the request.'],
+  provider_unreachable: [502, 'The account provider could not be reached.'],
+  robot_timeout: [504, 'The robot did not answer. The command may or may not have run.'],
+} as const;
+export type RefusalCode = keyof typeof REFUSALS;
+
+export const RefusalBody = v.object({ code: v.string(), message: v.string() });
+
+const Name = v.pipe(
+  v.string(),
+  v.check(
+    name => nameProblem(name) === null,
+    `Expected 1 to ${MAX_NAME_LENGTH} characters on one line`,
+  ),
+  v.trim(),
+);
+
+/** Where the account provider sends the phone after signing in. */
+export const APP_REDIRECT_URL = 'com.smartcompanion.auth:/callback';
+
+export const Provider = v.object({ issuer: v.string(), clientId: v.string() });
+export type Provider = v.InferOutput<typeof Provider>;
+
+/** The ID token's own nonce is the SHA-256 of this one, so the token alone opens no session. */
+export const SignInBody = v.object({ idToken: text(8192), nonce: Nonce });
+export type SignInBody = v.InferOutput<typeof SignInBody>;
+
+export const SignInReply = v.object({ token: v.string(), expiresAt: Timestamp, user: User });
+export type SignInReply = v.InferOutput<typeof SignInReply>;
+
+export const PairingBody = v.object({ serial: Serial, nonce: Nonce });
+export type PairingBody = v.InferOutput<typeof PairingBody>;
+
+export const PairingReply = v.variant('status', [
+  v.object({ status: v.literal('ticket'), ticket: Ticket, proofHash: Digest }),
+  v.object({ status: v.literal('owned'), device: Device }),
+]);
+export type PairingReply = v.InferOutput<typeof PairingReply>;
+
+export const BindBody = v.object({ serial: Serial, name: Name, proof: Digest });
+export type BindBody = v.InferOutput<typeof BindBody>;
+
+export const UnbindReply = v.object({ robotReset: v.boolean() });
+
+export const DeviceEdit = v.pipe(
+  v.object({ name: v.optional(Name), bodyColor: v.optional(BodyColor) }),
+  v.check(edit => Object.keys(edit).length > 0, 'Give a name or a bodyColor'),
+);
+export type DeviceEdit = v.InferOutput<typeof DeviceEdit>;
+
+export const KeyReply = v.object({ key: Digest });
+
+export const SettingsReply = v.object({ deviceId: Id, updatedAt: Timestamp, ...Snapshot.entries });
+
+export const SupportBody = v.object({
+  message: v.pipe(
+    v.string(),
+    v.check(
+      message => supportProblem(message) === null,
+      `Expected 1 to ${MAX_SUPPORT_LENGTH} characters`,
+    ),
+    v.trim(),
+  ),
+  appVersion: text(64),
+  phoneModel: text(128),
+});
+export type SupportBody = v.InferOutput<typeof SupportBody>;

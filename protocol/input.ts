@@ -1,0 +1,60 @@
+/** Rules for what people type, shared by the forms, the backend and the robot. */
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import {
+  MAX_NAME_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MAX_SSID_BYTES,
+  MAX_SUPPORT_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from './limits';
+
+// Marks can be stacked on one letter without end; the longest emoji takes 15 units.
+const MAX_NAME_UNITS = MAX_NAME_LENGTH * 16;
+
+export type NameProblem = 'empty' | 'too_long' | 'control_character';
+
+/** Spaces at the edges of a name are dropped, so they do not count. */
+export function nameProblem(typed: string): NameProblem | null {
+  const name = typed.trim();
+  if (name.length > MAX_NAME_UNITS || countGraphemes(name) > MAX_NAME_LENGTH) {
+    return 'too_long';
+  }
+  if (/^[\s\u200b-\u200f\u2060\u3164]*$/.test(name)) {
+    return 'empty';
+  }
+  return /[^ -~\u00a0-\uffff]|[\u2028\u2029]/.test(name) ? 'control_character' : null;
+}
+
+/** `password` is null for an open network. */
+export type WifiCredentials = { ssid: string; password: string | null };
+
+export type WifiProblem =
+  'ssid_empty' | 'ssid_too_long' | 'password_empty' | 'password_too_short' | 'password_too_long';
+
+export function wifiProblem({ ssid, password }: WifiCredentials): WifiProblem | null {
+  if (ssid === '') {
+    return 'ssid_empty';
+  }
+  if (utf8ToBytes(ssid).length > MAX_SSID_BYTES) {
+    return 'ssid_too_long';
+  }
+  if (password === null) {
+    return null;
+  }
+  const { length } = [...password];
+  if (length < MIN_PASSWORD_LENGTH) {
+    return length === 0 ? 'password_empty' : 'password_too_short';
+  }
+  return length > MAX_PASSWORD_LENGTH ? 'password_too_long' : null;
+}
+
+export type SupportProblem = 'empty' | 'too_long';
+
+export function supportProblem(message: string): SupportProblem | null {
+  const { length } = [...message.trim()];
+  if (length === 0) {
+    return 'empty';
+  }
+  return length > MAX_SUPPORT_LENGTH ? 'too_long' : null;
+}

@@ -1,0 +1,109 @@
+/** Messages on the backend's two WebSockets: the robots' and the app's live one. */
+import * as v from 'valibot';
+import { Ack, Command, Report, ResetDone } from './commands';
+import {
+  Counter,
+  Digest,
+  Id,
+  Millis,
+  Nonce,
+  Percent,
+  Serial,
+  text,
+  Timestamp,
+  Version,
+} from './fields';
+import { FirmwareJob } from './records';
+import { Capabilities, Snapshot } from './settings';
+
+export const ROBOT_SOCKET_PATH = '/robot';
+export const LIVE_SOCKET_PATH = '/live';
+
+export const CLOSE_UNAUTHORIZED = 4401;
+export const CLOSE_TOO_FAST = 4429;
+
+/** One end of a socket, as the logic behind it sees it. */
+export type Peer = { send: (json: string) => void; close: (code?: number) => void };
+export type PeerEvents = { receive: (json: string) => void; closed: (code?: number) => void };
+export type Dial = (events: PeerEvents) => Peer;
+
+export const Ownership = v.object({
+  binding: Counter,
+  /** `claimed` lies between accepting a ticket and hearing that the bind went through. */
+  phase: v.picklist(['free', 'claimed', 'owned']),
+  ticketId: v.nullable(Nonce),
+});
+export type Ownership = v.InferOutput<typeof Ownership>;
+
+export const RobotHello = v.object({
+  type: v.literal('robot_hello'),
+  protocol: Counter,
+  serial: Serial,
+  answer: Digest,
+  ownership: Ownership,
+  capabilities: Capabilities,
+  report: Report,
+});
+export type RobotHello = v.InferOutput<typeof RobotHello>;
+
+export const InstallProgress = v.object({
+  type: v.literal('install_progress'),
+  jobId: Id,
+  state: v.picklist(['downloading', 'installing', 'failed']),
+  progressPct: Percent,
+  error: v.optional(Id),
+});
+export type InstallProgress = v.InferOutput<typeof InstallProgress>;
+
+export const RobotUpstream = v.variant('type', [
+  Ack,
+  Report,
+  RobotHello,
+  InstallProgress,
+  ResetDone,
+]);
+export type RobotUpstream = v.InferOutput<typeof RobotUpstream>;
+
+export const Install = v.object({
+  type: v.literal('install'),
+  jobId: Id,
+  version: Version,
+  sha256: Digest,
+  size: Counter,
+});
+export type Install = v.InferOutput<typeof Install>;
+
+export const RobotDownstream = v.variant('type', [
+  v.object({ type: v.literal('challenge'), challenge: Nonce }),
+  v.object({ type: v.literal('ownership'), id: Id, binding: Counter, bound: v.boolean() }),
+  v.object({ type: v.literal('heartbeat') }),
+  Install,
+  Command,
+]);
+export type RobotDownstream = v.InferOutput<typeof RobotDownstream>;
+
+export const Presence = v.object({
+  deviceId: Id,
+  lastSeenAt: v.nullable(Timestamp),
+  /** What the backend holds, which can be ahead of the report's own. */
+  snapshot: v.nullable(Snapshot),
+  /** Null while the robot is offline. `ageMs` is how long the backend has had the report. */
+  online: v.nullable(v.object({ report: Report, ageMs: Millis })),
+});
+export type Presence = v.InferOutput<typeof Presence>;
+
+export const LiveUpstream = v.variant('type', [
+  v.object({ type: v.literal('auth'), token: text(256) }),
+  v.object({ type: v.literal('ping') }),
+]);
+export type LiveUpstream = v.InferOutput<typeof LiveUpstream>;
+
+export const LiveEvent = v.variant('type', [
+  v.object({ type: v.literal('ready'), robots: v.array(Presence) }),
+  v.object({ type: v.literal('presence'), presence: Presence }),
+  v.object({ type: v.literal('firmware'), job: FirmwareJob }),
+  // The account's devices or accessories changed: fetch them again.
+  v.object({ type: v.literal('changed') }),
+  v.object({ type: v.literal('pong') }),
+]);
+export type LiveEvent = v.InferOutput<typeof LiveEvent>;
