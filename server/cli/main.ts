@@ -1,0 +1,31 @@
+/** The `smart-companion` command. It runs from `dist/`, beside the built preview. */
+import { fileURLToPath } from 'node:url';
+import { Command } from 'commander';
+import { version } from '../../package.json';
+import { operatorCommands } from './operator';
+import { closeOnSignal, wholeNumber } from './options';
+import { serveCommand } from './serve';
+
+const program = new Command('smart-companion')
+  .description('The backend of the Smart Companion robot, and its demo')
+  .version(version)
+  // So that `firmware publish` can have a --version of its own.
+  .enablePositionalOptions();
+
+program
+  .command('demo')
+  .description('run the app in a browser beside a stand-in robot, on this computer only')
+  .option('--port <number>', 'the port to listen on', wholeNumber(0, 65535), 4780)
+  .option('--data <folder>', 'where the backend and the robots keep their state', '.data')
+  .action(async (options: { port: number; data: string }) => {
+    // Loaded only here, so that `serve` never holds the stand-in or the local provider.
+    const { startDemo } = await import('../../standin/demo');
+    const previewFolder = fileURLToPath(new URL('preview', import.meta.url));
+    const demo = await startDemo({ ...options, previewFolder });
+    closeOnSignal(demo.close);
+    console.log(`Smart Companion is ready at ${demo.url}`);
+  });
+
+[serveCommand, ...operatorCommands].forEach(command => program.addCommand(command));
+
+program.parseAsync().catch((error: Error) => program.error(`error: ${error.message}`));

@@ -1,0 +1,81 @@
+import { Command, InvalidArgumentError } from 'commander';
+import { createBackend } from '../backend';
+import { DEFAULTS, type BackendConfig } from '../config';
+import { closeOnSignal, databaseOption, setting, wholeNumber } from './options';
+
+type ServeOptions = Omit<BackendConfig, 'realm' | 'prefix' | 'issuer' | 'clientId'> &
+  Partial<BackendConfig> & { host: string; port: number };
+
+const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
+
+/** Keys fetched over plain HTTP could be anyone's. An empty value counts as missing. */
+function secureUrl(typed: string): string {
+  const url = URL.parse(typed);
+  const secure =
+    url?.protocol === 'https:' || (url?.protocol === 'http:' && LOOPBACK.includes(url.hostname));
+  if (typed && !secure) {
+    throw new InvalidArgumentError('Give an https URL.');
+  }
+  return typed;
+}
+
+async function serve({ issuer, clientId, host, port, ...rest }: ServeOptions): Promise<void> {
+  if (!issuer) {
+    throw new Error(
+      "Set SMART_COMPANION_ISSUER (or --issuer) to your OpenID Connect provider's URL.",
+    );
+  }
+  if (!clientId) {
+    throw new Error(
+      "Set SMART_COMPANION_CLIENT_ID (or --client-id) to the app's id at that provider.",
+    );
+  }
+  const { server } = await createBackend({ ...DEFAULTS, ...rest, issuer, clientId, realm: issuer });
+  closeOnSignal(() => server.close());
+  // The default backlog would drop connections when every robot returns after a restart.
+  await server.listen({ host, port, backlog: 4096 });
+}
+
+const count = wholeNumber(1, 1e9);
+
+export const serveCommand = new Command('serve')
+  .description('run the backend')
+  .addOption(
+    setting('--issuer <url>', "the OpenID Connect provider's issuer (required)").argParser(
+      secureUrl,
+    ),
+  )
+  .addOption(setting('--client-id <id>', "the app's client id at that provider (required)"))
+  .addOption(databaseOption())
+  .addOption(setting('--host <address>', 'the address to listen on').default('127.0.0.1'))
+  .addOption(
+    setting('--port <number>', 'the port to listen on')
+      .argParser(wholeNumber(0, 65535))
+      .default(8080),
+  )
+  .addOption(
+    setting('--trust-proxy <addresses>', 'the proxies whose X-Forwarded-For is believed').default(
+      DEFAULTS.trustProxy,
+    ),
+  )
+  .addOption(
+    setting('--requests-per-minute <number>', 'for each account, or each address without one')
+      .argParser(count)
+      .default(DEFAULTS.requestsPerMinute),
+  )
+  .addOption(
+    setting('--robot-connects-per-minute <number>', 'for each address')
+      .argParser(count)
+      .default(DEFAULTS.robotConnectsPerMinute),
+  )
+  .addOption(
+    setting('--session-days <number>', 'how long a sign-in lasts')
+      .argParser(wholeNumber(1, 3650))
+      .default(DEFAULTS.sessionDays),
+  )
+  .addOption(
+    setting('--log-level <level>', 'the least important log line to write')
+      .choices(['info', 'warn', 'error', 'silent'])
+      .default(DEFAULTS.logLevel),
+  )
+  .action(serve);

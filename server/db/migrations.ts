@@ -1,0 +1,100 @@
+/** Numbered migrations, in SQL that PostgreSQL also runs. Never edit a released one. */
+import { sql, type Migration } from 'kysely';
+
+const statements = (script: string): Migration => ({
+  up: db =>
+    // Kysely opens no transaction for SQLite, and half a migration could never be finished.
+    db.transaction().execute(async transaction => {
+      for (const statement of script.split(';')) {
+        await sql.raw(statement).execute(transaction);
+      }
+    }),
+});
+
+export const MIGRATIONS: Record<string, Migration> = {
+  '0001_first_release': statements(`
+    create table if not exists users (
+      id text primary key,
+      realm text not null,
+      provider_subject text not null,
+      display_name text not null,
+      created_at text not null,
+      unique (realm, provider_subject)
+    );
+    create table if not exists sessions (
+      token_hash text primary key,
+      user_id text not null references users (id),
+      expires_at text not null
+    );
+    create table if not exists robots (
+      serial text primary key,
+      secret text not null,
+      binding integer not null,
+      tickets_issued integer not null
+    );
+    create table if not exists pairings (
+      id text primary key,
+      serial text not null references robots (serial),
+      sequence integer not null,
+      user_id text not null references users (id),
+      binding integer not null,
+      proof_hash text not null unique,
+      expires_at text not null
+    );
+    create index if not exists pairings_by_serial on pairings (serial);
+    create table if not exists devices (
+      id text primary key,
+      serial text not null unique references robots (serial),
+      owner_id text not null references users (id),
+      binding integer not null,
+      name text not null,
+      body_color text not null,
+      bound_at text not null,
+      firmware_version text,
+      last_seen_at text,
+      settings text,
+      settings_updated_at text,
+      capabilities text
+    );
+    create index if not exists devices_by_owner on devices (owner_id);
+    create table if not exists accessories (
+      owned_by_user_id text not null references users (id),
+      id text not null,
+      primary key (owned_by_user_id, id)
+    );
+    create table if not exists fitted_accessories (
+      device_id text not null references devices (id) on delete cascade,
+      owned_by_user_id text not null,
+      accessory_id text not null,
+      primary key (device_id, accessory_id),
+      foreign key (owned_by_user_id, accessory_id)
+        references accessories (owned_by_user_id, id) on delete cascade
+    );
+    create index if not exists fitted_by_owner on fitted_accessories (owned_by_user_id);
+    create table if not exists firmware_releases (
+      version text primary key,
+      notes text not null,
+      sha256 text not null,
+      size integer not null,
+      image bytea not null
+    );
+    create table if not exists firmware_jobs (
+      id text primary key,
+      device_id text not null unique references devices (id) on delete cascade,
+      target_version text not null references firmware_releases (version),
+      state text not null,
+      progress_pct integer not null,
+      error text,
+      boot integer not null,
+      created_at text not null,
+      updated_at text not null
+    );
+    create table if not exists support_requests (
+      id text primary key,
+      user_id text not null references users (id),
+      message text not null,
+      app_version text not null,
+      phone_model text not null,
+      created_at text not null
+    )`),
+};

@@ -1,0 +1,49 @@
+/** Signing in and out, and support requests. */
+import * as v from 'valibot';
+import { Provider, SignInBody, SignInReply, SupportBody } from '../../protocol/http';
+import { fileSupportRequest } from '../accounts/support';
+import type { Services } from '../services';
+import { sessionOf, userOf } from './guards';
+import type { Api } from './schemas';
+
+export function accountRoutes(
+  api: Api,
+  { config, db, sessions, feed, verifyIdToken }: Services,
+): void {
+  api.get('/provider', {
+    config: { public: true },
+    schema: { summary: 'Name the account provider', response: { 200: Provider } },
+    handler: async () => ({ issuer: config.issuer, clientId: config.clientId }),
+  });
+
+  api.post('/session', {
+    config: { public: true },
+    schema: {
+      summary: 'Exchange an ID token for a session',
+      body: SignInBody,
+      response: { 200: SignInReply },
+    },
+    handler: async request => sessions.open(await verifyIdToken(request.body)),
+  });
+
+  api.delete('/session', {
+    schema: { summary: 'Sign out', response: { 204: v.undefined() } },
+    handler: async (request, reply) => {
+      await sessions.revoke(sessionOf(request));
+      feed.signOut(sessionOf(request));
+      return reply.code(204).send(undefined);
+    },
+  });
+
+  api.post('/support', {
+    schema: {
+      summary: 'Send a support request',
+      body: SupportBody,
+      response: { 204: v.undefined() },
+    },
+    handler: async (request, reply) => {
+      await fileSupportRequest(db, userOf(request), request.body);
+      return reply.code(204).send(undefined);
+    },
+  });
+}
