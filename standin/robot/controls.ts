@@ -1,0 +1,56 @@
+/** The world around a stand-in robot, and the faults that it can be told to have. */
+import * as v from 'valibot';
+import { integer, Percent } from '../../protocol/fields';
+import { RobotStatus } from '../../protocol/records';
+
+const Delay = integer(0, 600_000);
+
+export const Controls = v.strictObject({
+  batteryPct: Percent,
+  charging: RobotStatus.entries.charging,
+  micMuted: v.boolean(),
+  bleInRange: v.boolean(),
+  wifiUp: v.boolean(),
+  /** False is a flat battery: the robot goes silent without closing its socket. */
+  powered: v.boolean(),
+  mtu: integer(23, 517),
+  rssi: integer(-100, -20),
+  networks: v.pipe(
+    v.array(
+      v.object({
+        ssid: v.pipe(v.string(), v.maxBytes(32)),
+        password: v.nullable(v.string()),
+        internet: v.optional(v.boolean()),
+      }),
+    ),
+    v.maxLength(30),
+  ),
+  acks: v.picklist(['normal', 'drop-command', 'drop-ack']),
+  commandDelayMs: Delay,
+  ackDelayMs: Delay,
+  joinFault: v.picklist(['none', 'silent', 'unknown-reason', 'drop-bluetooth']),
+  refusePairing: v.boolean(),
+  failUpdate: v.boolean(),
+  /** The next install seems to work, but the robot comes back with its old version. */
+  keepOldVersion: v.boolean(),
+});
+export type Controls = v.InferOutput<typeof Controls>;
+
+export const DEFAULT_CONTROLS: Controls = {
+  batteryPct: 80,
+  charging: 'solar',
+  micMuted: false,
+  bleInRange: true,
+  wifiUp: true,
+  powered: true,
+  mtu: 185,
+  rssi: -55,
+  networks: [{ ssid: 'Garage', password: 'open-sesame' }],
+  acks: 'normal',
+  commandDelayMs: 0,
+  ackDelayMs: 0,
+  joinFault: 'none',
+  refusePairing: false,
+  failUpdate: false,
+  keepOldVersion: false,
+};

@@ -1,0 +1,46 @@
+/** What a stand-in robot keeps across restarts. */
+import type { WifiCredentials } from '../../protocol/input';
+import { randomHex, type Factory } from '../../protocol/keys';
+import type { Settings } from '../../protocol/settings';
+import type { Ownership } from '../../protocol/sockets';
+import { DEFAULT_CONTROLS, type Controls } from './controls';
+import { DEFAULT_SETTINGS, FACTORY_VERSION } from './firmwareData';
+
+/** The part that a reset wipes. */
+export type OwnerData = {
+  nonce: string;
+  /** Of the ticket that the robot holds, so that only its bearer can show it again. */
+  ticketMac: string;
+  revision: number;
+  settings: Settings;
+  /** Newest first. */
+  knownNetworks: WifiCredentials[];
+};
+
+export type Memory = Factory &
+  OwnerData & {
+    boot: number;
+    firmwareVersion: string;
+    ownership: Ownership;
+    /** Rises when a factory reset wipes the Bluetooth pairings. */
+    bondEpoch: number;
+    controls: Controls;
+  };
+
+export const blankOwnerData = (): OwnerData => ({
+  nonce: randomHex(16),
+  ticketMac: '',
+  revision: 0,
+  settings: DEFAULT_SETTINGS,
+  knownNetworks: [],
+});
+
+export const newMemory = (factory: Factory, controls: Partial<Controls> = {}): Memory => ({
+  ...factory,
+  ...blankOwnerData(),
+  boot: 0,
+  firmwareVersion: FACTORY_VERSION,
+  ownership: { binding: 0, phase: 'free', ticketId: null },
+  bondEpoch: 0,
+  controls: { ...DEFAULT_CONTROLS, ...controls },
+});

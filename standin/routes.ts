@@ -1,0 +1,64 @@
+/** The stand-in's controls and its radio, over HTTP. Only the demo has these. */
+import * as v from 'valibot';
+import type { Db } from '../server/db/tables';
+import { registerRobots } from '../server/devices/factory';
+import type { Api } from '../server/http/schemas';
+import { Refusal } from '../server/Refusal';
+import { RAISE_MTU } from './radio/air';
+import { localAir } from './radio/localAir';
+import { Controls } from './robot/controls';
+import type { StandInRobot } from './robot/StandInRobot';
+import { viewOf } from './robot/view';
+import type { Workshop } from './Workshop';
+
+const params = v.object({ serial: v.string() });
+const body = v.nullish(v.partial(Controls), {});
+
+export function standInRoutes(api: Api, workshop: Workshop, db: Db): void {
+  const air = localAir(workshop.robots);
+  const handled = (serial: string, handle?: (robot: StandInRobot) => void) => {
+    const robot = workshop.robots.get(serial);
+    if (!robot) {
+      throw new Refusal('unknown_serial');
+    }
+    handle?.(robot);
+    return viewOf(robot);
+  };
+
+  api.get('/robots', async () => [...workshop.robots.values()].map(viewOf));
+  api.post('/robots', { schema: { body } }, async request => {
+    const [robot] = (await registerRobots(db, 1)).map(factory =>
+      workshop.add(factory, request.body),
+    );
+    return robot && viewOf(robot);
+  });
+  api.get('/robots/:serial', { schema: { params } }, async request =>
+    handled(request.params.serial),
+  );
+  api.patch('/robots/:serial', { schema: { params, body } }, async request =>
+    handled(request.params.serial, robot => robot.adjust(request.body)),
+  );
+  api.post('/robots/:serial/restart', { schema: { params } }, async request =>
+    handled(request.params.serial, robot => robot.restart()),
+  );
+  api.post('/robots/:serial/wake', { schema: { params } }, async request =>
+    handled(request.params.serial, robot => robot.behaviour.hearWakeWord()),
+  );
+
+  api.get('/radio', () => air.listen());
+  // One socket is one Bluetooth connection: its terms as JSON, then a base64 packet a message.
+  api.get('/radio/:serial', { websocket: true, schema: { params } }, async (socket, request) => {
+    const channel = await air.open(request.params.serial, {
+      packet: packet => socket.send(packet),
+      closed: () => socket.close(),
+    });
+    if (!channel) {
+      return socket.close();
+    }
+    socket.send(JSON.stringify(channel));
+    socket.on('message', data =>
+      data.toString() === RAISE_MTU ? channel.raiseMtu() : channel.write(data.toString()),
+    );
+    socket.on('close', channel.close);
+  });
+}
