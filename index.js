@@ -1,9 +1,10 @@
-/**
- * @format
- */
-
+// First, since Hermes has no crypto.getRandomValues.
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { App } from './App';
+import { name } from './app.json';
+import { createNotifeePort } from './src/platform/notifications/notifeePort';
 
-AppRegistry.registerComponent(appName, () => App);
+const notifications = createNotifeePort();
+
+AppRegistry.registerComponent(name, () => () => <App notifications={notifications} />);

@@ -1,0 +1,107 @@
+/** The frame of every screen: header, scrolling body, and room for the keyboard and the toast. */
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccountIfAny } from '../state/account';
+import { GUTTER } from '../theme/palette';
+import { paletteStyles } from '../theme/usePalette';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { layout } from './layout';
+import { ToastBar } from './ToastBar';
+
+export type PageProps = {
+  title?: string;
+  subtitle?: string;
+  /** A `tab` has the tab bar under it. Only a `pushed` page has a way back. */
+  place?: 'pushed' | 'tab' | 'first';
+  /** Sits at the right of the header. */
+  action?: ReactNode;
+  /** For a body that is a list of its own. */
+  scrollsItself?: boolean;
+  children: ReactNode;
+};
+
+export function Page({
+  title,
+  subtitle,
+  place = 'pushed',
+  action,
+  scrollsItself,
+  children,
+}: PageProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = usePageStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const account = useAccountIfAny();
+  const focused = useIsFocused();
+  const padding = { paddingTop: insets.top, paddingBottom: place === 'tab' ? 0 : insets.bottom };
+  return (
+    // Edge to edge, Android no longer lifts a form over the keyboard by itself.
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[layout.fill, padding]}>
+        {title && (
+          <View style={[styles.header, place !== 'pushed' && styles.headerWithoutBack]}>
+            {place === 'pushed' && (
+              <Button
+                kind="plain"
+                icon="chevron-back"
+                spoken={t('common.back')}
+                onPress={navigation.goBack}
+                testID="back"
+              />
+            )}
+            <View style={layout.fill}>
+              <AppText kind="header" role="heading" maxFontSizeMultiplier={1.5}>
+                {title}
+              </AppText>
+              {subtitle && (
+                <AppText
+                  kind="hint"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.5}
+                  testID="page-subtitle"
+                >
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
+            {action}
+          </View>
+        )}
+        {scrollsItself ? (
+          children
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {account && focused && <ToastBar toasts={account.toasts} />}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export const usePageStyles = paletteStyles(palette =>
+  StyleSheet.create({
+    page: { flex: 1, backgroundColor: palette.page },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      minHeight: 56,
+      paddingHorizontal: 6,
+      paddingVertical: 4,
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderColor: palette.border,
+    },
+    headerWithoutBack: { paddingLeft: GUTTER },
+    body: { flexGrow: 1, padding: GUTTER, gap: 12 },
+  }),
+);

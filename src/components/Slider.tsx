@@ -1,0 +1,165 @@
+/** A slider that snaps to whole numbers, takes taps and drags, and reports only on release. */
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { TOUCH_SIZE } from '../theme/palette';
+import { paletteStyles } from '../theme/usePalette';
+import { AppText } from './AppText';
+import { layout } from './layout';
+
+type Props = {
+  label: string;
+  min: number;
+  max: number;
+  value: number;
+  /** Says what a value means. It follows the thumb during a drag. */
+  describe: (value: number) => string;
+  disabled?: boolean;
+  onChange: (value: number) => void;
+  testID: string;
+};
+
+const THUMB = 26;
+const MAX_TICKS = 10;
+// Sideways movement starts a drag. Movement up or down is left to the page's scroll.
+const DRAG_SLOP = 8;
+const KEY_DIRECTIONS: Record<string, number> = {
+  ArrowRight: 1,
+  ArrowUp: 1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+};
+
+export function Slider({
+  label,
+  min,
+  max,
+  value,
+  describe,
+  disabled,
+  onChange,
+  testID,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const width = useRef(0);
+  const [drag, setDrag] = useState<{ to: number; releasedFrom?: number } | null>(null);
+  // The thumb stays where it was let go until the new value arrives, which is one render later.
+  if (drag?.releasedFrom !== undefined && (drag.releasedFrom !== value || drag.to === value)) {
+    setDrag(null);
+  }
+  const shown = drag?.to ?? value;
+  const span = max - min;
+  const ticks = span < MAX_TICKS ? Array.from({ length: span + 1 }, (_, index) => min + index) : [];
+
+  const clamp = (raw: number): number => Math.min(max, Math.max(min, Math.round(raw)));
+  const valueAt = (x: number): number =>
+    clamp(min + ((x - THUMB / 2) / (width.current - THUMB)) * span);
+  const nudge = (direction: number): void =>
+    onChange(clamp(value + direction * Math.ceil(span / 20)));
+  const release = ({ x }: { x: number }, completed: boolean): void => {
+    setDrag(completed ? { to: valueAt(x), releasedFrom: value } : null);
+    if (completed) {
+      onChange(valueAt(x));
+    }
+  };
+
+  const pan = Gesture.Pan()
+    .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
+    .failOffsetY([-DRAG_SLOP, DRAG_SLOP])
+    .onUpdate(({ x }) => setDrag({ to: valueAt(x) }))
+    .onEnd(release);
+  const tap = Gesture.Tap()
+    .maxDistance(DRAG_SLOP * 2)
+    .maxDuration(10_000)
+    .onEnd(release);
+  pan.withTestId(`${testID}-drag`).runOnJS(true).enabled(!disabled);
+  tap.withTestId(`${testID}-tap`).runOnJS(true).enabled(!disabled);
+
+  const keyboard = {
+    onKeyDown: (event: { key: string; preventDefault: () => void }): void => {
+      const direction = KEY_DIRECTIONS[event.key];
+      if (direction && !disabled) {
+        event.preventDefault();
+        nudge(direction);
+      }
+    },
+  };
+  const percent = `${((shown - min) / span) * 100}%` as const;
+
+  return (
+    <View>
+      <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
+        <View
+          {...keyboard}
+          testID={testID}
+          accessible
+          focusable={!disabled}
+          accessibilityRole="adjustable"
+          aria-label={label}
+          aria-disabled={disabled}
+          aria-valuemin={min}
+          aria-valuemax={max}
+          aria-valuenow={shown}
+          aria-valuetext={describe(shown)}
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={event =>
+            disabled || nudge(event.nativeEvent.actionName === 'increment' ? 1 : -1)
+          }
+          onLayout={event => (width.current = event.nativeEvent.layout.width)}
+          style={[styles.touchArea, disabled && layout.dimmed]}
+        >
+          <View style={styles.track}>
+            <View style={[styles.filled, { width: percent }]} />
+            {ticks.map(tick => (
+              <View
+                key={tick}
+                style={[
+                  styles.tick,
+                  tick <= shown && styles.passed,
+                  { left: `${((tick - min) / span) * 100}%` },
+                ]}
+              />
+            ))}
+            <View style={[styles.thumb, { left: percent }]} />
+          </View>
+        </View>
+      </GestureDetector>
+      <AppText aria-hidden kind="description" tone="text">
+        {describe(shown)}
+      </AppText>
+    </View>
+  );
+}
+
+const TRACK = 4;
+const TICK = 10;
+const dot = (size: number) =>
+  ({
+    position: 'absolute',
+    top: (TRACK - size) / 2,
+    marginLeft: -size / 2,
+    width: size,
+    height: size,
+    borderRadius: size / 2,
+  }) as const;
+
+const useStyles = paletteStyles(palette =>
+  StyleSheet.create({
+    touchArea: { height: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: THUMB / 2 },
+    track: {
+      height: TRACK,
+      borderRadius: TRACK / 2,
+      backgroundColor: palette.border,
+      pointerEvents: 'none',
+    },
+    filled: { height: TRACK, borderRadius: TRACK / 2, backgroundColor: palette.primary },
+    tick: { ...dot(TICK), backgroundColor: palette.outline },
+    passed: { backgroundColor: palette.primary },
+    thumb: {
+      ...dot(THUMB),
+      backgroundColor: palette.card,
+      borderWidth: 7,
+      borderColor: palette.primary,
+    },
+  }),
+);

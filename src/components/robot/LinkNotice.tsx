@@ -1,0 +1,44 @@
+/** Says why a robot cannot be controlled. An offline phone is not an offline robot. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RobotSession } from '../../robot/RobotSession';
+import { useAccount } from '../../state/account';
+import { useCell } from '../../state/useCell';
+import { Notice } from '../Notice';
+import { useAge } from '../useAge';
+
+const CAUSES = {
+  up: 'link.robotOffline',
+  down: 'link.phoneOffline',
+  connecting: 'link.looking',
+} as const;
+
+/** `withAge` also says how old the values on the screen are. */
+export function LinkNotice({
+  robot,
+  withAge,
+}: {
+  robot: RobotSession;
+  withAge?: boolean;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const network = useCell(useAccount().live.network);
+  const link = useCell(robot.link);
+  const { name } = useCell(robot.device);
+  const age = useAge(useCell(robot.lastSeenAt));
+
+  if (link !== 'offline') {
+    return network === 'down' ? (
+      <Notice testID="phone-offline" icon="bluetooth" message={t('link.bluetoothOnly', { name })} />
+    ) : null;
+  }
+  const values = age ? t('link.lastValues', { age }) : t('link.noValues');
+  return (
+    <Notice
+      testID={{ up: 'robot-offline', down: 'phone-offline', connecting: 'connecting' }[network]}
+      kind={network === 'connecting' ? 'busy' : 'info'}
+      icon="cloud-offline-outline"
+      message={t(CAUSES[network], { name }) + (withAge ? ` ${values}` : '')}
+    />
+  );
+}

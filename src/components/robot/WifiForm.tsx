@@ -1,0 +1,153 @@
+/** The Wi-Fi step. What is typed lives with the caller, and never leaves memory but for the robot. */
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import type { WifiCredentials } from '../../../protocol/input';
+import {
+  checkDraft,
+  hasEdgeSpace,
+  nearMatch,
+  type DraftProblem,
+  type WifiDraft,
+} from '../../robot/setup/wifiDraft';
+import type { WifiSetup } from '../../robot/setup/WifiSetup';
+import { useCell } from '../../state/useCell';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Notice, ProblemNotice } from '../Notice';
+import { RadioGroup } from '../RadioGroup';
+import { TextField } from '../TextField';
+import { ToggleRow } from '../ToggleRow';
+
+type Props = {
+  setup: WifiSetup;
+  draft: WifiDraft;
+  onDraft: (draft: WifiDraft) => void;
+  onJoin: (credentials: WifiCredentials) => void;
+  /** Another way on from a failed join. */
+  children?: ReactNode;
+};
+
+const VERBATIM = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  autoComplete: 'off',
+  spellCheck: false,
+} as const;
+
+export function WifiForm({ setup, draft, onDraft, onJoin, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { networks, scanning, joining, problem } = useCell(setup.state);
+  const [invalid, setInvalid] = useState<DraftProblem | null>(null);
+  const [revealed, setRevealed] = useState(false);
+  const suggestion = nearMatch(draft.ssid, networks);
+  const invalidText = invalid ? t(`wifi.${invalid}`) : undefined;
+
+  const edit = (change: Partial<WifiDraft>): void => {
+    setInvalid(null);
+    onDraft({ ...draft, ...change });
+  };
+  const pick = (ssid: string): void =>
+    edit({ ssid, open: networks.some(seen => seen.ssid === ssid && !seen.secured) });
+  const join = (): void => {
+    const checked = checkDraft(draft, networks);
+    setInvalid(checked.problem);
+    if (!checked.problem) {
+      onJoin(checked.credentials);
+    }
+  };
+  const field = (name: 'ssid' | 'password') => ({
+    ...VERBATIM,
+    testID: `wifi-${name}`,
+    label: t(`wifi.${name}`),
+    value: draft[name],
+    onChangeText: (text: string) => edit({ [name]: text }),
+    hint: hasEdgeSpace(draft[name]) ? t('wifi.edgeSpace') : undefined,
+    error: invalid?.startsWith(name) ? invalidText : undefined,
+    errorTestID: 'wifi-error',
+  });
+
+  return (
+    <>
+      <Card
+        title={t('wifi.inRange')}
+        badge={
+          <Button
+            kind="plain"
+            icon="refresh"
+            spoken={t('wifi.refresh')}
+            busy={scanning}
+            disabled={joining}
+            onPress={() => setup.scan()}
+            testID="wifi-refresh"
+          />
+        }
+      >
+        {networks.length === 0 ? (
+          <AppText kind="description">{t(scanning ? 'wifi.scanning' : 'wifi.noNetworks')}</AppText>
+        ) : (
+          <RadioGroup
+            id="network"
+            label={t('wifi.inRange')}
+            choices={networks.map(({ ssid, secured }) => ({
+              value: ssid,
+              label: ssid,
+              hint: t(secured ? 'wifi.secured' : 'wifi.unsecured'),
+            }))}
+            value={draft.ssid}
+            onChange={pick}
+          />
+        )}
+      </Card>
+      <Card>
+        <TextField {...field('ssid')} />
+        {suggestion && (
+          <Button
+            kind="secondary"
+            label={t('wifi.nearMatch', { ssid: suggestion.ssid })}
+            onPress={() => pick(suggestion.ssid)}
+            testID="wifi-near-match"
+          />
+        )}
+        {!draft.open && (
+          <TextField
+            {...field('password')}
+            secureTextEntry={!revealed}
+            // These stop iOS curling quotes, and Android's keyboard learning a password on show.
+            keyboardType={
+              Platform.OS === 'android' && revealed ? 'visible-password' : 'ascii-capable'
+            }
+            returnKeyType="join"
+            onSubmitEditing={join}
+            trailing={
+              <Button
+                kind="plain"
+                icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+                spoken={t(revealed ? 'wifi.hide' : 'wifi.show')}
+                onPress={() => setRevealed(!revealed)}
+                testID="wifi-reveal"
+              />
+            }
+          />
+        )}
+        <ToggleRow
+          label={t('wifi.open')}
+          value={draft.open}
+          onChange={open => edit({ open })}
+          testID="wifi-open"
+        />
+        {invalid === 'network_secured' && (
+          <Notice kind="error" message={t('wifi.network_secured')} testID="wifi-error" />
+        )}
+        {problem && !invalid && (
+          <ProblemNotice problem={problem} testID="wifi-error">
+            {children}
+          </ProblemNotice>
+        )}
+        {joining && <Notice kind="busy" message={t('wifi.joining')} testID="wifi-joining" />}
+        <Button label={t('wifi.join')} disabled={joining} onPress={join} testID="wifi-join" />
+      </Card>
+    </>
+  );
+}

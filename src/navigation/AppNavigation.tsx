@@ -1,0 +1,89 @@
+/** Chooses the screens for who is signed in. A change of account starts a fresh stack. */
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { StatusBar, View } from 'react-native';
+import type { Account } from '../account/Account';
+import { usePageStyles } from '../components/Page';
+import { useCompanion } from '../context/CompanionContext';
+import { AddDeviceScreen } from '../screens/add/AddDeviceScreen';
+import { ConversationScreen } from '../screens/conversation/ConversationScreen';
+import { DeviceScreen } from '../screens/device/DeviceScreen';
+import { WifiChangeScreen } from '../screens/device/WifiChangeScreen';
+import { FacesScreen } from '../screens/faces/FacesScreen';
+import { FirstLoadScreen } from '../screens/FirstLoadScreen';
+import { MusicScreen } from '../screens/MusicScreen';
+import { TrafficScreen } from '../screens/settings/TrafficScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { StyleScreen } from '../screens/style/StyleScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { useCell } from '../state/useCell';
+import { DARK, type Palette } from '../theme/palette';
+import { usePalette } from '../theme/usePalette';
+import { MainTabs } from './MainTabs';
+import type { StackScreens } from './screens';
+
+const Stack = createNativeStackNavigator<StackScreens>();
+const NO_HEADER = { headerShown: false };
+const AT_SIGN_IN = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
+
+const everyones = (
+  <>
+    <Stack.Screen name="Tabs" component={MainTabs} />
+    <Stack.Screen name="Conversation" component={ConversationScreen} />
+    <Stack.Screen name="Music" component={MusicScreen} />
+    <Stack.Screen name="Faces" component={FacesScreen} />
+    <Stack.Screen name="Style" component={StyleScreen} />
+    <Stack.Screen name="Device" component={DeviceScreen} />
+    {__DEV__ && <Stack.Screen name="Traffic" component={TrafficScreen} />}
+  </>
+);
+
+function VisitorStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      {everyones}
+    </Stack.Navigator>
+  );
+}
+
+function OwnerStack({ account }: { account: Account }): ReactElement {
+  const loaded = useCell(account.roster.belongings) !== null;
+  return (
+    <Stack.Navigator screenOptions={NO_HEADER}>
+      {loaded ? everyones : <Stack.Screen name="FirstLoad" component={FirstLoadScreen} />}
+      <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
+      <Stack.Screen name="WifiChange" component={WifiChangeScreen} />
+    </Stack.Navigator>
+  );
+}
+
+function themeOf(palette: Palette): Theme {
+  const { primary, page, card, text, border, error } = palette;
+  const colors = { primary, background: page, card, text, border, notification: error };
+  return { ...DefaultTheme, dark: palette === DARK, colors };
+}
+
+export function AppNavigation(): ReactElement {
+  const palette = usePalette();
+  const { page } = usePageStyles();
+  const access = useCell(useCompanion().access);
+  if (access.kind === 'launching') {
+    return <View style={page} />;
+  }
+  const account = access.kind === 'signedIn' ? access.account : null;
+  return (
+    <NavigationContainer
+      key={account?.user.id ?? 'visitor'}
+      theme={themeOf(palette)}
+      documentTitle={{ enabled: false }}
+      initialState={access.kind === 'signedOut' && access.problem ? AT_SIGN_IN : undefined}
+      onReady={() => account?.start()}
+    >
+      <StatusBar barStyle={palette === DARK ? 'light-content' : 'dark-content'} />
+      {account ? <OwnerStack account={account} /> : <VisitorStack />}
+    </NavigationContainer>
+  );
+}

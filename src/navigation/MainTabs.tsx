@@ -1,0 +1,43 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../components/Icon';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { usePalette } from '../theme/usePalette';
+
+const Tabs = createBottomTabNavigator<{ Home: undefined; Settings: undefined }>();
+
+const tab = (id: string, title: string): BottomTabNavigationOptions => ({
+  title,
+  tabBarButtonTestID: `tab-${id}`,
+  tabBarIcon: ({ focused }) => (
+    <Icon name={focused ? id : `${id}-outline`} tone={focused ? 'text' : 'quiet'} size={22} />
+  ),
+});
+
+export function MainTabs(): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        // Two tabs leave room beside the icon, where large text still fits.
+        tabBarLabelPosition: 'beside-icon',
+        tabBarActiveTintColor: palette.text,
+        tabBarInactiveTintColor: palette.quiet,
+      }}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} options={tab('home', t('home.title'))} />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tab('settings', t('settings.title'))}
+      />
+    </Tabs.Navigator>
+  );
+}

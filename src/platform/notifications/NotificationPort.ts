@@ -1,0 +1,10 @@
+export type LocalNotice = { deviceId: string; title: string; body: string };
+
+export type NotificationPort = {
+  /** Resolves true if notices may be shown. */
+  requestPermission: () => Promise<boolean>;
+  /** Shows the notice now. */
+  schedule: (notice: LocalNotice) => Promise<void>;
+  /** Calls back with the robot of a notice that the owner taps. Returns how to stop. */
+  onReceive: (listener: (deviceId: string) => void) => () => void;
+};

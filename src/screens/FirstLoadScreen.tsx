@@ -1,0 +1,45 @@
+/** Shown after sign-in only while nothing of the account is cached. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { layout } from '../components/layout';
+import { ProblemNotice } from '../components/Notice';
+import { Page } from '../components/Page';
+import { Hero } from '../components/robot/Hero';
+import { useCompanion } from '../context/CompanionContext';
+import { useAccount } from '../state/account';
+import { useCell } from '../state/useCell';
+
+export function FirstLoadScreen(): ReactElement {
+  const { t } = useTranslation();
+  const companion = useCompanion();
+  const { roster } = useAccount();
+  const { busy, problem } = useCell(roster.loading);
+  return (
+    <Page place="first" title={t('common.signIn')}>
+      <Hero faceId={problem ? 'sad' : 'thinking'}>
+        <AppText role="status" style={layout.centredText}>
+          {t(problem ? 'signIn.loadFailed' : 'signIn.loading')}
+        </AppText>
+      </Hero>
+      {problem && (
+        <>
+          <ProblemNotice problem={problem} testID="load-error" />
+          <Button
+            label={t('common.retry')}
+            busy={busy}
+            onPress={() => roster.refresh()}
+            testID="retry"
+          />
+          <Button
+            kind="secondary"
+            label={t('common.signOut')}
+            onPress={() => companion.signOut()}
+            testID="sign-out"
+          />
+        </>
+      )}
+    </Page>
+  );
+}

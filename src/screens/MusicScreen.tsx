@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { serialSuffix } from '../../protocol/bluetooth';
+import { AppText } from '../components/AppText';
+import { Card } from '../components/Card';
+import { layout } from '../components/layout';
+import { Notice } from '../components/Notice';
+import { ActionButton } from '../components/robot/ActionButton';
+import { RobotPage } from '../components/robot/RobotPage';
+import { SliderCard, ToggleCard } from '../components/robot/SettingCards';
+import type { RobotSession } from '../robot/RobotSession';
+import { useCell } from '../state/useCell';
+
+const ICONS = {
+  previous: 'play-skip-back',
+  play: 'play',
+  pause: 'pause',
+  next: 'play-skip-forward',
+};
+
+function Player({ robot }: { robot: RobotSession }): ReactElement {
+  const { t } = useTranslation();
+  const status = useCell(robot.status);
+  const { state = 'stopped', title, artist } = status?.playback ?? {};
+  const live = !!status && status.link !== 'offline';
+  const buttons = ['previous', state === 'playing' ? 'pause' : 'play', 'next'] as const;
+  return (
+    <Card title={t(live ? `music.${state}` : 'music.last')}>
+      {state === 'stopped' ? (
+        <AppText kind="description">{live ? t('music.empty') : '–'}</AppText>
+      ) : (
+        <View aria-live="polite">
+          <AppText kind="header" testID="music-title">
+            {title || t('music.untitled')}
+          </AppText>
+          <AppText tone="quiet" testID="music-artist">
+            {artist}
+          </AppText>
+        </View>
+      )}
+      <View style={layout.row}>
+        {buttons.map((name, place) => (
+          <View key={place} style={layout.fill}>
+            <ActionButton
+              robot={robot}
+              action={{ name }}
+              kind={place === 1 ? 'primary' : 'secondary'}
+              icon={ICONS[name]}
+              spoken={t(`music.${name}`)}
+              testID={`music-${name}`}
+            />
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+export function MusicScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RobotPage title={t('tile.Music')}>
+      {robot => (
+        <>
+          <Player robot={robot} />
+          <SliderCard robot={robot} setting="volume" id="music-volume" />
+          <ToggleCard
+            robot={robot}
+            setting="speakerMode"
+            id="speaker-mode"
+            label={t('music.speaker')}
+          >
+            <Notice
+              icon="bluetooth"
+              message={t('music.speakerHow', { suffix: serialSuffix(robot.device.value.serial) })}
+              testID="speaker-help"
+            />
+          </ToggleCard>
+        </>
+      )}
+    </RobotPage>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { SafetyCard } from '../components/Guidance';
+import { layout } from '../components/layout';
+import { Page } from '../components/Page';
+import { Hero } from '../components/robot/Hero';
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Page place="first">
+      <Hero>
+        <AppText kind="display" role="heading" style={layout.centredText}>
+          {t('app.name')}
+        </AppText>
+        <AppText tone="quiet" style={layout.centredText}>
+          {t('welcome.tagline')}
+        </AppText>
+      </Hero>
+      <SafetyCard />
+      <Button
+        label={t('common.signIn')}
+        onPress={() => navigation.navigate('SignIn')}
+        testID="welcome-sign-in"
+      />
+      <Button
+        kind="secondary"
+        label={t('welcome.browse')}
+        onPress={() => navigation.navigate('Tabs')}
+        testID="welcome-browse"
+      />
+    </Page>
+  );
+}
