@@ -9,7 +9,8 @@ import { hashText, randomHex } from '../../protocol/keys';
 import { DEFAULT_MTU, type Advert, type Air, type Channel } from './air';
 
 export type RadioOptions = {
-  os: 'ios' | 'android';
+  /** A `browser` has neither system's limits: no stale pairings, and no ration of scans. */
+  os: 'ios' | 'android' | 'browser';
   air: Air;
   emit: (event: string, payload: unknown) => void;
 };
@@ -164,7 +165,7 @@ export class FakeBlePlx {
   }
 
   async requestMTUForDevice(id: string): Promise<object> {
-    return this.describe(id, this.options.os === 'android');
+    return this.describe(id, this.options.os !== 'ios');
   }
 
   async discoverAllServicesAndCharacteristicsForDevice(id: string): Promise<object> {

@@ -1,0 +1,21 @@
+/** The app alone, as `/app` serves it. */
+import './native/installRadio';
+import i18next from 'i18next';
+import { createRoot } from 'react-dom/client';
+import { App } from '../App';
+import { MemoryNotifications } from '../src/platform/notifications/MemoryNotifications';
+import { showSystemBanner } from './native/systemBanner';
+
+const notifications = new MemoryNotifications();
+notifications.scheduled.watch(notices =>
+  notices
+    .slice(-1)
+    .forEach(notice =>
+      showSystemBanner(`${notice.title}\n${notice.body}`, () => notifications.tap(notice)),
+    ),
+);
+
+document.documentElement.lang = i18next.language;
+createRoot(document.getElementById('app') as HTMLElement).render(
+  <App notifications={notifications} />,
+);

@@ -1,0 +1,27 @@
+/** Air that reaches the demo's stand-in robots, through its radio routes. */
+import { RAISE_MTU, type Air } from '../../standin/radio/air';
+
+const RADIO = '/standin/radio';
+
+export const socketAir: Air = {
+  listen: () =>
+    fetch(RADIO)
+      .then(response => response.json())
+      .catch(() => []),
+
+  open: (serial, events) =>
+    new Promise(opened => {
+      const socket = new WebSocket(`ws://${location.host}${RADIO}/${serial}`);
+      socket.onclose = () => opened(null);
+      socket.onmessage = terms => {
+        socket.onmessage = packet => events.packet(packet.data);
+        socket.onclose = events.closed;
+        opened({
+          ...JSON.parse(terms.data),
+          raiseMtu: () => socket.send(RAISE_MTU),
+          write: async (packet: string) => socket.send(packet),
+          close: () => socket.close(),
+        });
+      };
+    }),
+};

@@ -1,0 +1,59 @@
+/** The stand-in robots, as the demo's control routes show and change them. */
+import { useEffect, useRef, useState } from 'react';
+import type { Controls } from '../../standin/robot/controls';
+import type { RobotView } from '../../standin/robot/view';
+
+export type Workbench = {
+  /** Null while the demo's server does not answer. */
+  robots: RobotView[] | null;
+  adjust: (serial: string, controls: Partial<Controls>) => void;
+  /** `path` is under the robots' route, such as a serial and `/restart`. */
+  post: (path: string) => void;
+};
+
+const ROBOTS = '/standin/robots';
+const POLL_MS = 200;
+
+export function useRobots(): Workbench {
+  const [robots, setRobots] = useState<RobotView[] | null>([]);
+  // A list that crossed a change would put the switch back for a moment.
+  const changes = useRef({ begun: 0, ended: 0 }).current;
+
+  useEffect(() => {
+    const poll = async (): Promise<void> => {
+      const { ended } = changes;
+      const list = await fetch(ROBOTS)
+        .then(response => response.json())
+        .catch(() => null);
+      if (changes.begun === ended) {
+        setRobots(list);
+      }
+      timer = setTimeout(poll, POLL_MS);
+    };
+    let timer = setTimeout(poll);
+    return () => clearTimeout(timer);
+  }, [changes]);
+
+  const send = (method: string, path: string, body: object): void => {
+    changes.begun += 1;
+    fetch(ROBOTS + path, {
+      method,
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify(body),
+    })
+      .catch(() => setRobots(null))
+      .finally(() => (changes.ended += 1));
+  };
+
+  return {
+    robots,
+    adjust: (serial, controls) => {
+      setRobots(
+        all =>
+          all && all.map(robot => (robot.serial === serial ? { ...robot, ...controls } : robot)),
+      );
+      send('PATCH', `/${serial}`, controls);
+    },
+    post: path => send('POST', path, {}),
+  };
+}
