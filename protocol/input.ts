@@ -23,7 +23,11 @@ export function nameProblem(typed: string): NameProblem | null {
   if (/^[\s\u200b-\u200f\u2060\u3164]*$/.test(name)) {
     return 'empty';
   }
-  return /[^ -~\u00a0-\uffff]|[\u2028\u2029]/.test(name) ? 'control_character' : null;
+  // Half of a surrogate pair has no UTF-8 form, so it could not be stored.
+  const unpaired = name.replace(/[\ud800-\udbff][\udc00-\udfff]/g, '');
+  return /[^ -~\u00a0-\uffff]|[\u2028\u2029\ud800-\udfff]/.test(unpaired)
+    ? 'control_character'
+    : null;
 }
 
 /** `password` is null for an open network. */

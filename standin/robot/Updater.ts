@@ -47,12 +47,11 @@ export class Updater {
     from: number,
     to: number,
   ): Promise<void> {
-    // A restart replaces the updater, and this one must then stop for good.
+    // A restart replaces the updater and a retry replaces the job: this run must then stop for good.
+    const isCurrent = (): boolean => this.robot.updater === this && this.jobId === order.jobId;
     for (let percent = from; percent <= to; percent += 10) {
       this.tell(order, state, percent);
-      await new Promise<void>(
-        resume => this.robot.updater === this && this.robot.after(STEP_MS, resume),
-      );
+      await new Promise<void>(resume => isCurrent() && this.robot.after(STEP_MS, resume));
     }
   }
 
