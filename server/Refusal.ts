@@ -7,8 +7,9 @@ export class Refusal extends Error {
   constructor(
     readonly code: RefusalCode,
     detail?: string,
+    options?: ErrorOptions,
   ) {
-    super(detail ?? REFUSALS[code][1]);
+    super(detail ?? REFUSALS[code][1], options);
     this.statusCode = REFUSALS[code][0];
   }
 }

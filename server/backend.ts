@@ -24,9 +24,11 @@ import { openServices, type Services } from './services';
 
 export type Backend = { server: FastifyInstance; services: Services };
 
+const CLOSING_GRACE_MS = 2000;
+
 function refuse(error: FastifyError | Refusal, _request: unknown, reply: FastifyReply): void {
   const { statusCode, code, message } = toRefusal(error);
-  if (code === 'internal') {
+  if (code === 'internal' || code === 'provider_unreachable') {
     reply.log.error({ err: error }, 'request failed');
   }
   reply.code(statusCode).send({ code, message });
@@ -69,6 +71,8 @@ export async function createBackend(config: BackendConfig): Promise<Backend> {
     requestTimeout: 3 * REQUEST_MS,
     trustProxy: config.trustProxy,
     frameworkErrors: refuse,
+    // Fastify's own 503 has no refusal code, and the database stays open until the last answer.
+    return503OnClosing: false,
   });
   const services = await openServices(config, error =>
     server.log.error({ err: error }, 'background task failed'),
@@ -79,6 +83,10 @@ export async function createBackend(config: BackendConfig): Promise<Backend> {
   server.setErrorHandler(refuse);
   server.setNotFoundHandler((request, reply) => refuse(new Refusal('not_found'), request, reply));
   server.addHook('onClose', services.close);
+  // An unfinished request or a slow download would otherwise hold up the shutdown for good.
+  server.addHook('preClose', async () => {
+    setTimeout(() => server.server.closeAllConnections(), CLOSING_GRACE_MS).unref();
+  });
   await server.register(websocket, {
     options: { maxPayload: MAX_MESSAGE_BYTES },
     errorHandler: (_error, socket) => socket.terminate(),

@@ -8,11 +8,18 @@ import { Refusal } from '../Refusal';
 export type Identity = { subject: string; displayName: string };
 
 const DISCOVERY_MS = 5000;
+const Discovery = v.object({ issuer: v.string(), jwks_uri: v.string() });
 
 async function discoverKeys(issuer: string): Promise<JWTVerifyGetKey> {
   const url = `${issuer.replace(/\/$/, '')}/.well-known/openid-configuration`;
   const response = await fetch(url, { signal: AbortSignal.timeout(DISCOVERY_MS) });
-  const discovery = v.parse(v.object({ jwks_uri: v.string() }), await response.json());
+  if (!response.ok) {
+    throw new Error(`${url} answered ${response.status}`);
+  }
+  const discovery = v.parse(Discovery, await response.json());
+  if (discovery.issuer !== issuer) {
+    throw new Error(`${url} names the issuer ${discovery.issuer}, not ${issuer}`);
+  }
   return createRemoteJWKSet(new URL(discovery.jwks_uri));
 }
 
@@ -20,7 +27,7 @@ async function discoverKeys(issuer: string): Promise<JWTVerifyGetKey> {
 const blamesToken = (error: unknown): error is errors.JOSEError =>
   error instanceof errors.JOSEError &&
   error.code !== errors.JOSEError.code &&
-  !(error instanceof errors.JWKSTimeout);
+  !(error instanceof errors.JWKSTimeout || error instanceof errors.JWKSInvalid);
 
 export function idTokenVerifier(provider: Provider): (body: SignInBody) => Promise<Identity> {
   let keys: JWTVerifyGetKey | undefined;
@@ -38,9 +45,9 @@ export function idTokenVerifier(provider: Provider): (body: SignInBody) => Promi
     }).catch((error: unknown) => {
       throw blamesToken(error)
         ? new Refusal('invalid_id_token', `The ID token was not accepted: ${error.message}.`)
-        : new Refusal('provider_unreachable');
+        : new Refusal('provider_unreachable', undefined, { cause: error });
     });
-    if (!payload.sub || payload.nonce !== hashText(nonce)) {
+    if (typeof payload.sub !== 'string' || !payload.sub || payload.nonce !== hashText(nonce)) {
       throw new Refusal('invalid_id_token', 'The ID token has no subject, or another nonce.');
     }
     const name = [payload.name, payload.preferred_username, payload.email].find(

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { Command, InvalidArgumentError } from 'commander';
 import { createBackend } from '../backend';
 import { DEFAULTS, type BackendConfig } from '../config';
@@ -7,6 +8,7 @@ type ServeOptions = Omit<BackendConfig, 'realm' | 'prefix' | 'issuer' | 'clientI
   Partial<BackendConfig> & { host: string; port: number };
 
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
+const PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
 /** Keys fetched over plain HTTP could be anyone's. An empty value counts as missing. */
 function secureUrl(typed: string): string {
@@ -15,6 +17,18 @@ function secureUrl(typed: string): string {
     url?.protocol === 'https:' || (url?.protocol === 'http:' && LOOPBACK.includes(url.hostname));
   if (typed && !secure) {
     throw new InvalidArgumentError('Give an https URL.');
+  }
+  return typed;
+}
+
+/** An empty value trusts none. */
+function proxies(typed: string): string {
+  const known = (proxy: string): boolean =>
+    PROXY_RANGES.includes(proxy) || isIP(proxy.replace(/\/\d+$/, '')) !== 0;
+  if (typed && !typed.split(',').every(proxy => known(proxy.trim()))) {
+    throw new InvalidArgumentError(
+      `Give addresses, CIDR ranges or any of ${PROXY_RANGES.join(', ')}, with commas between.`,
+    );
   }
   return typed;
 }
@@ -54,9 +68,9 @@ export const serveCommand = new Command('serve')
       .default(8080),
   )
   .addOption(
-    setting('--trust-proxy <addresses>', 'the proxies whose X-Forwarded-For is believed').default(
-      DEFAULTS.trustProxy,
-    ),
+    setting('--trust-proxy <addresses>', 'the proxies whose X-Forwarded-For is believed')
+      .argParser(proxies)
+      .default(DEFAULTS.trustProxy),
   )
   .addOption(
     setting('--requests-per-minute <number>', 'for each account, or each address without one')

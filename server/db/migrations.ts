@@ -1,15 +1,15 @@
 /** Numbered migrations, in SQL that PostgreSQL also runs. Never edit a released one. */
-import { sql, type Migration } from 'kysely';
+import { sql, type Migration, type QueryExecutorProvider } from 'kysely';
 
-const statements = (script: string): Migration => ({
-  up: db =>
-    // Kysely opens no transaction for SQLite, and half a migration could never be finished.
-    db.transaction().execute(async transaction => {
-      for (const statement of script.split(';')) {
-        await sql.raw(statement).execute(transaction);
-      }
-    }),
-});
+function statements(script: string): Migration {
+  const run = async (db: QueryExecutorProvider): Promise<void> => {
+    for (const statement of script.split(';')) {
+      await sql.raw(statement).execute(db);
+    }
+  };
+  // Kysely opens no transaction for SQLite, and half a migration could never be finished.
+  return { up: db => (db.isTransaction ? run(db) : db.transaction().execute(run)) };
+}
 
 export const MIGRATIONS: Record<string, Migration> = {
   '0001_first_release': statements(`
@@ -26,6 +26,7 @@ export const MIGRATIONS: Record<string, Migration> = {
       user_id text not null references users (id),
       expires_at text not null
     );
+    create index if not exists sessions_by_expiry on sessions (expires_at);
     create table if not exists robots (
       serial text primary key,
       secret text not null,

@@ -1,4 +1,4 @@
-import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { CamelCasePlugin, Kysely, Migrator, SqliteDialect } from 'kysely';
@@ -8,7 +8,10 @@ import type { Db, Tables } from './tables';
 /** The database holds the robots' secrets, so only its owner may read it. */
 export function createPrivateFile(file: string): void {
   mkdirSync(dirname(file), { recursive: true });
-  closeSync(openSync(file, 'a', 0o600));
+  // Closing any descriptor of a file drops the locks that this process holds on it.
+  if (!existsSync(file)) {
+    closeSync(openSync(file, 'a', 0o600));
+  }
 }
 
 /** Opens the database, creating it if need be, and brings it to the current format. */

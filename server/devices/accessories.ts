@@ -37,21 +37,19 @@ export async function setFitted(
   fit: Tables['fittedAccessories'],
   fitted: boolean,
 ): Promise<void> {
-  await db.transaction().execute(async transaction => {
-    await transaction
-      .deleteFrom('fittedAccessories')
-      .where(row => row.and(fit))
-      .execute();
-    await transaction
-      .selectFrom('accessories')
-      .innerJoin('devices', 'devices.ownerId', 'accessories.ownedByUserId')
-      .select('devices.id')
-      .where('ownedByUserId', '=', fit.ownedByUserId)
-      .where('accessories.id', '=', fit.accessoryId)
-      .where('devices.id', '=', fit.deviceId)
-      .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-    if (fitted) {
-      await transaction.insertInto('fittedAccessories').values(fit).execute();
-    }
-  });
+  await db
+    .selectFrom('accessories')
+    .innerJoin('devices', 'devices.ownerId', 'accessories.ownedByUserId')
+    .select('devices.id')
+    .where('ownedByUserId', '=', fit.ownedByUserId)
+    .where('accessories.id', '=', fit.accessoryId)
+    .where('devices.id', '=', fit.deviceId)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  const change = fitted
+    ? db
+        .insertInto('fittedAccessories')
+        .values(fit)
+        .onConflict(known => known.doNothing())
+    : db.deleteFrom('fittedAccessories').where(row => row.and(fit));
+  await change.execute();
 }

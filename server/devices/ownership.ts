@@ -67,7 +67,8 @@ export type Binding = { deviceId: string; created: boolean };
 
 export function bind(db: Db, userId: string, { serial, name, proof }: BindBody): Promise<Binding> {
   return db.transaction().execute(async transaction => {
-    // Holds the account, so that parallel binds count its devices one after another.
+    // Holds the robot and the account, so that parallel binds see each other's devices.
+    await transaction.updateTable('robots').set({ serial }).where('serial', '=', serial).execute();
     await transaction.updateTable('users').set({ id: userId }).where('id', '=', userId).execute();
     const ownedId = await checkBindable(transaction, userId, serial);
     if (ownedId) {

@@ -7,6 +7,15 @@ import type { FactBuffer } from './FactBuffer';
 export const storedJson = <T>(json: string | null): T | null =>
   json === null ? null : (JSON.parse(json) as T);
 
+/** A robot is ahead only of a database restored from a backup, whose owner is out of date. */
+function catchUp(db: Db, serial: string, binding: number): Promise<void> {
+  return db.transaction().execute(async transaction => {
+    await transaction.updateTable('robots').set({ binding }).where('serial', '=', serial).execute();
+    await transaction.deleteFrom('devices').where('serial', '=', serial).execute();
+    await transaction.deleteFrom('pairings').where('serial', '=', serial).execute();
+  });
+}
+
 export function robotStore(db: Db, facts: FactBuffer): RobotStore {
   return {
     secretOf: async serial => {
@@ -25,15 +34,9 @@ export function robotStore(db: Db, facts: FactBuffer): RobotStore {
           .execute();
         return;
       }
-      // The robot is ahead only of a database restored from a backup, whose owner is out of date.
-      const behind = await db
-        .updateTable('robots')
-        .set({ binding })
-        .where('serial', '=', serial)
-        .where('binding', '<', binding)
-        .executeTakeFirst();
-      if (behind.numUpdatedRows > 0) {
-        await db.deleteFrom('devices').where('serial', '=', serial).execute();
+      const known = db.selectFrom('robots').select('binding').where('serial', '=', serial);
+      if ((await known.executeTakeFirstOrThrow()).binding < binding) {
+        await catchUp(db, serial, binding);
       }
     },
 

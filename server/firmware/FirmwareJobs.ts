@@ -89,7 +89,9 @@ export class FirmwareJobs {
   ): Promise<void> {
     return this.inTurn(async () => {
       const job = await this.jobOf(device.id);
-      if (job?.id === jobId && isRunning(job)) {
+      // Saying the same again is no progress, and must not keep a stuck job from failing.
+      const moved = job?.state !== state || job.progressPct !== progressPct;
+      if (job?.id === jobId && isRunning(job) && moved) {
         await this.change(device.ownerId, job, { state, progressPct, error: error ?? null });
       }
     });

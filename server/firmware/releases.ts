@@ -1,9 +1,7 @@
 /** Published firmware. Images live in the database, so that one backup holds everything. */
 import { hash } from 'node:crypto';
-import { downloadToken, sameSecret } from '../../protocol/keys';
 import { isLaterVersion } from '../../protocol/records';
 import type { Db, Tables } from '../db/tables';
-import { Refusal } from '../Refusal';
 
 export type Release = Omit<Tables['firmwareReleases'], 'image'>;
 
@@ -38,24 +36,4 @@ export async function publishRelease(
     .values({ ...release, image })
     .execute();
   return release;
-}
-
-/** The image of a job, for the one robot that can sign for it. */
-export async function imageFor(db: Db, jobId: string, token: string): Promise<Buffer> {
-  const job = await db
-    .selectFrom('firmwareJobs')
-    .innerJoin('devices', 'devices.id', 'firmwareJobs.deviceId')
-    .innerJoin('robots', 'robots.serial', 'devices.serial')
-    .select(['robots.serial', 'secret', 'targetVersion'])
-    .where('firmwareJobs.id', '=', jobId)
-    .executeTakeFirst();
-  if (!job || !sameSecret(token, downloadToken(job, jobId))) {
-    throw new Refusal('unauthorized', "This download needs the robot's own token.");
-  }
-  const { image } = await db
-    .selectFrom('firmwareReleases')
-    .select('image')
-    .where('version', '=', job.targetVersion)
-    .executeTakeFirstOrThrow();
-  return image;
 }

@@ -27,11 +27,11 @@ export function accountRoutes(
   });
 
   api.delete('/session', {
-    schema: { summary: 'Sign out', response: { 204: v.undefined() } },
+    schema: { summary: 'Sign out', response: { 204: v.null() } },
     handler: async (request, reply) => {
       await sessions.revoke(sessionOf(request));
       feed.signOut(sessionOf(request));
-      return reply.code(204).send(undefined);
+      return reply.code(204).send(null);
     },
   });
 
@@ -39,11 +39,11 @@ export function accountRoutes(
     schema: {
       summary: 'Send a support request',
       body: SupportBody,
-      response: { 204: v.undefined() },
+      response: { 204: v.null() },
     },
     handler: async (request, reply) => {
       await fileSupportRequest(db, userOf(request), request.body);
-      return reply.code(204).send(undefined);
+      return reply.code(204).send(null);
     },
   });
 }

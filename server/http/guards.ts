@@ -1,5 +1,5 @@
 /** What every request passes through: who is asking, how often, and how a refusal is worded. */
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import type { Session } from '../accounts/Sessions';
 import { MAX_BODY_BYTES } from '../config';
@@ -58,7 +58,7 @@ export async function addGuards(api: Api, { sessions, config }: Services): Promi
     max: config.requestsPerMinute,
     timeWindow: 60_000,
     cache: 50_000,
-    keyGenerator: request => request.session?.userId ?? request.ip,
+    keyGenerator: request => request.session?.userId ?? normalizeIP(request.ip),
     errorResponseBuilder: () => new Refusal('rate_limited'),
   });
 
@@ -66,6 +66,15 @@ export async function addGuards(api: Api, { sessions, config }: Services): Promi
   api.addHook('preParsing', (request, _reply, payload, done) => {
     const allowed = request.session || request.is404 || request.routeOptions.config.public;
     done(allowed ? null : new Refusal('unauthorized'), payload);
+  });
+
+  api.removeContentTypeParser('text/plain');
+  // HTTP clients give a content type to an empty body too, which Fastify would refuse.
+  api.addHook('preParsing', ({ headers }, _reply, payload, done) => {
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) {
+      delete headers['content-type'];
+    }
+    done(null, payload);
   });
 
   // The route's pattern, never its address, headers or body, which can hold secrets.

@@ -53,14 +53,24 @@ const convertEach = (schemas: object): object =>
       .map(([name, schema]) => [name, convert(schema)]),
   );
 
+/** The success of a route that answers with a file and not with JSON. */
+const fileOf = (type: string): object => ({
+  200: { content: { [type]: { schema: { type: 'string', format: 'binary' } } } },
+});
+
 export const describeRoute: SwaggerTransform = ({ schema = {}, url, route }) => {
-  const { body, params, querystring, response, ...prose } = schema;
+  const { body, params, querystring, response, produces = [], ...prose } = schema;
   return {
     url,
     schema: {
       ...prose,
       ...convertEach({ body, params, querystring }),
-      response: convertEach({ ...(response as object), default: RefusalBody }),
+      response: {
+        ...convertEach({ ...(response as object), default: RefusalBody }),
+        ...(produces[0] && fileOf(produces[0])),
+        // Swagger's own way to say that there is no body.
+        ...(Object.hasOwn(response ?? {}, 204) && { 204: { type: 'null' } }),
+      },
       security: route.config?.public ? [] : [{ session: [] }],
     },
   };

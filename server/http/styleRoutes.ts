@@ -25,7 +25,7 @@ export function styleRoutes(api: Api, { db, devices, feed }: Services): void {
     schema: {
       summary: 'Get a still SVG picture of a catalogue item',
       params: ById,
-      response: { 200: v.string() },
+      produces: ['image/svg+xml'],
     },
     handler: async (request, reply) => {
       const svg = previewSvg(request.params.id);

@@ -167,7 +167,7 @@ export class RobotGateway {
     if (robot.device && robot.device.id !== device?.id) {
       this.byDevice.delete(robot.device.id);
       robot.device = undefined;
-      return (await socket.ask(notice, RESET_WAIT_MS)) !== null;
+      return (await socket.ask(notice, RESET_WAIT_MS))?.type === 'reset_done';
     }
     socket.send(notice);
     if (device?.binding === robot.snapshot.binding && !robot.device) {
