@@ -1,0 +1,145 @@
+import { randomBytes } from 'node:crypto';
+import { isRunning } from '../../protocol/records';
+import { publishRelease } from '../../server/firmware/releases';
+import { outcome, until } from './support/client';
+import { asRobot, FIRST_REPORT } from './support/robots';
+import { later, skip, startWorld } from './support/world';
+
+let world, ada;
+beforeEach(async () => {
+  world = await startWorld();
+  await publish('1.1.0');
+});
+
+const publish = version => publishRelease(world.services.db, version, 'Notes', randomBytes(4096));
+const start = () => ada.call('POST', `${ada.path}/firmware`);
+const read = async ({ id }) => (await ada.call('GET', `/firmware/${id}`)).body;
+const device = async () => (await ada.call('GET', '/devices')).body[0];
+
+async function update() {
+  const job = (await start()).body;
+  await until(async () => (await skip(150), !isRunning(await read(job))));
+  return read(job);
+}
+
+test('the latest release is the highest version, and only a higher one can follow', async () => {
+  ada = await world.owner();
+  await publish('1.9.0');
+  await publish('1.10.0');
+  await expect(publish('1.10.0')).rejects.toThrow('not later than the published 1.10.0');
+  expect((await device()).update).toEqual({ version: '1.10.0', notes: 'Notes' });
+});
+
+describe('with the stand-in', () => {
+  beforeEach(async () => {
+    ada = await world.owner();
+  });
+
+  test('an update goes through downloading and installing to done, and so does the next', async () => {
+    const live = await world.watch(ada);
+    expect(await update()).toMatchObject({ state: 'done', progressPct: 100 });
+    const done = await live.take('firmware', ({ job }) => job.state === 'done');
+    const states = new Set(live.inbox.flatMap(({ job }) => job?.state ?? []));
+    expect([...states]).toEqual(['pending', 'downloading', 'installing']);
+    expect(await device()).toMatchObject({
+      firmwareVersion: '1.1.0',
+      update: null,
+      firmwareJob: done.job,
+    });
+    expect(outcome(await start())).toBe('409 up_to_date');
+
+    await publish('1.2.0');
+    expect(await update()).toMatchObject({ state: 'done', targetVersion: '1.2.0' });
+  });
+
+  test('the gate needs 30% and Wi-Fi', async () => {
+    const live = await world.watch(ada);
+    const adjusted = (controls, check) => {
+      ada.robot.adjust(controls);
+      return live.take('presence', ({ presence }) => check(presence.online?.report.status));
+    };
+    await adjusted({ batteryPct: 29 }, status => status?.batteryPct === 29);
+    expect(outcome(await start())).toBe('409 battery_low');
+    await adjusted({ batteryPct: 30, wifiUp: false }, status => !status);
+    expect(outcome(await start())).toBe('409 not_on_wifi');
+    expect((await device()).firmwareJob).toBeNull();
+    await adjusted({ wifiUp: true }, status => status?.batteryPct === 30);
+    expect(outcome(await start())).toBe('200');
+  });
+
+  test.each([
+    ['install_failed', { failUpdate: true }],
+    ['old_version', { keepOldVersion: true }],
+  ])('%s keeps the old version, and a retry works', async (error, controls) => {
+    ada.robot.adjust(controls);
+    expect(await update()).toMatchObject({ state: 'failed', error });
+    expect(await device()).toMatchObject({
+      firmwareVersion: '1.0.0',
+      update: { version: '1.1.0' },
+    });
+    expect(await update()).toMatchObject({ state: 'done' });
+  });
+
+  test('a damaged image is not installed', async () => {
+    await world.services.db
+      .updateTable('firmwareReleases')
+      .set({ image: randomBytes(4096) })
+      .execute();
+    expect(await update()).toMatchObject({ state: 'failed', error: 'bad_hash' });
+    expect(ada.robot.memory.firmwareVersion).toBe('1.0.0');
+  });
+});
+
+describe("in the robot's place", () => {
+  beforeEach(async () => {
+    ada = await world.ownerOfPuppet();
+  });
+
+  async function progress(job, progressPct, { uplink } = ada) {
+    uplink.send({ type: 'install_progress', jobId: job.id, state: 'downloading', progressPct });
+    uplink.send(FIRST_REPORT);
+    await uplink.take('heartbeat');
+  }
+
+  async function reconnect(boot, firmwareVersion) {
+    const report = { ...FIRST_REPORT, boot, status: { ...FIRST_REPORT.status, firmwareVersion } };
+    await (await asRobot(world.url, ada.factory, { report })).take('ownership');
+  }
+
+  test('parallel requests make one job and one order', async () => {
+    const replies = await Promise.all(Array.from({ length: 10 }, start));
+    expect(new Set(replies.map(({ body }) => body.id)).size).toBe(1);
+    await progress(replies[0].body, 10);
+    expect(ada.uplink.inbox).toMatchObject([{ type: 'install', jobId: replies[0].body.id }]);
+  });
+
+  test("another robot cannot move a robot's job", async () => {
+    const job = (await start()).body;
+    await progress(job, 50, await world.ownerOfPuppet('bob'));
+    expect(await read(job)).toEqual(job);
+  });
+
+  test('a job that stops advancing fails, and is done if the robot returns updated', async () => {
+    const job = (await start()).body;
+    const idle = async () => (later(90_000), skip(10_000));
+    await idle();
+    await progress(job, 10);
+    await idle();
+    expect(await read(job)).toMatchObject({ state: 'downloading' });
+    await progress(job, 10);
+    await idle();
+    expect(await read(job)).toMatchObject({ state: 'failed', error: 'stalled' });
+
+    await reconnect(2, '1.1.0');
+    const late = await read(job);
+    expect([late.state, late.error]).toEqual(['done', undefined]);
+  });
+
+  test('a job survives a new socket, but not a restart', async () => {
+    const job = (await start()).body;
+    await reconnect(1, '1.0.0');
+    expect(await read(job)).toMatchObject({ state: 'pending' });
+    await reconnect(2, '1.0.0');
+    expect(await read(job)).toMatchObject({ state: 'failed', error: 'interrupted' });
+  });
+});

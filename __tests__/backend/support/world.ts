@@ -1,0 +1,106 @@
+/** A real backend on loopback, with an issuer and stand-in robots, on a clock that tests move. */
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { createBackend } from '../../../server/backend';
+import { DEFAULTS } from '../../../server/config';
+import { registerRobots } from '../../../server/devices/factory';
+import { Workshop } from '../../../standin/Workshop';
+import { bindBody, caller, signIn, watch } from './client';
+import { CLIENT_ID, startIssuer } from './issuer';
+import { asRobot, pair } from './robots';
+
+/** Runs timers a second at a time, with room between for the sockets to keep up. */
+export async function skip(ms) {
+  for (let left = ms; left > 0; left -= 1000) {
+    jest.advanceTimersByTime(Math.min(left, 1000));
+    await sleep(2);
+  }
+}
+
+/** Moves the date alone, for what expires. */
+export const later = ms => jest.setSystemTime(Date.now() + ms);
+
+export async function everyRow(db) {
+  const tables = await db.introspection.getTables();
+  const read = async ({ name }) => [
+    name,
+    (await sql`select * from ${sql.table(name)}`.execute(db)).rows,
+  ];
+  return Object.fromEntries(await Promise.all(tables.map(read)));
+}
+
+const endings = [];
+
+afterEach(async () => {
+  for (const end of endings.splice(0).reverse()) {
+    await end();
+  }
+  jest.useRealTimers();
+});
+
+export function tempFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'smart-companion-'));
+  endings.push(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+export const afterTest = end => endings.push(end);
+
+export async function startWorld(settings = {}) {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  const folder = tempFolder();
+  const issuer = await startIssuer();
+  const config = {
+    ...DEFAULTS,
+    database: join(folder, 'backend.db'),
+    issuer: issuer.url,
+    clientId: CLIENT_ID,
+    realm: 'test',
+    logLevel: 'silent',
+    ...settings,
+  };
+  const { server, services } = await createBackend(config);
+  const url = (await server.listen({ host: '127.0.0.1', port: 0 })) + config.prefix;
+  const workshop = new Workshop(join(folder, 'robots'), url);
+  afterTest(async () => {
+    workshop.stop();
+    issuer.close();
+    server.server.closeAllConnections();
+    await server.close();
+  });
+
+  const world = {
+    url,
+    issuer,
+    server,
+    services,
+    anonymous: caller(url),
+    signIn: name => signIn(url, issuer, name),
+    watch: account => watch(url, account),
+    register: count => registerRobots(services.db, count),
+    newRobot: async (controls?) => workshop.add((await world.register(1))[0], controls),
+    /** An account with a stand-in robot that is bound and online. */
+    async owner(name = 'ada', controls?) {
+      const account = await world.signIn(name);
+      return { ...account, ...(await pair(account, await world.newRobot(controls))) };
+    },
+    /** The same, with the test in the robot's place. */
+    async ownerOfPuppet(name = 'ada') {
+      const account = await world.signIn(name);
+      const [factory] = await world.register(1);
+      const { body } = await account.call('POST', '/devices', await bindBody(account, factory));
+      const uplink = await asRobot(url, factory);
+      await uplink.take('ownership');
+      return { ...account, factory, uplink, device: body, path: `/devices/${body.id}` };
+    },
+    async stored() {
+      // Listing devices writes out what robots have reported.
+      await services.devices.list('nobody');
+      return everyRow(services.db);
+    },
+  };
+  return world;
+}
