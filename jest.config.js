@@ -15,7 +15,11 @@ const phone = (os, testMatch) => ({
   haste: { defaultPlatform: os, platforms: ['android', 'ios', 'native'] },
   testMatch,
   transformIgnorePatterns,
-  moduleNameMapper: { '^recoil$': 'recoil/native' },
+  moduleNameMapper: {
+    '^recoil$': 'recoil/native',
+    // The backend shares these tests' process, and needs Node's build.
+    '^yaml$': require.resolve('yaml'),
+  },
   globalSetup: '<rootDir>/__tests__/app/support/startProvider.js',
   globalTeardown: '<rootDir>/__tests__/app/support/stopProvider.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],

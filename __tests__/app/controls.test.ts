@@ -1,0 +1,137 @@
+/** The plain controls: wake word, music, faces, style and the name. */
+import { act } from '@testing-library/react-native/pure';
+import { AccessibilityInfo, FlatList } from 'react-native';
+import {
+  expectChecked,
+  expectGone,
+  expectShown,
+  launch,
+  relaunch,
+  screen,
+  shows,
+  slide,
+  startWithRobot,
+  stateOf,
+  tap,
+  textIn,
+  type,
+  typedIn,
+} from './support/owner';
+import { elapse, eventually } from './support/time';
+import { world } from './support/world';
+
+test('the wake word and speaking volume are saved, and the test hears or does not', async () => {
+  const robot = await startWithRobot('conversation');
+  await tap('wake-word-OK Sunny');
+  slide('speech-volume', 0.9);
+  await expectShown('saved-speech-volume');
+  expect(robot.memory.settings).toMatchObject({ wakeWord: 'OK Sunny', speechVolume: 90 });
+
+  await tap('wake-test');
+  await expectShown('wake-test-result', 'Say “OK Sunny”');
+  robot.behaviour.hearWakeWord();
+  await expectShown('wake-test-result', 'heard you');
+  await tap('wake-test');
+  await expectShown('wake-test-result', 'Listening');
+  await elapse(10_000);
+  await expectShown('wake-test-result', 'did not hear');
+});
+
+test('music plays, skips and pauses as the robot reports it', async () => {
+  const robot = await startWithRobot('music');
+  await tap('music-play');
+  await expectShown('music-title', 'The Entertainer');
+  await tap('music-next');
+  await expectShown('music-artist', 'Claude Debussy');
+  await tap('music-previous', 'music-pause');
+  await expectShown('music-play');
+  expect(robot.behaviour.playback).toMatchObject({ state: 'paused', title: 'The Entertainer' });
+
+  slide('music-volume', 0.15);
+  await tap('speaker-mode');
+  await expectShown('saved-speaker-mode');
+  expect(textIn('speaker-help')).toMatch(robot.memory.serial.slice(-4));
+  expect(robot.memory.settings).toMatchObject({ volume: 15, speakerMode: true });
+});
+
+test('a skip with an unknown outcome says so, and is not repeated on the other link', async () => {
+  const robot = await startWithRobot('music');
+  robot.adjust({ acks: 'drop-command' });
+  await tap('music-next');
+  await eventually(() => expect(robot.commands.entries).toHaveLength(1));
+  robot.adjust({ bleInRange: false });
+  await elapse(5200);
+  expect(textIn('toast')).toMatch('did not confirm');
+  robot.adjust({ acks: 'normal', bleInRange: true });
+  await elapse(10_000);
+  expect(robot.commands.entries).toHaveLength(1);
+});
+
+test('a face, a dance and dancing to music reach the robot', async () => {
+  const robot = await startWithRobot('faces');
+  await tap('face-starry', 'dance-play-twirl', 'dance-to-music');
+  await expectShown('saved-dance-to-music');
+  expect(robot.memory.settings).toMatchObject({ idleFaceId: 'starry', danceToMusic: true });
+  expect(robot.behaviour.danceId).toBe('twirl');
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])(
+  'with reduced motion %s, %d of the rows in view moves, and no other',
+  async (reduced, moving) => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(reduced);
+    launch();
+    await tap('welcome-browse', 'tile-faces');
+    await elapse(100);
+    act(() =>
+      screen
+        .UNSAFE_getByType(FlatList)
+        .props.onViewableItemsChanged({ viewableItems: [{ key: 'bounce' }] }),
+    );
+    // That dance moves its head, and its face has one moving layer.
+    expect(screen.queryAllByTestId('moving', { includeHiddenElements: true })).toHaveLength(
+      2 * moving,
+    );
+  },
+);
+
+test('a removed accessory leaves Home, and a failed change says so and changes nothing', async () => {
+  await startWithRobot('style');
+  await tap('accessory-add-bow-tie', 'accessory-fitted-bow-tie', 'back');
+  await expectShown('home-fitted', 'Bow tie');
+  await tap('tile-style', 'accessory-remove-bow-tie');
+  await expectShown('accessory-add-bow-tie');
+
+  world.network.faults['PATCH /devices/:id'] = 500;
+  await tap('color-c4');
+  expect(stateOf('color-c4').checked).toBe(true);
+  await expectShown('toast', 'had a problem');
+  await expectChecked('color-c1');
+  await tap('back');
+  await expectGone('home-fitted');
+});
+
+test('a name is counted as a person counts it, and stays text', async () => {
+  const robot = await startWithRobot('device');
+  robot.adjust({ wifiUp: false, bleInRange: false });
+  for (const [name, cause] of [
+    ['  ', 'Type a name'],
+    ['x'.repeat(25), '24 characters or fewer'],
+  ]) {
+    await type('device-name', name);
+    await tap('device-name-save');
+    expect(textIn('device-name-error')).toMatch(cause);
+    expect(typedIn('device-name')).toBe(name);
+  }
+  for (const name of ['👨‍👩‍👧‍👦'.repeat(24), '<b>{{name}} $t(app.name)']) {
+    await type('device-name', ` ${name} `);
+    await tap('device-name-save');
+    await expectShown('page-subtitle', name);
+    expect(textIn('robot-offline')).toMatch(`${name} is offline`);
+  }
+  expect(shows('device-name-error')).toBe(false);
+  await relaunch();
+  await expectShown('home-name', '<b>{{name}} $t(app.name)');
+});

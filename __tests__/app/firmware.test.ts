@@ -1,0 +1,66 @@
+import { publishRelease } from '../../server/firmware/releases';
+import {
+  expectChecked,
+  expectShown,
+  launch,
+  quit,
+  relaunch,
+  startWithRobot,
+  stateOf,
+  tap,
+  textIn,
+} from './support/owner';
+import { elapse, eventually } from './support/time';
+import { world } from './support/world';
+
+beforeEach(() => publishRelease(world.db, '1.1.0', 'Hears better.', Buffer.from('image')));
+
+test.each([
+  ['an install that fails', { failUpdate: true }],
+  ['an install that ends with the old version', { keepOldVersion: true }],
+])('%s is failed, and Retry works', async (_, fault) => {
+  await startWithRobot('device', fault);
+  await tap('firmware-update');
+  await expectShown('firmware-progress', 'keeps its old version');
+  expect(textIn('firmware-version')).toBe('1.0.0');
+  expect(textIn('firmware-update')).toBe('Retry');
+  await tap('firmware-update');
+  await expectShown('firmware-version', '1.1.0');
+  expect(world.phone.notifications.scheduled.value).toEqual([]);
+});
+
+test('on Bluetooth alone, Update is disabled and says why', async () => {
+  const robot = await startWithRobot('device');
+  robot.adjust({ wifiUp: false });
+  await expectShown('firmware-blocked', 'on Wi-Fi');
+  expect(stateOf('firmware-update').disabled).toBe(true);
+});
+
+test('progress is still there after an app restart, and a stall ends as failed', async () => {
+  const robot = await startWithRobot('device');
+  await tap('firmware-update');
+  await expectShown('firmware-progress', 'Downloading');
+  robot.adjust({ powered: false });
+  await relaunch();
+  await tap('tile-device');
+  await expectShown('firmware-progress', /Downloading|Installing/);
+  await elapse(135_000);
+  await expectShown('firmware-progress', 'stopped reporting');
+});
+
+test('a result that came while the app was closed is announced at the next opening', async () => {
+  const robot = await startWithRobot();
+  await tap('tab-settings', 'notifications');
+  await expectChecked('notifications');
+  await tap('tab-home', 'tile-device', 'firmware-update');
+  await expectShown('firmware-progress', 'Downloading');
+  await quit();
+  await eventually(() => expect(robot.memory.firmwareVersion).toBe('1.1.0'));
+
+  launch();
+  await expectShown('toast', 'Sunny has its new firmware');
+  await expectShown('home-firmware', '1.1.0');
+  expect(world.phone.notifications.scheduled.value).toMatchObject([
+    { body: 'Sunny has its new firmware.' },
+  ]);
+});

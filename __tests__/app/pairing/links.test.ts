@@ -1,0 +1,84 @@
+/** Living with a robot whose links come and go. */
+import {
+  addRobot,
+  expectBluetooth,
+  expectShown,
+  gesture,
+  launch,
+  quit,
+  relaunch,
+  shows,
+  startWithRobot,
+  tap,
+  textIn,
+} from '../support/owner';
+import { elapse, eventually } from '../support/time';
+import { world } from '../support/world';
+
+test('commands fall back to Wi-Fi, and return to Bluetooth when it reconnects by itself', async () => {
+  const robot = await startWithRobot('conversation');
+  const changeTo = async voice => {
+    await tap(`voice-${voice}`);
+    await expectShown('saved-voice');
+    return robot.commands.entries.at(-1).via;
+  };
+  expect(await changeTo('pip')).toBe('ble');
+  robot.adjust({ bleInRange: false });
+  await elapse(70_000);
+  expect(await changeTo('atlas')).toBe('wifi');
+  robot.adjust({ bleInRange: true });
+  await expectBluetooth(robot);
+  expect(await changeTo('nova')).toBe('ble');
+});
+
+test('Bluetooth is let go in the background, and taken up again in front', async () => {
+  const robot = await startWithRobot();
+  world.moveApp('background');
+  await eventually(() => expect(robot.sessions.size).toBe(0));
+  world.moveApp('active');
+  await expectBluetooth(robot);
+});
+
+test('a robot that dies without closing its socket is offline within 45 s, with its last status', async () => {
+  const robot = await startWithRobot();
+  robot.adjust({ batteryPct: 3, micMuted: true });
+  await expectShown('home-mic', 'Muted');
+  robot.adjust({ powered: false });
+  await elapse(45_000);
+  expect(textIn('home-link')).toBe('Offline');
+  expect(textIn('home-battery')).toBe('3%');
+  expect(shows('robot-offline')).toBe(true);
+  await elapse(90_000);
+  expect(textIn('home-last-seen')).toBe('Last seen 2 min ago');
+});
+
+test('with no network Home opens from the cache, and blames the phone, not the robot', async () => {
+  const robot = await startWithRobot();
+  await quit();
+  world.network.setUp(false);
+  robot.adjust({ bleInRange: false });
+  launch();
+  await expectShown('home-name', 'Sunny');
+  await expectShown('phone-offline', 'This phone has no network');
+  expect(textIn('home-battery')).toBe('80%');
+  expect(shows('robot-offline')).toBe(false);
+
+  robot.adjust({ bleInRange: true });
+  await expectShown('home-link', 'Bluetooth');
+  world.network.setUp(true);
+  await expectShown('home-link', 'Wi-Fi');
+});
+
+test('a swipe on the card switches robots, Bluetooth follows, and the choice is remembered', async () => {
+  const first = await startWithRobot();
+  const second = await addRobot('Bolt');
+  gesture('home-swipe', [{ translationX: 10 }, { translationX: 120 }]);
+  await expectShown('home-name', 'Sunny');
+  await expectBluetooth(first);
+  expect(second.sessions.size).toBe(0);
+
+  gesture('home-swipe', [{ translationX: -10 }, { translationX: -120 }]);
+  await expectShown('home-name', 'Bolt');
+  await relaunch();
+  await expectShown('home-name', 'Bolt');
+});

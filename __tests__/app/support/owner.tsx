@@ -1,0 +1,158 @@
+/** What an owner does, through the screens. */
+import {
+  act,
+  cleanup,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native/pure';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { App } from '../../../App';
+import { elapse, eventually } from './time';
+import { world } from './world';
+
+export { screen };
+
+export function launch(wrapper) {
+  render(<App notifications={world.phone.notifications} />, { wrapper });
+}
+
+export async function quit() {
+  cleanup();
+  await elapse(100);
+}
+
+export async function relaunch() {
+  await quit();
+  launch();
+}
+
+const textOf = node => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+
+export const textIn = testId => textOf(screen.getByTestId(testId));
+export const shows = testId => screen.queryAllByTestId(testId).length > 0;
+export const stateOf = testId => screen.getByTestId(testId).props.accessibilityState;
+export const typedIn = testId => screen.getByTestId(testId).props.value;
+export const sliderValue = testId => screen.getByTestId(testId).props['aria-valuenow'];
+
+export const expectShown = (testId, text = '') =>
+  eventually(() => expect(textIn(testId)).toMatch(text));
+export const expectGone = testId => eventually(() => expect(shows(testId)).toBe(false));
+export const expectChecked = testId => eventually(() => expect(stateOf(testId).checked).toBe(true));
+export const expectSlider = (testId, value) =>
+  eventually(() => expect(sliderValue(testId)).toBe(value));
+
+/** Waits for each control to be there and enabled. */
+export async function tap(...testIds) {
+  for (const testId of testIds) {
+    await eventually(() => expect(stateOf(testId)?.disabled).toBeFalsy());
+    fireEvent.press(screen.getByTestId(testId));
+  }
+}
+
+export async function type(testId, text) {
+  await expectShown(testId);
+  fireEvent.changeText(screen.getByTestId(testId), text);
+}
+
+/** Moves a finger through these shares of a slider's track, and lifts it at the last. */
+export function slide(testId, ...shares) {
+  fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout: { width: 126 } } });
+  const points = shares.map(share => ({ x: 13 + 100 * share }));
+  gesture(`${testId}-${points.length > 1 ? 'drag' : 'tap'}`, points);
+}
+
+export function gesture(id, points) {
+  const events = [
+    { state: State.BEGAN, ...points[0] },
+    ...points.map(point => ({ state: State.ACTIVE, ...point })),
+    { state: State.END, ...points.at(-1) },
+  ];
+  act(() => fireGestureHandler(getByGestureTestId(id), events));
+}
+
+export async function signIn(account) {
+  world.phone.account = account;
+  await tap('welcome-sign-in', 'sign-in-provider');
+}
+
+export async function start(account = 'owner') {
+  launch();
+  await signIn(account);
+  await expectShown('add-device');
+}
+
+export async function pressRow(testId, text) {
+  const row = await eventually(() => {
+    const found = screen
+      .getAllByTestId(testId)
+      .find(node => within(node).queryByText(text, { exact: false }));
+    expect(found).toBeDefined();
+    return found;
+  });
+  fireEvent.press(row);
+}
+
+export const chooseRobot = robot => pressRow('scan-result', robot.memory.serial.slice(-4));
+
+export async function joinWifi(password = 'open-sesame', ssid = 'Garage') {
+  await type('wifi-ssid', ssid);
+  await type('wifi-password', password);
+  await tap('wifi-join');
+}
+
+export async function finishSetup(name = 'Sunny') {
+  await type('device-name', name);
+  await tap('device-name-save');
+  await expectShown('home-name', name.trim());
+}
+
+export const expectBluetooth = robot =>
+  eventually(async () => {
+    expect([...robot.sessions].map(session => session.role)).toEqual(['owner']);
+    await elapse(20);
+  });
+
+/** Opens Add device and goes as far as the Wi-Fi step. */
+export async function reachWifiStep(controls) {
+  const robot = await world.newRobot(controls);
+  await tap('add-device');
+  await chooseRobot(robot);
+  await expectShown('wifi-ssid');
+  return robot;
+}
+
+export async function addRobot(name, controls) {
+  const robot = await reachWifiStep(controls);
+  await joinWifi();
+  await finishSetup(name);
+  await expectShown('home-link', 'Wi-Fi');
+  await expectBluetooth(robot);
+  return robot;
+}
+
+/** Signs in, adds a robot called Sunny, and opens one of Home's tiles if one is named. */
+export async function startWithRobot(tile, controls) {
+  await start();
+  const robot = await addRobot('Sunny', controls);
+  if (tile) {
+    await tap(`tile-${tile}`);
+  }
+  return robot;
+}
+
+/** Calls the backend as the current phone's account, as another of its phones would. */
+export function otherPhone() {
+  const { token } = JSON.parse([...world.phone.keychain.values()][0].password);
+  return async (method, path, payload) => {
+    const reply = await world.backend.server.inject({
+      method,
+      path,
+      payload,
+      headers: { authorization: `Bearer ${token}` },
+    });
+    return reply.body ? reply.json() : reply.statusCode;
+  };
+}

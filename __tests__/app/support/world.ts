@@ -1,0 +1,92 @@
+/** For each test: the real backend, a workshop of stand-in robots, a network, and a new phone. */
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { cleanup } from '@testing-library/react-native/pure';
+import { AppState } from 'react-native';
+import { createBackend } from '../../../server/backend';
+import { DEFAULTS } from '../../../server/config';
+import { registerRobots } from '../../../server/devices/factory';
+import { localAir } from '../../../standin/radio/localAir';
+import { Workshop } from '../../../standin/Workshop';
+import { current, newHandset } from './handset';
+import { startNetwork } from './network';
+import { elapse, startClock } from './time';
+
+let folder;
+let port;
+let appStateListeners;
+
+async function startBackend() {
+  const config = { ...DEFAULTS, database: join(folder, 'test.db'), logLevel: 'silent' };
+  const provider = { issuer: process.env.TEST_ISSUER, clientId: 'smart-companion', realm: 'test' };
+  world.backend = await createBackend({ ...config, ...provider });
+  await world.backend.server.listen({ host: '127.0.0.1', port });
+  port = world.backend.server.server.address().port;
+}
+
+async function stopBackend() {
+  const closed = world.backend.server.close();
+  world.backend.server.server.closeAllConnections();
+  await closed;
+}
+
+export const world = {
+  backend: null,
+  workshop: null,
+  network: null,
+
+  get db() {
+    return world.backend.services.db;
+  },
+  get phone() {
+    return current.handset;
+  },
+  get backendUrl() {
+    return `http://127.0.0.1:${port}`;
+  },
+
+  async newRobot(controls) {
+    const [factory] = await registerRobots(world.db, 1);
+    return world.workshop.add(factory, controls);
+  },
+  /** Puts down the current phone and picks up a new one. */
+  newPhone: () => newHandset(localAir(world.workshop.robots)),
+  async restartBackend() {
+    await stopBackend();
+    await startBackend();
+  },
+  moveApp(state) {
+    AppState.currentState = state;
+    appStateListeners.forEach(listener => listener(state));
+  },
+};
+
+beforeEach(async () => {
+  startClock();
+  folder = mkdtempSync(join(tmpdir(), 'smart-companion-'));
+  port = 0;
+  await startBackend();
+  world.workshop = new Workshop(join(folder, 'robots'), world.backendUrl);
+  world.network = await startNetwork(port);
+  process.env.SMART_COMPANION_URL = world.network.url;
+  world.newPhone();
+
+  appStateListeners = new Set();
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+afterEach(async () => {
+  cleanup();
+  await elapse(100);
+  world.workshop.stop();
+  world.network.close();
+  await stopBackend();
+  jest.clearAllTimers();
+  jest.useRealTimers();
+  rmSync(folder, { recursive: true });
+});
