@@ -29,8 +29,10 @@ body,
   border: 0;
   border-radius: 16px;
   font:
-    14px/1.4 system-ui,
-    Inter,
+    14px/1.4 -apple-system,
+    'Segoe UI',
+    Roboto,
+    Arial,
     sans-serif;
   text-align: left;
   white-space: pre-line;

@@ -13,7 +13,7 @@
     14px/1.45 -apple-system,
     'Segoe UI',
     Roboto,
-    Inter,
+    Arial,
     sans-serif;
 }
 * {

@@ -28,7 +28,10 @@ function Panel(): ReactElement {
   const bench = useRobots();
   const [chosen, choose] = useState<string>();
   const robots = bench.robots ?? [];
-  const robot = robots.find(({ serial }) => serial === chosen) ?? robots[0];
+  const robot =
+    robots.find(({ serial }) => serial === chosen) ??
+    robots.find(({ phase }) => phase !== 'free') ??
+    robots[0];
   // The panel turns to whichever robot the phone connects to.
   const connected = robots.find(({ bluetoothConnections }) => bluetoothConnections > 0)?.serial;
   useEffect(() => choose(before => connected ?? before), [connected]);

@@ -49,12 +49,11 @@ export class Roster {
       return;
     }
     this.loading.update({ busy: true });
-    let problem: ProblemCode | null = null;
     while (this.wanted) {
       this.wanted = false;
-      problem = await this.fetch().then(() => null, codeOf);
+      const problem = await this.fetch().then(() => null, codeOf);
+      this.loading.set({ busy: this.wanted, problem });
     }
-    this.loading.set({ busy: false, problem });
   }
 
   edit(id: string, edit: DeviceEdit): Promise<void> {

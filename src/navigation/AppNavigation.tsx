@@ -21,7 +21,7 @@ import { useCell } from '../state/useCell';
 import { DARK, type Palette } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
 import { MainTabs } from './MainTabs';
-import type { StackScreens } from './screens';
+import type { StackScreens } from './routes';
 
 const Stack = createNativeStackNavigator<StackScreens>();
 const NO_HEADER = { headerShown: false };

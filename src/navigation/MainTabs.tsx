@@ -28,6 +28,7 @@ export function MainTabs(): ReactElement {
         headerShown: false,
         // Two tabs leave room beside the icon, where large text still fits.
         tabBarLabelPosition: 'beside-icon',
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 13, fontWeight: '600' },
         tabBarActiveTintColor: palette.text,
         tabBarInactiveTintColor: palette.quiet,
       }}

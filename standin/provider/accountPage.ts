@@ -6,7 +6,7 @@ export const accountPage = (problem: boolean): string => `<!doctype html>
 <title>Demo account provider</title>
 <link rel="icon" href="data:,">
 <style>
-  :root { color-scheme: light dark; font: 15px/1.45 system-ui, Inter, sans-serif }
+  :root { color-scheme: light dark; font: 15px/1.45 -apple-system, 'Segoe UI', Roboto, Arial, sans-serif }
   body { margin: 0; min-height: 100vh; display: grid; place-items: center;
     background: light-dark(#f9fafb, #0a0a0b); color: light-dark(#111827, #f3f4f6) }
   main { box-sizing: border-box; width: min(100% - 32px, 360px); padding: 20px; border-radius: 12px;

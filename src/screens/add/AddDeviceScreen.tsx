@@ -54,7 +54,8 @@ function Steps({ pairing }: { pairing: Pairing }): ReactElement | null {
   const cancel = step !== 'name' && (
     <Button
       kind="plain"
-      label={t('common.cancel')}
+      icon="close"
+      spoken={t('common.cancel')}
       onPress={navigation.goBack}
       testID="add-cancel"
     />

@@ -96,16 +96,16 @@ export function Gallery({
     }
     const name = dance.names[language];
     return (
-      <View style={[surface, layout.wrap, styles.dance]}>
-        <View style={layout.row}>
+      <View style={[surface, layout.row, styles.dance]}>
+        <View style={[layout.row, layout.fill]}>
           <StillFigure
-            size={64}
+            size={fontScale > 1.5 ? 40 : 64}
             color={color}
             face={faceById(dance.faceId)}
             dance={dance.motion}
             animated={animated}
           />
-          <AppText>{name}</AppText>
+          <AppText style={layout.shrink}>{name}</AppText>
         </View>
         {playButton(dance.id, {
           label: t('faces.play'),

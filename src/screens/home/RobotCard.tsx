@@ -27,6 +27,13 @@ const LINK_ICONS = {
   connecting: 'ellipsis-horizontal',
 };
 
+function batteryIcon(percent: number): string {
+  if (percent >= 75) {
+    return 'battery-full-outline';
+  }
+  return percent >= 15 ? 'battery-half-outline' : 'battery-dead-outline';
+}
+
 type ReadingProps = {
   icon: string;
   label: string;
@@ -130,7 +137,7 @@ export function RobotCard({ robot }: { robot: RobotSession }): ReactElement {
           <View style={styles.readings}>
             <Reading
               stale={stale}
-              icon="battery-half-outline"
+              icon={batteryIcon(status?.batteryPct ?? 0)}
               label={t('home.battery')}
               value={status && `${status.batteryPct}%`}
               testID="home-battery"

@@ -6,16 +6,15 @@ import { AppText } from '../../components/AppText';
 import { useCardStyles } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import type { TileScreen } from '../../navigation/screens';
 
 /** With each icon, the least width that the tile has at normal text size. */
-const TILES: [TileScreen, string, number][] = [
+const TILES = [
   ['Conversation', 'chatbubbles-outline', 130],
   ['Music', 'musical-notes-outline', 130],
   ['Faces', 'happy-outline', 130],
   ['Style', 'color-palette-outline', 80],
   ['Device', 'hardware-chip-outline', 80],
-];
+] as const;
 
 export function Tiles(): ReactElement {
   const { t } = useTranslation();

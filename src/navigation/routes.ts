@@ -1,5 +1,5 @@
 /** The stack's screens. None takes parameters: each follows the account and its active robot. */
-export type TileScreen = 'Conversation' | 'Music' | 'Faces' | 'Style' | 'Device';
+type TileScreen = 'Conversation' | 'Music' | 'Faces' | 'Style' | 'Device';
 
 export type StackScreens = Record<
   TileScreen | 'Welcome' | 'SignIn' | 'FirstLoad' | 'Tabs' | 'AddDevice' | 'WifiChange' | 'Traffic',
