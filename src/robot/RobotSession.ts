@@ -1,4 +1,5 @@
 /** One robot as this phone knows it: which link reaches it, its status, and its commands. */
+import deepEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import type { Clock } from '../../protocol/clock';
 import {
@@ -17,7 +18,7 @@ import { Capabilities, Snapshot } from '../../protocol/settings';
 import type { Presence } from '../../protocol/sockets';
 import { Cell, dataCell } from '../utils/Cell';
 import { codeOf, ignore, Problem, type ProblemCode } from '../utils/problem';
-import { Delivery, type Outcome, type Send } from './settings/Delivery';
+import { Delivery, TURNED_AWAY, type Outcome, type Send } from './settings/Delivery';
 import { RobotClock } from './settings/RobotClock';
 import { SettingsSync } from './settings/SettingsSync';
 
@@ -35,9 +36,6 @@ export type SessionPorts = {
   upload: (snapshot: Snapshot) => Promise<unknown>;
   store: (cache: RobotCache) => void;
 };
-
-/** Refusals that the backend gives before it passes anything to the robot. */
-const TURNED_AWAY: ProblemCode[] = ['not_found', 'rate_limited'];
 
 export class RobotSession {
   readonly device: Cell<Device>;
@@ -71,11 +69,11 @@ export class RobotSession {
       this.lastSeenAt.set(cache.lastSeenAt);
       this.absorb(cache.snapshot);
     }
-    this.hearRecord(device);
     this.settings.confirmed.watch(() => {
       this.store();
       this.uploadIfAhead();
     });
+    this.hearRecord(device);
   }
 
   get id(): string {
@@ -122,7 +120,7 @@ export class RobotSession {
     this.absorb(presence?.snapshot);
     this.showLink(cameOnline && !this.bluetooth);
     this.uploadIfAhead();
-    if (presence?.online && this.isAheadOfBackend) {
+    if (presence?.online && (this.isAheadOfBackend || this.contradictsBackend)) {
       this.recheck();
     }
   }
@@ -210,7 +208,14 @@ export class RobotSession {
     );
   }
 
-  /** The phone holds more than the backend has heard from the robot: the robot says who is right. */
+  /** One revision never has two sets of values, so one side holds a bad upload. */
+  private get contradictsBackend(): boolean {
+    const held = this.settings.confirmed.value;
+    const told = this.presence?.snapshot;
+    return !!held && held.revision === told?.revision && !deepEqual(held, told);
+  }
+
+  /** The phone holds what the backend has not heard from the robot: the robot says who is right. */
   private recheck(): void {
     const held = this.settings.confirmed.value;
     this.ports

@@ -27,11 +27,15 @@ export type DeliveryPorts = {
   onOutcome: (outcome: Outcome) => void;
 };
 
+/** Refusals that the backend gives before it passes anything to the robot. */
+export const TURNED_AWAY: Outcome[] = ['not_found', 'rate_limited'];
+
 export class Delivery {
   readonly tappedAt: number;
   /** Once set, the command can no longer take effect. */
   outcome: Outcome | null = null;
   private command?: Exclude<Command, { type: 'query' }>;
+  private readonly ids: string[] = [];
   private sends = 0;
   private rewritten = false;
   private stopped = false;
@@ -53,6 +57,11 @@ export class Delivery {
 
   get pastDeadline(): boolean {
     return this.ports.clock.now() >= this.tappedAt + DEADLINE_MS;
+  }
+
+  /** True also for the command that a rewrite replaced. */
+  wrote(id: string): boolean {
+    return this.ids.includes(id);
   }
 
   /** Sends on the best link that there is now. The robot runs an id only once. */
@@ -77,6 +86,10 @@ export class Delivery {
 
   hear(ack: Ack): void {
     const { command } = this;
+    // It can be overtaken by the answer of a robot that has since restarted and forgotten it.
+    if (ack.result === 'applied' && this.wrote(ack.id) && this.outcome !== 'applied') {
+      return this.finish('applied');
+    }
     if (this.stopped || ack.id !== command?.id) {
       return;
     }
@@ -95,7 +108,7 @@ export class Delivery {
       this.sends = 0;
       return this.pursue();
     }
-    this.finish(ack.result === 'applied' ? 'applied' : knownCode(ack.result, 'refused'));
+    this.finish(knownCode(ack.result, 'refused'));
   }
 
   /** The backend's refusal is final only if no other copy of the command is on its way. */
@@ -112,9 +125,12 @@ export class Delivery {
 
   private write(): Delivery['command'] {
     const deadline = this.ports.deadlineAt(this.tappedAt + DEADLINE_MS);
-    return deadline
-      ? { ...this.order, id: randomHex(4), boot: deadline.boot, deadline: deadline.uptime }
-      : undefined;
+    if (!deadline) {
+      return undefined;
+    }
+    const id = randomHex(4);
+    this.ids.push(id);
+    return { ...this.order, id, boot: deadline.boot, deadline: deadline.uptime };
   }
 
   private query(): void {

@@ -16,7 +16,7 @@ import {
 } from '../../../protocol/settings';
 import { dataCell } from '../../utils/Cell';
 import type { ProblemCode } from '../../utils/problem';
-import { Delivery, type Send } from './Delivery';
+import { Delivery, TURNED_AWAY, type Outcome, type Send } from './Delivery';
 import type { RobotClock } from './RobotClock';
 
 export type SaveState = 'saving' | 'saved' | 'failed';
@@ -37,6 +37,10 @@ type Change = {
   controls: (keyof Settings)[];
   /** What was confirmed at the tap. */
   base: Snapshot;
+  /** It replaced a change that was still in flight, and that can land until this one does. */
+  overtakes: boolean;
+  /** The robot was seen to move to this value, which no later change can make untrue. */
+  landed: boolean;
   delivery: Delivery;
   phase: 'saving' | 'saved' | 'rolledBack';
   cancelTimer?: Cancel;
@@ -45,6 +49,9 @@ type Change = {
 const SAVED_SHOWN_MS = 4000;
 /** After the background, how long a link has to come back and tell what happened. */
 export const RESUME_GRACE_MS = 3000;
+
+const holds = (snapshot: Snapshot, patch: Patch): boolean =>
+  keysOf(patch).every(key => patch[key] === snapshot[key]);
 
 export class SettingsSync {
   /** Only this is ever stored or uploaded. */
@@ -68,17 +75,25 @@ export class SettingsSync {
   change(patch: Patch): void {
     const base = this.confirmed.value;
     const shown = this.view.value.values;
-    const changed = keysOf(patch).filter(key => patch[key] !== shown?.[key]);
-    if (!base || !changed[0]) {
+    const [field] = keysOf(patch).map(fieldOf);
+    if (!base || !field) {
       return;
     }
-    const field = fieldOf(changed[0]);
+    const changed = keysOf(patch).filter(key => patch[key] !== shown?.[key]);
+    // Retry is sent even if the rollback came to rest on the very value that failed.
+    const retriesShown = changed.length === 0 && !!this.failures.value[field];
+    if (changed.length === 0 && !retriesShown) {
+      return;
+    }
     const earlier = this.changes.get(field);
-    const carried = earlier?.phase === 'saving' ? earlier.controls : [];
+    const overtakes = earlier?.phase === 'saving';
+    const carried = earlier && (overtakes || retriesShown) ? earlier.controls : [];
     this.drop(field);
     const change: Change = {
       patch,
       base,
+      overtakes,
+      landed: false,
       controls: [...new Set([...changed, ...carried])],
       phase: 'saving',
       delivery: new Delivery(
@@ -103,13 +118,17 @@ export class SettingsSync {
   absorb(snapshot: Snapshot, heldWhenAsked?: Snapshot | null): void {
     const held = this.confirmed.value;
     if (supersedes(snapshot, held === heldWhenAsked ? null : held, this.binding)) {
+      for (const change of this.changes.values()) {
+        const { patch, base, overtakes } = change;
+        change.landed ||= !overtakes && !holds(base, patch) && holds(snapshot, patch);
+      }
       this.confirmed.set(snapshot);
       this.publish();
     }
   }
 
   hear(ack: Ack): void {
-    const change = [...this.changes.values()].find(({ delivery }) => delivery.id === ack.id);
+    const change = [...this.changes.values()].find(({ delivery }) => delivery.wrote(ack.id));
     this.absorb(ack.snapshot, change?.base);
     change?.delivery.hear(ack);
   }
@@ -126,8 +145,9 @@ export class SettingsSync {
   setInBackground(inBackground: boolean): void {
     this.inBackground = inBackground;
     for (const change of inBackground ? [] : this.changes.values()) {
-      if (change.phase === 'saving' && change.delivery.pastDeadline) {
-        this.countDown(change, RESUME_GRACE_MS, () => this.timeUp(change));
+      if (change.phase === 'saving' && !change.delivery.outcome) {
+        const wait = Math.max(this.untilRollback(change), RESUME_GRACE_MS);
+        this.countDown(change, wait, () => this.timeUp(change));
         change.delivery.pursue();
       }
     }
@@ -153,19 +173,26 @@ export class SettingsSync {
   }
 
   private settle(field: Field, change: Change): void {
-    const { outcome, tappedAt } = change.delivery;
-    const untilRollback = tappedAt + ROLLBACK_MS - this.ports.clock.now();
+    const outcome = change.delivery.outcome as Outcome;
+    // The robot never saw what the backend turned away, so it would still take the earlier change.
+    const waits = outcome === 'no_answer' || (change.overtakes && TURNED_AWAY.includes(outcome));
     if (outcome === 'applied') {
       change.phase = 'saved';
       this.countDown(change, SAVED_SHOWN_MS, () => {
         this.drop(field);
         this.publish();
       });
-    } else if (outcome !== 'no_answer' || untilRollback <= 0) {
+    } else if (waits && this.untilRollback(change) > 0) {
+      this.countDown(change, this.untilRollback(change), () => this.timeUp(change));
+    } else {
       change.cancelTimer?.();
       change.phase = 'rolledBack';
     }
     this.publish();
+  }
+
+  private untilRollback({ delivery }: Change): number {
+    return delivery.tappedAt + ROLLBACK_MS - this.ports.clock.now();
   }
 
   private timeUp(change: Change): void {
@@ -187,13 +214,14 @@ export class SettingsSync {
     this.changes.delete(field);
   }
 
-  private stateOf({ phase, patch, base }: Change, confirmed: Snapshot): SaveState | undefined {
-    const holds = keysOf(patch).every(key => patch[key] === confirmed[key]);
+  private stateOf(change: Change, confirmed: Snapshot): SaveState | undefined {
+    const { phase, patch, base, landed } = change;
+    const held = holds(confirmed, patch);
     if (phase === 'rolledBack') {
       // The robot has the value after all: no error, but without its acknowledgement no "Saved".
-      return holds && confirmed.revision > base.revision ? undefined : 'failed';
+      return landed || (held && confirmed.revision > base.revision) ? undefined : 'failed';
     }
-    return phase === 'saving' || holds ? phase : undefined;
+    return phase === 'saving' || held ? phase : undefined;
   }
 
   private publish(): void {
