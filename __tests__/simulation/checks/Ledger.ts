@@ -1,0 +1,97 @@
+/** The truth: what the robot wrote to its flash, on which command, and what it then claimed. */
+import type { Ack } from '../../../protocol/commands';
+import type { Settings } from '../../../protocol/settings';
+import type { Memory } from '../../../standin/robot/memory';
+import type { World } from '../world/World';
+import { agree, laterTaps, valueOf, type Tap } from './Tap';
+
+type Message = { type: string; id?: string };
+
+export class Ledger {
+  /** By revision. */
+  readonly history: Settings[];
+  readonly tapsById = new Map<string, Tap>();
+  boot = 0;
+  taps = 0;
+  /** Once the backend has taken a false snapshot, a phone can hold what the robot never did. */
+  forged = false;
+  private readonly arrived = new Set<string>();
+  private readonly storedIds = new Set<string>();
+  private cause?: string;
+
+  constructor(
+    private readonly world: World,
+    first: Memory,
+  ) {
+    this.history = [first.settings];
+  }
+
+  get revision(): number {
+    return this.history.length - 1;
+  }
+
+  /** Real ids are random, and a replay's trace must not be. */
+  nameOf(id: string): string {
+    const tap = this.tapsById.get(id);
+    return tap ? `${tap.name}${"'".repeat(tap.ids.indexOf(id))}` : 'a recheck';
+  }
+
+  /** Whatever the robot stores during `deliver` is this message's doing. */
+  receiving({ type, id = '' }: Message, deliver: () => void): void {
+    this.cause = type === 'set' ? id : undefined;
+    deliver();
+    this.cause = undefined;
+  }
+
+  sending(message: Message): void {
+    if (message.type !== 'ack') {
+      return;
+    }
+    const { id, result, snapshot } = message as Ack;
+    this.world.trace('robot', () => `answers ${this.nameOf(id)}: ${result}`);
+    if (result === 'applied' && !(this.storedIds.has(id) && snapshot.revision <= this.revision)) {
+      this.world.violate(2, `the robot acknowledged ${this.nameOf(id)} before storing it`);
+    }
+    if (id === this.cause) {
+      this.countArrival(id);
+    }
+  }
+
+  saved({ boot, revision, settings }: Memory): void {
+    const { world, cause = '' } = this;
+    this.boot = boot;
+    if (revision === this.revision && settings === this.history[revision]) {
+      return;
+    }
+    const tap = this.tapsById.get(cause);
+    if (!tap || revision !== this.revision + 1 || !agree(tap.control, tap.patch, settings)) {
+      return world.violate(6, `the robot stored a revision ${revision} that nobody asked for`);
+    }
+    const { name, control } = tap;
+    world.trace('robot', () => `stores ${valueOf(control, settings)} as revision ${revision}`);
+    const later = laterTaps(tap);
+    // A rollback also takes back the changes that were in flight under it.
+    if ([tap, ...later].some(({ ending }) => ending === 'rolledBack')) {
+      world.violate(4, `the robot stored ${name} after the control was rolled back`);
+    } else if (later.some(({ storedInBoot }) => storedInBoot !== undefined)) {
+      world.violate(6, `the robot stored ${name} over a newer change from the same phone`);
+    }
+    this.history.push(settings);
+    this.storedIds.add(cause);
+    tap.storedInBoot ??= boot;
+  }
+
+  private countArrival(id: string): void {
+    const tap = this.tapsById.get(id) as Tap;
+    if (this.arrived.has(id)) {
+      return this.world.count('command reached the robot twice');
+    }
+    this.arrived.add(id);
+    if (tap.ending === 'rolledBack') {
+      this.world.count('command reached the robot after its rollback');
+    }
+    if (laterTaps(tap).some(({ storedInBoot }) => storedInBoot !== undefined)) {
+      this.world.count('command reached the robot after a newer one');
+    }
+  }
+}

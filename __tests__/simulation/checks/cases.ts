@@ -1,0 +1,46 @@
+/** What a run must have met, or it has proved nothing. */
+export const CASES = [
+  'tap',
+  'tap over a change in flight',
+  'tap on Retry',
+  'language forced another voice',
+  'bluetooth: command sent',
+  'bluetooth: message lost',
+  'bluetooth: message repeated',
+  'internet: command sent',
+  'internet: message lost',
+  'internet: message repeated',
+  'socket left half-open',
+  'command sent over both links',
+  'command rewritten',
+  'command reached the robot twice',
+  'command reached the robot after a newer one',
+  'command reached the robot after its rollback',
+  'stale snapshot reached a phone',
+  'saved',
+  'rolled back on silence',
+  'rolled back on a refusal',
+  'refused: expired',
+  'refused: wrong_boot',
+  'refused: superseded',
+  'refused: invalid',
+  'refused: rate_limited',
+  'error withdrawn',
+  'resumed with a change in flight',
+  'snapshot uploaded',
+  'false snapshot accepted by the backend',
+  'app restart from the cache',
+  'app restart with no cache',
+  'robot restart',
+  'backend crash',
+  'backend crash lost a snapshot',
+  'agreed with every link up',
+  'agreed over Wi-Fi alone',
+  'agreed over Bluetooth alone',
+  'agreed through one phone',
+] as const;
+
+export type Case = (typeof CASES)[number];
+export type Tally = Record<Case, number>;
+
+export const emptyTally = (): Tally => Object.fromEntries(CASES.map(name => [name, 0])) as Tally;
