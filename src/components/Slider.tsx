@@ -71,7 +71,7 @@ export function Slider({
   const tap = Gesture.Tap()
     .maxDistance(DRAG_SLOP * 2)
     .maxDuration(10_000)
-    .onEnd(release);
+    .onEnd(({ x }, completed) => completed && onChange(valueAt(x)));
   pan.withTestId(`${testID}-drag`).runOnJS(true).enabled(!disabled);
   tap.withTestId(`${testID}-tap`).runOnJS(true).enabled(!disabled);
 
