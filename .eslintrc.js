@@ -48,6 +48,7 @@ module.exports = {
   ignorePatterns: ['dist'],
   env: { es2021: true },
   rules: {
+    'react/no-unstable-nested-components': ['error', { propNamePattern: 'render*' }],
     '@typescript-eslint/no-unused-vars': [
       'error',
       { argsIgnorePattern: '^_', ignoreRestSiblings: true },
@@ -63,6 +64,7 @@ module.exports = {
     restrict(['server/**', 'standin/**'], [folders(['src', 'preview'], 'That is the app.')]),
     { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     { files: ['*.js', '__tests__/**'], env: { node: true } },
+    { files: ['__tests__/**'], rules: { 'no-bitwise': 'off' } },
     { files: ['preview/**', '*.web.ts'], env: { browser: true } },
     {
       files: ['App.tsx', '{src,protocol,server,standin,preview}/**/*.{ts,tsx}'],

@@ -112,7 +112,13 @@ describe('the live socket', () => {
     ['no token', () => ({ type: 'ping' })],
     ['an empty token', () => ({ type: 'auth', token: '' })],
     ['a made-up token', () => ({ type: 'auth', token: randomHex(32) })],
-    ['an expired token', () => (later(91 * 86_400_000), { type: 'auth', token: ada.token })],
+    [
+      'an expired token',
+      () => {
+        later(91 * 86_400_000);
+        return { type: 'auth', token: ada.token };
+      },
+    ],
   ])('closes on %s, having said nothing', async (_, message) => {
     const live = await openSocket(`${world.url}/live`);
     live.send(message());

@@ -18,7 +18,10 @@ const device = async () => (await ada.call('GET', '/devices')).body[0];
 
 async function update() {
   const job = (await start()).body;
-  await until(async () => (await skip(150), !isRunning(await read(job))));
+  await until(async () => {
+    await skip(150);
+    return !isRunning(await read(job));
+  });
   return read(job);
 }
 
@@ -121,7 +124,10 @@ describe("in the robot's place", () => {
 
   test('a job that stops advancing fails, and is done if the robot returns updated', async () => {
     const job = (await start()).body;
-    const idle = async () => (later(90_000), skip(10_000));
+    const idle = () => {
+      later(90_000);
+      return skip(10_000);
+    };
     await idle();
     await progress(job, 10);
     await idle();

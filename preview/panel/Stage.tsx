@@ -51,7 +51,7 @@ export function Stage({ robot, bench }: RobotProps): ReactElement {
 
   return (
     <section className="card stage" aria-label="The robot">
-      <div className="figure" style={{ opacity: powered ? 1 : 0.4 }}>
+      <div className={powered ? undefined : 'off'}>
         <RobotFigure size={200} face={face} dance={dance?.motion} animated={!still} />
       </div>
       <div className="beside">

@@ -205,3 +205,6 @@ dd {
   background-color: var(--primary);
   background-position: right;
 }
+.off {
+  opacity: 0.4;
+}

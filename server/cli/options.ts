@@ -23,9 +23,9 @@ export const wholeNumber =
     return Number(typed);
   };
 
-export async function withDatabase(file: string, use: (db: Db) => Promise<void>): Promise<void> {
+export async function withDatabase(file: string, work: (db: Db) => Promise<void>): Promise<void> {
   const db = await openDatabase(file);
-  await use(db).finally(() => db.destroy());
+  await work(db).finally(() => db.destroy());
 }
 
 /** A mistyped path would otherwise become a new, empty database. */

@@ -23,7 +23,7 @@ function Controlled({ robot }: { robot: RobotSession }): ReactElement {
       faceId={value}
       disabled={disabled}
       onFace={idleFaceId => robot.settings.change({ idleFaceId })}
-      playButton={(danceId, button) => (
+      renderPlay={(danceId, button) => (
         <ActionButton {...button} robot={robot} action={{ name: 'dance', danceId }} />
       )}
       header={
@@ -55,7 +55,7 @@ function Browsed(): ReactElement {
     <>
       <Gallery
         onFace={ask}
-        playButton={(_, button) => <Button {...button} kind="secondary" onPress={ask} />}
+        renderPlay={(_, button) => <Button {...button} kind="secondary" onPress={ask} />}
         header={<CardHeading title={t('setting.idleFaceId')} description={t('faces.lead')} />}
         footer={
           <Card title={t('setting.danceToMusic')}>

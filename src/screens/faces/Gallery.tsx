@@ -21,7 +21,7 @@ type Props = {
   faceId?: string;
   disabled?: boolean;
   onFace: (faceId: string) => void;
-  playButton: (
+  renderPlay: (
     danceId: string,
     button: { label: string; spoken: string; testID: string },
   ) => ReactNode;
@@ -50,7 +50,7 @@ export function Gallery({
   faceId,
   disabled,
   onFace,
-  playButton,
+  renderPlay,
   header,
   footer,
 }: Props): ReactElement {
@@ -107,7 +107,7 @@ export function Gallery({
           />
           <AppText style={layout.shrink}>{name}</AppText>
         </View>
-        {playButton(dance.id, {
+        {renderPlay(dance.id, {
           label: t('faces.play'),
           spoken: t('faces.playDance', { dance: name }),
           testID: `dance-play-${dance.id}`,
