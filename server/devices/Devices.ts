@@ -19,7 +19,7 @@ export class Devices {
 
   async list(ownerId: string): Promise<Device[]> {
     const { db } = this;
-    await this.facts.flush();
+    await this.facts.flushOwnedBy(ownerId);
     const owned = db.selectFrom('devices').where('ownerId', '=', ownerId);
     const [rows, fitted, jobs, release] = await Promise.all([
       owned.selectAll().orderBy('boundAt').execute(),
@@ -69,7 +69,7 @@ export class Devices {
   }
 
   async settings(ownerId: string, id: string): Promise<StoredSettings> {
-    await this.facts.flush();
+    await this.facts.flushOwnedBy(ownerId);
     const row = await this.db
       .selectFrom('devices')
       .select(['settings', 'settingsUpdatedAt'])

@@ -1,7 +1,8 @@
 /**
- * Batches what robots report into one write a second, which keeps the disk out of the command
+ * Batches what robots report and writes it once a second, which keeps the disk out of the command
  * path. A crash loses at most that second, and the robot says it all again when it reconnects.
  */
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { every, systemClock, type Cancel } from '../../protocol/clock';
 import { oneAtATime } from '../../protocol/oneAtATime';
@@ -9,7 +10,8 @@ import { isoTime, type Db } from '../db/tables';
 import type { RobotFacts } from '../relay/ports';
 
 const FLUSH_MS = 1000;
-const ROWS_PER_STATEMENT = 500;
+// A write blocks the process, so it is kept short and commands pass between two.
+const ROWS_PER_STATEMENT = 40;
 
 const json = (value: object | undefined): string | null => (value ? JSON.stringify(value) : null);
 
@@ -22,7 +24,12 @@ export class FactBuffer {
     private readonly db: Db,
     onError: (error: unknown) => void,
   ) {
-    this.stop = every(systemClock, FLUSH_MS, () => this.flush().catch(onError));
+    let flushing: Promise<unknown> | undefined;
+    this.stop = every(systemClock, FLUSH_MS, () => {
+      flushing ??= this.flush()
+        .catch(onError)
+        .finally(() => (flushing = undefined));
+    });
   }
 
   keep(deviceId: string, facts: RobotFacts): void {
@@ -30,14 +37,31 @@ export class FactBuffer {
   }
 
   /** Resolves once everything kept so far is in the database. */
-  flush(): Promise<void> {
-    return this.inTurn(() => this.writeWaiting());
+  async flush(): Promise<void> {
+    const ids = [...this.waiting.keys()];
+    for (let start = 0; start < ids.length; start += ROWS_PER_STATEMENT) {
+      await this.write(ids.slice(start, start + ROWS_PER_STATEMENT));
+      await nextTurn();
+    }
   }
 
-  private async writeWaiting(): Promise<void> {
-    const batch = [...this.waiting];
-    for (let start = 0; start < batch.length; start += ROWS_PER_STATEMENT) {
-      const part = batch.slice(start, start + ROWS_PER_STATEMENT);
+  /** Brings one account's rows up to date before a read, without waiting for everyone else's. */
+  async flushOwnedBy(ownerId: string): Promise<void> {
+    if (this.waiting.size > 0) {
+      const owned = this.db.selectFrom('devices').select('id').where('ownerId', '=', ownerId);
+      await this.write((await owned.execute()).map(({ id }) => id));
+    }
+  }
+
+  private write(ids: string[]): Promise<void> {
+    return this.inTurn(async () => {
+      const part = ids.flatMap(id => {
+        const facts = this.waiting.get(id);
+        return facts ? [[id, facts] as const] : [];
+      });
+      if (part.length === 0) {
+        return;
+      }
       const rows = part.map(
         ([id, { settings, capabilities, firmwareVersion, lastSeenAt }]) =>
           sql`(${id}, ${json(settings)}, ${json(capabilities)}, ${firmwareVersion ?? null}, ${lastSeenAt ?? null})`,
@@ -56,6 +80,6 @@ export class FactBuffer {
         from fact where fact.id = devices.id`.execute(this.db.withoutPlugins());
       // Facts that were replaced during the write, or that a failed write left, wait for the next.
       part.forEach(([id, facts]) => this.waiting.get(id) === facts && this.waiting.delete(id));
-    }
+    });
   }
 }

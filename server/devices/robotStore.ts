@@ -53,7 +53,7 @@ export function robotStore(db: Db, facts: FactBuffer): RobotStore {
     keep: (deviceId, kept) => facts.keep(deviceId, kept),
 
     devicesOf: async ownerId => {
-      await facts.flush();
+      await facts.flushOwnedBy(ownerId);
       const rows = await db
         .selectFrom('devices')
         .select(['id', 'ownerId', 'binding', 'settings', 'lastSeenAt'])
