@@ -141,9 +141,10 @@ export const en = {
     change: 'Change Wi-Fi',
     changeLead:
       'Keep the phone near the robot. If the new network fails, the robot stays on its old one.',
-    inRange: 'Networks that the robot sees',
+    inRange: 'Networks in range',
     scanning: 'Asking the robot…',
     noNetworks: 'None so far. You can still type a name below.',
+    showAll: 'Show all {{n}}',
     refresh: 'Look again',
     secured: 'Needs a password',
     unsecured: 'Open',

@@ -142,6 +142,7 @@ export const zh: typeof en = {
     inRange: '机器人搜索到的网络',
     scanning: '正在询问机器人…',
     noNetworks: '暂未发现。你仍可在下方输入名称。',
+    showAll: '显示全部 {{n}} 个',
     refresh: '重新搜索',
     secured: '需要密码',
     unsecured: '开放网络',

@@ -72,6 +72,18 @@ test('an open network from the list needs no password', async () => {
   expect(robot.wifi.joined).toEqual({ ssid: 'Cafe', password: null });
 });
 
+test('a long list of networks shows the strongest, and the rest on request', async () => {
+  const neighbours = Array.from({ length: 20 }, (_, n) => ({
+    ssid: `Flat ${n}`,
+    password: 'not-ours',
+  }));
+  await atWifiStep({ networks: [...neighbours, GARAGE] });
+  await expectShown('network-Flat 0');
+  expect(shows('network-Garage')).toBe(false);
+  await tap('wifi-show-all', 'network-Garage');
+  expect(typedIn('wifi-ssid')).toBe('Garage');
+});
+
 test('a straight apostrophe is sent as typed, and the curly near match is offered', async () => {
   const robot = await atWifiStep({ networks: [HOTSPOT] });
   await joinWifi(HOTSPOT.password, "Car's Phone");

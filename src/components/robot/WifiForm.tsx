@@ -12,13 +12,12 @@ import {
 } from '../../robot/setup/wifiDraft';
 import type { WifiSetup } from '../../robot/setup/WifiSetup';
 import { useCell } from '../../state/useCell';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Notice, ProblemNotice } from '../Notice';
-import { RadioGroup } from '../RadioGroup';
 import { TextField } from '../TextField';
 import { ToggleRow } from '../ToggleRow';
+import { NetworkList } from './NetworkList';
 
 type Props = {
   setup: WifiSetup;
@@ -38,7 +37,7 @@ const VERBATIM = {
 
 export function WifiForm({ setup, draft, onDraft, onJoin, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const { networks, scanning, joining, problem } = useCell(setup.state);
+  const { networks, joining, problem } = useCell(setup.state);
   const [invalid, setInvalid] = useState<DraftProblem | null>(null);
   const [revealed, setRevealed] = useState(false);
   const suggestion = nearMatch(draft.ssid, networks);
@@ -70,36 +69,7 @@ export function WifiForm({ setup, draft, onDraft, onJoin, children }: Props): Re
 
   return (
     <>
-      <Card
-        title={t('wifi.inRange')}
-        badge={
-          <Button
-            kind="plain"
-            icon="refresh"
-            spoken={t('wifi.refresh')}
-            busy={scanning}
-            disabled={joining}
-            onPress={() => setup.scan()}
-            testID="wifi-refresh"
-          />
-        }
-      >
-        {networks.length === 0 ? (
-          <AppText kind="description">{t(scanning ? 'wifi.scanning' : 'wifi.noNetworks')}</AppText>
-        ) : (
-          <RadioGroup
-            id="network"
-            label={t('wifi.inRange')}
-            choices={networks.map(({ ssid, secured }) => ({
-              value: ssid,
-              label: ssid,
-              hint: t(secured ? 'wifi.secured' : 'wifi.unsecured'),
-            }))}
-            value={draft.ssid}
-            onChange={pick}
-          />
-        )}
-      </Card>
+      <NetworkList setup={setup} chosen={draft.ssid} onPick={pick} />
       <Card>
         <TextField {...field('ssid')} />
         {suggestion && (

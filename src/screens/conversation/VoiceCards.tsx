@@ -90,7 +90,10 @@ export function VoiceCards({ robot }: { robot: RobotSession }): ReactElement | n
           }))}
           value={voiceId}
           disabled={disabled}
-          onChange={chosen => robot.settings.change({ voiceId: chosen, language })}
+          onChange={chosen => {
+            robot.settings.change({ voiceId: chosen, language });
+            setForced(undefined);
+          }}
         />
       </SettingCard>
     </>

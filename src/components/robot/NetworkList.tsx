@@ -1,0 +1,60 @@
+/** The networks that the robot sees, strongest first. */
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { WifiSetup } from '../../robot/setup/WifiSetup';
+import { useCell } from '../../state/useCell';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { RadioGroup } from '../RadioGroup';
+
+type Props = { setup: WifiSetup; chosen: string; onPick: (ssid: string) => void };
+
+// More would push the password field off the screen.
+const SHOWN_AT_FIRST = 5;
+
+export function NetworkList({ setup, chosen, onPick }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { networks, scanning, joining } = useCell(setup.state);
+  const [showAll, setShowAll] = useState(false);
+  const shown = showAll ? networks : networks.slice(0, SHOWN_AT_FIRST);
+  const whyEmpty = t(scanning ? 'wifi.scanning' : 'wifi.noNetworks');
+  return (
+    <Card
+      title={t('wifi.inRange')}
+      description={networks.length === 0 ? whyEmpty : undefined}
+      badge={
+        <Button
+          kind="plain"
+          icon="refresh"
+          spoken={t('wifi.refresh')}
+          busy={scanning}
+          disabled={joining}
+          onPress={() => setup.scan()}
+          testID="wifi-refresh"
+        />
+      }
+    >
+      {networks.length > 0 && (
+        <RadioGroup
+          id="network"
+          label={t('wifi.inRange')}
+          choices={shown.map(({ ssid, secured }) => ({
+            value: ssid,
+            label: ssid,
+            hint: t(secured ? 'wifi.secured' : 'wifi.unsecured'),
+          }))}
+          value={chosen}
+          onChange={onPick}
+        />
+      )}
+      {shown.length < networks.length && (
+        <Button
+          kind="secondary"
+          label={t('wifi.showAll', { n: networks.length })}
+          onPress={() => setShowAll(true)}
+          testID="wifi-show-all"
+        />
+      )}
+    </Card>
+  );
+}
