@@ -1,15 +1,18 @@
 /** The preview phone's system settings. The panel changes them, and the app's page reads them. */
+import * as v from 'valibot';
+import { parseJson } from '../protocol/fields';
 
-export type PhoneSettings = { bluetoothAllowed: boolean; bluetoothOn: boolean; largeText: boolean };
+const PhoneSettings = v.object({
+  bluetoothAllowed: v.optional(v.boolean(), true),
+  bluetoothOn: v.optional(v.boolean(), true),
+  largeText: v.optional(v.boolean(), false),
+});
+export type PhoneSettings = v.InferOutput<typeof PhoneSettings>;
 
 const KEY = 'preview-phone';
 
-export const phoneSettings = (): PhoneSettings => ({
-  bluetoothAllowed: true,
-  bluetoothOn: true,
-  largeText: false,
-  ...JSON.parse(localStorage.getItem(KEY) ?? '{}'),
-});
+export const phoneSettings = (): PhoneSettings =>
+  parseJson(PhoneSettings, localStorage.getItem(KEY) ?? '') ?? v.getDefaults(PhoneSettings);
 
 export function changePhoneSettings(change: Partial<PhoneSettings>): void {
   localStorage.setItem(KEY, JSON.stringify({ ...phoneSettings(), ...change }));

@@ -19,7 +19,7 @@ function sharedProblems(env) {
   // The text is inlined as it stands, so it must be right without the parser's repairs.
   if (!/^https:\/\/[^/\s]\S*$/.test(url) || !URL.canParse(url)) {
     problems.push(
-      "Set SMART_COMPANION_URL to the backend's https:// address, such as https://robots.example.com/api.",
+      "Set SMART_COMPANION_URL to the backend's https:// address, such as https://robots.example.com.",
     );
   }
   if (!/^[1-9]\d{0,8}$/.test(env.SMART_COMPANION_BUILD_NUMBER || '1')) {

@@ -31,6 +31,10 @@ export class Toasts {
     this.show({ key: 'news', kind: 'news', robotName, news });
   }
 
+  withdrawNews(): void {
+    this.withdraw('news');
+  }
+
   has(key: string): boolean {
     return this.queue.value.some(toast => toast.key === key);
   }

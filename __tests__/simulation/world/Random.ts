@@ -1,5 +1,3 @@
-/* eslint-disable no-bitwise -- a generator is bit arithmetic */
-
 /** Mulberry32: the same seed gives the same schedule on every machine. */
 export class Random {
   private state: number;

@@ -73,9 +73,10 @@ export class Pairing {
 
   search(permission: 'ask' | 'check' = 'ask'): void {
     this.disconnect();
+    this.state.update({ sightings: [], serial: null });
     this.run('permission', async signal => {
       await this.ports.radio.require(permission, signal);
-      this.state.update({ step: 'scan', sightings: [], serial: null });
+      this.state.update({ step: 'scan' });
       await this.ports.radio.scan({ ms: SCAN_MS, signal, onSighting: seen => this.sighted(seen) });
       if (this.state.value.sightings.length === 0) {
         throw new Problem('nothing_found');

@@ -30,7 +30,7 @@ function Steps({ pairing }: { pairing: Pairing }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { toasts } = useAccount();
-  const { step, serial, device } = useCell(pairing.state);
+  const { step, serial, device, problem } = useCell(pairing.state);
   const wifiProblem = useCell(pairing.wifi.state).problem;
   // Kept here, so that it is still there if setup has to go back a step.
   const [draft, setDraft] = useState(BLANK_DRAFT);
@@ -50,7 +50,7 @@ function Steps({ pairing }: { pairing: Pairing }): ReactElement | null {
     return null;
   }
   const number = STEPS.indexOf(step) + 1;
-  const lead = step === 'wifi' || step === 'bind' ? undefined : t(`add.${step}Lead`);
+  const lead = problem || step === 'wifi' || step === 'bind' ? undefined : t(`add.${step}Lead`);
   const cancel = step !== 'name' && (
     <Button
       kind="plain"

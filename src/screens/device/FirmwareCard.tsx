@@ -48,7 +48,7 @@ function Progress({ job }: { job: FirmwareJob }): ReactElement {
 
 export function FirmwareCard({ robot }: { robot: RobotSession }): ReactElement {
   const { t } = useTranslation();
-  const { firmware, roster } = useAccount();
+  const { firmware, roster, toasts } = useAccount();
   const { update: published, firmwareJob } = useCell(robot.device);
   const version = useFirmwareVersion(robot);
   const blockers = updateBlockers(useCell(robot.link), useCell(robot.status)?.batteryPct);
@@ -90,7 +90,11 @@ export function FirmwareCard({ robot }: { robot: RobotSession }): ReactElement {
           label={t(job?.state === 'failed' ? 'common.retry' : 'firmware.update')}
           busy={starting}
           disabled={blockers.length > 0}
-          onPress={() => run(true, () => firmware.start(robot.id))}
+          onPress={() => {
+            // Word of the last try's failure would read as this one's.
+            toasts.withdrawNews();
+            run(true, () => firmware.start(robot.id));
+          }}
           testID="firmware-update"
         />
       )}
