@@ -17,7 +17,7 @@ const GUISES: Record<string, PhoneOptions> = {
   'large-text': { viewport: SMALL, settings: { largeText: true } },
 };
 
-const IN_README = ['light/home', 'light/conversation', 'dark/faces', 'dark/rollback'];
+const IN_README = ['light/home', 'light/conversation', 'dark/rollback', 'dark/faces'];
 
 async function main(all: boolean): Promise<void> {
   const browser = await launchChromium();
@@ -44,7 +44,11 @@ async function main(all: boolean): Promise<void> {
         await phone.page.setViewportSize({ width: 1200, height: 860 });
         await phone.page.goto(demo.url);
         await phone.page.frameLocator('iframe').getByTestId('robot-choice').first().click();
-        await phone.page.frameLocator('iframe').getByText('Wi-Fi').waitFor();
+        await phone.page
+          .frameLocator('iframe')
+          .getByTestId('home-link')
+          .getByText('Wi-Fi')
+          .waitFor();
         if (all) {
           await phone.page.screenshot({ path: `${folder}/${guise}-panel.png` });
         }

@@ -8,9 +8,9 @@ export function launchChromium(): Promise<Browser> {
     .flatMap(folder =>
       ['chromium', 'chromium-browser', 'google-chrome'].map(name => join(folder, name)),
     );
-  const executablePath = process.env.CHROMIUM ?? candidates.find(existsSync);
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {
-    throw new Error('Install Chromium, or set CHROMIUM to its path.');
+    throw new Error('Install Chromium, or set CHROMIUM_PATH to its path.');
   }
   return chromium.launch({ executablePath, args: ['--disable-quic'] });
 }
