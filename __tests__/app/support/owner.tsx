@@ -29,13 +29,22 @@ export async function relaunch() {
   launch();
 }
 
+/** `getByTestId` prints the whole tree when it fails, which is too slow to retry. */
+function element(testId) {
+  const found = screen.queryByTestId(testId);
+  if (!found) {
+    throw new Error(`Nothing on screen has the test id ${testId}`);
+  }
+  return found;
+}
+
 const textOf = node => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 
-export const textIn = testId => textOf(screen.getByTestId(testId));
+export const textIn = testId => textOf(element(testId));
 export const shows = testId => screen.queryAllByTestId(testId).length > 0;
-export const stateOf = testId => screen.getByTestId(testId).props.accessibilityState;
-export const typedIn = testId => screen.getByTestId(testId).props.value;
-export const sliderValue = testId => screen.getByTestId(testId).props['aria-valuenow'];
+export const stateOf = testId => element(testId).props.accessibilityState;
+export const typedIn = testId => element(testId).props.value;
+export const sliderValue = testId => element(testId).props['aria-valuenow'];
 
 export const expectShown = (testId, text = '') =>
   eventually(() => expect(textIn(testId)).toMatch(text));
@@ -47,19 +56,20 @@ export const expectSlider = (testId, value) =>
 /** Waits for each control to be there and enabled. */
 export async function tap(...testIds) {
   for (const testId of testIds) {
-    await eventually(() => expect(stateOf(testId)?.disabled).toBeFalsy());
-    fireEvent.press(screen.getByTestId(testId));
+    // Asks the control itself, which takes touches an effect later than it looks enabled.
+    await eventually(() => expect(element(testId).props.onStartShouldSetResponder()).toBe(true));
+    fireEvent.press(element(testId));
   }
 }
 
 export async function type(testId, text) {
   await expectShown(testId);
-  fireEvent.changeText(screen.getByTestId(testId), text);
+  fireEvent.changeText(element(testId), text);
 }
 
 /** Moves a finger through these shares of a slider's track, and lifts it at the last. */
 export function slide(testId, ...shares) {
-  fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout: { width: 126 } } });
+  fireEvent(element(testId), 'layout', { nativeEvent: { layout: { width: 126 } } });
   const points = shares.map(share => ({ x: 13 + 100 * share }));
   gesture(`${testId}-${points.length > 1 ? 'drag' : 'tap'}`, points);
 }
@@ -87,7 +97,7 @@ export async function start(account = 'owner') {
 export async function pressRow(testId, text) {
   const row = await eventually(() => {
     const found = screen
-      .getAllByTestId(testId)
+      .queryAllByTestId(testId)
       .find(node => within(node).queryByText(text, { exact: false }));
     expect(found).toBeDefined();
     return found;

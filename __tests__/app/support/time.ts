@@ -21,12 +21,12 @@ export async function elapse(ms) {
 
 /** Retries an assertion until it holds. Unlike `waitFor`, it does not wind the clock. */
 export async function eventually(check) {
-  const givesUpAt = jest.getRealSystemTime() + 15_000;
-  for (;;) {
+  // Counts tries, not time: a busy machine can stall for long between two.
+  for (let tries = 1; ; tries += 1) {
     try {
       return await check();
     } catch (error) {
-      if (jest.getRealSystemTime() > givesUpAt) {
+      if (tries === 1200) {
         throw error;
       }
       await realPause(10);
