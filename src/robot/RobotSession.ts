@@ -11,13 +11,13 @@ import {
   type Stamp,
 } from '../../protocol/commands';
 import { Millis } from '../../protocol/fields';
-import { randomHex } from '../../protocol/keys';
 import { ROLLBACK_MS } from '../../protocol/limits';
 import { RobotStatus, type Device, type DeviceStatus, type Link } from '../../protocol/records';
 import { Capabilities, Snapshot } from '../../protocol/settings';
 import type { Presence } from '../../protocol/sockets';
 import { Cell, dataCell } from '../utils/Cell';
 import { codeOf, ignore, Problem, type ProblemCode } from '../utils/problem';
+import { requestId } from './requestId';
 import { Delivery, TURNED_AWAY, type Outcome, type Send } from './settings/Delivery';
 import { RobotClock } from './settings/RobotClock';
 import { SettingsSync } from './settings/SettingsSync';
@@ -102,9 +102,9 @@ export class RobotSession {
 
   hearRecord(device: Device): void {
     this.device.set(device);
-    this.capabilities.set(
-      this.bluetooth ? this.capabilities.value : (device.capabilities ?? this.capabilities.value),
-    );
+    if (device.capabilities && !this.bluetooth) {
+      this.capabilities.set(device.capabilities);
+    }
     this.seenAt(device.lastSeenAt);
     this.absorb(device.settings);
   }
@@ -198,7 +198,7 @@ export class RobotSession {
       return false;
     }
     this.robotClock.observe(message, this.ports.clock.now() - ageMs);
-    this.lastSeenAt.set(Math.max(this.lastSeenAt.value ?? 0, Date.now() - ageMs));
+    this.seenAt(Date.now() - ageMs);
     return true;
   }
 
@@ -219,7 +219,7 @@ export class RobotSession {
   private recheck(): void {
     const held = this.settings.confirmed.value;
     this.ports
-      .relay({ type: 'query', id: randomHex(4) })
+      .relay({ type: 'query', id: requestId() })
       .then(ack => this.settings.absorb(ack.snapshot, held), ignore);
   }
 
@@ -236,9 +236,9 @@ export class RobotSession {
     this.status.set(status && { ...status, deviceId: this.id, link: this.link.value });
   }
 
-  private seenAt(time: string | null | undefined): void {
+  private seenAt(time: number | string | null | undefined): void {
     if (time) {
-      this.lastSeenAt.set(Math.max(this.lastSeenAt.value ?? 0, Date.parse(time)));
+      this.lastSeenAt.set(Math.max(this.lastSeenAt.value ?? 0, new Date(time).getTime()));
     }
   }
 

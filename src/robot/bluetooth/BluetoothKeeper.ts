@@ -5,9 +5,10 @@ import { ROLLBACK_MS } from '../../../protocol/limits';
 import { Cell } from '../../utils/Cell';
 import { codeOf, ignore, Problem, type ProblemCode } from '../../utils/problem';
 import { onAbort, pause, stopIfAborted, until } from '../../utils/waiting';
+import { requestId } from '../requestId';
 import type { RobotSession } from '../RobotSession';
 import type { Connection } from './Connection';
-import { greet, requestId, unlock, type Greeted } from './handshake';
+import { greet, unlock, type Greeted } from './handshake';
 import type { Radio } from './Radio';
 
 export type Target = { robot: RobotSession; key: string };

@@ -4,6 +4,7 @@ import { phoneAnswer, randomHex, robotAnswer, sameSecret } from '../../../protoc
 import { PROTOCOL_VERSION } from '../../../protocol/limits';
 import { codeOf, Problem } from '../../utils/problem';
 import { onAbort } from '../../utils/waiting';
+import { requestId } from '../requestId';
 import type { Connection } from './Connection';
 import type { Radio } from './Radio';
 
@@ -11,8 +12,6 @@ export type Greeted = { connection: Connection; identity: RobotReply<'identity'>
 
 const HELLO_MS = 1000;
 const HELLO_TRIES = 8;
-
-export const requestId = (): string => randomHex(4);
 
 /** Nothing tells the phone when its subscription is live, so the first request is repeated. */
 async function identify(connection: Connection): Promise<RobotReply<'identity'>> {

@@ -7,10 +7,10 @@ import {
   type Command,
   type Stamp,
 } from '../../../protocol/commands';
-import { randomHex } from '../../../protocol/keys';
 import { DEADLINE_MS, HEARTBEAT_MS } from '../../../protocol/limits';
 import type { Patch } from '../../../protocol/settings';
 import { knownCode, type ProblemCode } from '../../utils/problem';
+import { requestId } from '../requestId';
 
 export type Order = { type: 'set'; patch: Patch } | { type: 'act'; action: Action };
 
@@ -128,7 +128,7 @@ export class Delivery {
     if (!deadline) {
       return undefined;
     }
-    const id = randomHex(4);
+    const id = requestId();
     this.ids.push(id);
     return { ...this.order, id, boot: deadline.boot, deadline: deadline.uptime };
   }

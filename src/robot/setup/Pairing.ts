@@ -10,8 +10,9 @@ import { dataCell } from '../../utils/Cell';
 import { codeOf, Problem, type ProblemCode } from '../../utils/problem';
 import { stopIfAborted } from '../../utils/waiting';
 import type { Connection } from '../bluetooth/Connection';
-import { greet, requestId, type Greeted } from '../bluetooth/handshake';
+import { greet, type Greeted } from '../bluetooth/handshake';
 import type { Radio, Sighting } from '../bluetooth/Radio';
+import { requestId } from '../requestId';
 import { WifiSetup } from './WifiSetup';
 
 export type PairingStep = 'permission' | 'scan' | 'connect' | 'wifi' | 'bind' | 'name' | 'owned';

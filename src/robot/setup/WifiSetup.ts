@@ -6,7 +6,7 @@ import { JOIN_MS } from '../../../protocol/limits';
 import { dataCell } from '../../utils/Cell';
 import { codeOf, Problem, type ProblemCode } from '../../utils/problem';
 import type { Connection } from '../bluetooth/Connection';
-import { requestId } from '../bluetooth/handshake';
+import { requestId } from '../requestId';
 
 export type WifiState = {
   networks: Network[];
