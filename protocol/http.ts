@@ -1,11 +1,11 @@
 /** Bodies and refusals of the backend's HTTP routes. */
 import * as v from 'valibot';
 import { Ticket } from './bluetooth';
-import { Digest, Id, Nonce, Serial, text, Timestamp } from './fields';
-import { nameProblem, supportProblem } from './input';
+import { Counter, Digest, Id, Millis, Nonce, Serial, text, Timestamp } from './fields';
+import { contactProblem, MAX_CONTACT_LENGTH, nameProblem, supportProblem } from './input';
 import { MAX_DEVICES, MAX_NAME_LENGTH, MAX_SUPPORT_LENGTH, MIN_UPDATE_BATTERY_PCT } from './limits';
 import { BodyColor, Device, User } from './records';
-import { Snapshot } from './settings';
+import { Capabilities, Snapshot } from './settings';
 
 /** Each refusal's stable code, with its status and message. */
 export const REFUSALS = {
@@ -18,15 +18,22 @@ export const REFUSALS = {
   already_bound: [409, 'This robot is bound to another account, whose owner must unbind it.'],
   robot_offline: [409, 'The robot is not connected to the backend.'],
   battery_low: [409, `An update needs a battery of ${MIN_UPDATE_BATTERY_PCT}% or more.`],
+  battery_unknown: [409, 'An update needs a battery level, and the robot has not reported one.'],
   not_on_wifi: [409, 'An update needs the robot to be on Wi-Fi.'],
   up_to_date: [409, 'The robot already has the latest firmware.'],
   wrong_binding: [409, 'The snapshot belongs to another binding of this robot.'],
+  job_ended: [410, 'This firmware job has ended, so its image is no longer served.'],
   body_too_large: [413, 'The request body is too large.'],
   unsupported_media_type: [415, 'Send the body as application/json.'],
+  range_not_satisfiable: [416, 'The range lies outside the image.'],
   device_limit: [422, `An account can bind at most ${MAX_DEVICES} robots.`],
   rate_limited: [429, 'Too many requests. Try again shortly.'],
+  support_limit: [429, 'This account has sent too many support requests today.'],
+  pairing_limit: [429, 'This account has too many unfinished setups. Try again in ten minutes.'],
+  command_limit: [429, 'Too many commands for this robot at once. This one was not sent.'],
   internal: [500, 'The server failed to handle the request.'],
   provider_unreachable: [502, 'The account provider could not be reached.'],
+  storage_unavailable: [503, 'The database cannot be written just now. Nothing was changed.'],
   robot_timeout: [504, 'The robot did not answer. The command may or may not have run.'],
 } as const;
 export type RefusalCode = keyof typeof REFUSALS;
@@ -42,10 +49,14 @@ const Name = v.pipe(
   v.trim(),
 );
 
-/** Where the account provider sends the phone after signing in. */
-export const APP_REDIRECT_URL = 'com.smartcompanion.auth:/callback';
+/** Where the provider sends the phone after signing in. Entra needs the host and the last slash. */
+export const APP_REDIRECT_URL = 'com.smartcompanion.auth://app/callback/';
 
-export const Provider = v.object({ issuer: v.string(), clientId: v.string() });
+export const Provider = v.object({
+  issuer: v.string(),
+  clientId: v.string(),
+  privacyPolicyUrl: v.optional(v.string()),
+});
 export type Provider = v.InferOutput<typeof Provider>;
 
 /** The ID token's own nonce is the SHA-256 of this one, so the token alone opens no session. */
@@ -77,7 +88,22 @@ export type DeviceEdit = v.InferOutput<typeof DeviceEdit>;
 
 export const KeyReply = v.object({ key: Digest });
 
-export const SettingsReply = v.object({ deviceId: Id, updatedAt: Timestamp, ...Snapshot.entries });
+export const SettingsReply = v.object({
+  deviceId: Id,
+  updatedAt: Timestamp,
+  fittedAccessoryIds: v.array(Id),
+  ...Snapshot.entries,
+});
+export type SettingsReply = v.InferOutput<typeof SettingsReply>;
+
+/** What a phone heard from the robot over Bluetooth, `ageMs` ago. */
+export const RobotInfoBody = v.object({
+  binding: Counter,
+  ageMs: Millis,
+  firmwareVersion: v.optional(v.nullable(text(64))),
+  capabilities: v.optional(Capabilities),
+});
+export type RobotInfoBody = v.InferOutput<typeof RobotInfoBody>;
 
 export const SupportBody = v.object({
   message: v.pipe(
@@ -90,5 +116,17 @@ export const SupportBody = v.object({
   ),
   appVersion: text(64),
   phoneModel: text(128),
+  contact: v.optional(
+    v.pipe(
+      v.string(),
+      v.check(
+        contact => contactProblem(contact) === null,
+        `Expected at most ${MAX_CONTACT_LENGTH} characters`,
+      ),
+      v.trim(),
+    ),
+  ),
+  /** Chosen by the sender. Repeating it stores one request. */
+  requestId: v.optional(Id),
 });
 export type SupportBody = v.InferOutput<typeof SupportBody>;

@@ -31,6 +31,7 @@ function refuse(error: FastifyError | Refusal, _request: unknown, reply: Fastify
   if (code === 'internal' || code === 'provider_unreachable') {
     reply.log.error({ err: error }, 'request failed');
   }
+  reply.header('cache-control', 'no-store');
   reply.code(statusCode).send({ code, message });
 }
 

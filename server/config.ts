@@ -4,6 +4,7 @@ export type BackendConfig = {
   database: string;
   issuer: string;
   clientId: string;
+  privacyPolicyUrl?: string;
   /** Scopes account subjects, so that a new issuer cannot sign in as the old one's users. */
   realm: string;
   /** The path that every route is under. */

@@ -2,6 +2,7 @@
 import { every, systemClock } from '../protocol/clock';
 import { idTokenVerifier } from './accounts/idTokens';
 import { Sessions } from './accounts/Sessions';
+import { ChangeWatcher } from './ChangeWatcher';
 import type { BackendConfig } from './config';
 import { openDatabase } from './db/open';
 import type { Db } from './db/tables';
@@ -15,6 +16,7 @@ export type Services = Relay & {
   config: BackendConfig;
   db: Db;
   sessions: Sessions;
+  changes: ChangeWatcher;
   devices: Devices;
   firmware: FirmwareJobs;
   verifyIdToken: ReturnType<typeof idTokenVerifier>;
@@ -39,6 +41,7 @@ export async function openServices(
     onError,
   });
   const firmware: FirmwareJobs = new FirmwareJobs(db, relay);
+  const changes = new ChangeWatcher(db, sessions, relay, onError);
   const stopStallCheck = every(systemClock, STALL_CHECK_MS, () =>
     firmware.failStalled().catch(onError),
   );
@@ -49,10 +52,13 @@ export async function openServices(
     db,
     sessions,
     firmware,
+    changes,
     devices: new Devices(db, facts),
     verifyIdToken: idTokenVerifier(config),
     close: async () => {
-      [stopStallCheck, relay.feed.stop, relay.gateway.stop, facts.stop].forEach(stop => stop());
+      [stopStallCheck, changes.stop, relay.feed.stop, relay.gateway.stop, facts.stop].forEach(
+        stop => stop(),
+      );
       await facts.flush();
       await db.destroy();
     },

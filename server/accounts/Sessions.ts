@@ -53,6 +53,9 @@ export class Sessions {
 
   async revoke({ tokenHash }: Session): Promise<void> {
     await this.db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+  }
+
+  forget(tokenHash: string): void {
     this.cache.delete(tokenHash);
   }
 

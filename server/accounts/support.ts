@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { SupportBody } from '../../protocol/http';
 import { isoTime, type Db } from '../db/tables';
 
-export type SupportRequest = SupportBody & {
+export type SupportRequest = Pick<SupportBody, 'message' | 'appVersion' | 'phoneModel'> & {
+  contact: string | null;
   createdAt: string;
   displayName: string;
   providerSubject: string;
@@ -11,7 +12,14 @@ export type SupportRequest = SupportBody & {
 export async function fileSupportRequest(db: Db, userId: string, body: SupportBody): Promise<void> {
   await db
     .insertInto('supportRequests')
-    .values({ ...body, id: randomUUID(), userId, createdAt: isoTime() })
+    .values({
+      ...body,
+      contact: body.contact || null,
+      id: randomUUID(),
+      userId,
+      createdAt: isoTime(),
+    })
+    .onConflict(repeated => repeated.columns(['userId', 'requestId']).doNothing())
     .execute();
 }
 
@@ -23,6 +31,7 @@ export function listSupportRequests(db: Db): Promise<SupportRequest[]> {
       'request.createdAt',
       'displayName',
       'providerSubject',
+      'contact',
       'appVersion',
       'phoneModel',
       'message',

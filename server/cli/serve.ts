@@ -60,6 +60,11 @@ export const serveCommand = new Command('serve')
     ),
   )
   .addOption(setting('--client-id <id>', "the app's client id at that provider (required)"))
+  .addOption(
+    setting('--privacy-policy-url <url>', "the page that the app's Settings links to").argParser(
+      secureUrl,
+    ),
+  )
   .addOption(databaseOption())
   .addOption(setting('--host <address>', 'the address to listen on').default('127.0.0.1'))
   .addOption(

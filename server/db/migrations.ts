@@ -1,9 +1,9 @@
-/** Numbered migrations, in SQL that PostgreSQL also runs. Never edit a released one. */
+/** Numbered migrations. Never edit a released one. */
 import { sql, type Migration, type QueryExecutorProvider } from 'kysely';
 
 function statements(script: string): Migration {
   const run = async (db: QueryExecutorProvider): Promise<void> => {
-    for (const statement of script.split(';')) {
+    for (const statement of script.split(/;\n/)) {
       await sql.raw(statement).execute(db);
     }
   };
@@ -98,4 +98,24 @@ export const MIGRATIONS: Record<string, Migration> = {
       phone_model text not null,
       created_at text not null
     )`),
+
+  // A statement ends at a semicolon that ends its line, so a trigger's body must not have one.
+  '0002_operator_commands': statements(`
+    alter table support_requests add column contact text;
+    alter table support_requests add column request_id text;
+    create unique index support_by_user on support_requests (user_id, request_id);
+    create index sessions_by_user on sessions (user_id);
+    create index pairings_by_user on pairings (user_id);
+    create index pairings_by_expiry on pairings (expires_at);
+    create table changes (
+      id integer primary key autoincrement,
+      kind text not null,
+      subject text not null,
+      owner_id text references users (id) on delete set null
+    );
+    create trigger session_ended after delete on sessions begin
+      insert into changes (kind, subject) values ('session_ended', old.token_hash); end;
+    create trigger device_removed after delete on devices begin
+      insert into changes (kind, subject, owner_id)
+      values ('device_removed', old.id, old.owner_id); end`),
 };

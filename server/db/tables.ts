@@ -1,5 +1,5 @@
 /** The database's tables. Times are ISO 8601 text in UTC, which sorts as time does. */
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 import type { BodyColor, FirmwareJob } from '../../protocol/records';
 
 export type Tables = {
@@ -58,6 +58,15 @@ export type Tables = {
     appVersion: string;
     phoneModel: string;
     createdAt: string;
+    contact: string | null;
+    requestId: string | null;
+  };
+  /** Filled by triggers, so that the running backend hears of every writer's changes. */
+  changes: {
+    id: Generated<number>;
+    kind: 'session_ended' | 'device_removed';
+    subject: string;
+    ownerId: string | null;
   };
 };
 

@@ -1,5 +1,5 @@
 /** An account's devices, as the app sees them. */
-import type { DeviceEdit } from '../../protocol/http';
+import type { DeviceEdit, SettingsReply } from '../../protocol/http';
 import type { Device } from '../../protocol/records';
 import type { Capabilities, Snapshot } from '../../protocol/settings';
 import type { Db } from '../db/tables';
@@ -8,8 +8,6 @@ import { latestRelease, updateFor } from '../firmware/releases';
 import { Refusal } from '../Refusal';
 import type { FactBuffer } from './FactBuffer';
 import { storedJson } from './robotStore';
-
-export type StoredSettings = Snapshot & { deviceId: string; updatedAt: string };
 
 export class Devices {
   constructor(
@@ -68,7 +66,7 @@ export class Devices {
       .execute();
   }
 
-  async settings(ownerId: string, id: string): Promise<StoredSettings> {
+  async settings(ownerId: string, id: string): Promise<SettingsReply> {
     await this.facts.flushOwnedBy(ownerId);
     const row = await this.db
       .selectFrom('devices')
@@ -79,6 +77,13 @@ export class Devices {
     if (!snapshot || !row.settingsUpdatedAt) {
       throw new Refusal('not_found', 'The robot has not reported its settings yet.');
     }
-    return { deviceId: id, updatedAt: row.settingsUpdatedAt, ...snapshot };
+    const fitted = await this.db
+      .selectFrom('fittedAccessories')
+      .select('accessoryId')
+      .where('deviceId', '=', id)
+      .orderBy('accessoryId')
+      .execute();
+    const fittedAccessoryIds = fitted.map(item => item.accessoryId);
+    return { deviceId: id, updatedAt: row.settingsUpdatedAt, fittedAccessoryIds, ...snapshot };
   }
 }

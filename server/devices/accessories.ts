@@ -32,24 +32,34 @@ export async function setOwned(
   await change.execute();
 }
 
-export async function setFitted(
+/** A robot wears one hat and one pair of glasses, so fitting either takes off the last. */
+function replacedBy(accessoryId: string): string[] {
+  const kind = accessoryById(accessoryId)?.kind;
+  return ACCESSORIES.filter(art => art.kind === kind && kind !== 'other').map(art => art.id);
+}
+
+export function setFitted(
   db: Db,
   fit: Tables['fittedAccessories'],
   fitted: boolean,
 ): Promise<void> {
-  await db
-    .selectFrom('accessories')
-    .innerJoin('devices', 'devices.ownerId', 'accessories.ownedByUserId')
-    .select('devices.id')
-    .where('ownedByUserId', '=', fit.ownedByUserId)
-    .where('accessories.id', '=', fit.accessoryId)
-    .where('devices.id', '=', fit.deviceId)
-    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-  const change = fitted
-    ? db
-        .insertInto('fittedAccessories')
-        .values(fit)
-        .onConflict(known => known.doNothing())
-    : db.deleteFrom('fittedAccessories').where(row => row.and(fit));
-  await change.execute();
+  const { deviceId, ownedByUserId, accessoryId } = fit;
+  return db.transaction().execute(async transaction => {
+    await transaction
+      .selectFrom('accessories')
+      .innerJoin('devices', 'devices.ownerId', 'accessories.ownedByUserId')
+      .select('devices.id')
+      .where('ownedByUserId', '=', ownedByUserId)
+      .where('accessories.id', '=', accessoryId)
+      .where('devices.id', '=', deviceId)
+      .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+    await transaction
+      .deleteFrom('fittedAccessories')
+      .where('deviceId', '=', deviceId)
+      .where('accessoryId', 'in', [accessoryId, ...(fitted ? replacedBy(accessoryId) : [])])
+      .execute();
+    if (fitted) {
+      await transaction.insertInto('fittedAccessories').values(fit).execute();
+    }
+  });
 }

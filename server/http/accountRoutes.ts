@@ -1,6 +1,7 @@
 /** Signing in and out, and support requests. */
 import * as v from 'valibot';
 import { Provider, SignInBody, SignInReply, SupportBody } from '../../protocol/http';
+import { deleteAccount } from '../accounts/accounts';
 import { fileSupportRequest } from '../accounts/support';
 import type { Services } from '../services';
 import { sessionOf, userOf } from './guards';
@@ -8,12 +9,16 @@ import type { Api } from './schemas';
 
 export function accountRoutes(
   api: Api,
-  { config, db, sessions, feed, verifyIdToken }: Services,
+  { config, db, sessions, changes, verifyIdToken }: Services,
 ): void {
   api.get('/provider', {
     config: { public: true },
     schema: { summary: 'Name the account provider', response: { 200: Provider } },
-    handler: async () => ({ issuer: config.issuer, clientId: config.clientId }),
+    handler: async () => ({
+      issuer: config.issuer,
+      clientId: config.clientId,
+      privacyPolicyUrl: config.privacyPolicyUrl || undefined,
+    }),
   });
 
   api.post('/session', {
@@ -30,7 +35,16 @@ export function accountRoutes(
     schema: { summary: 'Sign out', response: { 204: v.null() } },
     handler: async (request, reply) => {
       await sessions.revoke(sessionOf(request));
-      feed.signOut(sessionOf(request));
+      await changes.apply();
+      return reply.code(204).send(null);
+    },
+  });
+
+  api.delete('/account', {
+    schema: { summary: 'Delete the account and unbind its robots', response: { 204: v.null() } },
+    handler: async (request, reply) => {
+      await deleteAccount(db, userOf(request));
+      await changes.apply();
       return reply.code(204).send(null);
     },
   });

@@ -17,7 +17,7 @@ import type { Services } from '../services';
 import { userOf } from './guards';
 import { ById, type Api } from './schemas';
 
-export function deviceRoutes(api: Api, { db, devices, gateway, feed }: Services): void {
+export function deviceRoutes(api: Api, { db, devices, gateway, feed, changes }: Services): void {
   api.post('/pairings', {
     schema: {
       summary: 'Get a ticket to claim a robot with',
@@ -65,9 +65,9 @@ export function deviceRoutes(api: Api, { db, devices, gateway, feed }: Services)
   api.delete('/devices/:id', {
     schema: { summary: 'Unbind a robot', params: ById, response: { 200: UnbindReply } },
     handler: async request => {
-      const serial = await unbind(db, userOf(request), request.params.id);
-      const robotReset = await gateway.ownershipChanged(serial);
-      feed.publish(userOf(request), { type: 'changed' });
+      await unbind(db, userOf(request), request.params.id);
+      const robotReset = await gateway.deviceRemoved(request.params.id);
+      await changes.apply();
       return { robotReset };
     },
   });

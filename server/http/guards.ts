@@ -14,6 +14,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Routes need a session unless they say this. */
     public?: boolean;
+    /** Replies say `no-store` unless their route says this. */
+    cacheable?: boolean;
   }
 }
 
@@ -48,7 +50,11 @@ export function toRefusal(error: FastifyError | Refusal): Refusal {
 
 export async function addGuards(api: Api, { sessions, config }: Services): Promise<void> {
   api.decorateRequest('session', null);
-  api.addHook('onRequest', async request => {
+  api.addHook('onRequest', async (request, reply) => {
+    // Phones keep replies in a disk cache, outside the keychain, unless told not to.
+    if (!request.routeOptions.config.cacheable) {
+      reply.header('cache-control', 'no-store');
+    }
     const token = bearerOf(request);
     request.session = token ? await sessions.find(token) : null;
   });

@@ -11,7 +11,7 @@ import { ById, type Api } from './schemas';
 
 export function styleRoutes(api: Api, { db, devices, feed }: Services): void {
   api.get('/catalog', {
-    config: { public: true },
+    config: { public: true, cacheable: true },
     schema: {
       summary: 'List faces, dances and accessories',
       querystring: v.object({ type: v.optional(CatalogType) }),
@@ -21,7 +21,7 @@ export function styleRoutes(api: Api, { db, devices, feed }: Services): void {
   });
 
   api.get('/catalog/:id/preview', {
-    config: { public: true },
+    config: { public: true, cacheable: true },
     schema: {
       summary: 'Get a still SVG picture of a catalogue item',
       params: ById,

@@ -56,9 +56,9 @@ export class OwnerFeed {
     this.byUser.get(userId)?.forEach(phone => phone.peer.send(json));
   }
 
-  signOut({ userId, tokenHash }: Viewer): void {
-    this.byUser.get(userId)?.forEach(phone => {
-      if (phone.viewer?.tokenHash === tokenHash) {
+  signOut(tokenHashes: Set<string>): void {
+    this.phones.forEach(phone => {
+      if (phone.viewer && tokenHashes.has(phone.viewer.tokenHash)) {
         this.drop(phone, CLOSE_UNAUTHORIZED);
       }
     });

@@ -91,6 +91,12 @@ export class RobotGateway {
     return socket ? this.settleOwnership(socket) : false;
   }
 
+  /** Resets the robot of a device that is no longer stored. Resolves true if it reset. */
+  async deviceRemoved(deviceId: string): Promise<boolean> {
+    const socket = this.byDevice.get(deviceId);
+    return socket ? this.settleOwnership(socket) : false;
+  }
+
   install(deviceId: string, order: Install): void {
     this.byDevice.get(deviceId)?.send(order);
   }
