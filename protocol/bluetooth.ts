@@ -1,8 +1,19 @@
 /** The robot's Bluetooth service and the messages that travel only over it. */
 import * as v from 'valibot';
-import { Ack, Command, Report, ResetDone } from './commands';
-import { Counter, Digest, Id, integer, Nonce, Serial, text } from './fields';
-import { Capabilities } from './settings';
+import { CapabilitiesPage, CapabilitiesRequest, greetingCapabilities } from './capabilities';
+import { Ack, Command, NestedReport, Report, ResetDone } from './commands';
+import {
+  Counter,
+  Digest,
+  displayText,
+  Id,
+  integer,
+  listOf,
+  Nonce,
+  orNull,
+  Serial,
+  text,
+} from './fields';
 
 export const SERVICE_UUID = '5c0d0001-7b1e-4c5a-9d36-0a8f2e6b41c7';
 export const WRITE_UUID = '5c0d0002-7b1e-4c5a-9d36-0a8f2e6b41c7';
@@ -19,7 +30,13 @@ export type Network = v.InferOutput<typeof Network>;
 export const PhoneMessage = v.variant('type', [
   v.object({ type: v.literal('hello'), id: Id, protocol: Counter }),
   v.object({ type: v.literal('claim'), id: Id, ticket: Ticket }),
-  v.object({ type: v.literal('unlock'), id: Id, answer: Digest, challenge: Nonce }),
+  v.object({
+    type: v.literal('unlock'),
+    id: Id,
+    answer: Digest,
+    challenge: Nonce,
+    paged: v.optional(v.boolean()),
+  }),
   v.object({ type: v.literal('wifi_scan'), id: Id }),
   v.object({
     type: v.literal('wifi_join'),
@@ -30,6 +47,7 @@ export const PhoneMessage = v.variant('type', [
   // Asks again for the outcome of the join with this id, after a dropped connection.
   v.object({ type: v.literal('wifi_result'), id: Id }),
   v.object({ type: v.literal('factory_reset'), id: Id }),
+  CapabilitiesRequest,
   Command,
 ]);
 export type PhoneMessage = v.InferOutput<typeof PhoneMessage>;
@@ -38,7 +56,7 @@ export const RobotMessage = v.variant('type', [
   v.object({
     type: v.literal('identity'),
     id: Id,
-    protocol: Counter,
+    protocol: orNull(Counter),
     serial: Serial,
     nonce: Nonce,
     challenge: Nonce,
@@ -48,13 +66,14 @@ export const RobotMessage = v.variant('type', [
     type: v.literal('unlocked'),
     id: Id,
     answer: Digest,
-    capabilities: Capabilities,
-    report: Report,
+    ...greetingCapabilities,
+    report: NestedReport,
   }),
-  v.object({ type: v.literal('networks'), id: Id, networks: v.array(Network) }),
+  v.object({ type: v.literal('networks'), id: Id, networks: listOf(Network) }),
   v.object({ type: v.literal('wifi_ok'), id: Id }),
-  v.object({ type: v.literal('wifi_fail'), id: Id, reason: text(64) }),
-  v.object({ type: v.literal('refused'), id: Id, reason: text(64) }),
+  v.object({ type: v.literal('wifi_fail'), id: Id, reason: displayText(64, null) }),
+  v.object({ type: v.literal('refused'), id: Id, reason: displayText(64, null) }),
+  CapabilitiesPage,
   ResetDone,
   Ack,
   Report,

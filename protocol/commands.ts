@@ -1,8 +1,8 @@
 /** Commands and their answers: the same messages over Bluetooth and Wi-Fi. */
 import * as v from 'valibot';
-import { Counter, Id, Millis } from './fields';
+import { Counter, Id, lenient, Millis, orNull } from './fields';
 import { RobotStatus } from './records';
-import { Patch, Snapshot } from './settings';
+import { Patch, Settings, Snapshot } from './settings';
 
 /** A moment on the robot's clock: which start-up, and milliseconds since. */
 export const Stamp = v.object({ boot: Counter, uptime: Millis });
@@ -14,7 +14,13 @@ export const isAfter = (stamp: Stamp, than: Stamp): boolean =>
 export const Action = v.variant('name', [
   v.object({ name: v.picklist(['play', 'pause', 'next', 'previous', 'wake_test']) }),
   v.object({ name: v.literal('dance'), danceId: Id }),
-  v.object({ name: v.literal('say'), voiceId: Id, language: Id }),
+  v.object({
+    name: v.literal('say'),
+    voiceId: Id,
+    language: Id,
+    // Only for a robot with the feature `say_talkativeness`.
+    talkativeness: v.optional(Settings.entries.talkativeness),
+  }),
 ]);
 export type Action = v.InferOutput<typeof Action>;
 
@@ -34,8 +40,8 @@ export type AckResult =
 export const Ack = v.object({
   type: v.literal('ack'),
   id: Id,
-  /** An `AckResult`, or a refusal that only newer firmware knows. */
-  result: Id,
+  /** An `AckResult`, or a refusal that only newer firmware knows. Null if not understood. */
+  result: orNull(Id),
   ...Stamp.entries,
   snapshot: Snapshot,
 });
@@ -44,9 +50,15 @@ export type Ack = v.InferOutput<typeof Ack>;
 export const Report = v.object({
   type: v.literal('report'),
   ...Stamp.entries,
-  status: RobotStatus,
+  status: lenient(RobotStatus, () => v.parse(RobotStatus, {})),
   snapshot: Snapshot,
 });
 export type Report = v.InferOutput<typeof Report>;
+
+/** A report inside another message, where nothing depends on its `type`. */
+export const NestedReport = v.object({
+  ...Report.entries,
+  type: lenient(Report.entries.type, () => 'report' as const),
+});
 
 export const ResetDone = v.object({ type: v.literal('reset_done'), id: Id });

@@ -1,6 +1,19 @@
 /** The settings that a robot owns, and the rule that orders snapshots of them. */
 import * as v from 'valibot';
-import { Counter, Id, integer, Percent, text } from './fields';
+import {
+  Counter,
+  displayText,
+  Id,
+  integer,
+  lenient,
+  listOf,
+  namedById,
+  orAbsent,
+  orNull,
+  Percent,
+  text,
+} from './fields';
+import { MAX_LANGUAGES, MAX_VOICES, MAX_WAKE_WORDS } from './limits';
 
 export const Settings = v.object({
   wakeWord: text(64),
@@ -33,7 +46,19 @@ export const fieldOf = (key: keyof Settings): Field => (key === 'language' ? 'vo
 export const keysOf = (patch: Patch): (keyof Settings)[] =>
   Object.keys(patch) as (keyof Settings)[];
 
-export const Snapshot = v.object({ binding: Counter, revision: Counter, ...Settings.entries });
+/** A setting is absent if the robot lacks it, and null if its value is not understood. */
+export type ReportedSettings = { [K in keyof Settings]?: Settings[K] | null };
+
+const reportedEntries = Object.fromEntries(
+  Object.entries(Settings.entries).map(([key, schema]) => [
+    key,
+    v.optional(orNull<unknown>(schema)),
+  ]),
+) as {
+  [K in keyof Settings]: v.OptionalSchema<v.GenericSchema<unknown, Settings[K] | null>, undefined>;
+};
+
+export const Snapshot = v.object({ binding: Counter, revision: Counter, ...reportedEntries });
 export type Snapshot = v.InferOutput<typeof Snapshot>;
 
 /** The merge rule of phone and backend: within the current binding, the higher revision wins. */
@@ -41,20 +66,44 @@ export function supersedes(offered: Snapshot, held: Snapshot | null, binding: nu
   return offered.binding === binding && (held === null || offered.revision > held.revision);
 }
 
-export const Voice = v.object({
-  id: Id,
-  name: text(64),
-  /** A short description for each interface language, such as `en`. */
-  about: v.record(Id, text(160)),
-  languages: v.array(Id),
-});
+const About = lenient(
+  v.record(Id, displayText(160, undefined)),
+  value =>
+    Object.fromEntries(
+      Object.entries(typeof value === 'object' ? (value ?? {}) : {}).filter(([key]) =>
+        v.is(Id, key),
+      ),
+    ) as Record<string, string | undefined>,
+);
+
+export const Voice = v.pipe(
+  v.object({
+    id: Id,
+    name: displayText(64, null),
+    /** A short description for each interface language, such as `en`. */
+    about: About,
+    languages: listOf(Id, MAX_LANGUAGES),
+  }),
+  v.transform(namedById),
+);
 export type Voice = v.InferOutput<typeof Voice>;
 
-export const Capabilities = v.object({
-  wakeWords: v.array(text(64)),
-  languages: v.array(v.object({ tag: Id, name: text(64) })),
-  voices: v.array(Voice),
-});
+const Language = v.pipe(
+  v.object({ tag: Id, name: displayText(64, null) }),
+  v.transform(({ tag, name }) => ({ tag, name: name ?? tag })),
+);
+
+export const capabilityLists = {
+  // A wake word is sent back as it is, so one that is too long is dropped and not cut.
+  wakeWords: listOf(Settings.entries.wakeWord, MAX_WAKE_WORDS),
+  languages: listOf(Language, MAX_LANGUAGES),
+  voices: listOf(Voice, MAX_VOICES),
+  /** The optional parts of the protocol that the robot has, such as `say_talkativeness`. */
+  features: v.optional(listOf(Id), []),
+};
+
+/** `id` changes whenever the lists do. Without one they may be incomplete. */
+export const Capabilities = v.object({ id: orAbsent(Id), ...capabilityLists });
 export type Capabilities = v.InferOutput<typeof Capabilities>;
 
 export function voicesFor(capabilities: Capabilities, language: string): Voice[] {

@@ -1,12 +1,16 @@
 /** Messages on the backend's two WebSockets: the robots' and the app's live one. */
 import * as v from 'valibot';
-import { Ack, Command, Report, ResetDone } from './commands';
+import { CapabilitiesPage, CapabilitiesRequest, greetingCapabilities } from './capabilities';
+import { Ack, Command, NestedReport, Report, ResetDone } from './commands';
 import {
   Counter,
   Digest,
   Id,
+  listOf,
   Millis,
   Nonce,
+  orAbsent,
+  orNull,
   Percent,
   Serial,
   text,
@@ -14,7 +18,7 @@ import {
   Version,
 } from './fields';
 import { FirmwareJob } from './records';
-import { Capabilities, Snapshot } from './settings';
+import { Snapshot } from './settings';
 
 export const ROBOT_SOCKET_PATH = '/robot';
 export const LIVE_SOCKET_PATH = '/live';
@@ -23,35 +27,38 @@ export const CLOSE_UNAUTHORIZED = 4401;
 export const CLOSE_TOO_FAST = 4429;
 
 /** One end of a socket, as the logic behind it sees it. */
-export type Peer = { send: (json: string) => void; close: (code?: number) => void };
+export type Peer = {
+  send: (json: string) => void;
+  close: (code?: number, reason?: string) => void;
+};
 export type PeerEvents = { receive: (json: string) => void; closed: (code?: number) => void };
 export type Dial = (events: PeerEvents) => Peer;
 
 export const Ownership = v.object({
   binding: Counter,
   /** `claimed` lies between accepting a ticket and hearing that the bind went through. */
-  phase: v.picklist(['free', 'claimed', 'owned']),
-  ticketId: v.nullable(Nonce),
+  phase: orNull(v.picklist(['free', 'claimed', 'owned'])),
+  ticketId: orNull(v.nullable(Nonce)),
 });
 export type Ownership = v.InferOutput<typeof Ownership>;
 
 export const RobotHello = v.object({
   type: v.literal('robot_hello'),
-  protocol: Counter,
+  protocol: orNull(Counter),
   serial: Serial,
   answer: Digest,
   ownership: Ownership,
-  capabilities: Capabilities,
-  report: Report,
+  ...greetingCapabilities,
+  report: NestedReport,
 });
 export type RobotHello = v.InferOutput<typeof RobotHello>;
 
 export const InstallProgress = v.object({
   type: v.literal('install_progress'),
   jobId: Id,
-  state: v.picklist(['downloading', 'installing', 'failed']),
-  progressPct: Percent,
-  error: v.optional(Id),
+  state: orNull(v.picklist(['downloading', 'installing', 'failed'])),
+  progressPct: orNull(Percent),
+  error: orAbsent(Id),
 });
 export type InstallProgress = v.InferOutput<typeof InstallProgress>;
 
@@ -61,6 +68,7 @@ export const RobotUpstream = v.variant('type', [
   RobotHello,
   InstallProgress,
   ResetDone,
+  CapabilitiesPage,
 ]);
 export type RobotUpstream = v.InferOutput<typeof RobotUpstream>;
 
@@ -74,21 +82,27 @@ export const Install = v.object({
 export type Install = v.InferOutput<typeof Install>;
 
 export const RobotDownstream = v.variant('type', [
-  v.object({ type: v.literal('challenge'), challenge: Nonce }),
+  v.object({ type: v.literal('challenge'), challenge: Nonce, paged: v.optional(v.boolean()) }),
   v.object({ type: v.literal('ownership'), id: Id, binding: Counter, bound: v.boolean() }),
   v.object({ type: v.literal('heartbeat') }),
   Install,
+  CapabilitiesRequest,
   Command,
 ]);
 export type RobotDownstream = v.InferOutput<typeof RobotDownstream>;
 
+/** `ageMs` is how long the backend has had the report. */
+const AgedReport = v.object({ report: NestedReport, ageMs: Millis });
+
 export const Presence = v.object({
   deviceId: Id,
-  lastSeenAt: v.nullable(Timestamp),
+  lastSeenAt: orNull(v.nullable(Timestamp)),
   /** What the backend holds, which can be ahead of the report's own. */
-  snapshot: v.nullable(Snapshot),
-  /** Null while the robot is offline. `ageMs` is how long the backend has had the report. */
-  online: v.nullable(v.object({ report: Report, ageMs: Millis })),
+  snapshot: orNull(v.nullable(Snapshot)),
+  /** Null while the robot is offline. */
+  online: orNull(v.nullable(AgedReport)),
+  /** An offline robot's last report, while the backend still has it in memory. */
+  lastReport: v.optional(orNull(v.nullable(AgedReport))),
 });
 export type Presence = v.InferOutput<typeof Presence>;
 
@@ -99,7 +113,7 @@ export const LiveUpstream = v.variant('type', [
 export type LiveUpstream = v.InferOutput<typeof LiveUpstream>;
 
 export const LiveEvent = v.variant('type', [
-  v.object({ type: v.literal('ready'), robots: v.array(Presence) }),
+  v.object({ type: v.literal('ready'), robots: listOf(Presence) }),
   v.object({ type: v.literal('presence'), presence: Presence }),
   v.object({ type: v.literal('firmware'), job: FirmwareJob }),
   // The account's devices or accessories changed: fetch them again.

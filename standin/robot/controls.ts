@@ -1,13 +1,13 @@
 /** The world around a stand-in robot, and the faults that it can be told to have. */
 import * as v from 'valibot';
 import { integer, Percent } from '../../protocol/fields';
-import { RobotStatus } from '../../protocol/records';
+import { Charging } from '../../protocol/records';
 
 const Delay = integer(0, 600_000);
 
 export const Controls = v.strictObject({
   batteryPct: Percent,
-  charging: RobotStatus.entries.charging,
+  charging: Charging,
   micMuted: v.boolean(),
   bleInRange: v.boolean(),
   wifiUp: v.boolean(),

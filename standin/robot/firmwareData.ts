@@ -5,6 +5,7 @@ import type { Capabilities, Settings } from '../../protocol/settings';
 export const FACTORY_VERSION = '1.0.0';
 
 export const CAPABILITIES: Capabilities = {
+  features: [],
   wakeWords: ['Hey Buddy', 'Hello Robot', 'OK Sunny'],
   languages: [
     { tag: 'en-US', name: 'English' },
