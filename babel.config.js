@@ -1,3 +1,5 @@
+const { removeUnusedExports } = require('./scripts/metro/valibot-exports');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
@@ -5,5 +7,11 @@ module.exports = {
     ...(process.env.NODE_ENV === 'test'
       ? []
       : [['transform-inline-environment-variables', { include: ['SMART_COMPANION_URL'] }]]),
+  ],
+  overrides: [
+    {
+      test: file => /node_modules[/\\]valibot[/\\]/.test(file),
+      env: { production: { plugins: [removeUnusedExports] } },
+    },
   ],
 };
