@@ -93,11 +93,21 @@ const Language = v.pipe(
   v.transform(({ tag, name }) => ({ tag, name: name ?? tag })),
 );
 
+/** Keeps the first of the entries that share a key, since a list shows each choice once. */
+const distinct = <T>(list: v.GenericSchema<unknown, T[]>, keyOf: (entry: T) => string) =>
+  v.pipe(
+    list,
+    v.transform(entries => {
+      const keys = entries.map(keyOf);
+      return entries.filter((entry, at) => keys.indexOf(keyOf(entry)) === at);
+    }),
+  );
+
 export const capabilityLists = {
   // A wake word is sent back as it is, so one that is too long is dropped and not cut.
-  wakeWords: listOf(Settings.entries.wakeWord, MAX_WAKE_WORDS),
-  languages: listOf(Language, MAX_LANGUAGES),
-  voices: listOf(Voice, MAX_VOICES),
+  wakeWords: distinct(listOf(Settings.entries.wakeWord, MAX_WAKE_WORDS), word => word),
+  languages: distinct(listOf(Language, MAX_LANGUAGES), ({ tag }) => tag),
+  voices: distinct(listOf(Voice, MAX_VOICES), ({ id }) => id),
   /** The optional parts of the protocol that the robot has, such as `say_talkativeness`. */
   features: v.optional(listOf(Id), []),
 };

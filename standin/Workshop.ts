@@ -5,9 +5,10 @@ import { WebSocket } from 'ws';
 import { systemClock } from '../protocol/clock';
 import type { Factory } from '../protocol/keys';
 import { ROBOT_SOCKET_PATH, type Dial } from '../protocol/sockets';
-import type { Controls } from './robot/controls';
+import { DEFAULT_CONTROLS, type Controls } from './robot/controls';
 import { newMemory, type Memory } from './robot/memory';
 import { StandInRobot } from './robot/StandInRobot';
+import type { Download } from './robot/Updater';
 
 export class Workshop {
   readonly robots = new Map<string, StandInRobot>();
@@ -20,7 +21,9 @@ export class Workshop {
     for (const file of readdirSync(folder)
       .filter(name => name.endsWith('.json'))
       .sort()) {
-      this.start(JSON.parse(readFileSync(join(folder, file), 'utf8')) as Memory);
+      const saved = JSON.parse(readFileSync(join(folder, file), 'utf8')) as Memory;
+      // A file may be older than some of the controls.
+      this.start({ ...saved, controls: { ...DEFAULT_CONTROLS, ...saved.controls } });
     }
   }
 
@@ -42,19 +45,26 @@ export class Workshop {
         renameSync(`${file}.part`, file);
       },
       dial: this.dial,
-      download: async (jobId, token) => {
-        const response = await fetch(`${this.backendUrl}/firmware/${jobId}/image`, {
-          headers: { authorization: `Bearer ${token}` },
-        });
-        if (!response.ok) {
-          throw new Error(`The download was refused with ${response.status}`);
-        }
-        return new Uint8Array(await response.arrayBuffer());
-      },
+      download: this.download,
     });
     this.robots.set(memory.serial, robot);
     return robot;
   }
+
+  private readonly download: Download = async (jobId, token, offset) => {
+    const response = await fetch(`${this.backendUrl}/firmware/${jobId}/image`, {
+      headers: {
+        authorization: `Bearer ${token}`,
+        ...(offset > 0 && { range: `bytes=${offset}-` }),
+      },
+    });
+    if (!response.ok) {
+      throw new Error(`The download was refused with ${response.status}`);
+    }
+    const body = new Uint8Array(await response.arrayBuffer());
+    // A proxy may ignore the range and send the whole image.
+    return response.status === 206 ? body : body.subarray(offset);
+  };
 
   private readonly dial: Dial = events => {
     const socket = new WebSocket(this.backendUrl.replace(/^http/, 'ws') + ROBOT_SOCKET_PATH);

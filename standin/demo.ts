@@ -31,7 +31,7 @@ async function freePort(wanted: number): Promise<number> {
   return port;
 }
 
-async function stock(db: Db, workshop: Workshop): Promise<void> {
+async function seedDemoData(db: Db, workshop: Workshop): Promise<void> {
   if (workshop.robots.size === 0) {
     const robots = await registerRobots(db, 2);
     robots.forEach((factory, index) => workshop.add(factory, { rssi: -50 - 20 * index }));
@@ -57,7 +57,7 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
     logLevel: 'error',
   });
   const workshop = new Workshop(join(options.data, 'robots'), `${url}/api`);
-  await stock(services.db, workshop);
+  await seedDemoData(services.db, workshop);
   const provider = localProvider(issuer, [`${url}/app`]);
 
   server.addHook('onRequest', async (request, reply) => {

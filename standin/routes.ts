@@ -16,12 +16,12 @@ const body = v.nullish(v.partial(Controls), {});
 
 export function standInRoutes(api: Api, workshop: Workshop, db: Db): void {
   const air = localAir(workshop.robots);
-  const handled = (serial: string, handle?: (robot: StandInRobot) => void) => {
+  const viewAfter = (serial: string, change?: (robot: StandInRobot) => void) => {
     const robot = workshop.robots.get(serial);
     if (!robot) {
       throw new Refusal('unknown_serial');
     }
-    handle?.(robot);
+    change?.(robot);
     return viewOf(robot);
   };
 
@@ -33,16 +33,16 @@ export function standInRoutes(api: Api, workshop: Workshop, db: Db): void {
     return robot && viewOf(robot);
   });
   api.get('/robots/:serial', { schema: { params } }, async request =>
-    handled(request.params.serial),
+    viewAfter(request.params.serial),
   );
   api.patch('/robots/:serial', { schema: { params, body } }, async request =>
-    handled(request.params.serial, robot => robot.adjust(request.body)),
+    viewAfter(request.params.serial, robot => robot.adjust(request.body)),
   );
   api.post('/robots/:serial/restart', { schema: { params } }, async request =>
-    handled(request.params.serial, robot => robot.restart()),
+    viewAfter(request.params.serial, robot => robot.restart()),
   );
   api.post('/robots/:serial/wake', { schema: { params } }, async request =>
-    handled(request.params.serial, robot => robot.behaviour.hearWakeWord()),
+    viewAfter(request.params.serial, robot => robot.behaviour.hearWakeWord()),
   );
 
   api.get('/radio', () => air.listen());
@@ -53,12 +53,17 @@ export function standInRoutes(api: Api, workshop: Workshop, db: Db): void {
       closed: () => socket.close(),
     });
     if (!channel) {
-      return socket.close();
+      socket.close();
+      return;
     }
     socket.send(JSON.stringify(channel));
-    socket.on('message', data =>
-      data.toString() === RAISE_MTU ? channel.raiseMtu() : channel.write(data.toString()),
-    );
+    socket.on('message', data => {
+      if (data.toString() === RAISE_MTU) {
+        channel.raiseMtu();
+      } else {
+        channel.write(data.toString());
+      }
+    });
     socket.on('close', channel.close);
   });
 }

@@ -1,14 +1,23 @@
 /** What the robot is doing right now: music, speech, dancing and listening. */
 import { DANCES } from '../../protocol/catalog/dances';
-import type { Cancel } from '../../protocol/clock';
+import type { Cancel, Clock } from '../../protocol/clock';
 import type { AckResult, Action } from '../../protocol/commands';
 import { WAKE_TEST_MS } from '../../protocol/limits';
 import type { RobotStatus } from '../../protocol/records';
-import { voicesFor } from '../../protocol/settings';
-import { CAPABILITIES, SAMPLE_LINES, TRACKS } from './firmwareData';
-import type { StandInRobot } from './StandInRobot';
+import { DEFAULT_SETTINGS, TRACKS } from './firmwareData';
+import type { Memory } from './memory';
+import { spokenLine } from './speech';
+import type { VoiceLibrary } from './VoiceLibrary';
+
+type Host = {
+  readonly memory: Memory;
+  readonly timers: Clock;
+  readonly library: VoiceLibrary;
+  broadcast: () => void;
+};
 
 const PERFORMANCE_MS = 5000;
+const MS_PER_CHARACTER = 70;
 
 export class Behaviour {
   saying: { voice: string; line: string } | null = null;
@@ -18,13 +27,14 @@ export class Behaviour {
   private track = 0;
   private readonly endings = new Map<Action['name'], Cancel>();
 
-  constructor(private readonly robot: StandInRobot) {}
+  constructor(private readonly robot: Host) {}
 
   get playback(): RobotStatus['playback'] {
     return { state: this.state, ...(this.state !== 'stopped' && TRACKS[this.track]) };
   }
 
   perform(id: string, action: Action): AckResult {
+    const { controls, settings } = this.robot.memory;
     switch (action.name) {
       case 'play':
       case 'pause':
@@ -41,31 +51,49 @@ export class Behaviour {
           return 'invalid';
         }
         this.danceId = action.danceId;
-        return this.endAfter('dance', PERFORMANCE_MS, () => (this.danceId = null));
+        this.endAfter('dance', PERFORMANCE_MS, () => {
+          this.danceId = null;
+        });
+        return 'applied';
       case 'say': {
-        const voice = voicesFor(CAPABILITIES, action.language).find(
-          known => known.id === action.voiceId,
-        );
-        const line = SAMPLE_LINES[action.language];
-        if (!voice || !line) {
+        const voice = this.robot.library.findVoice(action.voiceId, action.language);
+        if (!voice) {
           return 'invalid';
         }
-        this.saying = { voice: voice.name, line };
-        return this.endAfter('say', PERFORMANCE_MS, () => (this.saying = null));
+        // The first firmware has one sample line, whatever the level.
+        const talkativeness = controls.pagedCapabilities
+          ? (action.talkativeness ?? settings.talkativeness)
+          : DEFAULT_SETTINGS.talkativeness;
+        this.speak(voice.name, action.language, talkativeness);
+        return 'applied';
       }
       case 'wake_test':
-        if (this.robot.controls.micMuted) {
+        if (controls.micMuted) {
           return 'muted';
         }
         this.wakeTest = { id, outcome: 'listening' };
-        return this.endAfter('wake_test', WAKE_TEST_MS, () => this.endWakeTest('not_heard'));
+        this.endAfter('wake_test', WAKE_TEST_MS, () => this.endWakeTest('not_heard'));
+        return 'applied';
     }
   }
 
   hearWakeWord(): void {
-    if (!this.robot.controls.micMuted) {
-      this.endWakeTest('heard');
+    const { controls, settings } = this.robot.memory;
+    if (controls.micMuted || !controls.powered) {
+      return;
     }
+    const { voiceId, language, talkativeness } = settings;
+    const voice = this.robot.library.findVoice(voiceId, language);
+    this.speak(voice?.name ?? voiceId, language, talkativeness);
+    this.endWakeTest('heard');
+  }
+
+  private speak(voice: string, language: string, talkativeness: number): void {
+    const line = spokenLine(voice, language, talkativeness);
+    this.saying = { voice, line };
+    this.endAfter('say', Math.max(PERFORMANCE_MS, line.length * MS_PER_CHARACTER), () => {
+      this.saying = null;
+    });
   }
 
   private endWakeTest(outcome: 'heard' | 'not_heard'): void {
@@ -75,9 +103,8 @@ export class Behaviour {
     }
   }
 
-  private endAfter(name: Action['name'], ms: number, end: () => void): 'applied' {
+  private endAfter(name: Action['name'], ms: number, end: () => void): void {
     this.endings.get(name)?.();
-    this.endings.set(name, this.robot.after(ms, end));
-    return 'applied';
+    this.endings.set(name, this.robot.timers.after(ms, end));
   }
 }

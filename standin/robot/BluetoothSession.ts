@@ -1,39 +1,63 @@
 /** The robot's end of one Bluetooth connection. */
-import type { Buffer } from 'buffer';
-import { PhoneMessage, type RobotMessage } from '../../protocol/bluetooth';
+import { Buffer } from 'buffer';
+import { PhoneMessage, type RobotMessage, type Ticket } from '../../protocol/bluetooth';
 import { parseJson } from '../../protocol/fields';
 import { Reassembler, toPackets } from '../../protocol/framing';
 import { randomHex, robotAnswer } from '../../protocol/keys';
-import { PROTOCOL_VERSION } from '../../protocol/limits';
-import { CAPABILITIES } from './firmwareData';
-import type { StandInRobot } from './StandInRobot';
+import { MAX_MESSAGE_BYTES, PROTOCOL_VERSION } from '../../protocol/limits';
+import type { LinkHost, RobotLink } from './link';
+import type { Memory } from './memory';
+import type { OwnerAuth } from './OwnerAuth';
+import type { RecentLog } from './RecentLog';
+import type { Wifi } from './Wifi';
 
 export type Central = { mtu: () => number; notify: (packet: Buffer) => void; dropped: () => void };
 
-export class BluetoothSession {
+type Request<T extends PhoneMessage['type']> = Extract<PhoneMessage, { type: T }>;
+
+type Host = LinkHost & {
+  readonly memory: Memory;
+  readonly owner: Pick<OwnerAuth, 'checkTicket' | 'proof' | 'unlock'>;
+  readonly wifi: Pick<Wifi, 'scan' | 'start' | 'repeatOutcome'>;
+  readonly sessions: Set<BluetoothSession>;
+  readonly bluetoothRequests: RecentLog<PhoneMessage['type']>;
+  resetFor: (ticket: Ticket, claimant: BluetoothSession) => void;
+};
+
+export class BluetoothSession implements RobotLink {
+  readonly via = 'ble';
   /** A `claimant` has shown a ticket, and may only set up Wi-Fi until the bind is confirmed. */
   role: 'stranger' | 'claimant' | 'owner' = 'stranger';
+  /** Still connected, but carrying nothing either way. */
+  silent = false;
   private open = true;
   private readonly challenge = randomHex(16);
   private readonly reassembler = new Reassembler();
 
   constructor(
-    private readonly robot: StandInRobot,
+    private readonly robot: Host,
     private readonly central: Central,
   ) {}
 
   write(packet: Buffer): void {
-    const json = this.open ? this.reassembler.push(packet) : null;
+    const json = this.open && !this.silent ? this.reassembler.push(packet) : null;
     const message = json === null ? null : parseJson(PhoneMessage, json);
-    if (message) {
-      this.robot.bluetoothRequests.add(message.type);
+    if (!message) {
+      return;
+    }
+    this.robot.bluetoothRequests.add(message.type);
+    if (this.permits(message)) {
       this.handle(message);
+    } else {
+      this.send({ type: 'refused', id: message.id, reason: 'locked' });
     }
   }
 
   readonly send = (message: RobotMessage): void => {
-    if (this.open) {
-      toPackets(JSON.stringify(message), this.central.mtu()).forEach(this.central.notify);
+    const json = this.open && !this.silent ? this.robot.encode(message, this.via) : undefined;
+    // `rawStatus` can make a message too long, and a phone would drop that frame.
+    if (json !== undefined && Buffer.byteLength(json) <= MAX_MESSAGE_BYTES) {
+      toPackets(json, this.central.mtu()).forEach(this.central.notify);
     }
   };
 
@@ -55,52 +79,61 @@ export class BluetoothSession {
 
   private handle(message: PhoneMessage): void {
     const { robot, send, challenge } = this;
+    const { serial, nonce } = robot.memory;
     const { id } = message;
-    if (!this.permits(message)) {
-      return send({ type: 'refused', id, reason: 'locked' });
-    }
     switch (message.type) {
-      case 'hello': {
-        const { serial, nonce } = robot.memory;
-        return send({ type: 'identity', id, protocol: PROTOCOL_VERSION, serial, nonce, challenge });
-      }
-      case 'claim': {
-        const verdict = robot.owner.judge(message.ticket);
-        if (verdict === 'refused') {
-          return send({ type: 'refused', id, reason: 'bad_ticket' });
-        }
-        if (verdict === 'new') {
-          robot.resetFor(message.ticket, this);
-        }
-        this.role = 'claimant';
-        return send({ type: 'claimed', id, proof: robot.owner.proof() });
-      }
-      case 'unlock': {
-        const key = robot.owner.unlock(challenge, message.answer);
-        if (!key) {
-          return send({ type: 'refused', id, reason: 'bad_key' });
-        }
-        this.role = 'owner';
-        const answer = robotAnswer(key, message.challenge);
-        return send({
-          type: 'unlocked',
-          id,
-          answer,
-          capabilities: CAPABILITIES,
-          report: robot.report(),
-        });
-      }
+      case 'hello':
+        send({ type: 'identity', id, protocol: PROTOCOL_VERSION, serial, nonce, challenge });
+        break;
+      case 'claim':
+        this.claim(message);
+        break;
+      case 'unlock':
+        this.unlock(message);
+        break;
+      case 'capabilities':
+        robot.sendCapabilities(message, this);
+        break;
       case 'wifi_scan':
-        return send({ type: 'networks', id, networks: robot.wifi.scan() });
+        send({ type: 'networks', id, networks: robot.wifi.scan() });
+        break;
       case 'wifi_join':
-        return robot.wifi.start(id, { ssid: message.ssid, password: message.password }, send);
+        robot.wifi.start(id, { ssid: message.ssid, password: message.password }, send);
+        break;
       case 'wifi_result':
-        return robot.wifi.repeatOutcome(id, send);
+        robot.wifi.repeatOutcome(id, send);
+        break;
       case 'factory_reset':
         send({ type: 'reset_done', id });
-        return robot.factoryReset();
+        robot.factoryReset();
+        break;
       default:
-        return robot.receiveCommand(message, this);
+        robot.receiveCommand(message, this);
     }
+  }
+
+  private claim({ id, ticket }: Request<'claim'>): void {
+    const { robot } = this;
+    const verdict = robot.owner.checkTicket(ticket);
+    if (verdict === 'refused') {
+      this.send({ type: 'refused', id, reason: 'bad_ticket' });
+      return;
+    }
+    if (verdict === 'new') {
+      robot.resetFor(ticket, this);
+    }
+    this.role = 'claimant';
+    this.send({ type: 'claimed', id, proof: robot.owner.proof() });
+  }
+
+  private unlock({ id, answer, challenge, paged }: Request<'unlock'>): void {
+    const { robot } = this;
+    const key = robot.owner.unlock(this.challenge, answer);
+    if (!key) {
+      this.send({ type: 'refused', id, reason: 'bad_key' });
+      return;
+    }
+    this.role = 'owner';
+    this.send(robot.greeting({ type: 'unlocked', id, answer: robotAnswer(key, challenge) }, paged));
   }
 }

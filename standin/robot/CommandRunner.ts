@@ -1,9 +1,16 @@
 /** The firmware's rules for commands: in time, in order, and at most once. One per start-up. */
 import { FACES } from '../../protocol/catalog/faces';
-import type { AckResult, Command } from '../../protocol/commands';
-import { fieldOf, keysOf, voicesFor, type Field, type Patch } from '../../protocol/settings';
-import { CAPABILITIES } from './firmwareData';
-import type { StandInRobot } from './StandInRobot';
+import type { AckResult, Command, Stamp } from '../../protocol/commands';
+import { fieldOf, keysOf, type Field, type Patch } from '../../protocol/settings';
+import type { Behaviour } from './Behaviour';
+import type { MemoryHost } from './memory';
+import type { VoiceLibrary } from './VoiceLibrary';
+
+type Host = MemoryHost & {
+  readonly stamp: Stamp;
+  readonly library: VoiceLibrary;
+  readonly behaviour: Pick<Behaviour, 'perform'>;
+};
 
 type Timed = Exclude<Command, { type: 'query' }>;
 
@@ -13,14 +20,14 @@ export class CommandRunner {
   private readonly results = new Map<string, AckResult>();
   private readonly lastDeadline = new Map<Field, number>();
 
-  constructor(private readonly robot: StandInRobot) {}
+  constructor(private readonly robot: Host) {}
 
   resultOf(id: string): AckResult | undefined {
     return this.results.get(id);
   }
 
   run(command: Timed): AckResult {
-    const result = this.judge(command);
+    const result = this.execute(command);
     this.results.set(command.id, result);
     if (this.results.size > REMEMBERED_RESULTS) {
       const [oldest = ''] = this.results.keys();
@@ -29,7 +36,7 @@ export class CommandRunner {
     return result;
   }
 
-  private judge(command: Timed): AckResult {
+  private execute(command: Timed): AckResult {
     const { boot, uptime } = this.robot.stamp;
     if (command.boot !== boot) {
       return 'wrong_boot';
@@ -50,16 +57,24 @@ export class CommandRunner {
     // Marked even if the patch is refused, or an earlier one could land after the rollback.
     fields.forEach(field => this.lastDeadline.set(field, deadline));
 
-    const { memory } = this.robot;
-    const settings = { ...memory.settings, ...patch };
-    const supported =
-      CAPABILITIES.wakeWords.includes(settings.wakeWord) &&
-      voicesFor(CAPABILITIES, settings.language).some(voice => voice.id === settings.voiceId) &&
-      FACES.some(face => face.id === settings.idleFaceId);
-    if (!supported) {
+    if (!this.supports(patch)) {
       return 'invalid';
     }
+    const { memory } = this.robot;
+    const settings = { ...memory.settings, ...patch };
     this.robot.remember({ settings, revision: memory.revision + 1 });
     return 'applied';
+  }
+
+  /** Only the patch is checked: a stored voice that is no longer offered blocks nothing else. */
+  private supports(patch: Patch): boolean {
+    const { library, memory } = this.robot;
+    const { wakeWord, voiceId, language = '', idleFaceId } = patch;
+    return (
+      !keysOf(patch).some(key => memory.controls.lacksSettings.includes(key)) &&
+      (wakeWord === undefined || library.lists.wakeWords.includes(wakeWord)) &&
+      (voiceId === undefined || library.findVoice(voiceId, language) !== undefined) &&
+      (idleFaceId === undefined || FACES.some(face => face.id === idleFaceId))
+    );
   }
 }

@@ -1,19 +1,23 @@
 /** A robot in software: the whole protocol over both links, with faults on demand. */
 import type { PhoneMessage, Ticket } from '../../protocol/bluetooth';
-import { every, type Cancel, type Clock } from '../../protocol/clock';
+import type { CapabilitiesRequest } from '../../protocol/capabilities';
+import { every, type Clock } from '../../protocol/clock';
 import type { Ack, AckResult, Command, Report, Stamp } from '../../protocol/commands';
 import { HEARTBEAT_MS } from '../../protocol/limits';
-import type { Snapshot } from '../../protocol/settings';
+import type { Capabilities, Snapshot } from '../../protocol/settings';
 import type { Dial } from '../../protocol/sockets';
 import { Behaviour } from './Behaviour';
 import { BluetoothSession, type Central } from './BluetoothSession';
 import { CommandRunner } from './CommandRunner';
 import type { Controls } from './controls';
+import type { Greeting, RobotLink, Via } from './link';
 import { blankOwnerData, type Memory } from './memory';
-import { Owner } from './Owner';
-import { Recent } from './Recent';
-import { Updater } from './Updater';
+import { OwnerAuth } from './OwnerAuth';
+import { RecentLog } from './RecentLog';
+import { Timers } from './Timers';
+import { Updater, type Download } from './Updater';
 import { Uplink } from './Uplink';
+import { VoiceLibrary } from './VoiceLibrary';
 import { Wifi } from './Wifi';
 
 export type RobotPorts = {
@@ -21,30 +25,33 @@ export type RobotPorts = {
   /** Must have stored the memory by the time it returns. */
   save: (memory: Memory) => void;
   dial: Dial;
-  download: (jobId: string, token: string) => Promise<Uint8Array>;
+  download: Download;
 };
 
-export type LoggedCommand = Command & { via: 'ble' | 'wifi'; applied: boolean };
+export type LoggedCommand = Command & { via: Via; applied: boolean };
 
 export class StandInRobot {
+  /** For tests: gets a copy of each outgoing message and gives what to send, or undefined to lose it. */
+  tamper?: (message: object, via: Via) => unknown;
   readonly sessions = new Set<BluetoothSession>();
-  readonly commands = new Recent<LoggedCommand>();
-  readonly bluetoothRequests = new Recent<PhoneMessage['type']>();
-  readonly owner = new Owner(this);
-  readonly uplink = new Uplink(this);
-  // These forget everything at each start-up.
+  readonly commands = new RecentLog<LoggedCommand>();
+  readonly bluetoothRequests = new RecentLog<PhoneMessage['type']>();
+  readonly owner: OwnerAuth = new OwnerAuth(this);
+  readonly uplink: Uplink = new Uplink(this);
+  readonly timers: Timers;
+  // Each start-up replaces these.
   wifi!: Wifi;
   behaviour!: Behaviour;
   updater!: Updater;
   private runner!: CommandRunner;
   private bootedAt = 0;
-  private readonly timers = new Set<Cancel>();
 
   constructor(
     public memory: Memory,
     readonly ports: RobotPorts,
   ) {
-    this.restart();
+    this.timers = new Timers(ports.clock);
+    this.boot();
   }
 
   get controls(): Controls {
@@ -57,7 +64,15 @@ export class StandInRobot {
 
   get snapshot(): Snapshot {
     const { ownership, revision, settings } = this.memory;
-    return { binding: ownership.binding, revision, ...settings };
+    const snapshot: Snapshot = { binding: ownership.binding, revision, ...settings };
+    for (const key of this.controls.lacksSettings) {
+      delete snapshot[key];
+    }
+    return snapshot;
+  }
+
+  get library(): VoiceLibrary {
+    return VoiceLibrary.ofSize(this.controls.voiceCount);
   }
 
   get inBluetoothRange(): boolean {
@@ -65,7 +80,7 @@ export class StandInRobot {
   }
 
   report(): Report {
-    const { batteryPct, charging, micMuted } = this.controls;
+    const { batteryPct, charging, micMuted, pagedCapabilities, rawStatus } = this.controls;
     const { playback, wakeTest } = this.behaviour;
     const { firmwareVersion, settings } = this.memory;
     const status = {
@@ -76,8 +91,34 @@ export class StandInRobot {
       playback,
       firmwareVersion,
       wakeTest,
+      wifi: pagedCapabilities ? { ssid: this.wifi.ssid } : undefined,
+      ...rawStatus,
     };
     return { type: 'report', ...this.stamp, status, snapshot: this.snapshot };
+  }
+
+  /** Completes `unlocked` or `robot_hello`. */
+  greeting<T extends object>(head: T, paged = false): Greeting<T> {
+    const { library } = this;
+    const greeting = { ...head, report: this.report() };
+    if (paged && this.controls.pagedCapabilities) {
+      return { ...greeting, capabilitiesId: library.id };
+    }
+    const fitted = library.fittedBeside(greeting, this.memory.settings.voiceId);
+    const { id, features, ...firstFirmware } = fitted;
+    const capabilities = this.controls.pagedCapabilities ? fitted : (firstFirmware as Capabilities);
+    return { ...greeting, capabilities };
+  }
+
+  sendCapabilities(request: CapabilitiesRequest, link: RobotLink): void {
+    if (this.controls.pagedCapabilities) {
+      link.send(this.library.page(request));
+    }
+  }
+
+  encode(message: object, via: Via): string | undefined {
+    const json = JSON.stringify(message);
+    return this.tamper ? JSON.stringify(this.tamper(JSON.parse(json), via)) : json;
   }
 
   remember(change: Partial<Memory>): void {
@@ -85,20 +126,31 @@ export class StandInRobot {
     this.ports.save(this.memory);
   }
 
-  adjust(controls: Partial<Controls>): void {
-    const wasPowered = this.controls.powered;
-    this.remember({ controls: { ...this.controls, ...controls } });
+  adjust(change: Partial<Controls>): void {
+    const before = this.controls;
+    const controls = { ...before, ...change };
+    // Gaining or losing a setting changes the snapshot, so it needs a new revision to be taken up.
+    const snapshotChanged = controls.lacksSettings.join() !== before.lacksSettings.join();
+    this.remember({ controls, revision: this.memory.revision + (snapshotChanged ? 1 : 0) });
+    for (const session of this.sessions) {
+      session.silent = change.bleSilent ?? session.silent;
+    }
     if (!this.inBluetoothRange) {
       this.dropBluetooth();
     }
-    if (!this.controls.powered) {
-      return this.stopTimers();
+    // Only a greeting says that the lists have changed.
+    const listsChanged =
+      controls.voiceCount !== before.voiceCount ||
+      controls.pagedCapabilities !== before.pagedCapabilities;
+    if (!controls.powered) {
+      this.timers.cancelAll();
+      this.updater.pause();
+    } else if (!before.powered || listsChanged) {
+      this.restart();
+    } else {
+      this.uplink.syncWithNetwork();
+      this.broadcast();
     }
-    if (!wasPowered) {
-      return this.restart();
-    }
-    this.uplink.follow();
-    this.broadcast();
   }
 
   acceptBluetooth(central: Central): BluetoothSession {
@@ -108,22 +160,26 @@ export class StandInRobot {
   }
 
   dropBluetooth(except?: BluetoothSession): void {
-    this.sessions.forEach(session => session !== except && session.close());
+    for (const session of this.sessions) {
+      if (session !== except) {
+        session.close();
+      }
+    }
   }
 
-  receiveCommand(command: Command, link: BluetoothSession | Uplink): void {
+  receiveCommand(command: Command, link: RobotLink): void {
     const { acks, commandDelayMs } = this.controls;
-    const via = link === this.uplink ? 'wifi' : 'ble';
-    this.hold(commandDelayMs, () => {
+    this.delay(commandDelayMs, () => {
       const known = this.runner.resultOf(command.id);
       if (command.type === 'query') {
-        return acks === 'drop-command'
-          ? undefined
-          : this.acknowledge(command.id, known ?? 'unknown', link);
+        if (acks !== 'drop-command') {
+          this.acknowledge(command.id, known ?? 'unknown', link);
+        }
+        return;
       }
       const result = acks === 'drop-command' ? undefined : (known ?? this.runner.run(command));
       const applied = result === 'applied' && !known;
-      this.commands.add({ ...command, via, applied });
+      this.commands.add({ ...command, via: link.via, applied });
       if (result && acks === 'normal') {
         this.acknowledge(command.id, result, link);
       }
@@ -134,10 +190,14 @@ export class StandInRobot {
     });
   }
 
-  broadcast(except?: BluetoothSession | Uplink): void {
+  broadcast(except?: RobotLink): void {
     const report = this.report();
     const owners = [...this.sessions].filter(session => session.role === 'owner');
-    [...owners, this.uplink].forEach(link => link !== except && link.send(report));
+    for (const link of [...owners, this.uplink]) {
+      if (link !== except) {
+        link.send(report);
+      }
+    }
   }
 
   /** Wipes the last owner for the next, and keeps only the connection that brought the ticket. */
@@ -159,51 +219,36 @@ export class StandInRobot {
 
   restart(keep?: BluetoothSession): void {
     this.stop(keep);
+    this.boot();
+  }
+
+  stop(keep?: BluetoothSession): void {
+    this.timers.cancelAll();
+    this.dropBluetooth(keep);
+    this.uplink.disconnect();
+  }
+
+  private boot(): void {
     this.remember({ boot: this.memory.boot + 1 });
     this.bootedAt = this.ports.clock.now();
     this.wifi = new Wifi(this);
     this.behaviour = new Behaviour(this);
     this.updater = new Updater(this);
     this.runner = new CommandRunner(this);
-    this.timers.add(every(this.ports.clock, HEARTBEAT_MS, () => this.broadcast()));
-    this.uplink.follow();
+    every(this.timers, HEARTBEAT_MS, () => this.broadcast());
+    this.uplink.syncWithNetwork();
   }
 
-  stop(keep?: BluetoothSession): void {
-    this.stopTimers();
-    this.dropBluetooth(keep);
-    this.uplink.hangUp();
-  }
-
-  /** A timer that a restart cancels. */
-  after(ms: number, run: () => void): Cancel {
-    const cancel = (): void => {
-      this.timers.delete(cancel);
-      clear();
-    };
-    const clear = this.ports.clock.after(ms, () => {
-      cancel();
-      run();
-    });
-    this.timers.add(cancel);
-    return cancel;
-  }
-
-  private stopTimers(): void {
-    this.timers.forEach(cancel => cancel());
-    this.timers.clear();
-  }
-
-  private acknowledge(id: string, result: AckResult, link: BluetoothSession | Uplink): void {
+  private acknowledge(id: string, result: AckResult, link: RobotLink): void {
     const ack: Ack = { type: 'ack', id, result, ...this.stamp, snapshot: this.snapshot };
-    this.hold(this.controls.ackDelayMs, () => link.send(ack));
+    this.delay(this.controls.ackDelayMs, () => link.send(ack));
   }
 
-  private hold(ms: number, run: () => void): void {
+  private delay(ms: number, run: () => void): void {
     if (ms === 0) {
       run();
     } else {
-      this.after(ms, run);
+      this.timers.after(ms, run);
     }
   }
 }

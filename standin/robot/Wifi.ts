@@ -1,13 +1,20 @@
 /** Joining networks. One is stored only once the backend has been reached through it. */
 import type { Network, RobotReply } from '../../protocol/bluetooth';
-import type { Cancel } from '../../protocol/clock';
+import type { Cancel, Clock } from '../../protocol/clock';
 import { wifiProblem, type WifiCredentials } from '../../protocol/input';
 import { REQUEST_MS } from '../../protocol/limits';
 import type { Controls } from './controls';
-import type { StandInRobot } from './StandInRobot';
+import type { MemoryHost } from './memory';
+
+type Host = MemoryHost & {
+  readonly timers: Clock;
+  readonly uplink: { syncWithNetwork: () => void; disconnect: () => void };
+  broadcast: () => void;
+  dropBluetooth: () => void;
+};
 
 export type JoinOutcome = RobotReply<'wifi_ok' | 'wifi_fail'>;
-type Join = { id: string; outcome?: JoinOutcome; tell: (outcome: JoinOutcome) => void };
+type Join = { id: string; outcome?: JoinOutcome; reply: (outcome: JoinOutcome) => void };
 
 const MAX_KNOWN_NETWORKS = 5;
 
@@ -15,65 +22,64 @@ export class Wifi {
   private join?: Join;
   private trial?: { credentials: WifiCredentials; cancel: Cancel };
 
-  constructor(private readonly robot: StandInRobot) {}
+  constructor(private readonly robot: Host) {}
 
   /** The stored network that the robot is on, if any is in range. */
   get joined(): WifiCredentials | null {
-    return this.robot.memory.knownNetworks.find(known => this.accepting(known)) ?? null;
+    return this.robot.memory.knownNetworks.find(known => this.findNetwork(known)) ?? null;
+  }
+
+  /** What the status says: null while the Wi-Fi is cut, or no stored network is in range. */
+  get ssid(): string | null {
+    return this.robot.memory.controls.wifiUp ? (this.joined?.ssid ?? null) : null;
   }
 
   get hasInternet(): boolean {
     const credentials = this.trial?.credentials ?? this.joined;
-    const network = credentials && this.accepting(credentials);
-    const { wifiUp, powered } = this.robot.controls;
+    const network = credentials && this.findNetwork(credentials);
+    const { wifiUp, powered } = this.robot.memory.controls;
     return powered && wifiUp && !!network && network.internet !== false;
   }
 
   scan(): Network[] {
-    return this.robot.controls.networks.map(({ ssid, password }, index) => ({
+    return this.robot.memory.controls.networks.map(({ ssid, password }, index) => ({
       ssid,
       secured: password !== null,
       rssi: -45 - 2 * index,
     }));
   }
 
-  start(id: string, credentials: WifiCredentials, tell: Join['tell']): void {
+  start(id: string, credentials: WifiCredentials, reply: Join['reply']): void {
     this.endTrial();
-    this.join = { id, tell };
-    const { joinFault, networks } = this.robot.controls;
-    if (joinFault === 'silent') {
+    this.join = { id, reply };
+    if (this.robot.memory.controls.joinFault === 'silent') {
       return;
     }
-    if (joinFault === 'unknown-reason') {
-      return this.finish('dhcp_lease_refused');
-    }
-    if (wifiProblem(credentials)) {
-      return this.finish('invalid');
-    }
-    if (!this.accepting(credentials)) {
-      return this.finish(
-        networks.some(({ ssid }) => ssid === credentials.ssid) ? 'wrong_password' : 'not_found',
-      );
+    const problem = this.problemWith(credentials);
+    if (problem) {
+      this.finish(problem);
+      return;
     }
     this.trial = {
       credentials,
-      cancel: this.robot.after(REQUEST_MS, () => this.finish('no_internet')),
+      cancel: this.robot.timers.after(REQUEST_MS, () => this.finish('no_internet')),
     };
-    if (!this.hasInternet) {
-      return this.finish('no_internet');
+    if (this.hasInternet) {
+      this.robot.uplink.disconnect();
+      this.robot.uplink.syncWithNetwork();
+    } else {
+      this.finish('no_internet');
     }
-    this.robot.uplink.hangUp();
-    this.robot.uplink.follow();
   }
 
   /** Sends the outcome of this join to a new connection, now or when it comes. */
-  repeatOutcome(id: string, tell: Join['tell']): void {
+  repeatOutcome(id: string, reply: Join['reply']): void {
     if (this.join?.id !== id) {
-      tell({ type: 'wifi_fail', id, reason: 'unknown_join' });
+      reply({ type: 'wifi_fail', id, reason: 'unknown_join' });
     } else if (this.join.outcome) {
-      tell(this.join.outcome);
+      reply(this.join.outcome);
     } else {
-      this.join.tell = tell;
+      this.join.reply = reply;
     }
   }
 
@@ -84,10 +90,25 @@ export class Wifi {
     const { credentials } = this.trial;
     const others = this.robot.memory.knownNetworks.filter(({ ssid }) => ssid !== credentials.ssid);
     this.robot.remember({ knownNetworks: [credentials, ...others].slice(0, MAX_KNOWN_NETWORKS) });
-    if (this.robot.controls.joinFault === 'drop-bluetooth') {
+    if (this.robot.memory.controls.joinFault === 'drop-bluetooth') {
       this.robot.dropBluetooth();
     }
     this.finish(null);
+    this.robot.broadcast();
+  }
+
+  private problemWith(credentials: WifiCredentials): string | null {
+    const { joinFault, networks } = this.robot.memory.controls;
+    if (joinFault === 'unknown-reason') {
+      return 'dhcp_lease_refused';
+    }
+    if (wifiProblem(credentials)) {
+      return 'invalid';
+    }
+    if (this.findNetwork(credentials)) {
+      return null;
+    }
+    return networks.some(({ ssid }) => ssid === credentials.ssid) ? 'wrong_password' : 'not_found';
   }
 
   private finish(failure: string | null): void {
@@ -95,8 +116,8 @@ export class Wifi {
     const { id } = join;
     this.endTrial();
     join.outcome = failure ? { type: 'wifi_fail', id, reason: failure } : { type: 'wifi_ok', id };
-    join.tell(join.outcome);
-    this.robot.uplink.follow();
+    join.reply(join.outcome);
+    this.robot.uplink.syncWithNetwork();
   }
 
   private endTrial(): void {
@@ -104,8 +125,11 @@ export class Wifi {
     this.trial = undefined;
   }
 
-  private accepting({ ssid, password }: WifiCredentials): Controls['networks'][number] | undefined {
-    return this.robot.controls.networks.find(
+  private findNetwork({
+    ssid,
+    password,
+  }: WifiCredentials): Controls['networks'][number] | undefined {
+    return this.robot.memory.controls.networks.find(
       network =>
         network.ssid === ssid && (network.password === null || network.password === password),
     );

@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 import { integer, Percent } from '../../protocol/fields';
 import { Charging } from '../../protocol/records';
+import { Settings } from '../../protocol/settings';
 
 const Delay = integer(0, 600_000);
 
@@ -10,6 +11,8 @@ export const Controls = v.strictObject({
   charging: Charging,
   micMuted: v.boolean(),
   bleInRange: v.boolean(),
+  /** Set to true, it silences the Bluetooth connections that exist. A new one works. */
+  bleSilent: v.boolean(),
   wifiUp: v.boolean(),
   /** False is a flat battery: the robot goes silent without closing its socket. */
   powered: v.boolean(),
@@ -33,6 +36,14 @@ export const Controls = v.strictObject({
   failUpdate: v.boolean(),
   /** The next install seems to work, but the robot comes back with its old version. */
   keepOldVersion: v.boolean(),
+  /** How long an unbroken firmware download takes. */
+  downloadMs: Delay,
+  /** Laid over the status in every report, unchecked, as other firmware might send it. */
+  rawStatus: v.record(v.string(), v.unknown()),
+  voiceCount: integer(5, 600),
+  /** False is the first firmware: no pages, no `features` and no `status.wifi`. */
+  pagedCapabilities: v.boolean(),
+  lacksSettings: v.array(v.keyof(Settings)),
 });
 export type Controls = v.InferOutput<typeof Controls>;
 
@@ -41,6 +52,7 @@ export const DEFAULT_CONTROLS: Controls = {
   charging: 'solar',
   micMuted: false,
   bleInRange: true,
+  bleSilent: false,
   wifiUp: true,
   powered: true,
   mtu: 185,
@@ -53,4 +65,9 @@ export const DEFAULT_CONTROLS: Controls = {
   refusePairing: false,
   failUpdate: false,
   keepOldVersion: false,
+  downloadMs: 1000,
+  rawStatus: {},
+  voiceCount: 5,
+  pagedCapabilities: true,
+  lacksSettings: [],
 };

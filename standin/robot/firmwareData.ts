@@ -5,7 +5,7 @@ import type { Capabilities, Settings } from '../../protocol/settings';
 export const FACTORY_VERSION = '1.0.0';
 
 export const CAPABILITIES: Capabilities = {
-  features: [],
+  features: ['say_talkativeness'],
   wakeWords: ['Hey Buddy', 'Hello Robot', 'OK Sunny'],
   languages: [
     { tag: 'en-US', name: 'English' },
@@ -57,13 +57,6 @@ export const DEFAULT_SETTINGS: Settings = {
   danceToMusic: false,
   volume: 40,
   speakerMode: false,
-};
-
-export const SAMPLE_LINES: Record<string, string> = {
-  'en-US': 'Hello! Where are we going today?',
-  'zh-CN': '你好！我们今天去哪儿？',
-  'es-ES': '¡Hola! ¿Adónde vamos hoy?',
-  'de-DE': 'Hallo! Wohin fahren wir heute?',
 };
 
 export const TRACKS = [

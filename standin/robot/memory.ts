@@ -6,6 +6,9 @@ import type { Ownership } from '../../protocol/sockets';
 import { DEFAULT_CONTROLS, type Controls } from './controls';
 import { DEFAULT_SETTINGS, FACTORY_VERSION } from './firmwareData';
 
+/** The last firmware job that the robot ended. Without an `error` it was installed. */
+export type EndedJob = { jobId: string; progressPct: number; error?: string };
+
 /** The part that a reset wipes. */
 export type OwnerData = {
   nonce: string;
@@ -24,8 +27,12 @@ export type Memory = Factory &
     ownership: Ownership;
     /** Rises when a factory reset wipes the Bluetooth pairings. */
     bondEpoch: number;
+    endedJob?: EndedJob;
     controls: Controls;
   };
+
+/** Lets a part of the robot read its memory and store changes. */
+export type MemoryHost = { readonly memory: Memory; remember: (change: Partial<Memory>) => void };
 
 export const blankOwnerData = (): OwnerData => ({
   nonce: randomHex(16),

@@ -1,11 +1,10 @@
 /** A stand-in robot as the panel and scripts see it. */
 import type { WifiCredentials } from '../../protocol/input';
 import type { RobotStatus } from '../../protocol/records';
-import type { Settings, Voice } from '../../protocol/settings';
+import type { Capabilities, Settings, Voice } from '../../protocol/settings';
 import type { Ownership } from '../../protocol/sockets';
 import type { Behaviour } from './Behaviour';
 import type { Controls } from './controls';
-import { CAPABILITIES } from './firmwareData';
 import type { LoggedCommand, StandInRobot } from './StandInRobot';
 
 export type RobotView = Controls &
@@ -16,6 +15,7 @@ export type RobotView = Controls &
     settings: Omit<Settings, 'volume' | 'speakerMode'>;
     speakerMode: boolean;
     voices: Voice[];
+    languages: Capabilities['languages'];
     joined: WifiCredentials | null;
     commands: LoggedCommand[];
     bluetoothConnections: number;
@@ -33,7 +33,8 @@ export function viewOf(robot: StandInRobot): RobotView {
     settings,
     volume,
     speakerMode,
-    voices: CAPABILITIES.voices,
+    voices: robot.library.lists.voices,
+    languages: robot.library.lists.languages,
     joined: robot.wifi.joined,
     playback: behaviour.playback,
     saying: behaviour.saying,

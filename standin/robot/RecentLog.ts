@@ -1,7 +1,7 @@
 const KEPT = 200;
 
 /** The latest entries of a log, oldest first. */
-export class Recent<T> {
+export class RecentLog<T> {
   readonly entries: T[] = [];
 
   add(entry: T): void {

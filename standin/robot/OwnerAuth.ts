@@ -1,13 +1,13 @@
-/** Who may command the robot: tickets, the owner's key and word from the backend. */
+/** Who may command the robot: tickets, the owner's key and the backend's `ownership`. */
 import type { Ticket } from '../../protocol/bluetooth';
 import { claimProof, ownerKey, phoneAnswer, sameSecret, ticketMac } from '../../protocol/keys';
-import type { StandInRobot } from './StandInRobot';
+import type { MemoryHost } from './memory';
 
-export class Owner {
-  constructor(private readonly robot: StandInRobot) {}
+export class OwnerAuth {
+  constructor(private readonly robot: MemoryHost) {}
 
   /** `repeat` is the ticket that the robot already holds, shown again after a dropped connection. */
-  judge(ticket: Ticket): 'new' | 'repeat' | 'refused' {
+  checkTicket(ticket: Ticket): 'new' | 'repeat' | 'refused' {
     const { memory } = this.robot;
     const { binding, phase, ticketId } = memory.ownership;
     if (phase === 'claimed' && ticket.id === ticketId && sameSecret(ticket.mac, memory.ticketMac)) {
@@ -35,7 +35,7 @@ export class Owner {
     return key;
   }
 
-  /** Takes in the backend's word on the binding, and says whether the robot must now reset. */
+  /** Applies the backend's `ownership`, and says whether the robot must now reset. */
   wasUnbound({ binding, bound }: { binding: number; bound: boolean }): boolean {
     const held = this.robot.memory.ownership;
     if (bound && binding === held.binding) {
