@@ -1,5 +1,5 @@
 /** The records that the backend keeps and the app shows. */
-import parseVersion from 'semver/functions/parse';
+import parseVersion from 'semver/functions/parse.js';
 import * as v from 'valibot';
 import {
   Counter,
