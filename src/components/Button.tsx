@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { CONTROL_RADIUS } from '../theme/palette';
 import { paletteStyles, usePalette } from '../theme/usePalette';
 import { AppText, type Tone } from './AppText';
@@ -10,13 +10,17 @@ import { Touchable } from './Touchable';
 type Kind = 'primary' | 'secondary' | 'danger' | 'plain';
 
 type Props = {
-  /** The words on the button. With only an icon, give `spoken` instead. */
+  /** The words on the button. With only an icon, give `accessibilityLabel` instead. */
   label?: string;
-  spoken?: string;
+  accessibilityLabel?: string;
   icon?: string;
   kind?: Kind;
   busy?: boolean;
+  /** Shows a tick in place of the label. */
+  done?: boolean;
   disabled?: boolean;
+  repeatable?: boolean;
+  'aria-expanded'?: boolean;
   onPress: () => void;
   testID?: string;
 };
@@ -30,33 +34,40 @@ const TONES: Record<Kind, Tone> = {
 
 export function Button({
   label,
-  spoken,
+  accessibilityLabel,
   icon,
   kind = 'primary',
   busy,
+  done,
   ...rest
 }: Props): ReactElement {
   const styles = useStyles();
   const tone = TONES[kind];
   const color = usePalette()[tone];
+  const covered = busy || done;
   return (
     <Touchable
       {...rest}
-      aria-label={spoken}
+      aria-label={accessibilityLabel}
       aria-busy={busy}
-      style={[styles.button, styles[kind], !!label && styles.worded]}
+      style={[styles.button, styles[kind], !!label && styles.withLabel]}
     >
-      {icon && !busy && <Icon name={icon} tone={tone} size={label ? 18 : 24} />}
+      {icon && !covered && <Icon name={icon} tone={tone} size={label ? 18 : 24} />}
       {label && (
         <AppText
           kind="strong"
           tone={tone}
-          style={[layout.shrink, layout.centredText, busy && styles.unseen]}
+          style={[layout.shrink, layout.centredText, covered && styles.invisible]}
         >
           {label}
         </AppText>
       )}
       {busy && <ActivityIndicator aria-hidden color={color} style={StyleSheet.absoluteFill} />}
+      {done && !busy && (
+        <View testID={`done-${rest.testID}`} style={[StyleSheet.absoluteFill, styles.button]}>
+          <Icon name="checkmark-circle" tone="success" size={24} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -70,9 +81,9 @@ const useStyles = paletteStyles(palette =>
       gap: 6,
       borderRadius: CONTROL_RADIUS,
     },
-    worded: { paddingHorizontal: 14, paddingVertical: 10 },
-    // The words keep their room under the spinner, so that the button keeps its size.
-    unseen: { opacity: 0 },
+    withLabel: { paddingHorizontal: 14, paddingVertical: 10 },
+    // The label stays under the spinner or tick, so that the button keeps its size.
+    invisible: { opacity: 0 },
     primary: { backgroundColor: palette.primary },
     secondary: { borderWidth: 1, borderColor: palette.border, backgroundColor: palette.card },
     danger: { backgroundColor: palette.errorWell },

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_RADIUS, GUTTER } from '../theme/palette';
 import { paletteStyles } from '../theme/usePalette';
@@ -8,11 +8,14 @@ import { layout } from './layout';
 export type CardProps = {
   title?: string;
   description?: string;
-  /** Sits beside the title. */
+  /** Shown beside the title. */
   badge?: ReactNode;
   children?: ReactNode;
   testID?: string;
 };
+
+/** The enclosing card's view, for content that needs to scroll to it. */
+export const CardRefContext = createContext<RefObject<View | null>>({ current: null });
 
 export function CardHeading({ title, description, badge }: CardProps): ReactElement {
   return (
@@ -30,10 +33,11 @@ export function CardHeading({ title, description, badge }: CardProps): ReactElem
 
 export function Card({ children, testID, ...heading }: CardProps): ReactElement {
   const styles = useCardStyles();
+  const ref = useRef<View>(null);
   return (
-    <View testID={testID} style={[styles.surface, styles.card]}>
+    <View ref={ref} testID={testID} style={[styles.surface, styles.card]}>
       {heading.title && <CardHeading {...heading} />}
-      {children}
+      <CardRefContext value={ref}>{children}</CardRefContext>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { paletteStyles } from '../theme/usePalette';
 import { Button } from './Button';
 import { Card } from './Card';
+import { TapBlocker } from './DoubleTapGuard';
 
 type Props = {
   title: string;
@@ -36,6 +37,7 @@ export function Dialog({ onCancel, children, ...card }: Props): ReactElement {
           />
         </Card>
       </ScrollView>
+      <TapBlocker />
     </Modal>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type TextProps } from 'react-native';
 import { CONTROL_RADIUS } from '../theme/palette';
 import { paletteStyles, usePalette } from '../theme/usePalette';
 import type { ProblemCode } from '../utils/problem';
@@ -10,8 +10,10 @@ import { Icon } from './Icon';
 import { layout } from './layout';
 import { useAnnouncement } from './useAnnouncement';
 
-type Props = {
+export type NoticeProps = {
   message: string;
+  /** What a screen reader speaks when it appears, if not the message. Null is nothing. */
+  announcement?: string | null;
   kind?: 'info' | 'error' | 'busy';
   icon?: string;
   onDismiss?: () => void;
@@ -20,47 +22,54 @@ type Props = {
   testID?: string;
 };
 
-/** A message in the flow of the page. */
-export function Notice({
+export function NoticeIcon({ kind, icon }: Pick<NoticeProps, 'kind' | 'icon'>): ReactElement {
+  const { quiet } = usePalette();
+  if (kind === 'busy') {
+    return <ActivityIndicator aria-hidden color={quiet} />;
+  }
+  return kind === 'error' ? (
+    <Icon name={icon ?? 'alert-circle'} tone="error" />
+  ) : (
+    <Icon name={icon ?? 'information-circle-outline'} />
+  );
+}
+
+export function NoticeText({
   message,
-  kind = 'info',
-  icon,
-  onDismiss,
-  children,
-  testID,
-}: Props): ReactElement {
+  announcement = message,
+  kind,
+  ...text
+}: Pick<NoticeProps, 'message' | 'announcement' | 'kind'> & TextProps): ReactElement {
+  const isError = kind === 'error';
+  useAnnouncement(announcement);
+  return (
+    <AppText
+      {...text}
+      kind="description"
+      tone={isError ? 'error' : 'text'}
+      role={isError ? 'alert' : 'status'}
+      aria-live="polite"
+    >
+      {message}
+    </AppText>
+  );
+}
+
+/** A message in the flow of the page. */
+export function Notice({ icon, onDismiss, children, testID, ...text }: NoticeProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { quiet } = usePalette();
-  const isError = kind === 'error';
-  const tone = isError ? 'error' : 'text';
-  useAnnouncement(message);
   return (
-    <View testID={testID} style={[styles.notice, isError && styles.error]}>
+    <View testID={testID} style={[styles.notice, text.kind === 'error' && styles.error]}>
       <View style={layout.row}>
-        {kind === 'busy' ? (
-          <ActivityIndicator aria-hidden color={quiet} />
-        ) : (
-          <Icon
-            name={icon ?? (isError ? 'alert-circle' : 'information-circle-outline')}
-            tone={tone}
-          />
-        )}
-        <AppText
-          kind="description"
-          tone={tone}
-          role={isError ? 'alert' : 'status'}
-          aria-live="polite"
-          style={layout.fill}
-        >
-          {message}
-        </AppText>
+        <NoticeIcon kind={text.kind} icon={icon} />
+        <NoticeText {...text} style={layout.fill} />
         {onDismiss && (
           <View style={styles.dismiss}>
             <Button
               kind="plain"
               icon="close"
-              spoken={t('common.dismiss')}
+              accessibilityLabel={t('common.dismiss')}
               onPress={onDismiss}
               testID={`${testID}-dismiss`}
             />
@@ -75,7 +84,7 @@ export function Notice({
 export function ProblemNotice({
   problem,
   ...rest
-}: Omit<Props, 'message'> & { problem: ProblemCode }): ReactElement {
+}: Omit<NoticeProps, 'message'> & { problem: ProblemCode }): ReactElement {
   const { t } = useTranslation();
   return <Notice kind="error" {...rest} message={t(`problem.${problem}`)} />;
 }

@@ -1,15 +1,18 @@
-/** The frame of every screen: header, scrolling body, and room for the keyboard and the toast. */
+/** The frame of every screen: a header, a scrolling body, and a footer for banners and the toast. */
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccountIfAny } from '../state/account';
 import { GUTTER } from '../theme/palette';
 import { paletteStyles } from '../theme/usePalette';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { layout } from './layout';
+import { PageFooter } from './PageFooter';
+import { PageScroll } from './PageScroll';
 import { ToastBar } from './ToastBar';
 
 export type PageProps = {
@@ -19,6 +22,8 @@ export type PageProps = {
   place?: 'pushed' | 'tab' | 'first';
   /** Sits at the right of the header. */
   action?: ReactNode;
+  /** Banners, shown under the body. */
+  banners?: ReactNode;
   /** For a body that is a list of its own. */
   scrollsItself?: boolean;
   children: ReactNode;
@@ -29,6 +34,7 @@ export function Page({
   subtitle,
   place = 'pushed',
   action,
+  banners,
   scrollsItself,
   children,
 }: PageProps): ReactElement {
@@ -40,8 +46,7 @@ export function Page({
   const focused = useIsFocused();
   const padding = { paddingTop: insets.top, paddingBottom: place === 'tab' ? 0 : insets.bottom };
   return (
-    // Edge to edge, Android no longer lifts a form over the keyboard by itself.
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoider style={styles.page}>
       <View style={[layout.fill, padding]}>
         {title && (
           <View style={[styles.header, place !== 'pushed' && styles.headerWithoutBack]}>
@@ -49,7 +54,7 @@ export function Page({
               <Button
                 kind="plain"
                 icon="chevron-back"
-                spoken={t('common.back')}
+                accessibilityLabel={t('common.back')}
                 onPress={navigation.goBack}
                 testID="back"
               />
@@ -72,20 +77,18 @@ export function Page({
             {action}
           </View>
         )}
-        {scrollsItself ? (
-          children
-        ) : (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </ScrollView>
-        )}
-        {account && focused && <ToastBar toasts={account.toasts} />}
+        <PageFooter
+          banners={
+            <>
+              {banners}
+              {account && focused && <ToastBar toasts={account.toasts} />}
+            </>
+          }
+        >
+          {scrollsItself ? children : <PageScroll>{children}</PageScroll>}
+        </PageFooter>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 
@@ -102,6 +105,5 @@ export const usePageStyles = paletteStyles(palette =>
       borderColor: palette.border,
     },
     headerWithoutBack: { paddingLeft: GUTTER },
-    body: { flexGrow: 1, padding: GUTTER, gap: 12 },
   }),
 );

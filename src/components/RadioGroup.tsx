@@ -5,9 +5,9 @@ import { AppText } from './AppText';
 import { layout } from './layout';
 import { Touchable } from './Touchable';
 
-export type Choice = { value: string; label: string; hint?: string; aside?: ReactNode };
+export type Choice = { value: string; label: string; hint?: string; trailing?: ReactNode };
 
-type Props = {
+export type RadioGroupProps = {
   /** Begins each row's test id, as in `voice-nova`. */
   id: string;
   label: string;
@@ -17,41 +17,49 @@ type Props = {
   onChange: (value: string) => void;
 };
 
-export function RadioGroup({ id, label, choices, value, disabled, onChange }: Props): ReactElement {
+type RowProps = Pick<RadioGroupProps, 'id' | 'disabled' | 'onChange'> & {
+  choice: Choice;
+  checked: boolean;
+};
+
+export function RadioRow({ id, choice, checked, disabled, onChange }: RowProps): ReactElement {
   const styles = useStyles();
   return (
+    <View style={layout.row}>
+      <Touchable
+        role="radio"
+        aria-checked={checked}
+        testID={`${id}-${choice.value}`}
+        disabled={disabled}
+        onPress={() => onChange(choice.value)}
+        style={[layout.row, styles.row]}
+      >
+        <View style={[styles.ring, checked && styles.ringChecked]}>
+          {checked && <View style={styles.dot} />}
+        </View>
+        <View style={layout.fill}>
+          <AppText>{choice.label}</AppText>
+          {!!choice.hint && <AppText kind="hint">{choice.hint}</AppText>}
+        </View>
+      </Touchable>
+      {choice.trailing}
+    </View>
+  );
+}
+
+export function RadioGroup({ label, choices, value, ...row }: RadioGroupProps): ReactElement {
+  return (
     <View role="radiogroup" aria-label={label}>
-      {choices.map(choice => {
-        const checked = choice.value === value;
-        return (
-          <View key={choice.value} style={layout.wrap}>
-            <Touchable
-              role="radio"
-              aria-checked={checked}
-              testID={`${id}-${choice.value}`}
-              disabled={disabled}
-              onPress={() => onChange(choice.value)}
-              style={[layout.row, styles.row]}
-            >
-              <View style={[styles.ring, checked && styles.ringChecked]}>
-                {checked && <View style={styles.dot} />}
-              </View>
-              <View style={layout.fill}>
-                <AppText>{choice.label}</AppText>
-                {choice.hint && <AppText kind="hint">{choice.hint}</AppText>}
-              </View>
-            </Touchable>
-            {choice.aside}
-          </View>
-        );
-      })}
+      {choices.map(choice => (
+        <RadioRow key={choice.value} {...row} choice={choice} checked={choice.value === value} />
+      ))}
     </View>
   );
 }
 
 const useStyles = paletteStyles(palette =>
   StyleSheet.create({
-    row: { flexGrow: 1, flexBasis: 140, paddingVertical: 7 },
+    row: { flex: 1, paddingVertical: 7 },
     ring: {
       width: 20,
       height: 20,

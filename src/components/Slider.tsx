@@ -1,5 +1,6 @@
 /** A slider that snaps to whole numbers, takes taps and drags, and reports only on release. */
 import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { TOUCH_SIZE } from '../theme/palette';
@@ -11,7 +12,8 @@ type Props = {
   label: string;
   min: number;
   max: number;
-  value: number;
+  /** Null is a value that the app does not understand. There is then no thumb. */
+  value: number | null;
   /** Says what a value means. It follows the thumb during a drag. */
   describe: (value: number) => string;
   disabled?: boolean;
@@ -40,14 +42,16 @@ export function Slider({
   onChange,
   testID,
 }: Props): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const width = useRef(0);
-  const [drag, setDrag] = useState<{ to: number; releasedFrom?: number } | null>(null);
+  const [drag, setDrag] = useState<{ to: number; releasedFrom?: number | null } | null>(null);
   // The thumb stays where it was let go until the new value arrives, which is one render later.
   if (drag?.releasedFrom !== undefined && (drag.releasedFrom !== value || drag.to === value)) {
     setDrag(null);
   }
   const shown = drag?.to ?? value;
+  const description = shown === null ? t('common.unknown') : describe(shown);
   const span = max - min;
   const ticks = span < MAX_TICKS ? Array.from({ length: span + 1 }, (_, index) => min + index) : [];
 
@@ -55,7 +59,7 @@ export function Slider({
   const valueAt = (x: number): number =>
     clamp(min + ((x - THUMB / 2) / (width.current - THUMB)) * span);
   const nudge = (direction: number): void =>
-    onChange(clamp(value + direction * Math.ceil(span / 20)));
+    onChange(clamp(value === null ? min + span / 2 : value + direction * Math.ceil(span / 20)));
   const release = ({ x }: { x: number }, completed: boolean): void => {
     setDrag(completed ? { to: valueAt(x), releasedFrom: value } : null);
     if (completed) {
@@ -69,9 +73,14 @@ export function Slider({
     .onUpdate(({ x }) => setDrag({ to: valueAt(x) }))
     .onEnd(release);
   const tap = Gesture.Tap()
-    .maxDistance(DRAG_SLOP * 2)
+    .maxDeltaX(DRAG_SLOP * 2)
+    .maxDeltaY(DRAG_SLOP)
     .maxDuration(10_000)
-    .onEnd(({ x }, completed) => completed && onChange(valueAt(x)));
+    .onEnd(({ x }, completed) => {
+      if (completed) {
+        onChange(valueAt(x));
+      }
+    });
   pan.withTestId(`${testID}-drag`).runOnJS(true).enabled(!disabled);
   tap.withTestId(`${testID}-tap`).runOnJS(true).enabled(!disabled);
 
@@ -84,7 +93,7 @@ export function Slider({
       }
     },
   };
-  const percent = `${((shown - min) / span) * 100}%` as const;
+  const percent = `${(((shown ?? min) - min) / span) * 100}%` as const;
 
   return (
     <View>
@@ -99,13 +108,17 @@ export function Slider({
           aria-disabled={disabled}
           aria-valuemin={min}
           aria-valuemax={max}
-          aria-valuenow={shown}
-          aria-valuetext={describe(shown)}
+          aria-valuenow={shown ?? undefined}
+          aria-valuetext={description}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={event =>
-            disabled || nudge(event.nativeEvent.actionName === 'increment' ? 1 : -1)
-          }
-          onLayout={event => (width.current = event.nativeEvent.layout.width)}
+          onAccessibilityAction={event => {
+            if (!disabled) {
+              nudge(event.nativeEvent.actionName === 'increment' ? 1 : -1);
+            }
+          }}
+          onLayout={event => {
+            width.current = event.nativeEvent.layout.width;
+          }}
           style={[styles.touchArea, disabled && layout.dimmed]}
         >
           <View style={styles.track}>
@@ -115,17 +128,17 @@ export function Slider({
                 key={tick}
                 style={[
                   styles.tick,
-                  tick <= shown && styles.passed,
+                  shown !== null && tick <= shown && styles.passed,
                   { left: `${((tick - min) / span) * 100}%` },
                 ]}
               />
             ))}
-            <View style={[styles.thumb, { left: percent }]} />
+            {shown !== null && <View style={[styles.thumb, { left: percent }]} />}
           </View>
         </View>
       </GestureDetector>
       <AppText aria-hidden kind="description" tone="text">
-        {describe(shown)}
+        {description}
       </AppText>
     </View>
   );

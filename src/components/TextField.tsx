@@ -30,7 +30,7 @@ export function TextField({
       <AppText kind="description" tone="text" aria-hidden>
         {label}
       </AppText>
-      <View style={[styles.frame, !!error && styles.wrong]}>
+      <View style={[styles.frame, !!error && styles.invalid]}>
         <TextInput
           {...input}
           aria-label={label}
@@ -59,7 +59,7 @@ const useStyles = paletteStyles(palette =>
       borderColor: palette.outline,
       borderRadius: CONTROL_RADIUS,
     },
-    wrong: { borderColor: palette.error },
+    invalid: { borderColor: palette.error },
     input: {
       flex: 1,
       minWidth: 0,

@@ -1,20 +1,21 @@
-/** The newest toast. It has a row of its own under the page, so it never covers a control. */
+/** The newest toast. It is a banner under the page, so it never covers a control. */
 import type { TFunction } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { systemClock } from '../../protocol/clock';
 import type { Toast, Toasts } from '../account/Toasts';
 import { useCompanion } from '../context/CompanionContext';
 import { useCell } from '../state/useCell';
-import { GUTTER } from '../theme/palette';
-import { paletteStyles } from '../theme/usePalette';
+import { Banner } from './Banner';
 import { Button } from './Button';
-import { Notice } from './Notice';
+import { useIsNarrow } from './useIsNarrow';
 
 const SHOWN_MS = 12_000;
 
-function wording(toast: Toast, t: TFunction): string {
+// Each page draws the toast anew, but a screen reader should speak it once.
+const announced = new WeakSet<Toast>();
+
+function toastMessage(toast: Toast, t: TFunction): string {
   const name = toast.robotName;
   if (toast.kind === 'news') {
     return t(`toast.${toast.news}`, { name });
@@ -27,7 +28,7 @@ function wording(toast: Toast, t: TFunction): string {
 
 export function ToastBar({ toasts }: { toasts: Toasts }): ReactElement | null {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const narrow = useIsNarrow();
   const toast = useCell(toasts.queue).at(-1);
   const inForeground = useCell(useCompanion().foreground);
   useEffect(
@@ -37,39 +38,38 @@ export function ToastBar({ toasts }: { toasts: Toasts }): ReactElement | null {
         : undefined,
     [toast, toasts, inForeground],
   );
+  useEffect(() => {
+    if (toast) {
+      announced.add(toast);
+    }
+  }, [toast]);
   if (!toast) {
     return null;
   }
   const isGood = toast.kind === 'news' && toast.news !== 'updateFailed';
+  const retry = t('common.retry');
   return (
-    <View style={styles.bar}>
-      <Notice
-        testID="toast"
-        kind={isGood ? 'info' : 'error'}
-        message={wording(toast, t)}
-        onDismiss={() => toasts.withdraw(toast.key)}
-      >
-        {toast.kind === 'setting' && (
-          <Button
-            kind="secondary"
-            label={t('common.retry')}
-            onPress={toast.retry}
-            testID="toast-retry"
-          />
-        )}
-      </Notice>
-    </View>
+    <Banner
+      testID="toast"
+      kind={isGood ? 'info' : 'error'}
+      message={toastMessage(toast, t)}
+      announcement={announced.has(toast) ? null : undefined}
+    >
+      {toast.kind === 'setting' && (
+        <Button
+          kind="secondary"
+          {...(narrow ? { icon: 'refresh', accessibilityLabel: retry } : { label: retry })}
+          onPress={toast.retry}
+          testID="toast-retry"
+        />
+      )}
+      <Button
+        kind="plain"
+        icon="close"
+        accessibilityLabel={t('common.dismiss')}
+        onPress={() => toasts.withdraw(toast.key)}
+        testID="toast-dismiss"
+      />
+    </Banner>
   );
 }
-
-const useStyles = paletteStyles(palette =>
-  StyleSheet.create({
-    bar: {
-      paddingHorizontal: GUTTER,
-      paddingVertical: 10,
-      borderTopWidth: StyleSheet.hairlineWidth,
-      borderColor: palette.border,
-      backgroundColor: palette.card,
-    },
-  }),
-);

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { paletteStyles } from '../theme/usePalette';
 import { AppText } from './AppText';
@@ -7,7 +8,8 @@ import { Touchable } from './Touchable';
 
 type Props = {
   label: string;
-  value: boolean;
+  /** Null is a value that the app does not understand. A tap then turns it on. */
+  value: boolean | null;
   disabled?: boolean;
   onChange: (value: boolean) => void;
   testID: string;
@@ -15,17 +17,21 @@ type Props = {
 
 /** The whole row is the switch, so it is one large target and one stop for a screen reader. */
 export function ToggleRow({ label, value, onChange, ...rest }: Props): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Touchable
       {...rest}
       role="switch"
-      aria-checked={value}
+      aria-checked={value === true}
       onPress={() => onChange(!value)}
       style={layout.row}
     >
-      <AppText style={layout.fill}>{label}</AppText>
-      <View style={[styles.track, value && styles.trackOn]}>
+      <View style={layout.fill}>
+        <AppText>{label}</AppText>
+        {value === null && <AppText kind="hint">{t('common.unknown')}</AppText>}
+      </View>
+      <View style={[styles.track, value && styles.trackOn, value === null && styles.trackUnknown]}>
         <View style={styles.knob} />
       </View>
     </Touchable>
@@ -36,6 +42,7 @@ const useStyles = paletteStyles(palette =>
   StyleSheet.create({
     track: { width: 46, padding: 3, borderRadius: 14, backgroundColor: palette.outline },
     trackOn: { alignItems: 'flex-end', backgroundColor: palette.primary },
+    trackUnknown: { alignItems: 'center' },
     knob: { width: 22, height: 22, borderRadius: 11, backgroundColor: palette.card },
   }),
 );

@@ -15,6 +15,7 @@ export const en = {
     openSettings: 'Open system settings',
     waitingForNetwork:
       'Waiting for a network connection. This goes on by itself when the phone is back online.',
+    unknown: 'Unknown',
     separator: ', ',
   },
   age: {
@@ -27,6 +28,15 @@ export const en = {
     saving: 'Saving…',
     saved: 'Saved',
     failed: 'Not saved',
+    retry: 'Retry: {{setting}}',
+  },
+  choices: {
+    showAll: 'Show all {{n}}',
+    showFewer: 'Show fewer',
+    search: 'Search',
+    noMatch: 'Nothing else matches. Try fewer letters.',
+    notOffered: 'No longer offered',
+    unknown: 'Unknown. Choose one to set it.',
   },
   welcome: {
     tagline: 'Set up, tune and control the robot on your dashboard.',
@@ -144,7 +154,6 @@ export const en = {
     inRange: 'Networks in range',
     scanning: 'Asking the robot…',
     noNetworks: 'None so far. You can still type a name below.',
-    showAll: 'Show all {{n}}',
     refresh: 'Look again',
     secured: 'Needs a password',
     unsecured: 'Open',
@@ -186,6 +195,7 @@ export const en = {
     talkLead: 'How much the robot has to say.',
     wakeLead: 'Say this to start a conversation.',
     test: 'Test the wake word',
+    testMuted: 'The test needs the microphone, which is muted.',
     listening: 'Listening for 10 seconds. Say “{{word}}”.',
     heard: 'The robot heard you.',
     not_heard: 'The robot did not hear it. Move closer and try again.',
@@ -218,6 +228,7 @@ export const en = {
     dances: 'Dances',
     play: 'Play',
     playDance: 'Play {{dance}} once',
+    started: '{{dance}} started',
     beat: 'Move in time with the beat',
   },
   style: {

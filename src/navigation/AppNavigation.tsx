@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { StatusBar, View } from 'react-native';
 import type { Account } from '../account/Account';
+import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { usePageStyles } from '../components/Page';
 import { useCompanion } from '../context/CompanionContext';
 import { AddDeviceScreen } from '../screens/add/AddDeviceScreen';
@@ -24,10 +25,14 @@ import { MainTabs } from './MainTabs';
 import type { StackScreens } from './routes';
 
 const Stack = createNativeStackNavigator<StackScreens>();
-const NO_HEADER = { headerShown: false };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which would take drags from sliders. The edge still does.
+  fullScreenGestureEnabled: false,
+};
 const AT_SIGN_IN = { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
 
-const everyones = (
+const sharedScreens = (
   <>
     <Stack.Screen name="Tabs" component={MainTabs} />
     <Stack.Screen name="Conversation" component={ConversationScreen} />
@@ -41,10 +46,10 @@ const everyones = (
 
 function VisitorStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={NO_HEADER}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
-      {everyones}
+      {sharedScreens}
     </Stack.Navigator>
   );
 }
@@ -52,8 +57,8 @@ function VisitorStack(): ReactElement {
 function OwnerStack({ account }: { account: Account }): ReactElement {
   const loaded = useCell(account.roster.belongings) !== null;
   return (
-    <Stack.Navigator screenOptions={NO_HEADER}>
-      {loaded ? everyones : <Stack.Screen name="FirstLoad" component={FirstLoadScreen} />}
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      {loaded ? sharedScreens : <Stack.Screen name="FirstLoad" component={FirstLoadScreen} />}
       <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
       <Stack.Screen name="WifiChange" component={WifiChangeScreen} />
     </Stack.Navigator>
@@ -66,7 +71,7 @@ function themeOf(palette: Palette): Theme {
   return { ...DefaultTheme, dark: palette === DARK, colors };
 }
 
-export function AppNavigation(): ReactElement {
+function Navigation(): ReactElement {
   const palette = usePalette();
   const { page } = usePageStyles();
   const access = useCell(useCompanion().access);
@@ -85,5 +90,14 @@ export function AppNavigation(): ReactElement {
       <StatusBar barStyle={palette === DARK ? 'light-content' : 'dark-content'} />
       {account ? <OwnerStack account={account} /> : <VisitorStack />}
     </NavigationContainer>
+  );
+}
+
+export function AppNavigation(): ReactElement {
+  // The guard is outermost because a tap can replace the whole stack, as Sign out does.
+  return (
+    <DoubleTapGuard>
+      <Navigation />
+    </DoubleTapGuard>
   );
 }

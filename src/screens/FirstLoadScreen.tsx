@@ -6,7 +6,7 @@ import { Button } from '../components/Button';
 import { layout } from '../components/layout';
 import { ProblemNotice } from '../components/Notice';
 import { Page } from '../components/Page';
-import { Hero } from '../components/robot/Hero';
+import { IllustratedMessage } from '../components/robot/IllustratedMessage';
 import { useCompanion } from '../context/CompanionContext';
 import { useAccount } from '../state/account';
 import { useCell } from '../state/useCell';
@@ -18,11 +18,11 @@ export function FirstLoadScreen(): ReactElement {
   const { busy, problem } = useCell(roster.loading);
   return (
     <Page place="first" title={t('common.signIn')}>
-      <Hero faceId={problem ? 'sad' : 'thinking'}>
+      <IllustratedMessage faceId={problem ? 'sad' : 'thinking'}>
         <AppText role="status" style={layout.centredText}>
           {t(problem ? 'signIn.loadFailed' : 'signIn.loading')}
         </AppText>
-      </Hero>
+      </IllustratedMessage>
       {problem && (
         <>
           <ProblemNotice problem={problem} testID="load-error" />

@@ -46,8 +46,9 @@ function Player({ robot }: { robot: RobotSession }): ReactElement {
               robot={robot}
               action={{ name }}
               kind={place === 1 ? 'primary' : 'secondary'}
+              repeatable={place !== 1}
               icon={ICONS[name]}
-              spoken={t(`music.${name}`)}
+              accessibilityLabel={t(`music.${name}`)}
               testID={`music-${name}`}
             />
           </View>

@@ -5,7 +5,7 @@ import { Button } from '../components/Button';
 import { layout } from '../components/layout';
 import { ProblemNotice } from '../components/Notice';
 import { Page } from '../components/Page';
-import { Hero } from '../components/robot/Hero';
+import { IllustratedMessage } from '../components/robot/IllustratedMessage';
 import { TextField } from '../components/TextField';
 import { useCompanion } from '../context/CompanionContext';
 import { useCell } from '../state/useCell';
@@ -27,11 +27,11 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Page title={t('common.signIn')}>
-      <Hero faceId="wink">
+      <IllustratedMessage faceId="wink">
         <AppText tone="quiet" style={layout.centredText}>
           {t('signIn.lead')}
         </AppText>
-      </Hero>
+      </IllustratedMessage>
       {__DEV__ && (
         <TextField
           testID="server-address"

@@ -3,24 +3,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
-import { SafetyCard } from '../components/Guidance';
+import { SafetyCard } from '../components/GuidanceCards';
 import { layout } from '../components/layout';
 import { Page } from '../components/Page';
-import { Hero } from '../components/robot/Hero';
+import { IllustratedMessage } from '../components/robot/IllustratedMessage';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Page place="first">
-      <Hero>
+      <IllustratedMessage>
         <AppText kind="display" role="heading" style={layout.centredText}>
           {t('app.name')}
         </AppText>
         <AppText tone="quiet" style={layout.centredText}>
           {t('welcome.tagline')}
         </AppText>
-      </Hero>
+      </IllustratedMessage>
       <SafetyCard />
       <Button
         label={t('common.signIn')}

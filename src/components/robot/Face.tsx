@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SCREEN_COLOR } from '../../../protocol/catalog/drawing';
 import type { FaceArt } from '../../../protocol/catalog/faces';
-import { Moving } from './Moving';
+import { AnimatedLayer } from './AnimatedLayer';
 import { Shapes } from './Shapes';
 
 /** The robot's round screen. Every face, in the app and on the preview's robot, is drawn here. */
@@ -21,9 +21,13 @@ export function Face({
       style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: SCREEN_COLOR }}
     >
       {art.layers.map(({ shapes, motion }, index) => (
-        <Moving key={`${art.id}/${index}`} motion={animated ? motion : undefined} size={size}>
+        <AnimatedLayer
+          key={`${art.id}/${index}`}
+          motion={animated ? motion : undefined}
+          size={size}
+        >
           <Shapes shapes={shapes} />
-        </Moving>
+        </AnimatedLayer>
       ))}
     </View>
   );

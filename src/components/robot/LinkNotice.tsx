@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { RobotSession } from '../../robot/RobotSession';
 import { useAccount } from '../../state/account';
 import { useCell } from '../../state/useCell';
+import { Banner } from '../Banner';
 import { Notice } from '../Notice';
-import { useAge } from '../useAge';
+import { useTimeAgo } from '../useTimeAgo';
 
 const CAUSES = {
   up: 'link.robotOffline',
@@ -13,32 +14,40 @@ const CAUSES = {
   connecting: 'link.looking',
 } as const;
 
-/** `withAge` also says how old the values on the screen are. */
+/** As a `banner` under a robot's controls, it also says how old their values are. */
 export function LinkNotice({
   robot,
-  withAge,
+  banner,
 }: {
   robot: RobotSession;
-  withAge?: boolean;
+  banner?: boolean;
 }): ReactElement | null {
   const { t } = useTranslation();
   const network = useCell(useAccount().live.network);
   const link = useCell(robot.link);
   const { name } = useCell(robot.device);
-  const age = useAge(useCell(robot.lastSeenAt));
+  const age = useTimeAgo(useCell(robot.lastSeenAt));
+  const Message = banner ? Banner : Notice;
 
   if (link !== 'offline') {
     return network === 'down' ? (
-      <Notice testID="phone-offline" icon="bluetooth" message={t('link.bluetoothOnly', { name })} />
+      <Message
+        testID="phone-offline"
+        icon="bluetooth"
+        message={t('link.bluetoothOnly', { name })}
+      />
     ) : null;
   }
+  const cause = t(CAUSES[network], { name });
   const values = age ? t('link.lastValues', { age }) : t('link.noValues');
   return (
-    <Notice
+    <Message
       testID={{ up: 'robot-offline', down: 'phone-offline', connecting: 'connecting' }[network]}
       kind={network === 'connecting' ? 'busy' : 'info'}
       icon="cloud-offline-outline"
-      message={t(CAUSES[network], { name }) + (withAge ? ` ${values}` : '')}
+      message={banner ? `${cause} ${values}` : cause}
+      // The age changes every minute, which is no news.
+      announcement={cause}
     />
   );
 }

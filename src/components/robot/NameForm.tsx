@@ -6,6 +6,7 @@ import type { Device } from '../../../protocol/records';
 import { useAccount } from '../../state/account';
 import { codeOf } from '../../utils/problem';
 import { Button } from '../Button';
+import { ScrollIntoView } from '../PageScroll';
 import { TextField } from '../TextField';
 
 type Props = { device: Device; saveLabel: string; prominent?: boolean; onSaved?: () => void };
@@ -38,7 +39,7 @@ export function NameForm({ device, saveLabel, prominent, onSaved }: Props): Reac
   };
 
   return (
-    <>
+    <ScrollIntoView trigger={error}>
       <TextField
         testID="device-name"
         label={t('name.label')}
@@ -63,6 +64,6 @@ export function NameForm({ device, saveLabel, prominent, onSaved }: Props): Reac
         onPress={save}
         testID="device-name-save"
       />
-    </>
+    </ScrollIntoView>
   );
 }

@@ -26,7 +26,7 @@ export function NetworkList({ setup, chosen, onPick }: Props): ReactElement {
         <Button
           kind="plain"
           icon="refresh"
-          spoken={t('wifi.refresh')}
+          accessibilityLabel={t('wifi.refresh')}
           busy={scanning}
           disabled={joining}
           onPress={() => setup.scan()}
@@ -50,7 +50,7 @@ export function NetworkList({ setup, chosen, onPick }: Props): ReactElement {
       {shown.length < networks.length && (
         <Button
           kind="secondary"
-          label={t('wifi.showAll', { n: networks.length })}
+          label={t('choices.showAll', { n: networks.length })}
           onPress={() => setShowAll(true)}
           testID="wifi-show-all"
         />

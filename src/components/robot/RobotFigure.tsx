@@ -7,7 +7,7 @@ import { DEFAULT_FACE, type FaceArt } from '../../../protocol/catalog/faces';
 import type { BodyColor } from '../../../protocol/records';
 import { SHELLS } from '../../theme/palette';
 import { Face } from './Face';
-import { Moving } from './Moving';
+import { AnimatedLayer } from './AnimatedLayer';
 import { Shapes } from './Shapes';
 
 type Props = {
@@ -60,13 +60,13 @@ export function RobotFigure({
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Shapes shapes={base(shell)} lineWidth={0.4} />
-      <Moving motion={animated ? dance : undefined} size={size}>
+      <AnimatedLayer motion={animated ? dance : undefined} size={size}>
         <Shapes shapes={head(shell)} />
         <View style={styles.screen}>
           <Face art={face} size={size * SCREEN_SHARE} animated={animated} />
         </View>
         {worn.length > 0 && <Shapes shapes={worn} lineWidth={ACCESSORY_LINE_WIDTH} />}
-      </Moving>
+      </AnimatedLayer>
     </View>
   );
 }

@@ -11,23 +11,34 @@ import { RobotPrompt } from './RobotPrompt';
 type Props = Pick<PageProps, 'title' | 'scrollsItself'> & {
   /** What to show with no robot. The default asks for one. */
   browsing?: ReactNode;
+  /** Banners to show after the one about the link. */
+  renderBanners?: (robot: RobotSession) => ReactNode;
   children: (robot: RobotSession) => ReactNode;
 };
 
-function Owned({
+function ActiveRobotPage({
   robot,
+  renderBanners,
   children,
   ...page
 }: Omit<Props, 'browsing'> & { robot: RobotSession }): ReactElement {
   return (
-    <Page {...page} subtitle={useCell(robot.device).name}>
-      {!page.scrollsItself && <LinkNotice robot={robot} withAge />}
+    <Page
+      {...page}
+      subtitle={useCell(robot.device).name}
+      banners={
+        <>
+          <LinkNotice robot={robot} banner />
+          {renderBanners?.(robot)}
+        </>
+      }
+    >
       {children(robot)}
     </Page>
   );
 }
 
-export function RobotPage({ browsing, children, ...page }: Props): ReactElement {
+export function RobotPage({ browsing, renderBanners, children, ...page }: Props): ReactElement {
   const navigation = useNavigation();
   const active = useActiveRobot();
   const [robot] = useState(active);
@@ -39,9 +50,9 @@ export function RobotPage({ browsing, children, ...page }: Props): ReactElement 
   }, [active, robot, navigation]);
 
   return robot ? (
-    <Owned {...page} robot={robot}>
+    <ActiveRobotPage {...page} robot={robot} renderBanners={renderBanners}>
       {children}
-    </Owned>
+    </ActiveRobotPage>
   ) : (
     <Page {...page}>{browsing ?? <RobotPrompt />}</Page>
   );

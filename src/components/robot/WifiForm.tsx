@@ -1,5 +1,5 @@
-/** The Wi-Fi step. What is typed lives with the caller, and never leaves memory but for the robot. */
-import { useState, type ReactElement, type ReactNode } from 'react';
+/** The Wi-Fi step. The caller holds what is typed. It is sent to the robot and never stored. */
+import { useReducer, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import type { WifiCredentials } from '../../../protocol/input';
@@ -15,6 +15,7 @@ import { useCell } from '../../state/useCell';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Notice, ProblemNotice } from '../Notice';
+import { ScrollIntoView } from '../PageScroll';
 import { TextField } from '../TextField';
 import { ToggleRow } from '../ToggleRow';
 import { NetworkList } from './NetworkList';
@@ -28,18 +29,23 @@ type Props = {
   children?: ReactNode;
 };
 
-const VERBATIM = {
+const NO_AUTOCORRECT = {
   autoCapitalize: 'none',
   autoCorrect: false,
   autoComplete: 'off',
   spellCheck: false,
 } as const;
 
+const increment = (count: number): number => count + 1;
+
 export function WifiForm({ setup, draft, onDraft, onJoin, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { networks, joining, problem } = useCell(setup.state);
   const [invalid, setInvalid] = useState<DraftProblem | null>(null);
   const [revealed, setRevealed] = useState(false);
+  // Each counts the times that its field has needed the owner, and brings it into view.
+  const [ssidPrompts, promptForSsid] = useReducer(increment, 0);
+  const [passwordPrompts, promptForPassword] = useReducer(increment, 0);
   const suggestion = nearMatch(draft.ssid, networks);
   const invalidText = invalid ? t(`wifi.${invalid}`) : undefined;
 
@@ -47,17 +53,23 @@ export function WifiForm({ setup, draft, onDraft, onJoin, children }: Props): Re
     setInvalid(null);
     onDraft({ ...draft, ...change });
   };
-  const pick = (ssid: string): void =>
+  const pick = (ssid: string): void => {
     edit({ ssid, open: networks.some(seen => seen.ssid === ssid && !seen.secured) });
+    promptForPassword();
+  };
   const join = (): void => {
     const checked = checkDraft(draft, networks);
     setInvalid(checked.problem);
     if (!checked.problem) {
       onJoin(checked.credentials);
+    } else if (checked.problem.startsWith('ssid')) {
+      promptForSsid();
+    } else {
+      promptForPassword();
     }
   };
   const field = (name: 'ssid' | 'password') => ({
-    ...VERBATIM,
+    ...NO_AUTOCORRECT,
     testID: `wifi-${name}`,
     label: t(`wifi.${name}`),
     value: draft[name],
@@ -71,52 +83,59 @@ export function WifiForm({ setup, draft, onDraft, onJoin, children }: Props): Re
     <>
       <NetworkList setup={setup} chosen={draft.ssid} onPick={pick} />
       <Card>
-        <TextField {...field('ssid')} />
-        {suggestion && (
-          <Button
-            kind="secondary"
-            label={t('wifi.nearMatch', { ssid: suggestion.ssid })}
-            onPress={() => pick(suggestion.ssid)}
-            testID="wifi-near-match"
-          />
-        )}
-        {!draft.open && (
-          <TextField
-            {...field('password')}
-            secureTextEntry={!revealed}
-            // These stop iOS curling quotes, and Android's keyboard learning a password on show.
-            keyboardType={
-              Platform.OS === 'android' && revealed ? 'visible-password' : 'ascii-capable'
-            }
-            returnKeyType="join"
-            onSubmitEditing={join}
-            trailing={
-              <Button
-                kind="plain"
-                icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-                spoken={t(revealed ? 'wifi.hide' : 'wifi.show')}
-                onPress={() => setRevealed(!revealed)}
-                testID="wifi-reveal"
+        <ScrollIntoView trigger={ssidPrompts}>
+          <TextField {...field('ssid')} />
+          {suggestion && (
+            <Button
+              kind="secondary"
+              label={t('wifi.nearMatch', { ssid: suggestion.ssid })}
+              onPress={() => pick(suggestion.ssid)}
+              testID="wifi-near-match"
+            />
+          )}
+          <ScrollIntoView trigger={passwordPrompts}>
+            {!draft.open && (
+              <TextField
+                {...field('password')}
+                secureTextEntry={!revealed}
+                // These stop iOS curling quotes, and Android's keyboard learning a password on show.
+                keyboardType={
+                  Platform.OS === 'android' && revealed ? 'visible-password' : 'ascii-capable'
+                }
+                returnKeyType="join"
+                onSubmitEditing={join}
+                trailing={
+                  <Button
+                    kind="plain"
+                    icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+                    accessibilityLabel={t(revealed ? 'wifi.hide' : 'wifi.show')}
+                    onPress={() => setRevealed(!revealed)}
+                    testID="wifi-reveal"
+                  />
+                }
               />
-            }
-          />
-        )}
-        <ToggleRow
-          label={t('wifi.open')}
-          value={draft.open}
-          onChange={open => edit({ open })}
-          testID="wifi-open"
-        />
-        {invalid === 'network_secured' && (
-          <Notice kind="error" message={t('wifi.network_secured')} testID="wifi-error" />
-        )}
-        {problem && !invalid && (
-          <ProblemNotice problem={problem} testID="wifi-error">
-            {children}
-          </ProblemNotice>
-        )}
-        {joining && <Notice kind="busy" message={t('wifi.joining')} testID="wifi-joining" />}
-        <Button label={t('wifi.join')} disabled={joining} onPress={join} testID="wifi-join" />
+            )}
+            <ToggleRow
+              label={t('wifi.open')}
+              value={draft.open}
+              onChange={open => edit({ open })}
+              testID="wifi-open"
+            />
+            {/* Messages come after Join, so that they never push it away. */}
+            <ScrollIntoView trigger={joining || problem}>
+              <Button label={t('wifi.join')} disabled={joining} onPress={join} testID="wifi-join" />
+              {invalid === 'network_secured' && (
+                <Notice kind="error" message={t('wifi.network_secured')} testID="wifi-error" />
+              )}
+              {problem && !invalid && (
+                <ProblemNotice problem={problem} testID="wifi-error">
+                  {children}
+                </ProblemNotice>
+              )}
+              {joining && <Notice kind="busy" message={t('wifi.joining')} testID="wifi-joining" />}
+            </ScrollIntoView>
+          </ScrollIntoView>
+        </ScrollIntoView>
       </Card>
     </>
   );

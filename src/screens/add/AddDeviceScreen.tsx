@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Card, CardHeading } from '../../components/Card';
 import { Page } from '../../components/Page';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Hero } from '../../components/robot/Hero';
+import { IllustratedMessage } from '../../components/robot/IllustratedMessage';
 import { NameForm } from '../../components/robot/NameForm';
 import { WifiForm } from '../../components/robot/WifiForm';
 import type { Pairing, PairingStep } from '../../robot/setup/Pairing';
@@ -55,7 +55,7 @@ function Steps({ pairing }: { pairing: Pairing }): ReactElement | null {
     <Button
       kind="plain"
       icon="close"
-      spoken={t('common.cancel')}
+      accessibilityLabel={t('common.cancel')}
       onPress={navigation.goBack}
       testID="add-cancel"
     />
@@ -110,7 +110,7 @@ function Steps({ pairing }: { pairing: Pairing }): ReactElement | null {
               testID="device-name-keep"
             />
           </Card>
-          <Hero faceId="joyful" />
+          <IllustratedMessage faceId="joyful" />
         </>
       )}
       {step !== 'wifi' && step !== 'name' && <StepStatus pairing={pairing} />}

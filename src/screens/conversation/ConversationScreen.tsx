@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PrivacyCard } from '../../components/Guidance';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
+import { PrivacyCard } from '../../components/GuidanceCards';
 import { RobotPage } from '../../components/robot/RobotPage';
 import { SliderCard } from '../../components/robot/SettingCards';
 import type { RobotSession } from '../../robot/RobotSession';
@@ -11,20 +11,22 @@ import { WakeWordCard } from './WakeWordCard';
 
 type Level = 1 | 2 | 3 | 4 | 5;
 
-function MutedNotice({ robot }: { robot: RobotSession }): ReactElement | null {
+function MutedBanner({ robot }: { robot: RobotSession }): ReactElement | null {
   const { t } = useTranslation();
   return useCell(robot.status)?.micMuted ? (
-    <Notice icon="mic-off-outline" message={t('conversation.muted')} testID="mic-muted" />
+    <Banner icon="mic-off-outline" message={t('conversation.muted')} testID="mic-muted" />
   ) : null;
 }
 
 export function ConversationScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <RobotPage title={t('tile.Conversation')}>
+    <RobotPage
+      title={t('tile.Conversation')}
+      renderBanners={robot => <MutedBanner robot={robot} />}
+    >
       {robot => (
         <>
-          <MutedNotice robot={robot} />
           <VoiceCards robot={robot} />
           <SliderCard
             robot={robot}

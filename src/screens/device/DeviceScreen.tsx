@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Fact } from '../../components/Fact';
+import { LabeledValue } from '../../components/LabeledValue';
 import { NameForm } from '../../components/robot/NameForm';
 import { RobotPage } from '../../components/robot/RobotPage';
 import type { RobotSession } from '../../robot/RobotSession';
@@ -12,7 +12,7 @@ import { useCell } from '../../state/useCell';
 import { FirmwareCard } from './FirmwareCard';
 import { UnbindDialog } from './UnbindDialog';
 
-function Cards({ robot }: { robot: RobotSession }): ReactElement {
+function DeviceCards({ robot }: { robot: RobotSession }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const device = useCell(robot.device);
@@ -21,7 +21,7 @@ function Cards({ robot }: { robot: RobotSession }): ReactElement {
     <>
       <FirmwareCard robot={robot} />
       <Card>
-        <Fact label={t('device.serial')} value={device.serial} testID="device-serial" />
+        <LabeledValue label={t('device.serial')} value={device.serial} testID="device-serial" />
         <NameForm device={device} saveLabel={t('common.save')} />
       </Card>
       <Card title={t('link.wifi')} description={t('device.wifiLead')}>
@@ -48,5 +48,5 @@ function Cards({ robot }: { robot: RobotSession }): ReactElement {
 
 export function DeviceScreen(): ReactElement {
   const { t } = useTranslation();
-  return <RobotPage title={t('tile.Device')}>{robot => <Cards robot={robot} />}</RobotPage>;
+  return <RobotPage title={t('tile.Device')}>{robot => <DeviceCards robot={robot} />}</RobotPage>;
 }

@@ -10,7 +10,7 @@ import {
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Fact } from '../../components/Fact';
+import { LabeledValue } from '../../components/LabeledValue';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -53,7 +53,7 @@ export function FirmwareCard({ robot }: { robot: RobotSession }): ReactElement {
   const version = useFirmwareVersion(robot);
   const blockers = updateBlockers(useCell(robot.link), useCell(robot.status)?.batteryPct);
   const [starting, run] = useErrand<true>(robot, 'firmware');
-  // A release is published outside the running backend, which so cannot push word of it.
+  // Releases are published from the command line, so the running backend cannot announce them.
   useEffect(() => {
     roster.refresh();
   }, [roster]);
@@ -61,13 +61,17 @@ export function FirmwareCard({ robot }: { robot: RobotSession }): ReactElement {
   const update =
     published && version && isLaterVersion(published.version, version) ? published : null;
   const running = !!firmwareJob && isRunning(firmwareJob);
-  // A finished job is old news once a later release is on offer.
+  // A finished job is hidden once a later release is on offer.
   const job =
     running || firmwareJob?.targetVersion === (update?.version ?? version) ? firmwareJob : null;
 
   return (
     <Card title={t('firmware.title')}>
-      <Fact label={t('firmware.version')} value={version ?? '–'} testID="firmware-version" />
+      <LabeledValue
+        label={t('firmware.version')}
+        value={version ?? '–'}
+        testID="firmware-version"
+      />
       {update ? (
         <View>
           <AppText kind="strong">{t('firmware.available', { version: update.version })}</AppText>
@@ -91,7 +95,7 @@ export function FirmwareCard({ robot }: { robot: RobotSession }): ReactElement {
           busy={starting}
           disabled={blockers.length > 0}
           onPress={() => {
-            // Word of the last try's failure would read as this one's.
+            // The toast about the last attempt would seem to be about this one.
             toasts.withdrawNews();
             run(true, () => firmware.start(robot.id));
           }}

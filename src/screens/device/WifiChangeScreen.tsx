@@ -12,7 +12,7 @@ import { WifiSetup } from '../../robot/setup/WifiSetup';
 import { useAccount } from '../../state/account';
 import { useCell } from '../../state/useCell';
 
-function Change({ robot }: { robot: RobotSession }): ReactElement {
+function WifiChangeForm({ robot }: { robot: RobotSession }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { bluetooth, toasts } = useAccount();
@@ -54,5 +54,7 @@ function Change({ robot }: { robot: RobotSession }): ReactElement {
 
 export function WifiChangeScreen(): ReactElement {
   const { t } = useTranslation();
-  return <RobotPage title={t('wifi.change')}>{robot => <Change robot={robot} />}</RobotPage>;
+  return (
+    <RobotPage title={t('wifi.change')}>{robot => <WifiChangeForm robot={robot} />}</RobotPage>
+  );
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Card, CardHeading } from '../../components/Card';
+import { Card } from '../../components/Card';
 import { ActionButton } from '../../components/robot/ActionButton';
-import { LinkNotice } from '../../components/robot/LinkNotice';
 import { RobotPage } from '../../components/robot/RobotPage';
 import { useRobotPrompt } from '../../components/robot/RobotPrompt';
 import { SettingBadge, ToggleCard } from '../../components/robot/SettingCards';
@@ -13,7 +12,7 @@ import { useSetting } from '../../state/robot';
 import { useCell } from '../../state/useCell';
 import { Gallery } from './Gallery';
 
-function Controlled({ robot }: { robot: RobotSession }): ReactElement {
+function OwnerContent({ robot }: { robot: RobotSession }): ReactElement {
   const { t } = useTranslation();
   const { value, disabled } = useSetting(robot, 'idleFaceId');
   const badge = <SettingBadge robot={robot} setting="idleFaceId" id="face" />;
@@ -23,19 +22,15 @@ function Controlled({ robot }: { robot: RobotSession }): ReactElement {
       faceId={value}
       disabled={disabled}
       onFace={idleFaceId => robot.settings.change({ idleFaceId })}
-      renderPlay={(danceId, button) => (
-        <ActionButton {...button} robot={robot} action={{ name: 'dance', danceId }} />
+      renderPlay={(danceId, button, doneMessage) => (
+        <ActionButton
+          {...button}
+          doneMessage={doneMessage}
+          robot={robot}
+          action={{ name: 'dance', danceId }}
+        />
       )}
-      header={
-        <>
-          <LinkNotice robot={robot} withAge />
-          <CardHeading
-            title={t('setting.idleFaceId')}
-            description={t('faces.lead')}
-            badge={badge}
-          />
-        </>
-      }
+      faceBadge={badge}
       footer={
         <ToggleCard
           robot={robot}
@@ -48,7 +43,7 @@ function Controlled({ robot }: { robot: RobotSession }): ReactElement {
   );
 }
 
-function Browsed(): ReactElement {
+function BrowseContent(): ReactElement {
   const { t } = useTranslation();
   const [prompt, ask] = useRobotPrompt();
   return (
@@ -56,7 +51,6 @@ function Browsed(): ReactElement {
       <Gallery
         onFace={ask}
         renderPlay={(_, button) => <Button {...button} kind="secondary" onPress={ask} />}
-        header={<CardHeading title={t('setting.idleFaceId')} description={t('faces.lead')} />}
         footer={
           <Card title={t('setting.danceToMusic')}>
             <ToggleRow
@@ -76,8 +70,8 @@ function Browsed(): ReactElement {
 export function FacesScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <RobotPage title={t('tile.Faces')} scrollsItself browsing={<Browsed />}>
-      {robot => <Controlled robot={robot} />}
+    <RobotPage title={t('tile.Faces')} scrollsItself browsing={<BrowseContent />}>
+      {robot => <OwnerContent robot={robot} />}
     </RobotPage>
   );
 }

@@ -8,24 +8,27 @@ import type { BodyColor } from '../../../protocol/records';
 import { AppText } from '../../components/AppText';
 import { CardHeading, useCardStyles } from '../../components/Card';
 import { layout } from '../../components/layout';
-import { usePageStyles } from '../../components/Page';
+import { usePageBodyStyle } from '../../components/PageScroll';
 import { Face } from '../../components/robot/Face';
 import { RobotFigure } from '../../components/robot/RobotFigure';
 import { Touchable } from '../../components/Touchable';
-import { useMayAnimate } from '../../components/useMayAnimate';
-import { useInterfaceLanguage } from '../../i18n';
+import { useShouldAnimate } from '../../components/useShouldAnimate';
+import { catalogName } from '../../i18n';
 import { paletteStyles } from '../../theme/usePalette';
 
 type Props = {
   color?: BodyColor;
-  faceId?: string;
+  /** Null is a face that the app does not understand. */
+  faceId?: string | null;
   disabled?: boolean;
   onFace: (faceId: string) => void;
   renderPlay: (
     danceId: string,
-    button: { label: string; spoken: string; testID: string },
+    button: { label: string; accessibilityLabel: string; testID: string },
+    doneMessage: string,
   ) => ReactNode;
-  header: ReactNode;
+  /** The idle face's save state. */
+  faceBadge?: ReactNode;
   footer: ReactElement;
 };
 
@@ -34,15 +37,21 @@ type Row = { key: string; faces?: FaceArt[]; dance?: DanceArt };
 const IN_VIEW = { itemVisiblePercentThreshold: 1 };
 
 // Choosing a face then redraws two frames, not 24 drawings.
-const StillFace = memo(Face);
-const StillFigure = memo(RobotFigure);
+const MemoFace = memo(Face);
+const MemoFigure = memo(RobotFigure);
 
 function rowsOf(columns: number): Row[] {
   const faceRows = Array.from({ length: Math.ceil(FACES.length / columns) }, (_, row) => ({
     key: `faces/${columns}/${row}`,
     faces: FACES.slice(row * columns, (row + 1) * columns),
   }));
-  return [...faceRows, { key: 'heading' }, ...DANCES.map(dance => ({ key: dance.id, dance }))];
+  return [
+    { key: 'faceHeading' },
+    { key: 'faceLead' },
+    ...faceRows,
+    { key: 'danceHeading' },
+    ...DANCES.map(dance => ({ key: dance.id, dance })),
+  ];
 }
 
 export function Gallery({
@@ -51,17 +60,17 @@ export function Gallery({
   disabled,
   onFace,
   renderPlay,
-  header,
+  faceBadge,
   footer,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { surface } = useCardStyles();
-  const language = useInterfaceLanguage();
   const { width, fontScale } = useWindowDimensions();
   const columns = Math.max(2, Math.min(4, Math.floor(width / (92 * fontScale))));
   const rows = useMemo(() => rowsOf(columns), [columns]);
-  const mayAnimate = useMayAnimate();
+  const headingIndices = [0, rows.findIndex(({ key }) => key === 'danceHeading')];
+  const shouldAnimate = useShouldAnimate();
   const [inView, setInView] = useState<string[]>([]);
   const onViewable = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken[] }) =>
@@ -79,26 +88,41 @@ export function Gallery({
       onPress={() => onFace(art.id)}
       style={[surface, styles.face, art.id === faceId && styles.chosen]}
     >
-      <StillFace art={art} size={62} animated={animated} />
+      <MemoFace art={art} size={62} animated={animated} />
       <AppText kind="hint" tone="text" style={layout.centredText}>
-        {art.names[language]}
+        {catalogName('face', art.id, art.names.en)}
       </AppText>
     </Touchable>
   );
 
   const renderRow = ({ item: { key, faces, dance } }: { item: Row }): ReactElement => {
-    const animated = mayAnimate && inView.includes(key);
+    const animated = shouldAnimate && inView.includes(key);
     if (faces) {
       return <View style={styles.faces}>{faces.map(art => faceButton(art, animated))}</View>;
     }
-    if (!dance) {
-      return <CardHeading title={t('faces.dances')} />;
+    if (key === 'faceLead') {
+      return (
+        <AppText kind="description">
+          {t(faceId === null ? 'choices.unknown' : 'faces.lead')}
+        </AppText>
+      );
     }
-    const name = dance.names[language];
+    if (!dance) {
+      const heading =
+        key === 'faceHeading'
+          ? { title: t('setting.idleFaceId'), badge: faceBadge }
+          : { title: t('faces.dances') };
+      return (
+        <View style={styles.heading}>
+          <CardHeading {...heading} />
+        </View>
+      );
+    }
+    const name = catalogName('dance', dance.id, dance.names.en);
     return (
       <View style={[surface, layout.row, styles.dance]}>
         <View style={[layout.row, layout.fill]}>
-          <StillFigure
+          <MemoFigure
             size={fontScale > 1.5 ? 40 : 64}
             color={color}
             face={faceById(dance.faceId)}
@@ -107,11 +131,15 @@ export function Gallery({
           />
           <AppText style={layout.shrink}>{name}</AppText>
         </View>
-        {renderPlay(dance.id, {
-          label: t('faces.play'),
-          spoken: t('faces.playDance', { dance: name }),
-          testID: `dance-play-${dance.id}`,
-        })}
+        {renderPlay(
+          dance.id,
+          {
+            label: t('faces.play'),
+            accessibilityLabel: t('faces.playDance', { dance: name }),
+            testID: `dance-play-${dance.id}`,
+          },
+          t('faces.started', { dance: name }),
+        )}
       </View>
     );
   };
@@ -125,15 +153,18 @@ export function Gallery({
       initialNumToRender={rows.length}
       viewabilityConfig={IN_VIEW}
       onViewableItemsChanged={onViewable}
-      ListHeaderComponent={<View style={layout.stack}>{header}</View>}
+      // The heading stays in view over its rows, and the save state with it.
+      stickyHeaderIndices={headingIndices}
       ListFooterComponent={footer}
-      contentContainerStyle={usePageStyles().body}
+      contentContainerStyle={[usePageBodyStyle(), styles.list]}
     />
   );
 }
 
 const useStyles = paletteStyles(palette =>
   StyleSheet.create({
+    list: { paddingTop: 4, gap: 10 },
+    heading: { paddingVertical: 11, backgroundColor: palette.page },
     faces: { flexDirection: 'row', gap: 8 },
     face: {
       flex: 1,

@@ -11,13 +11,13 @@ import { Page } from '../../components/Page';
 import { BluetoothNotice } from '../../components/robot/BluetoothNotice';
 import { LinkNotice } from '../../components/robot/LinkNotice';
 import { RobotFigure } from '../../components/robot/RobotFigure';
-import { useMayAnimate } from '../../components/useMayAnimate';
+import { useShouldAnimate } from '../../components/useShouldAnimate';
 import { useCompanion } from '../../context/CompanionContext';
 import type { RobotSession } from '../../robot/RobotSession';
 import { useAccount, useAccountIfAny, useActiveRobot } from '../../state/account';
 import { useCell } from '../../state/useCell';
 import { RobotCard } from './RobotCard';
-import { Switcher } from './Switcher';
+import { RobotSwitcher } from './RobotSwitcher';
 import { Tiles } from './Tiles';
 
 function EmptyCard(): ReactElement {
@@ -27,7 +27,7 @@ function EmptyCard(): ReactElement {
   return (
     <Card testID="home-empty">
       <View style={layout.centred}>
-        <RobotFigure size={170} animated={useMayAnimate()} />
+        <RobotFigure size={170} animated={useShouldAnimate()} />
         <AppText kind="header">{t('home.emptyTitle')}</AppText>
         <AppText kind="description" style={layout.centredText}>
           {t(signedIn ? 'home.empty' : 'home.browsing')}
@@ -59,7 +59,7 @@ function ActiveRobot({ robot }: { robot: RobotSession }): ReactElement {
   const online = useCell(live.network) === 'up';
   return (
     <>
-      <Switcher active={robot} />
+      <RobotSwitcher active={robot} />
       <RobotCard robot={robot} />
       <LinkNotice robot={robot} />
       {problem && online && (
@@ -93,7 +93,7 @@ export function HomeScreen(): ReactElement {
     <Button
       kind="plain"
       icon="add"
-      spoken={t('common.addDevice')}
+      accessibilityLabel={t('common.addDevice')}
       onPress={() => navigation.navigate('AddDevice')}
       testID="add-device"
     />

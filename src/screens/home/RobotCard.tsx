@@ -10,9 +10,9 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { RobotFigure } from '../../components/robot/RobotFigure';
-import { useAge } from '../../components/useAge';
-import { useMayAnimate } from '../../components/useMayAnimate';
-import { useInterfaceLanguage } from '../../i18n';
+import { useTimeAgo } from '../../components/useTimeAgo';
+import { useShouldAnimate } from '../../components/useShouldAnimate';
+import { catalogName } from '../../i18n';
 import type { RobotSession } from '../../robot/RobotSession';
 import { useAccount } from '../../state/account';
 import { useFirmwareVersion, useSetting } from '../../state/robot';
@@ -34,18 +34,18 @@ function batteryIcon(percent: number): string {
   return percent >= 15 ? 'battery-half-outline' : 'battery-dead-outline';
 }
 
-type ReadingProps = {
+type StatusItemProps = {
   icon: string;
   label: string;
   value: string | null;
   stale: boolean;
-  alarming?: boolean;
+  warning?: boolean;
   testID: string;
 };
 
-function Reading({ icon, label, value, stale, alarming, testID }: ReadingProps): ReactElement {
+function StatusItem({ icon, label, value, stale, warning, testID }: StatusItemProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const liveTone = alarming ? 'error' : 'text';
+  const liveTone = warning ? 'error' : 'text';
   const tone = stale ? 'quiet' : liveTone;
   return (
     <View accessible style={[layout.row, useStyles().reading, { flexBasis: 120 * fontScale }]}>
@@ -63,16 +63,17 @@ function Reading({ icon, label, value, stale, alarming, testID }: ReadingProps):
 export function RobotCard({ robot }: { robot: RobotSession }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const language = useInterfaceLanguage();
   const { fleet, live } = useAccount();
   const { name, bodyColor, fittedAccessoryIds } = useCell(robot.device);
   const status = useCell(robot.status);
   const link = useCell(robot.link);
   const stale = link === 'offline';
   const shownLink = useCell(live.network) === 'connecting' && stale ? 'connecting' : link;
-  const age = useAge(useCell(robot.lastSeenAt));
+  const age = useTimeAgo(useCell(robot.lastSeenAt));
   const idleFace = faceById(useSetting(robot, 'idleFaceId').value);
-  const fitted = fittedAccessoryIds.map(id => accessoryById(id)?.names[language] ?? id);
+  const fitted = fittedAccessoryIds.map(id =>
+    catalogName('accessory', id, accessoryById(id)?.names.en ?? id),
+  );
   const muted = status?.micMuted;
 
   const swipe = Gesture.Pan()
@@ -120,7 +121,7 @@ export function RobotCard({ robot }: { robot: RobotSession }): ReactElement {
                 color={bodyColor}
                 face={muted ? MUTED_FACE : idleFace}
                 accessoryIds={fittedAccessoryIds}
-                animated={useMayAnimate() && !stale}
+                animated={useShouldAnimate() && !stale}
               />
             </View>
             {stale && (
@@ -135,29 +136,29 @@ export function RobotCard({ robot }: { robot: RobotSession }): ReactElement {
             )}
           </View>
           <View style={styles.readings}>
-            <Reading
+            <StatusItem
               stale={stale}
               icon={batteryIcon(status?.batteryPct ?? 0)}
               label={t('home.battery')}
               value={status && `${status.batteryPct}%`}
               testID="home-battery"
             />
-            <Reading
+            <StatusItem
               stale={stale}
               icon="sunny-outline"
               label={t('home.charging')}
               value={status && t(`home.${status.charging}`)}
               testID="home-charging"
             />
-            <Reading
+            <StatusItem
               stale={stale}
-              alarming={muted}
+              warning={muted}
               icon={muted ? 'mic-off-outline' : 'mic-outline'}
               label={t('home.microphone')}
               value={status && t(muted ? 'home.micMuted' : 'home.micOn')}
               testID="home-mic"
             />
-            <Reading
+            <StatusItem
               stale={stale}
               icon="hardware-chip-outline"
               label={t('firmware.title')}

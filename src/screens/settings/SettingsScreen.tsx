@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { PrivacyCard, SafetyCard } from '../../components/Guidance';
+import { PrivacyCard, SafetyCard } from '../../components/GuidanceCards';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { ToggleRow } from '../../components/ToggleRow';

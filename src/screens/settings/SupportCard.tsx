@@ -5,6 +5,7 @@ import type { Account } from '../../account/Account';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { ScrollIntoView } from '../../components/PageScroll';
 import { TextField } from '../../components/TextField';
 import { appVersion, phoneModel } from '../../platform/phoneInfo';
 import { codeOf } from '../../utils/problem';
@@ -20,7 +21,8 @@ export function SupportCard({ account }: { account: Account }): ReactElement {
   const send = async (): Promise<void> => {
     const problem = supportProblem(message);
     if (problem) {
-      return setProgress({ error: t(`support.${problem}`) });
+      setProgress({ error: t(`support.${problem}`) });
+      return;
     }
     setProgress({ phase: 'sending' });
     try {
@@ -37,30 +39,32 @@ export function SupportCard({ account }: { account: Account }): ReactElement {
       title={t('support.title')}
       description={t('support.lead', { version: appVersion(), model: phoneModel() })}
     >
-      <TextField
-        multiline
-        testID="support-message"
-        label={t('support.label')}
-        error={error}
-        errorTestID="support-error"
-        readOnly={sending}
-        value={message}
-        onChangeText={text => {
-          setMessage(text);
-          setProgress({});
-        }}
-      />
-      {phase === 'sent' && (
-        <Notice icon="checkmark-circle" message={t('support.sent')} testID="support-sent" />
-      )}
-      <Button
-        kind="secondary"
-        label={t('support.send')}
-        busy={sending}
-        disabled={sending}
-        onPress={send}
-        testID="support-send"
-      />
+      <ScrollIntoView trigger={error ?? phase === 'sent'}>
+        <TextField
+          multiline
+          testID="support-message"
+          label={t('support.label')}
+          error={error}
+          errorTestID="support-error"
+          readOnly={sending}
+          value={message}
+          onChangeText={text => {
+            setMessage(text);
+            setProgress({});
+          }}
+        />
+        {phase === 'sent' && (
+          <Notice icon="checkmark-circle" message={t('support.sent')} testID="support-sent" />
+        )}
+        <Button
+          kind="secondary"
+          label={t('support.send')}
+          busy={sending}
+          disabled={sending}
+          onPress={send}
+          testID="support-send"
+        />
+      </ScrollIntoView>
     </Card>
   );
 }

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { AccessoryArt } from '../../../protocol/catalog/accessories';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
 import { RobotFigure } from '../../components/robot/RobotFigure';
 import { ToggleRow } from '../../components/ToggleRow';
-import { useInterfaceLanguage } from '../../i18n';
+import { useIsNarrow } from '../../components/useIsNarrow';
+import { catalogName } from '../../i18n';
 import type { RobotSession } from '../../robot/RobotSession';
 import { useAccount } from '../../state/account';
 import { useErrand, useIsOffline } from '../../state/robot';
@@ -16,11 +17,12 @@ import { useCell } from '../../state/useCell';
 type RowProps = { art: AccessoryArt; button: ReactElement; children: ReactElement };
 
 function Row({ art, button, children }: RowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  // With large text the picture gives way, so that the name and its button stay on one row.
+  const narrow = useIsNarrow(240);
   return (
-    <View style={layout.wrap}>
-      <RobotFigure size={48} color="c4" accessoryIds={[art.id]} />
-      <View style={[styles.middle, { flexBasis: 110 * fontScale }]}>{children}</View>
+    <View style={layout.row}>
+      {!narrow && <RobotFigure size={48} color="c4" accessoryIds={[art.id]} />}
+      <View style={layout.fill}>{children}</View>
       {button}
     </View>
   );
@@ -30,13 +32,13 @@ type CatalogProps = { art: AccessoryArt; busy?: boolean; disabled?: boolean; onA
 
 export function CatalogRow({ art, onAdd, ...state }: CatalogProps): ReactElement {
   const { t } = useTranslation();
-  const item = art.names[useInterfaceLanguage()];
+  const item = catalogName('accessory', art.id, art.names.en);
   const add = (
     <Button
       {...state}
       kind="secondary"
       label={t('style.add')}
-      spoken={t('style.addItem', { item })}
+      accessibilityLabel={t('style.addItem', { item })}
       onPress={onAdd}
       testID={`accessory-add-${art.id}`}
     />
@@ -51,7 +53,7 @@ export function CatalogRow({ art, onAdd, ...state }: CatalogProps): ReactElement
 export function OwnedRow({ robot, art }: { robot: RobotSession; art: AccessoryArt }): ReactElement {
   const { t } = useTranslation();
   const { roster } = useAccount();
-  const item = art.names[useInterfaceLanguage()];
+  const item = catalogName('accessory', art.id, art.names.en);
   const disabled = useIsOffline(robot);
   const fitted = useCell(robot.device).fittedAccessoryIds.includes(art.id);
   const [fitting, fit] = useErrand<boolean>(robot, `fit-${art.id}`);
@@ -60,7 +62,7 @@ export function OwnedRow({ robot, art }: { robot: RobotSession; art: AccessoryAr
     <Button
       kind="plain"
       icon="trash-outline"
-      spoken={t('style.removeItem', { item })}
+      accessibilityLabel={t('style.removeItem', { item })}
       busy={removing}
       disabled={disabled}
       onPress={() => remove(true, () => roster.setOwned(art.id, false))}
@@ -79,5 +81,3 @@ export function OwnedRow({ robot, art }: { robot: RobotSession; art: AccessoryAr
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ middle: { flexGrow: 1, flexShrink: 1 } });

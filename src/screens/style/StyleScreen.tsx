@@ -13,7 +13,7 @@ import { useCell } from '../../state/useCell';
 import { CatalogRow, OwnedRow } from './AccessoryRows';
 import { ShellCard } from './ShellCard';
 
-function Addable({ robot, art }: { robot: RobotSession; art: AccessoryArt }): ReactElement {
+function AddableRow({ robot, art }: { robot: RobotSession; art: AccessoryArt }): ReactElement {
   const { roster } = useAccount();
   const [adding, run] = useErrand<true>(robot, `add-${art.id}`);
   return (
@@ -26,7 +26,7 @@ function Addable({ robot, art }: { robot: RobotSession; art: AccessoryArt }): Re
   );
 }
 
-function Controlled({ robot }: { robot: RobotSession }): ReactElement {
+function OwnerContent({ robot }: { robot: RobotSession }): ReactElement {
   const { t } = useTranslation();
   const { roster } = useAccount();
   const { bodyColor, fittedAccessoryIds } = useCell(robot.device);
@@ -56,14 +56,14 @@ function Controlled({ robot }: { robot: RobotSession }): ReactElement {
         description={others.length > 0 ? undefined : t('style.allOwned')}
       >
         {others.map(art => (
-          <Addable key={art.id} robot={robot} art={art} />
+          <AddableRow key={art.id} robot={robot} art={art} />
         ))}
       </Card>
     </>
   );
 }
 
-function Browsed(): ReactElement {
+function BrowseContent(): ReactElement {
   const { t } = useTranslation();
   const [prompt, ask] = useRobotPrompt();
   return (
@@ -82,8 +82,8 @@ function Browsed(): ReactElement {
 export function StyleScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <RobotPage title={t('tile.Style')} browsing={<Browsed />}>
-      {robot => <Controlled robot={robot} />}
+    <RobotPage title={t('tile.Style')} browsing={<BrowseContent />}>
+      {robot => <OwnerContent robot={robot} />}
     </RobotPage>
   );
 }

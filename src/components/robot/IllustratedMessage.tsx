@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { faceById } from '../../../protocol/catalog/faces';
 import { layout } from '../layout';
-import { useMayAnimate } from '../useMayAnimate';
+import { useShouldAnimate } from '../useShouldAnimate';
 import { RobotFigure } from './RobotFigure';
 
 /** A large robot over a few centred words. It takes up the page's spare height. */
-export function Hero({
+export function IllustratedMessage({
   faceId,
   children,
 }: {
@@ -15,11 +15,11 @@ export function Hero({
 }): ReactElement {
   const { height } = useWindowDimensions();
   return (
-    <View style={[layout.centred, styles.hero]}>
+    <View style={[layout.centred, styles.container]}>
       <RobotFigure
         size={height < 700 ? 110 : 210}
         face={faceById(faceId)}
-        animated={useMayAnimate()}
+        animated={useShouldAnimate()}
       />
       {children}
     </View>
@@ -27,5 +27,5 @@ export function Hero({
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: 'center', paddingBottom: 8 },
+  container: { flexGrow: 1, justifyContent: 'center', paddingBottom: 8 },
 });

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** True while this screen is the one in view, unless the owner has asked for less motion. */
-export function useMayAnimate(): boolean {
+export function useShouldAnimate(): boolean {
   const [reduced, setReduced] = useState(true);
   useEffect(() => {
     AccessibilityInfo.isReduceMotionEnabled().then(setReduced);

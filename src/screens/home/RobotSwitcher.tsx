@@ -34,7 +34,7 @@ function Chip({ robot, checked, onPlaced }: ChipProps): ReactElement {
   );
 }
 
-export function Switcher({ active }: { active: RobotSession }): ReactElement | null {
+export function RobotSwitcher({ active }: { active: RobotSession }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const robots = useCell(useAccount().fleet.robots);

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import { layout } from './layout';
 
-export function Fact({
+export function LabeledValue({
   label,
   value,
   testID,

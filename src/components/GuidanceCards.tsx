@@ -25,7 +25,7 @@ const PRIVACY = [
 
 type Point = (typeof SAFETY | typeof PRIVACY)[number];
 
-function Points({
+function GuidanceCard({
   topic,
   points,
 }: {
@@ -48,10 +48,10 @@ function Points({
 }
 
 export function SafetyCard(): ReactElement {
-  return <Points topic="safety" points={SAFETY} />;
+  return <GuidanceCard topic="safety" points={SAFETY} />;
 }
 
 /** `brief` keeps the three points about what the robot sees and hears. */
 export function PrivacyCard({ brief }: { brief?: boolean }): ReactElement {
-  return <Points topic="privacy" points={brief ? PRIVACY.slice(0, 3) : PRIVACY} />;
+  return <GuidanceCard topic="privacy" points={brief ? PRIVACY.slice(0, 3) : PRIVACY} />;
 }

@@ -5,7 +5,7 @@ import { every, systemClock } from '../../protocol/clock';
 const MINUTE_MS = 60_000;
 
 /** How long ago a moment was, in words that keep up with the clock. */
-export function useAge(moment: number | null): string | null {
+export function useTimeAgo(moment: number | null): string | null {
   const { t } = useTranslation();
   const [, redraw] = useReducer((count: number) => count + 1, 0);
   useEffect(() => every(systemClock, MINUTE_MS / 4, redraw), []);

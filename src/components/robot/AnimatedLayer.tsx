@@ -8,7 +8,7 @@ type Props = { motion: Motion | undefined; size: number; children: ReactNode };
 // Steps of a cosine between each two keyframes: the native driver cannot ease an interpolation.
 const EASE = [0, 0.146, 0.5, 0.854];
 
-function track<T extends number | string>(
+function interpolateKeyframes<T extends number | string>(
   progress: Animated.Value,
   keyframes: number[],
   unit: (value: number) => T,
@@ -21,7 +21,7 @@ function track<T extends number | string>(
   return progress.interpolate({ inputRange, outputRange: values.map(unit) as number[] | string[] });
 }
 
-function Looping({ motion, size, children }: Props & { motion: Motion }): ReactElement {
+function LoopingLayer({ motion, size, children }: Props & { motion: Motion }): ReactElement {
   const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
     const timing = { toValue: 1, duration: motion.ms, easing: Easing.linear, isInteraction: false };
@@ -36,13 +36,15 @@ function Looping({ motion, size, children }: Props & { motion: Motion }): ReactE
     const { x, y, rotate, scale, scaleY, opacity } = motion;
     const pixels = (value: number): number => (value * size) / 100;
     const transform = [
-      ...(x ? [{ translateX: track(progress, x, pixels) }] : []),
-      ...(y ? [{ translateY: track(progress, y, pixels) }] : []),
-      ...(rotate ? [{ rotate: track(progress, rotate, value => `${value}deg`) }] : []),
-      ...(scale ? [{ scale: track(progress, scale, Number) }] : []),
-      ...(scaleY ? [{ scaleY: track(progress, scaleY, Number) }] : []),
+      ...(x ? [{ translateX: interpolateKeyframes(progress, x, pixels) }] : []),
+      ...(y ? [{ translateY: interpolateKeyframes(progress, y, pixels) }] : []),
+      ...(rotate
+        ? [{ rotate: interpolateKeyframes(progress, rotate, value => `${value}deg`) }]
+        : []),
+      ...(scale ? [{ scale: interpolateKeyframes(progress, scale, Number) }] : []),
+      ...(scaleY ? [{ scaleY: interpolateKeyframes(progress, scaleY, Number) }] : []),
     ];
-    return { transform, opacity: opacity ? track(progress, opacity, Number) : 1 };
+    return { transform, opacity: opacity ? interpolateKeyframes(progress, opacity, Number) : 1 };
   }, [motion, progress, size]);
 
   return (
@@ -53,9 +55,9 @@ function Looping({ motion, size, children }: Props & { motion: Motion }): ReactE
 }
 
 /** Fills its parent, which is `size` square. With no motion it is still and costs nothing. */
-export function Moving({ motion, ...rest }: Props): ReactElement {
+export function AnimatedLayer({ motion, ...rest }: Props): ReactElement {
   return motion ? (
-    <Looping motion={motion} {...rest} />
+    <LoopingLayer motion={motion} {...rest} />
   ) : (
     <View style={StyleSheet.absoluteFill}>{rest.children}</View>
   );
