@@ -30,7 +30,7 @@ const useStyles = paletteStyles(palette =>
       flexDirection: 'row',
       alignItems: 'center',
       flexShrink: 1,
-      minHeight: TOUCH_SIZE + 1,
+      minHeight: TOUCH_SIZE,
       gap: 8,
       paddingLeft: GUTTER,
       paddingRight: 6,
@@ -41,6 +41,6 @@ const useStyles = paletteStyles(palette =>
     error: { backgroundColor: palette.errorWell },
     scroller: { flex: 1, alignSelf: 'stretch' },
     text: { flexGrow: 1, justifyContent: 'center', paddingVertical: 10 },
-    buttons: { flexDirection: 'row' },
+    buttons: { flexDirection: 'row', paddingVertical: 4 },
   }),
 );

@@ -47,7 +47,11 @@ export function SaveBadge({ id, subject, state, onRetry }: Props): ReactElement 
   return (
     <View
       aria-live={LIVE_REGION}
-      style={[styles.row, { width, height, marginVertical: (titleHeight - height) / 2 }]}
+      style={[
+        styles.row,
+        styles.badge,
+        { width, height, marginVertical: (titleHeight - height) / 2 },
+      ]}
     >
       {state && (
         <View
@@ -86,6 +90,7 @@ export function SaveBadge({ id, subject, state, onRetry }: Props): ReactElement 
 const useStyles = paletteStyles(palette =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 4 },
+    badge: { marginLeft: 'auto' },
     retry: {
       marginLeft: 2,
       paddingHorizontal: 9,

@@ -5,7 +5,7 @@ import type { RobotSession } from '../../robot/RobotSession';
 import { useActiveRobot } from '../../state/account';
 import { useCell } from '../../state/useCell';
 import { Page, type PageProps } from '../Page';
-import { LinkNotice } from './LinkNotice';
+import { LinkBanner } from './LinkBanner';
 import { RobotPrompt } from './RobotPrompt';
 
 type Props = Pick<PageProps, 'title' | 'scrollsItself'> & {
@@ -28,7 +28,7 @@ function ActiveRobotPage({
       subtitle={useCell(robot.device).name}
       banners={
         <>
-          <LinkNotice robot={robot} banner />
+          <LinkBanner robot={robot} withAge />
           {renderBanners?.(robot)}
         </>
       }

@@ -70,6 +70,7 @@ export function Gallery({
   const columns = Math.max(2, Math.min(4, Math.floor(width / (92 * fontScale))));
   const rows = useMemo(() => rowsOf(columns), [columns]);
   const headingIndices = [0, rows.findIndex(({ key }) => key === 'danceHeading')];
+  const [headingHeight, setHeadingHeight] = useState(0);
   const shouldAnimate = useShouldAnimate();
   const [inView, setInView] = useState<string[]>([]);
   const onViewable = useCallback(
@@ -107,14 +108,21 @@ export function Gallery({
         </AppText>
       );
     }
-    if (!dance) {
-      const heading =
-        key === 'faceHeading'
-          ? { title: t('setting.idleFaceId'), badge: faceBadge }
-          : { title: t('faces.dances') };
+    if (key === 'faceHeading') {
       return (
-        <View style={styles.heading}>
-          <CardHeading {...heading} />
+        <View
+          style={styles.heading}
+          onLayout={event => setHeadingHeight(event.nativeEvent.layout.height)}
+        >
+          <CardHeading title={t('setting.idleFaceId')} badge={faceBadge} />
+        </View>
+      );
+    }
+    if (!dance) {
+      // A browser stacks sticky headings, so this one must be tall enough to hide the first.
+      return (
+        <View style={[styles.heading, { minHeight: headingHeight }]}>
+          <CardHeading title={t('faces.dances')} />
         </View>
       );
     }

@@ -9,7 +9,7 @@ import { layout } from '../../components/layout';
 import { Notice, ProblemNotice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { BluetoothNotice } from '../../components/robot/BluetoothNotice';
-import { LinkNotice } from '../../components/robot/LinkNotice';
+import { LinkBanner } from '../../components/robot/LinkBanner';
 import { RobotFigure } from '../../components/robot/RobotFigure';
 import { useShouldAnimate } from '../../components/useShouldAnimate';
 import { useCompanion } from '../../context/CompanionContext';
@@ -61,7 +61,6 @@ function ActiveRobot({ robot }: { robot: RobotSession }): ReactElement {
     <>
       <RobotSwitcher active={robot} />
       <RobotCard robot={robot} />
-      <LinkNotice robot={robot} />
       {problem && online && (
         <ProblemNotice problem={problem} testID="load-error">
           <Button
@@ -99,7 +98,12 @@ export function HomeScreen(): ReactElement {
     />
   );
   return (
-    <Page place="tab" title={t('home.title')} action={addAnother}>
+    <Page
+      place="tab"
+      title={t('home.title')}
+      action={addAnother}
+      banners={robot && <LinkBanner robot={robot} />}
+    >
       {useCell(drivingReminder.shown) && (
         <Notice
           icon="car-outline"

@@ -5,7 +5,6 @@ import type { RobotSession } from '../../robot/RobotSession';
 import { useAccount } from '../../state/account';
 import { useCell } from '../../state/useCell';
 import { Banner } from '../Banner';
-import { Notice } from '../Notice';
 import { useTimeAgo } from '../useTimeAgo';
 
 const CAUSES = {
@@ -14,39 +13,34 @@ const CAUSES = {
   connecting: 'link.looking',
 } as const;
 
-/** As a `banner` under a robot's controls, it also says how old their values are. */
-export function LinkNotice({
+/** `withAge` also says how old the values on the screen are. */
+export function LinkBanner({
   robot,
-  banner,
+  withAge,
 }: {
   robot: RobotSession;
-  banner?: boolean;
+  withAge?: boolean;
 }): ReactElement | null {
   const { t } = useTranslation();
   const network = useCell(useAccount().live.network);
   const link = useCell(robot.link);
   const { name } = useCell(robot.device);
   const age = useTimeAgo(useCell(robot.lastSeenAt));
-  const Message = banner ? Banner : Notice;
 
   if (link !== 'offline') {
     return network === 'down' ? (
-      <Message
-        testID="phone-offline"
-        icon="bluetooth"
-        message={t('link.bluetoothOnly', { name })}
-      />
+      <Banner testID="phone-offline" icon="bluetooth" message={t('link.bluetoothOnly', { name })} />
     ) : null;
   }
   const cause = t(CAUSES[network], { name });
   const values = age ? t('link.lastValues', { age }) : t('link.noValues');
   return (
-    <Message
+    <Banner
       testID={{ up: 'robot-offline', down: 'phone-offline', connecting: 'connecting' }[network]}
       kind={network === 'connecting' ? 'busy' : 'info'}
       icon="cloud-offline-outline"
-      message={banner ? `${cause} ${values}` : cause}
-      // The age changes every minute, which is no news.
+      message={withAge ? `${cause} ${values}` : cause}
+      // Without the age, which would have it spoken again every minute.
       announcement={cause}
     />
   );

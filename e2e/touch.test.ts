@@ -1,0 +1,189 @@
+/** A tap acts on what was under the finger, and its result is in view. */
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { demo, newOwner } from './support/suite';
+
+const SMALL = { viewport: { width: 360, height: 640 } };
+const LARGE_TEXT = { viewport: { width: 320, height: 568 }, settings: { largeText: true } };
+const OFFLINE = { bleInRange: false, wifiUp: false };
+
+async function ownerAt(tile, options = {}, controls = {}) {
+  const phone = await newOwner({ hasTouch: true, reducedMotion: 'reduce', ...options });
+  const serial = await phone.addRobot('Sunny', controls);
+  await phone.sees('home-link', 'Wi-Fi');
+  if (tile) {
+    await phone.tap(`tile-${tile}`);
+  }
+  return { phone, serial };
+}
+
+/** Waits until the control takes touches, and gives its middle. */
+async function middleOf(phone, testId) {
+  await phone.get(testId).click({ trial: true });
+  const { x, y, width, height } = await phone.get(testId).boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+async function doubleTap(phone, testId) {
+  const { x, y } = await middleOf(phone, testId);
+  await phone.page.touchscreen.tap(x, y);
+  await phone.page.waitForTimeout(80);
+  await phone.page.touchscreen.tap(x, y);
+  await phone.page.waitForTimeout(600);
+}
+
+/** Waits until the element is on top at both its upper and its lower edge. */
+async function inView(phone, testId) {
+  await phone.page
+    .waitForFunction(`[...document.querySelectorAll('[data-testid="${testId}"]')].some(element => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return [y + 2, y + height - 2].every(at => element.contains(document.elementFromPoint(x + width / 2, at)));
+  })`);
+}
+
+const commandCount = async serial => (await demo.robot(serial)).commands.length;
+const topOf = async (phone, testId) => (await phone.get(testId).boundingBox()).y;
+
+test('a double tap on Add or the bin acts on one accessory', async () => {
+  const { phone } = await ownerAt('style');
+  const owned = () => phone.get(/^accessory-remove-/).count();
+  await phone.tap('accessory-add-sprout');
+  await phone.sees('accessory-remove-sprout');
+  await doubleTap(phone, 'accessory-add-round-glasses');
+  await phone.sees('accessory-remove-round-glasses');
+  assert.equal(await owned(), 2);
+  await doubleTap(phone, 'accessory-remove-round-glasses');
+  await phone.sees('accessory-add-round-glasses');
+  assert.equal(await owned(), 1);
+});
+
+test('a double tap on a tile changes nothing on the screen that it opens', async () => {
+  const { phone, serial } = await ownerAt(null);
+  for (const tile of ['conversation', 'music', 'faces']) {
+    await doubleTap(phone, `tile-${tile}`);
+    await phone.tap('back');
+  }
+  assert.equal(await commandCount(serial), 0);
+});
+
+test('a double tap on "Hear it" sends once, and each quick tap on Next counts', async () => {
+  const { phone, serial } = await ownerAt('conversation');
+  await doubleTap(phone, 'hear-pip');
+  assert.equal(await commandCount(serial), 1);
+
+  const rows = [await middleOf(phone, 'voice-pip'), await middleOf(phone, 'voice-atlas')];
+  for (const { x, y } of rows) {
+    await phone.page.touchscreen.tap(x, y);
+  }
+  await phone.seesChecked('voice-atlas');
+  await phone.sees('saved-voice');
+
+  await phone.tap('back', 'tile-music');
+  const before = await commandCount(serial);
+  await doubleTap(phone, 'music-next');
+  assert.equal(await commandCount(serial), before + 2);
+});
+
+test('a finger that moves 12 px up a slider leaves its value, and a still one sets it', async () => {
+  const { phone, serial } = await ownerAt('conversation');
+  const middle = await middleOf(phone, 'talkativeness');
+  const x = middle.x + 140;
+  const session = await phone.page.context().newCDPSession(phone.page);
+  const touch = (type, y) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints: y ? [{ x, y }] : [] });
+  await touch('touchStart', middle.y);
+  for (const rise of [4, 8, 12]) {
+    await touch('touchMove', middle.y - rise);
+  }
+  await touch('touchEnd');
+  await phone.page.mouse.move(x, middle.y);
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(x, middle.y - 12, { steps: 3 });
+  await phone.page.mouse.up();
+  await phone.page.waitForTimeout(300);
+  assert.equal(await commandCount(serial), 0);
+
+  await phone.page.touchscreen.tap(x, middle.y);
+  await phone.sees('saved-talkativeness');
+  assert.equal((await demo.robot(serial)).settings.talkativeness, 5);
+});
+
+for (const [tile, control] of [
+  ['conversation', 'wake-test'],
+  ['faces', 'dance-to-music'],
+  ['style', 'accessory-add-sprout'],
+]) {
+  test(`the offline reason is in view at the end of ${tile}, and moves nothing`, async () => {
+    const { phone, serial } = await ownerAt(tile, SMALL);
+    const scrollToEnd = async () => {
+      await phone.page.mouse.move(8, 300);
+      await phone.page.mouse.wheel(0, 5000);
+      await phone.page.waitForTimeout(500);
+      return topOf(phone, control);
+    };
+    const online = await scrollToEnd();
+    await demo.adjust(serial, OFFLINE);
+    await inView(phone, 'robot-offline');
+    assert.equal(await topOf(phone, control), online);
+
+    const offline = await scrollToEnd();
+    await demo.adjust(serial, { wifiUp: true, bleInRange: true });
+    await phone.get('robot-offline').last().waitFor({ state: 'detached' });
+    await phone.page.waitForTimeout(100);
+    assert.equal(await topOf(phone, control), offline);
+  });
+}
+
+test('the password field, and Join with each error, come into view', async () => {
+  const phone = await newOwner(SMALL);
+  const networks = ['A', 'B', 'C', 'D', 'E', 'F', 'G'].map(ssid => ({
+    ssid,
+    password: 'open-sesame',
+  }));
+  const { serial } = await demo.newRobot({ networks });
+  await phone.tap('add-device');
+  await phone.chooseRobot(serial);
+  await phone.tap('wifi-show-all', 'network-A');
+  await inView(phone, 'wifi-password');
+  for (const [password, error] of [
+    ['short', 'at least 8'],
+    ['not-the-one', 'Wrong password'],
+  ]) {
+    await phone.get('wifi-password').fill(password);
+    await phone.tap('wifi-join');
+    await phone.sees('wifi-error', error);
+    await inView(phone, 'wifi-error');
+    await inView(phone, 'wifi-join');
+  }
+});
+
+test('the wake-word test shows its prompt, or why it is disabled', async () => {
+  const { phone, serial } = await ownerAt('conversation', SMALL);
+  await phone.get('wake-test').evaluate(button => button.scrollIntoView({ block: 'end' }));
+  await phone.tap('wake-test');
+  await inView(phone, 'wake-test-result');
+  await demo.adjust(serial, { micMuted: true });
+  await inView(phone, 'mic-muted');
+});
+
+test('low on Faces & Moves, a face shows "Saved" and a dance shows that it started', async () => {
+  const { phone } = await ownerAt('faces', SMALL);
+  await phone.tap('face-retro');
+  await inView(phone, 'saved-face');
+  await phone.tap('dance-play-slide');
+  await inView(phone, 'done-dance-play-slide');
+});
+
+test('at 200% text, buttons stay on their rows and a toast leaves most of the page', async () => {
+  const { phone, serial } = await ownerAt('style', LARGE_TEXT);
+  await phone.tap('accessory-add-round-glasses');
+  const row = await phone.get('accessory-fitted-round-glasses').boundingBox();
+  const bin = await phone.get('accessory-remove-round-glasses').boundingBox();
+  assert.ok(bin.y >= row.y && bin.y + bin.height <= row.y + row.height);
+
+  await phone.tap('back', 'tile-conversation');
+  await demo.adjust(serial, { acks: 'drop-command' });
+  await phone.slide('talkativeness', 1);
+  await inView(phone, 'toast-retry');
+  assert.ok((await phone.get('page-body').last().boundingBox()).height > 568 / 2);
+});
