@@ -89,15 +89,20 @@ test('a list of 200 shows the current choice, opens on request, and closes on a 
 });
 
 test('values that are no longer offered show as chosen, and marked', async () => {
-  const robot = await startWithRobot('conversation');
-  report(robot, { voiceId: 'old', language: 'fr-FR', wakeWord: 'Oi' });
-  for (const id of ['voice-old', 'language-fr-FR', 'wake-word-Oi']) {
+  const expectMarked = async id => {
     await expectChecked(id);
     expect(textIn(id)).toMatch('No longer offered');
-  }
+  };
+  const robot = await startWithRobot('conversation');
+  report(robot, { voiceId: 'old', language: 'fr-FR' });
+  await expectMarked('voice-old');
+  await expectMarked('language-fr-FR');
   await tap('language-en-US');
   await expectShown('saved-language');
   await expectGone('voice-old');
+
+  report(robot, { wakeWord: 'Oi' });
+  await expectMarked('wake-word-Oi');
 });
 
 test('values that are not understood show as unknown, and can be set', async () => {
