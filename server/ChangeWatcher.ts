@@ -1,41 +1,84 @@
-/** Applies the `changes` table to what the backend holds in memory, whoever wrote it. */
+/**
+ * Brings what the backend holds in memory in line with the database. Triggers fill the `changes`
+ * table, so this works the same whether a route, an operator's command or plain SQL made the change.
+ */
 import { every, systemClock, type Cancel } from '../protocol/clock';
 import type { Sessions } from './accounts/Sessions';
-import type { Db } from './db/tables';
+import type { Database } from './db/Database';
+import type { Tables } from './db/tables';
 import type { Relay } from './relay/createRelay';
 
-const POLL_MS = 500;
+const POLL_MS = 250;
 
 export class ChangeWatcher {
   private appliedId = 0;
+  private deletedId = 0;
+  // True at the start too, in case the last run ended between a deletion and its clean-up.
+  private logHasDeletedData = true;
+  private cleaning?: Promise<void>;
   readonly stop: Cancel;
 
   constructor(
-    private readonly db: Db,
+    private readonly db: Database,
     private readonly sessions: Sessions,
     private readonly relay: Relay,
-    onError: (error: unknown) => void,
+    private readonly onError: (error: unknown) => void,
   ) {
-    this.stop = every(systemClock, POLL_MS, () => this.apply().catch(onError));
+    this.stop = every(systemClock, POLL_MS, () => {
+      this.apply().catch(onError);
+    });
   }
 
+  /** A route calls this after its own write, so that the change holds when it answers. */
   async apply(): Promise<void> {
-    const { feed, gateway } = this.relay;
-    const rows = await this.db
+    const { phones, deviceRemoved } = this.relay;
+    const changes = await this.db
       .selectFrom('changes')
       .selectAll()
       .where('id', '>', this.appliedId)
+      .orderBy('id')
       .execute();
-    this.appliedId = rows.at(-1)?.id ?? this.appliedId;
-    const ended = new Set(rows.filter(row => row.kind === 'session_ended').map(row => row.subject));
-    ended.forEach(tokenHash => this.sessions.forget(tokenHash));
-    feed.signOut(ended);
-    const removed = rows.filter(row => row.kind === 'device_removed');
-    for (const { ownerId } of removed) {
+    this.appliedId = Math.max(this.appliedId, changes.at(-1)?.id ?? 0);
+    const ofKind = (kind: Tables['changes']['kind']): typeof changes =>
+      changes.filter(change => change.kind === kind);
+
+    const endedSessions = new Set(ofKind('session_ended').map(({ subject }) => subject));
+    if (endedSessions.size > 0) {
+      endedSessions.forEach(tokenHash => this.sessions.evict(tokenHash));
+      phones.closeSessions(endedSessions);
+    }
+    if (ofKind('release_changed').length > 0) {
+      phones.broadcast({ type: 'changed' });
+    }
+    const removedDevices = ofKind('device_removed');
+    const resets = removedDevices.map(({ subject }) => deviceRemoved(subject));
+    for (const { ownerId } of removedDevices) {
       if (ownerId) {
-        feed.publish(ownerId, { type: 'changed' });
+        phones.publish(ownerId, { type: 'changed' });
       }
     }
-    await Promise.all(removed.map(row => gateway.deviceRemoved(row.subject)));
+    this.logHasDeletedData ||= removedDevices.length + ofKind('account_deleted').length > 0;
+    this.cleanUp();
+    await Promise.all(resets);
+  }
+
+  /** In the background, since it needs the write lock. The next poll retries what fails. */
+  private cleanUp(): void {
+    this.cleaning ??= this.deleteApplied()
+      .catch(this.onError)
+      .finally(() => {
+        this.cleaning = undefined;
+      });
+  }
+
+  private async deleteApplied(): Promise<void> {
+    const { appliedId } = this;
+    if (appliedId > this.deletedId) {
+      await this.db.unsynced.deleteFrom('changes').where('id', '<=', appliedId).execute();
+      this.deletedId = appliedId;
+    }
+    if (this.logHasDeletedData && this.appliedId === this.deletedId) {
+      this.logHasDeletedData = !(await this.db.truncateLog());
+    }
   }
 }

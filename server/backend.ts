@@ -1,39 +1,27 @@
 /** The backend as a Fastify server that is ready to listen. */
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
-import Fastify, {
-  LogController,
-  type FastifyError,
-  type FastifyInstance,
-  type FastifyReply,
-} from 'fastify';
-import { sql } from 'kysely';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import { version } from '../package.json';
 import { MAX_MESSAGE_BYTES, REQUEST_MS } from '../protocol/limits';
 import { MAX_BODY_BYTES, type BackendConfig } from './config';
 import { accountRoutes } from './http/accountRoutes';
 import { deviceRoutes } from './http/deviceRoutes';
+import { sendError } from './http/errors';
 import { firmwareRoutes } from './http/firmwareRoutes';
-import { addGuards, toRefusal } from './http/guards';
+import { addHooks } from './http/hooks';
 import { describeRoute, validatorFor, type Api } from './http/schemas';
 import { socketRoutes } from './http/socketRoutes';
 import { styleRoutes } from './http/styleRoutes';
+import type { LogStream } from './log';
 import { Refusal } from './Refusal';
 import { openServices, type Services } from './services';
 
 export type Backend = { server: FastifyInstance; services: Services };
 
 const CLOSING_GRACE_MS = 2000;
-
-function refuse(error: FastifyError | Refusal, _request: unknown, reply: FastifyReply): void {
-  const { statusCode, code, message } = toRefusal(error);
-  if (code === 'internal' || code === 'provider_unreachable') {
-    reply.log.error({ err: error }, 'request failed');
-  }
-  reply.header('cache-control', 'no-store');
-  reply.code(statusCode).send({ code, message });
-}
+const SOCKET_OPTIONS = { maxPayload: MAX_MESSAGE_BYTES, closeTimeout: CLOSING_GRACE_MS };
 
 async function addRoutes(api: Api, services: Services): Promise<void> {
   await api.register(swagger, {
@@ -43,16 +31,16 @@ async function addRoutes(api: Api, services: Services): Promise<void> {
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
   });
-  await addGuards(api, services);
+  addHooks(api, services);
 
   api.get('/health', {
-    config: { public: true, rateLimit: false },
+    config: { public: true, skipRateLimit: true },
     schema: {
-      summary: 'Check the server and its database',
+      summary: 'Check that the server can write to its database',
       response: { 200: v.object({ status: v.literal('ok') }) },
     },
     handler: async () => {
-      await sql`select 1`.execute(services.db);
+      await services.db.checkWritable();
       return { status: 'ok' as const };
     },
   });
@@ -64,32 +52,37 @@ async function addRoutes(api: Api, services: Services): Promise<void> {
   }
 }
 
-export async function createBackend(config: BackendConfig): Promise<Backend> {
+export async function createBackend(
+  config: BackendConfig,
+  logStream?: LogStream,
+): Promise<Backend> {
   const server = Fastify({
-    logger: { level: config.logLevel },
+    logger: { level: config.logLevel, stream: logStream },
     logController: new LogController({ disableRequestLogging: true }),
+    // No line names a request's id, so a logger for each request would be wasted.
+    childLoggerFactory: logger => logger,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 3 * REQUEST_MS,
     trustProxy: config.trustProxy,
-    frameworkErrors: refuse,
+    frameworkErrors: sendError,
     // Fastify's own 503 has no refusal code, and the database stays open until the last answer.
     return503OnClosing: false,
   });
-  const services = await openServices(config, error =>
-    server.log.error({ err: error }, 'background task failed'),
-  );
+  const services = await openServices(config, server.log);
 
   server.setValidatorCompiler(validatorFor);
   server.setSerializerCompiler(() => data => JSON.stringify(data));
-  server.setErrorHandler(refuse);
-  server.setNotFoundHandler((request, reply) => refuse(new Refusal('not_found'), request, reply));
+  server.setErrorHandler(sendError);
+  server.setNotFoundHandler((request, reply) =>
+    sendError(new Refusal('not_found'), request, reply),
+  );
   server.addHook('onClose', services.close);
   // An unfinished request or a slow download would otherwise hold up the shutdown for good.
   server.addHook('preClose', async () => {
     setTimeout(() => server.server.closeAllConnections(), CLOSING_GRACE_MS).unref();
   });
   await server.register(websocket, {
-    options: { maxPayload: MAX_MESSAGE_BYTES },
+    options: SOCKET_OPTIONS,
     errorHandler: (_error, socket) => socket.terminate(),
     // A dead robot never answers a closing handshake, and would hold up the shutdown.
     preClose: async () => {

@@ -1,66 +1,101 @@
 /** Everything behind the routes, opened together and closed together. */
+import type { FastifyBaseLogger } from 'fastify';
 import { every, systemClock } from '../protocol/clock';
-import { idTokenVerifier } from './accounts/idTokens';
+import { idTokenVerifier, type IdTokenVerifier } from './accounts/idTokens';
+import { checkIssuer } from './accounts/issuers';
 import { Sessions } from './accounts/Sessions';
 import { ChangeWatcher } from './ChangeWatcher';
 import type { BackendConfig } from './config';
-import { openDatabase } from './db/open';
-import type { Db } from './db/tables';
+import type { Database } from './db/Database';
+import { lockDatabase, openDatabase } from './db/open';
 import { Devices } from './devices/Devices';
-import { FactBuffer } from './devices/FactBuffer';
-import { robotStore } from './devices/robotStore';
-import { FirmwareJobs } from './firmware/FirmwareJobs';
+import { createDeviceStore } from './devices/deviceStore';
+import { DeviceWriteBuffer } from './devices/DeviceWriteBuffer';
+import { Downloads } from './firmware/Downloads';
+import { createJobStore } from './firmware/jobStore';
+import { RateLimiter } from './RateLimiter';
 import { createRelay, type Relay } from './relay/createRelay';
 
-export type Services = Relay & {
+export type Services = {
   config: BackendConfig;
-  db: Db;
+  db: Database;
+  relay: Relay;
   sessions: Sessions;
   changes: ChangeWatcher;
   devices: Devices;
-  firmware: FirmwareJobs;
-  verifyIdToken: ReturnType<typeof idTokenVerifier>;
+  writeBuffer: DeviceWriteBuffer;
+  downloads: Downloads;
+  /** Keyed by account, by firmware job, or by address for a stranger. */
+  requestLimiter: RateLimiter;
+  verifyIdToken: IdTokenVerifier;
   close: () => Promise<void>;
 };
 
-const STALL_CHECK_MS = 10_000;
+const LOG_CONNECTIONS_MS = 60_000;
 
-export async function openServices(
-  config: BackendConfig,
-  onError: (error: unknown) => void,
-): Promise<Services> {
-  const db = await openDatabase(config.database);
-  const facts = new FactBuffer(db, onError);
-  const sessions = new Sessions(db, config);
+/** A full disk fails every background write, so each kind of error is logged once a minute. */
+function errorLogger(log: FastifyBaseLogger): (error: unknown) => void {
+  const repeats = new RateLimiter(systemClock, 1);
+  return error => {
+    if (repeats.hit(String(error)) === 0) {
+      log.error({ err: error }, 'background task failed');
+    }
+  };
+}
+
+function createServices(config: BackendConfig, db: Database, log: FastifyBaseLogger): Services {
+  const onError = errorLogger(log);
+  const writeBuffer = new DeviceWriteBuffer(db.unsynced, onError);
+  const sessions = new Sessions(db, config, onError);
   const relay = createRelay({
     clock: systemClock,
-    store: robotStore(db, facts),
+    devices: createDeviceStore(db, writeBuffer),
+    jobs: createJobStore(db),
     authenticate: token => sessions.find(token),
-    onOnline: (device, report) => firmware.robotReturned(device, report),
-    onProgress: (device, progress) => firmware.progressed(device, progress),
+    warn: (fields, message) => log.warn(fields, message),
     onError,
   });
-  const firmware: FirmwareJobs = new FirmwareJobs(db, relay);
   const changes = new ChangeWatcher(db, sessions, relay, onError);
-  const stopStallCheck = every(systemClock, STALL_CHECK_MS, () =>
-    firmware.failStalled().catch(onError),
+  const downloads = new Downloads(db);
+  const stopConnectionLog = every(systemClock, LOG_CONNECTIONS_MS, () =>
+    log.info({ robots: relay.robots.count, phones: relay.phones.count }, 'connected'),
   );
 
   return {
-    ...relay,
     config,
     db,
+    relay,
     sessions,
-    firmware,
     changes,
-    devices: new Devices(db, facts),
+    writeBuffer,
+    downloads,
+    devices: new Devices(db, writeBuffer),
+    requestLimiter: new RateLimiter(systemClock, config.requestsPerMinute),
     verifyIdToken: idTokenVerifier(config),
     close: async () => {
-      [stopStallCheck, changes.stop, relay.feed.stop, relay.gateway.stop, facts.stop].forEach(
-        stop => stop(),
-      );
-      await facts.flush();
+      stopConnectionLog();
+      [relay, changes, downloads, writeBuffer].forEach(service => service.stop());
+      await writeBuffer.flush().catch(onError);
       await db.destroy();
     },
   };
+}
+
+export async function openServices(
+  config: BackendConfig,
+  log: FastifyBaseLogger,
+): Promise<Services> {
+  // Sockets and sessions are held in memory, so a second backend would not see the first's.
+  const unlock = lockDatabase(config.database);
+  let db: Database | undefined;
+  try {
+    db = openDatabase(config.database);
+    await checkIssuer(db, config.realm);
+  } catch (error) {
+    await db?.destroy();
+    unlock();
+    throw error;
+  }
+  const services = createServices(config, db, log);
+  return { ...services, close: () => services.close().finally(unlock) };
 }

@@ -19,6 +19,7 @@ const PUBLIC = [
 const BODIES = {
   'PATCH /devices/:id': { name: 'Mine now' },
   'PUT /devices/:id/settings': { ...FIRST_REPORT.snapshot, revision: 99 },
+  'PUT /devices/:id/robot-info': { binding: 1, ageMs: 0, firmwareVersion: '9.9.9' },
   'POST /devices/:id/commands': { type: 'query', id: 'q' },
 };
 
@@ -147,7 +148,6 @@ describe("the robots' socket", () => {
       async () => [...(await world.register(1)), { serial: ada.factory.serial }],
     ],
     ['an earlier answer', () => [ada.factory, ada.uplink.hello]],
-    ['another protocol', () => [ada.factory, { protocol: 2 }]],
   ])('closes on %s, and the real robot stays', async (_, make) => {
     const impostor = await asRobot(world.url, ...(await make()));
     expect(await impostor.closed).toBe(4401);

@@ -40,7 +40,7 @@ async function serveOwner() {
 
 test('--help lists the commands, and the docs have every setting of serve', async () => {
   expect((await cli.run(['--help'])).stdout).toMatch(
-    /demo.*serve.*robots.*firmware.*support.*backup/s,
+    /demo.*serve.*accounts.*robots.*firmware.*support.*backup/s,
   );
   const settings = text => [...new Set(text.match(/SMART_COMPANION_[A-Z_]+/g))].sort();
   const help = settings((await cli.run(['serve', '--help'])).stdout);
@@ -76,7 +76,14 @@ test('serve takes settings from the environment, and has nothing of the demo', a
   expect(outcome(await call('GET', '/standin/robots'))).toBe('404 not_found');
   expect(statSync(database).mode & 0o777).toBe(0o600);
 
-  const second = await operate('serve', ...PROVIDER, '--port', backend.port);
+  const second = await operate(
+    'serve',
+    ...PROVIDER,
+    '--port',
+    backend.port,
+    '--database',
+    join(folder, 'other.db'),
+  );
   expect([second.status, second.stderr]).toEqual([1, expect.stringContaining('EADDRINUSE')]);
   expect(await backend.stop('SIGINT')).toBe(0);
 });
@@ -153,8 +160,8 @@ test('SIGTERM answers what is in flight, writes what is pending, and waits for n
 });
 
 test('kill -9 during binds loses none that was answered, and the rest can be repeated', async () => {
-  const factories = await addRobots('80');
   const backend = await cli.serve(issuer, database);
+  const factories = await addRobots('80');
   const accounts = await Promise.all(
     [...'abcdefgh'].map(name => signIn(backend.url, issuer, name)),
   );

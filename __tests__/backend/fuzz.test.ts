@@ -90,8 +90,8 @@ test("the backend's robot socket stores only valid records, and keeps nothing of
       await sendAndLeave(uplink, []);
     }),
   );
-  const { sockets, bySerial, byDevice } = world.services.gateway;
-  await until(() => sockets.size + bySerial.size + byDevice.size === 0);
+  const { robots, bySerial, byDevice } = world.services.relay.robots;
+  await until(() => robots.size + bySerial.size + byDevice.size === 0);
   expect(live.inbox.filter(event => !v.is(LiveEvent, event))).toEqual([]);
   expect(logged).not.toHaveBeenCalled();
 });
@@ -111,7 +111,7 @@ test("the backend's live socket goes on answering, and keeps nothing of a peer",
       },
     ),
   );
-  const { phones, byUser } = world.services.feed;
+  const { phones, byUser } = world.services.relay.phones;
   await until(() => phones.size + byUser.size === 0);
   expect(logged).not.toHaveBeenCalled();
 });

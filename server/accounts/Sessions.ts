@@ -1,27 +1,59 @@
 /** Session tokens: random, stored hashed, and cached so that a command needs no query. */
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import type { SignInReply } from '../../protocol/http';
-import type { BackendConfig } from '../config';
+import { DAY_MS, type BackendConfig } from '../config';
+import type { Database } from '../db/Database';
 import { isoTime, type Db } from '../db/tables';
-import type { Identity } from './idTokens';
+import { Refusal } from '../Refusal';
+import type { VerifiedIdToken } from './idTokens';
 
 export type Session = { tokenHash: string; userId: string; expiresAt: number };
 
 const MAX_CACHED = 50_000;
-const DAY_MS = 86_400_000;
+/** A session in use is extended this often, and not at each request. */
+const EXTEND_EVERY_MS = 3_600_000;
+const EXPIRED_PER_SIGN_IN = 100;
+
+/** An ID token opens one session, so that a copy of the request cannot open another. */
+async function spendNonce(db: Db, { nonceHash, expiresAt }: VerifiedIdToken): Promise<void> {
+  const yesterday = (Date.now() - DAY_MS) / 1000;
+  await db.deleteFrom('usedNonces').where('expiresAt', '<', yesterday).execute();
+  await db
+    .insertInto('usedNonces')
+    .values({ nonceHash, expiresAt })
+    .onConflict(used => used.doNothing())
+    .returning('nonceHash')
+    .executeTakeFirstOrThrow(
+      () => new Refusal('invalid_id_token', 'The ID token has been used already.'),
+    );
+}
+
+async function deleteExpired(db: Db): Promise<void> {
+  const expired = db.selectFrom('sessions').select('tokenHash').where('expiresAt', '<', isoTime());
+  await db
+    .deleteFrom('sessions')
+    .where('tokenHash', 'in', expired.limit(EXPIRED_PER_SIGN_IN))
+    .execute();
+}
 
 export class Sessions {
   private readonly cache = new Map<string, Session>();
+  private readonly lifetimeMs: number;
 
   constructor(
-    private readonly db: Db,
+    private readonly db: Database,
     private readonly config: Pick<BackendConfig, 'realm' | 'sessionDays'>,
-  ) {}
+    private readonly onError: (error: unknown) => void,
+  ) {
+    this.lifetimeMs = config.sessionDays * DAY_MS;
+  }
 
-  async open({ subject, displayName }: Identity): Promise<SignInReply> {
+  create(idToken: VerifiedIdToken): Promise<SignInReply> {
+    const { subject, displayName } = idToken;
     const token = randomBytes(32).toString('base64url');
-    const expiresAt = isoTime(this.config.sessionDays * DAY_MS);
+    const expiresAt = isoTime(this.lifetimeMs);
     return this.db.transaction().execute(async db => {
+      await spendNonce(db, idToken);
       const user = await db
         .insertInto('users')
         .values({
@@ -36,7 +68,7 @@ export class Sessions {
         )
         .returning(['id', 'providerSubject', 'displayName', 'createdAt'])
         .executeTakeFirstOrThrow();
-      await db.deleteFrom('sessions').where('expiresAt', '<', isoTime()).execute();
+      await deleteExpired(db);
       await db
         .insertInto('sessions')
         .values({ tokenHash: hash('sha256', token), userId: user.id, expiresAt })
@@ -45,18 +77,37 @@ export class Sessions {
     });
   }
 
+  /** Finding a session counts as using it. */
   async find(token: string): Promise<Session | null> {
     const tokenHash = hash('sha256', token);
     const session = this.cache.get(tokenHash) ?? (await this.load(tokenHash));
-    return session && session.expiresAt > Date.now() ? session : null;
+    const now = Date.now();
+    if (!session || session.expiresAt <= now) {
+      return null;
+    }
+    if (now + this.lifetimeMs - session.expiresAt > EXTEND_EVERY_MS) {
+      session.expiresAt = now + this.lifetimeMs;
+      // Not awaited, so that a locked or full database holds up no request.
+      this.saveExpiry(session).catch(this.onError);
+    }
+    return session;
   }
 
   async revoke({ tokenHash }: Session): Promise<void> {
     await this.db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
   }
 
-  forget(tokenHash: string): void {
+  /** Call when the session's row has been deleted. */
+  evict(tokenHash: string): void {
     this.cache.delete(tokenHash);
+  }
+
+  private async saveExpiry({ tokenHash, expiresAt }: Session): Promise<void> {
+    await this.db.unsynced
+      .updateTable('sessions')
+      .set({ expiresAt: new Date(expiresAt).toISOString() })
+      .where('tokenHash', '=', tokenHash)
+      .execute();
   }
 
   private async load(tokenHash: string): Promise<Session | null> {

@@ -1,5 +1,46 @@
-/** Ending an account. */
+/** Finding, signing out and deleting accounts. */
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/tables';
+
+export type AccountRecord = {
+  id: string;
+  displayName: string;
+  providerSubject: string;
+  createdAt: string;
+  serials: string[];
+};
+
+/** The serials of the robots of the query's row of `users`, as a JSON array. */
+export const serialsOfUser: RawBuilder<string> = sql`
+  (select json_group_array(serial order by serial) from devices where owner_id = users.id)`;
+
+/** Oldest first. */
+export async function listAccounts(db: Db, id?: string): Promise<AccountRecord[]> {
+  const rows = await db
+    .selectFrom('users')
+    .select(['id', 'displayName', 'providerSubject', 'createdAt', serialsOfUser.as('serials')])
+    .where(user => user.and({ id }))
+    .orderBy('createdAt')
+    .execute();
+  return rows.map(row => ({ ...row, serials: JSON.parse(row.serials) as string[] }));
+}
+
+export async function describeAccount(db: Db, id: string): Promise<AccountRecord> {
+  const [account] = await listAccounts(db, id);
+  if (!account) {
+    throw new Error(`No account has the id ${id}. "accounts list" gives each one's.`);
+  }
+  return account;
+}
+
+/** Returns how many sessions have ended. */
+export async function signOutEverywhere(db: Db, userId: string): Promise<number> {
+  const { numDeletedRows } = await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  return Number(numDeletedRows);
+}
 
 /** Removes every row of the account. Its robots stay registered, free for their next owners. */
 export function deleteAccount(db: Db, userId: string): Promise<void> {

@@ -1,41 +1,51 @@
+/** Owners' support requests. */
 import { randomUUID } from 'node:crypto';
 import type { SupportBody } from '../../protocol/http';
+import { DAY_MS, MAX_SUPPORT_REQUESTS_PER_DAY } from '../config';
 import { isoTime, type Db } from '../db/tables';
+import { Refusal } from '../Refusal';
+import { serialsOfUser } from './accounts';
 
 export type SupportRequest = Pick<SupportBody, 'message' | 'appVersion' | 'phoneModel'> & {
-  contact: string | null;
   createdAt: string;
+  userId: string;
   displayName: string;
   providerSubject: string;
+  contact: string | null;
+  serials: string[];
 };
 
-export async function fileSupportRequest(db: Db, userId: string, body: SupportBody): Promise<void> {
-  await db
-    .insertInto('supportRequests')
-    .values({
-      ...body,
-      contact: body.contact || null,
-      id: randomUUID(),
-      userId,
-      createdAt: isoTime(),
-    })
-    .onConflict(repeated => repeated.columns(['userId', 'requestId']).doNothing())
-    .execute();
+export function fileSupportRequest(db: Db, userId: string, body: SupportBody): Promise<void> {
+  return db.transaction().execute(async transaction => {
+    const own = transaction.selectFrom('supportRequests').select('id').where('userId', '=', userId);
+    if (body.requestId && (await own.where('requestId', '=', body.requestId).executeTakeFirst())) {
+      return;
+    }
+    const today = await own
+      .where(request => request.between('createdAt', isoTime(-DAY_MS), isoTime()))
+      .execute();
+    if (today.length >= MAX_SUPPORT_REQUESTS_PER_DAY) {
+      throw new Refusal(
+        'support_limit',
+        `An account can send ${MAX_SUPPORT_REQUESTS_PER_DAY} support requests in 24 hours.`,
+      );
+    }
+    const contact = body.contact || null;
+    await transaction
+      .insertInto('supportRequests')
+      .values({ ...body, contact, id: randomUUID(), userId, createdAt: isoTime() })
+      .execute();
+  });
 }
 
-export function listSupportRequests(db: Db): Promise<SupportRequest[]> {
-  return db
+/** Oldest first, with the robots that the account has now. */
+export async function listSupportRequests(db: Db): Promise<SupportRequest[]> {
+  const rows = await db
     .selectFrom('supportRequests as request')
     .innerJoin('users', 'users.id', 'request.userId')
-    .select([
-      'request.createdAt',
-      'displayName',
-      'providerSubject',
-      'contact',
-      'appVersion',
-      'phoneModel',
-      'message',
-    ])
+    .select(['request.createdAt', 'userId', 'displayName', 'providerSubject', 'contact'])
+    .select([serialsOfUser.as('serials'), 'appVersion', 'phoneModel', 'message'])
     .orderBy('request.createdAt')
     .execute();
+  return rows.map(row => ({ ...row, serials: JSON.parse(row.serials) as string[] }));
 }

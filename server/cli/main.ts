@@ -2,8 +2,12 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { version } from '../../package.json';
-import { operatorCommands } from './operator';
+import { Refusal } from '../Refusal';
+import { accountsCommand, supportCommand } from './accounts';
+import { backupCommand } from './backup';
+import { firmwareCommand } from './firmware';
 import { closeOnSignal, wholeNumber } from './options';
+import { robotsCommand } from './robots';
 import { serveCommand } from './serve';
 
 const program = new Command('smart-companion')
@@ -26,6 +30,15 @@ program
     console.log(`Smart Companion is ready at ${demo.url}`);
   });
 
-[serveCommand, ...operatorCommands].forEach(command => program.addCommand(command));
+program
+  .addCommand(serveCommand)
+  .addCommand(accountsCommand)
+  .addCommand(robotsCommand)
+  .addCommand(firmwareCommand)
+  .addCommand(supportCommand)
+  .addCommand(backupCommand);
 
-program.parseAsync().catch((error: Error) => program.error(`error: ${error.message}`));
+program.parseAsync().catch((error: Error) => {
+  const cause = error instanceof Refusal && error.cause ? ` (${String(error.cause)})` : '';
+  program.error(`error: ${error.message}${cause}`);
+});

@@ -1,9 +1,12 @@
 /** Options and helpers that several commands share. */
-import { existsSync } from 'node:fs';
-import { InvalidArgumentError, Option } from 'commander';
+import { InvalidArgumentError, Option, type Command } from 'commander';
 import { DEFAULTS } from '../config';
-import { openDatabase } from '../db/open';
-import type { Db } from '../db/tables';
+import type { Database } from '../db/Database';
+import { openDatabase, requireDatabase } from '../db/open';
+
+export type DatabaseOptions = { database: string };
+
+const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 
 /** An option that can also be given as SMART_COMPANION_ plus its name. */
 export function setting(flags: string, description: string): Option {
@@ -14,6 +17,10 @@ export function setting(flags: string, description: string): Option {
 export const databaseOption = (): Option =>
   setting('--database <file>', 'the SQLite database').default(DEFAULTS.database);
 
+/** Adds a subcommand that works on the database. */
+export const subcommand = (parent: Command, usage: string, description: string): Command =>
+  parent.command(usage).description(description).addOption(databaseOption());
+
 export const wholeNumber =
   (min: number, max: number) =>
   (typed: string): number => {
@@ -23,22 +30,32 @@ export const wholeNumber =
     return Number(typed);
   };
 
-export async function withDatabase(file: string, work: (db: Db) => Promise<void>): Promise<void> {
-  const db = await openDatabase(file);
-  await work(db).finally(() => db.destroy());
+/** Anything fetched over plain HTTP could be anyone's. An empty value counts as missing. */
+export function secureUrl(typed: string): string {
+  const url = URL.parse(typed);
+  const secure =
+    url?.protocol === 'https:' || (url?.protocol === 'http:' && LOOPBACK.includes(url.hostname));
+  if (typed && !secure) {
+    throw new InvalidArgumentError('Give an https URL.');
+  }
+  return typed;
 }
 
-/** A mistyped path would otherwise become a new, empty database. */
-export function existing(file: string): string {
-  if (!existsSync(file)) {
-    throw new Error(`There is no database at ${file}. Name it with --database.`);
-  }
-  return file;
+export async function withDatabase(
+  { database }: DatabaseOptions,
+  work: (db: Database) => Promise<void>,
+): Promise<void> {
+  requireDatabase(database);
+  const db = openDatabase(database);
+  await work(db).finally(() => db.destroy());
 }
 
 export function closeOnSignal(close: () => Promise<unknown>): void {
   let closing: Promise<unknown> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (closing ??= close()));
+    process.on(signal, () => {
+      // A log reader that has stopped reading would otherwise keep the process alive.
+      closing ??= close().then(() => process.exit(0));
+    });
   }
 }

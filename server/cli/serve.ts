@@ -2,24 +2,13 @@ import { isIP } from 'node:net';
 import { Command, InvalidArgumentError } from 'commander';
 import { createBackend } from '../backend';
 import { DEFAULTS, type BackendConfig } from '../config';
-import { closeOnSignal, databaseOption, setting, wholeNumber } from './options';
+import { stdoutLogStream } from '../log';
+import { closeOnSignal, databaseOption, secureUrl, setting, wholeNumber } from './options';
 
 type ServeOptions = Omit<BackendConfig, 'realm' | 'prefix' | 'issuer' | 'clientId'> &
   Partial<BackendConfig> & { host: string; port: number };
 
-const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 const PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
-
-/** Keys fetched over plain HTTP could be anyone's. An empty value counts as missing. */
-function secureUrl(typed: string): string {
-  const url = URL.parse(typed);
-  const secure =
-    url?.protocol === 'https:' || (url?.protocol === 'http:' && LOOPBACK.includes(url.hostname));
-  if (typed && !secure) {
-    throw new InvalidArgumentError('Give an https URL.');
-  }
-  return typed;
-}
 
 /** An empty value trusts none. */
 function proxies(typed: string): string {
@@ -44,7 +33,8 @@ async function serve({ issuer, clientId, host, port, ...rest }: ServeOptions): P
       "Set SMART_COMPANION_CLIENT_ID (or --client-id) to the app's id at that provider.",
     );
   }
-  const { server } = await createBackend({ ...DEFAULTS, ...rest, issuer, clientId, realm: issuer });
+  const config = { ...DEFAULTS, ...rest, issuer, clientId, realm: issuer };
+  const { server } = await createBackend(config, stdoutLogStream());
   closeOnSignal(() => server.close());
   // The default backlog would drop connections when every robot returns after a restart.
   await server.listen({ host, port, backlog: 4096 });
@@ -88,7 +78,7 @@ export const serveCommand = new Command('serve')
       .default(DEFAULTS.robotConnectsPerMinute),
   )
   .addOption(
-    setting('--session-days <number>', 'how long a sign-in lasts')
+    setting('--session-days <number>', 'how long a sign-in lasts after its last use')
       .argParser(wholeNumber(1, 3650))
       .default(DEFAULTS.sessionDays),
   )

@@ -1,12 +1,21 @@
-import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+/** Opening, locking and copying the database file. */
+import {
+  closeSync,
+  existsSync,
+  mkdirSync,
+  openSync,
+  realpathSync,
+  renameSync,
+  rmSync,
+} from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { CamelCasePlugin, Kysely, Migrator, SqliteDialect } from 'kysely';
-import { MIGRATIONS } from './migrations';
-import type { Db, Tables } from './tables';
+import { isBusy } from './Connection';
+import { Database } from './Database';
+import { migrate } from './migrate';
 
 /** The database holds the robots' secrets, so only its owner may read it. */
-export function createPrivateFile(file: string): void {
+function createPrivateFile(file: string): void {
   mkdirSync(dirname(file), { recursive: true });
   // Closing any descriptor of a file drops the locks that this process holds on it.
   if (!existsSync(file)) {
@@ -15,23 +24,77 @@ export function createPrivateFile(file: string): void {
 }
 
 /** Opens the database, creating it if need be, and brings it to the current format. */
-export async function openDatabase(file: string): Promise<Db> {
+export function openDatabase(file: string): Database {
   createPrivateFile(file);
   const sqlite = new Sqlite(file);
-  sqlite.pragma('journal_mode = WAL');
-  // A bind that was answered must outlive a power cut.
-  sqlite.pragma('synchronous = FULL');
-  sqlite.pragma('foreign_keys = ON');
-  const db = new Kysely<Tables>({
-    dialect: new SqliteDialect({ database: sqlite }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
-
-  const provider = { getMigrations: async () => MIGRATIONS };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) {
-    await db.destroy();
-    throw new Error(`Cannot open ${file}; a later release may have written it. ${String(error)}`);
+  try {
+    sqlite.pragma('journal_mode = WAL');
+    sqlite.pragma('synchronous = FULL');
+    sqlite.pragma('foreign_keys = ON');
+    // Overwrites what is deleted, so that a deleted account cannot be read out of the file.
+    sqlite.pragma('secure_delete = ON');
+    migrate(sqlite);
+  } catch (error) {
+    sqlite.close();
+    throw new Error(`Cannot open ${file}: ${(error as Error).message}`, { cause: error });
   }
-  return db;
+  return new Database(sqlite);
+}
+
+function hasMigrations(file: string): boolean {
+  const sqlite = new Sqlite(file, { fileMustExist: true });
+  try {
+    return !!sqlite.prepare("select 1 from sqlite_schema where name = 'kysely_migration'").get();
+  } finally {
+    sqlite.close();
+  }
+}
+
+/** A mistyped path would otherwise become a new, empty database. */
+export function requireDatabase(file: string): void {
+  if (!existsSync(file) || !hasMigrations(file)) {
+    throw new Error(
+      `There is no database at ${file}. Name it with --database, or run "serve" once to create it.`,
+    );
+  }
+}
+
+/**
+ * Takes the lock that only one backend of a database can hold, and returns its release. The
+ * operating system holds it on a file beside the database, so a crash releases it too.
+ */
+export function lockDatabase(file: string): () => void {
+  createPrivateFile(file);
+  const lockFile = `${realpathSync(file)}.lock`;
+  createPrivateFile(lockFile);
+  const lock = new Sqlite(lockFile, { timeout: 0 });
+  try {
+    lock.pragma('journal_mode = MEMORY');
+    lock.exec('begin exclusive');
+  } catch (error) {
+    lock.close();
+    throw isBusy(error)
+      ? new Error(`A backend is already running on ${file}. Stop it first.`)
+      : error;
+  }
+  return () => lock.close();
+}
+
+/** Copies the database in the format that it has. `target` appears only once it is whole. */
+export function backUpDatabase(file: string, target: string): void {
+  if (existsSync(target)) {
+    throw new Error(`${target} already exists. Name a new file.`);
+  }
+  const partial = `${target}.${process.pid}.partial`;
+  const sqlite = new Sqlite(file, { fileMustExist: true });
+  try {
+    createPrivateFile(partial);
+    sqlite.pragma('synchronous = FULL');
+    sqlite.prepare('vacuum into ?').run(partial);
+    renameSync(partial, target);
+  } finally {
+    sqlite.close();
+    rmSync(partial, { force: true });
+    rmSync(`${partial}-journal`, { force: true });
+  }
 }

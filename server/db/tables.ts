@@ -11,6 +11,8 @@ export type Tables = {
     createdAt: string;
   };
   sessions: { tokenHash: string; userId: string; expiresAt: string };
+  /** The nonces of ID tokens that have opened a session. `expiresAt` is in Unix seconds. */
+  usedNonces: { nonceHash: string; expiresAt: number };
   robots: { serial: string; secret: string; binding: number; ticketsIssued: number };
   pairings: {
     id: string;
@@ -31,19 +33,30 @@ export type Tables = {
     boundAt: string;
     firmwareVersion: string | null;
     lastSeenAt: string | null;
-    /** JSON, like `capabilities`. */
+    /** A snapshot, as JSON. */
     settings: string | null;
     settingsUpdatedAt: string | null;
-    capabilities: string | null;
   };
+  /** Apart from `devices`, so that storing a snapshot does not rewrite a long list of voices. */
+  deviceCapabilities: { deviceId: string; capabilitiesId: string | null; capabilities: string };
   accessories: { ownedByUserId: string; id: string };
   fittedAccessories: { deviceId: string; ownedByUserId: string; accessoryId: string };
-  firmwareReleases: { version: string; notes: string; sha256: string; size: number; image: Buffer };
+  firmwareReleases: {
+    version: string;
+    notes: string;
+    sha256: string;
+    size: number;
+    /** Null for a release from format 1. */
+    publishedAt: string | null;
+    withdrawnAt: string | null;
+  };
+  /** `start` is the offset of `data` in the image. */
+  firmwareChunks: { version: string; start: number; data: Buffer };
   firmwareJobs: {
     id: string;
     deviceId: string;
     targetVersion: string;
-    state: FirmwareJob['state'];
+    state: NonNullable<FirmwareJob['state']>;
     progressPct: number;
     error: string | null;
     /** The robot's start-up count when the job began. */
@@ -64,7 +77,8 @@ export type Tables = {
   /** Filled by triggers, so that the running backend hears of every writer's changes. */
   changes: {
     id: Generated<number>;
-    kind: 'session_ended' | 'device_removed';
+    kind: 'session_ended' | 'account_deleted' | 'device_removed' | 'release_changed';
+    /** The token's hash, the device's id or the version. */
     subject: string;
     ownerId: string | null;
   };
@@ -74,3 +88,6 @@ export type Db = Kysely<Tables>;
 
 export const isoTime = (fromNowMs: number = 0): string =>
   new Date(Date.now() + fromNowMs).toISOString();
+
+export const fromJson = <T>(json: string | null): T | null =>
+  json === null ? null : (JSON.parse(json) as T);

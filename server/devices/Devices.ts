@@ -1,57 +1,27 @@
 /** An account's devices, as the app sees them. */
 import type { DeviceEdit, SettingsReply } from '../../protocol/http';
 import type { Device } from '../../protocol/records';
-import type { Capabilities, Snapshot } from '../../protocol/settings';
-import type { Db } from '../db/tables';
-import { toJob } from '../firmware/FirmwareJobs';
-import { latestRelease, updateFor } from '../firmware/releases';
+import type { Capabilities } from '../../protocol/settings';
+import { fromJson, type Db } from '../db/tables';
+import { listReleases, updateFor } from '../firmware/releases';
 import { Refusal } from '../Refusal';
-import type { FactBuffer } from './FactBuffer';
-import { storedJson } from './robotStore';
+import { toFirmwareJob } from '../relay/FirmwareJobs';
+import type { DeviceWriteBuffer } from './DeviceWriteBuffer';
+
+type Filter = { ownerId: string; id?: string };
 
 export class Devices {
   constructor(
     private readonly db: Db,
-    private readonly facts: FactBuffer,
+    private readonly buffer: DeviceWriteBuffer,
   ) {}
 
-  async list(ownerId: string): Promise<Device[]> {
-    const { db } = this;
-    await this.facts.flushOwnedBy(ownerId);
-    const owned = db.selectFrom('devices').where('ownerId', '=', ownerId);
-    const [rows, fitted, jobs, release] = await Promise.all([
-      owned.selectAll().orderBy('boundAt').execute(),
-      db
-        .selectFrom('fittedAccessories')
-        .selectAll()
-        .where('ownedByUserId', '=', ownerId)
-        .orderBy('accessoryId')
-        .execute(),
-      db
-        .selectFrom('firmwareJobs')
-        .selectAll()
-        .where('deviceId', 'in', owned.select('id'))
-        .execute(),
-      latestRelease(db),
-    ]);
-    return rows.map(({ settings, capabilities, settingsUpdatedAt: _, ...row }) => {
-      const job = jobs.find(({ deviceId }) => deviceId === row.id);
-      const update = updateFor(row.firmwareVersion, release);
-      return {
-        ...row,
-        fittedAccessoryIds: fitted
-          .filter(item => item.deviceId === row.id)
-          .map(item => item.accessoryId),
-        settings: storedJson<Snapshot>(settings),
-        capabilities: storedJson<Capabilities>(capabilities),
-        update: update && { version: update.version, notes: update.notes },
-        firmwareJob: job ? toJob(job) : null,
-      };
-    });
+  list(ownerId: string): Promise<Device[]> {
+    return this.find({ ownerId });
   }
 
   async get(ownerId: string, id: string): Promise<Device> {
-    const device = (await this.list(ownerId)).find(owned => owned.id === id);
+    const [device] = await this.find({ ownerId, id });
     if (!device) {
       throw new Refusal('not_found');
     }
@@ -67,23 +37,59 @@ export class Devices {
   }
 
   async settings(ownerId: string, id: string): Promise<SettingsReply> {
-    await this.facts.flushOwnedBy(ownerId);
     const row = await this.db
       .selectFrom('devices')
-      .select(['settings', 'settingsUpdatedAt'])
+      .selectAll()
       .where(device => device.and({ id, ownerId }))
       .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-    const snapshot = storedJson<Snapshot>(row.settings);
-    if (!snapshot || !row.settingsUpdatedAt) {
+    const { settings, settingsUpdatedAt } = this.buffer.overlay(row);
+    if (!settings || !settingsUpdatedAt) {
       throw new Refusal('not_found', 'The robot has not reported its settings yet.');
     }
+    const fittedAccessoryIds = (await this.fittedAccessories(ownerId))(id);
+    return { deviceId: id, updatedAt: settingsUpdatedAt, fittedAccessoryIds, ...settings };
+  }
+
+  private async find(filter: Filter): Promise<Device[]> {
+    const { db, buffer } = this;
+    const owned = db.selectFrom('devices').where(device => device.and(filter));
+    const fittedTo = await this.fittedAccessories(filter.ownerId);
+    const releases = await listReleases(db);
+    const jobs = await db
+      .selectFrom('firmwareJobs')
+      .selectAll()
+      .where('deviceId', 'in', owned.select('id'))
+      .execute();
+    const rows = await owned
+      .leftJoin('deviceCapabilities', 'deviceCapabilities.deviceId', 'devices.id')
+      .selectAll('devices')
+      .select('capabilities')
+      .orderBy('boundAt')
+      .execute();
+    return rows.map(row => {
+      const { capabilities, settingsUpdatedAt: _, ...device } = buffer.overlay(row);
+      const job = jobs.find(({ deviceId }) => deviceId === row.id);
+      // Until the robot has been heard, a null version means "not told" and not "not understood".
+      const update = device.lastSeenAt ? updateFor(device.firmwareVersion, releases) : null;
+      return {
+        ...device,
+        fittedAccessoryIds: fittedTo(row.id),
+        capabilities:
+          buffer.pendingFor(row.id)?.capabilities ?? fromJson<Capabilities>(capabilities),
+        update: update && { version: update.version, notes: update.notes },
+        firmwareJob: job ? toFirmwareJob(job) : null,
+      };
+    });
+  }
+
+  private async fittedAccessories(ownerId: string): Promise<(deviceId: string) => string[]> {
     const fitted = await this.db
       .selectFrom('fittedAccessories')
-      .select('accessoryId')
-      .where('deviceId', '=', id)
+      .selectAll()
+      .where('ownedByUserId', '=', ownerId)
       .orderBy('accessoryId')
       .execute();
-    const fittedAccessoryIds = fitted.map(item => item.accessoryId);
-    return { deviceId: id, updatedAt: row.settingsUpdatedAt, fittedAccessoryIds, ...snapshot };
+    return deviceId =>
+      fitted.filter(item => item.deviceId === deviceId).map(item => item.accessoryId);
   }
 }

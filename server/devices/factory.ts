@@ -1,5 +1,6 @@
 /** Registers robots before they ship. */
 import { randomInt } from 'node:crypto';
+import { sql } from 'kysely';
 import { randomHex, type Factory } from '../../protocol/keys';
 import type { Db } from '../db/tables';
 
@@ -9,17 +10,23 @@ const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const group = (): string =>
   Array.from({ length: 4 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
 
-export function registerRobots(db: Db, count: number): Promise<Factory[]> {
-  return db.transaction().execute(async transaction => {
-    const robots: Factory[] = [];
-    while (robots.length < count) {
-      const robot = { serial: `SC-${group()}-${group()}-${group()}`, secret: randomHex(32) };
-      await transaction
-        .insertInto('robots')
-        .values({ ...robot, binding: 0, ticketsIssued: 0 })
-        .execute();
-      robots.push(robot);
-    }
-    return robots;
-  });
+/** One statement, so that the batch is whole and holds the write lock only briefly. */
+export async function registerRobots(db: Db, count: number): Promise<Factory[]> {
+  const robots = Array.from({ length: count }, () => ({
+    serial: `SC-${group()}-${group()}-${group()}`,
+    secret: randomHex(32),
+  }));
+  await sql`
+    insert into robots (serial, secret, binding, tickets_issued)
+    select value ->> 'serial', value ->> 'secret', 0, 0
+    from json_each(${JSON.stringify(robots)})`.execute(db);
+  return robots;
+}
+
+/** Takes back a batch whose secrets never reached the factory. */
+export async function unregisterRobots(db: Db, robots: Factory[]): Promise<void> {
+  const serials = JSON.stringify(robots.map(({ serial }) => serial));
+  await sql`delete from robots where serial in (select value from json_each(${serials}))`.execute(
+    db,
+  );
 }

@@ -1,9 +1,10 @@
-/** Tickets, binding and unbinding. Each transaction writes first, which takes its lock. */
+/** Tickets, binding and unbinding. A transaction holds the write lock, so none can race. */
 import { randomUUID } from 'node:crypto';
 import type { Ticket } from '../../protocol/bluetooth';
 import type { BindBody, PairingBody } from '../../protocol/http';
 import { claimProof, hashText, ownerKey, randomHex, ticketMac } from '../../protocol/keys';
 import { MAX_DEVICES, TICKET_MS } from '../../protocol/limits';
+import { MAX_OPEN_PAIRINGS } from '../config';
 import { isoTime, type Db } from '../db/tables';
 import { Refusal } from '../Refusal';
 
@@ -48,6 +49,15 @@ export function issueTicket(
     const terms = { id: randomHex(16), binding: robot.binding + 1 };
     const proofHash = hashText(claimProof(robot, terms));
     await transaction.deleteFrom('pairings').where('expiresAt', '<', isoTime()).execute();
+    const open = await transaction
+      .selectFrom('pairings')
+      .select('id')
+      .where('userId', '=', userId)
+      .where('expiresAt', '<=', isoTime(TICKET_MS))
+      .execute();
+    if (open.length >= MAX_OPEN_PAIRINGS) {
+      throw new Refusal('pairing_limit');
+    }
     await transaction
       .insertInto('pairings')
       .values({
@@ -67,9 +77,6 @@ export type Binding = { deviceId: string; created: boolean };
 
 export function bind(db: Db, userId: string, { serial, name, proof }: BindBody): Promise<Binding> {
   return db.transaction().execute(async transaction => {
-    // Holds the robot and the account, so that parallel binds see each other's devices.
-    await transaction.updateTable('robots').set({ serial }).where('serial', '=', serial).execute();
-    await transaction.updateTable('users').set({ id: userId }).where('id', '=', userId).execute();
     const ownedId = await checkBindable(transaction, userId, serial);
     if (ownedId) {
       return { deviceId: ownedId, created: false };
@@ -95,14 +102,13 @@ export function bind(db: Db, userId: string, { serial, name, proof }: BindBody):
   });
 }
 
-/** Removes the device with its settings, and returns its serial. */
-export async function unbind(db: Db, ownerId: string, id: string): Promise<string> {
-  const { serial } = await db
+/** Removes the device with its settings. */
+export async function unbind(db: Db, ownerId: string, id: string): Promise<void> {
+  await db
     .deleteFrom('devices')
     .where(row => row.and({ id, ownerId }))
-    .returning('serial')
+    .returning('id')
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-  return serial;
 }
 
 export async function keyOf(db: Db, ownerId: string, id: string): Promise<string> {

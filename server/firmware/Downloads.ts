@@ -1,33 +1,95 @@
-/** Hands firmware images to robots. */
+/** Streams firmware images to robots, holding one chunk in memory for each. */
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { every, systemClock, type Cancel } from '../../protocol/clock';
 import { downloadToken, sameSecret } from '../../protocol/keys';
+import { SILENCE_MS } from '../../protocol/limits';
+import { MAX_DOWNLOADS_PER_JOB } from '../config';
 import type { Db } from '../db/tables';
-import { Refusal } from '../Refusal';
+import type { StoredJob } from '../relay/ports';
+import { readImageAt } from './releases';
+
+export type DownloadJob = Pick<StoredJob, 'id' | 'state' | 'targetVersion'> & {
+  sha256: string;
+  size: number;
+};
+
+/** Both ends are included, as in an HTTP range. */
+export type ByteRange = { start: number; end: number };
+
+/** The HTTP response, as far as a download needs it. */
+type Response = { destroy: () => void; once: (event: 'close', listener: () => void) => void };
+type Download = { response: Response; readAt: number };
+
+const SWEEP_MS = 2500;
 
 export class Downloads {
-  // A release never changes, so robots that download it together can share one copy.
-  private last?: { version: string; image: Buffer };
+  private readonly byJob = new Map<string, Set<Download>>();
+  readonly stop: Cancel;
 
-  constructor(private readonly db: Db) {}
+  constructor(private readonly db: Db) {
+    this.stop = every(systemClock, SWEEP_MS, () => this.dropIdle());
+  }
 
-  /** The image of a job, for the one robot that can sign for it. */
-  async imageFor(jobId: string, token: string): Promise<Buffer> {
+  /** Null unless the token is that of the job's own robot. */
+  async findJob(jobId: string, token: string): Promise<DownloadJob | null> {
     const job = await this.db
       .selectFrom('firmwareJobs')
       .innerJoin('devices', 'devices.id', 'firmwareJobs.deviceId')
       .innerJoin('robots', 'robots.serial', 'devices.serial')
-      .select(['robots.serial', 'secret', 'targetVersion'])
+      .innerJoin('firmwareReleases', 'firmwareReleases.version', 'firmwareJobs.targetVersion')
+      .select(['firmwareJobs.id', 'state', 'targetVersion', 'sha256', 'size'])
+      .select(['robots.serial', 'secret'])
       .where('firmwareJobs.id', '=', jobId)
       .executeTakeFirst();
-    if (!job || !sameSecret(token, downloadToken(job, jobId))) {
-      throw new Refusal('unauthorized', "This download needs the robot's own token.");
+    return job && sameSecret(token, downloadToken(job, jobId)) ? job : null;
+  }
+
+  open(job: DownloadJob, range: ByteRange, response: Response): Readable {
+    const download = { response, readAt: systemClock.now() };
+    const siblings = this.byJob.get(job.id) ?? new Set();
+    // The oldest is most likely on a connection that the robot has lost.
+    const [oldest] = siblings;
+    if (oldest && siblings.size >= MAX_DOWNLOADS_PER_JOB) {
+      this.drop(job.id, oldest);
     }
-    if (this.last?.version !== job.targetVersion) {
-      this.last = await this.db
-        .selectFrom('firmwareReleases')
-        .select(['version', 'image'])
-        .where('version', '=', job.targetVersion)
-        .executeTakeFirstOrThrow();
+    this.byJob.set(job.id, siblings.add(download));
+    response.once('close', () => this.remove(job.id, download));
+    return Readable.from(this.chunks(job.targetVersion, range, download), { objectMode: false });
+  }
+
+  private async *chunks(version: string, range: ByteRange, download: Download) {
+    for (let offset = range.start; offset <= range.end;) {
+      const rest = await readImageAt(this.db, version, offset);
+      download.readAt = systemClock.now();
+      yield rest.subarray(0, range.end + 1 - offset);
+      offset += rest.length;
+      // A fast reader would otherwise keep the event loop to itself.
+      await nextTurn();
     }
-    return this.last.image;
+  }
+
+  private dropIdle(): void {
+    const now = systemClock.now();
+    for (const [jobId, downloads] of this.byJob) {
+      for (const download of downloads) {
+        if (now - download.readAt > SILENCE_MS) {
+          this.drop(jobId, download);
+        }
+      }
+    }
+  }
+
+  private drop(jobId: string, download: Download): void {
+    this.remove(jobId, download);
+    download.response.destroy();
+  }
+
+  private remove(jobId: string, download: Download): void {
+    const siblings = this.byJob.get(jobId);
+    siblings?.delete(download);
+    if (siblings?.size === 0) {
+      this.byJob.delete(jobId);
+    }
   }
 }

@@ -1,10 +1,10 @@
-/** Signing in and out, and support requests. */
+/** Signing in and out, deleting the account, and support requests. */
 import * as v from 'valibot';
 import { Provider, SignInBody, SignInReply, SupportBody } from '../../protocol/http';
 import { deleteAccount } from '../accounts/accounts';
 import { fileSupportRequest } from '../accounts/support';
 import type { Services } from '../services';
-import { sessionOf, userOf } from './guards';
+import { sessionOf, userOf } from './hooks';
 import type { Api } from './schemas';
 
 export function accountRoutes(
@@ -28,7 +28,7 @@ export function accountRoutes(
       body: SignInBody,
       response: { 200: SignInReply },
     },
-    handler: async request => sessions.open(await verifyIdToken(request.body)),
+    handler: async request => sessions.create(await verifyIdToken(request.body)),
   });
 
   api.delete('/session', {

@@ -7,17 +7,19 @@ import {
   KeyReply,
   PairingBody,
   PairingReply,
+  RobotInfoBody,
   SettingsReply,
   UnbindReply,
 } from '../../protocol/http';
 import { Device } from '../../protocol/records';
 import { Snapshot } from '../../protocol/settings';
+import { MAX_ROBOT_INFO_BYTES } from '../config';
 import { bind, issueTicket, keyOf, unbind } from '../devices/ownership';
 import type { Services } from '../services';
-import { userOf } from './guards';
+import { userOf } from './hooks';
 import { ById, type Api } from './schemas';
 
-export function deviceRoutes(api: Api, { db, devices, gateway, feed, changes }: Services): void {
+export function deviceRoutes(api: Api, { db, devices, relay, changes }: Services): void {
   api.post('/pairings', {
     schema: {
       summary: 'Get a ticket to claim a robot with',
@@ -41,8 +43,7 @@ export function deviceRoutes(api: Api, { db, devices, gateway, feed, changes }: 
     schema: { summary: 'Bind a robot', body: BindBody, response: { 200: Device, 201: Device } },
     handler: async (request, reply) => {
       const { deviceId, created } = await bind(db, userOf(request), request.body);
-      await gateway.ownershipChanged(request.body.serial);
-      feed.publish(userOf(request), { type: 'changed' });
+      await relay.deviceAdded(userOf(request), deviceId, request.body.serial);
       return reply.code(created ? 201 : 200).send(await devices.get(userOf(request), deviceId));
     },
   });
@@ -57,7 +58,7 @@ export function deviceRoutes(api: Api, { db, devices, gateway, feed, changes }: 
     handler: async request => {
       await devices.edit(userOf(request), request.params.id, request.body);
       const device = await devices.get(userOf(request), request.params.id);
-      feed.publish(device.ownerId, { type: 'changed' });
+      relay.phones.publish(userOf(request), { type: 'changed' });
       return device;
     },
   });
@@ -66,8 +67,10 @@ export function deviceRoutes(api: Api, { db, devices, gateway, feed, changes }: 
     schema: { summary: 'Unbind a robot', params: ById, response: { 200: UnbindReply } },
     handler: async request => {
       await unbind(db, userOf(request), request.params.id);
-      const robotReset = await gateway.deviceRemoved(request.params.id);
-      await changes.apply();
+      const [robotReset] = await Promise.all([
+        relay.deviceRemoved(request.params.id),
+        changes.apply(),
+      ]);
       return { robotReset };
     },
   });
@@ -94,8 +97,22 @@ export function deviceRoutes(api: Api, { db, devices, gateway, feed, changes }: 
       response: { 200: SettingsReply },
     },
     handler: async request => {
-      await gateway.upload(userOf(request), request.params.id, request.body);
+      await relay.offline.uploadSettings(userOf(request), request.params.id, request.body);
       return devices.settings(userOf(request), request.params.id);
+    },
+  });
+
+  api.put('/devices/:id/robot-info', {
+    bodyLimit: MAX_ROBOT_INFO_BYTES,
+    schema: {
+      summary: 'Record the version and capabilities that were heard over Bluetooth',
+      params: ById,
+      body: RobotInfoBody,
+      response: { 200: Device },
+    },
+    handler: async request => {
+      await relay.offline.uploadRobotInfo(userOf(request), request.params.id, request.body);
+      return devices.get(userOf(request), request.params.id);
     },
   });
 
@@ -106,6 +123,6 @@ export function deviceRoutes(api: Api, { db, devices, gateway, feed, changes }: 
       body: Command,
       response: { 200: Ack },
     },
-    handler: request => gateway.relay(userOf(request), request.params.id, request.body),
+    handler: request => relay.robots.sendCommand(userOf(request), request.params.id, request.body),
   });
 }

@@ -1,60 +1,123 @@
 /** Hands the two WebSockets to the relay, within limits on what a peer may cost. */
-import type { FastifyContextConfig } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { WebSocket } from 'ws';
+import { systemClock } from '../../protocol/clock';
 import {
   CLOSE_TOO_FAST,
+  CLOSE_UNAUTHORIZED,
   LIVE_SOCKET_PATH,
   ROBOT_SOCKET_PATH,
   type Peer,
   type PeerEvents,
 } from '../../protocol/sockets';
-import { MAX_SOCKET_MESSAGES_PER_SECOND, MAX_UNSENT_SOCKET_BYTES } from '../config';
+import {
+  CLOSE_TOO_LONG,
+  MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS,
+  MAX_UNSENT_SOCKET_BYTES,
+} from '../config';
+import { RateLimiter } from '../RateLimiter';
 import { Refusal } from '../Refusal';
 import type { Services } from '../services';
+import { addressOf, enforceLimit } from './hooks';
 import type { Api } from './schemas';
 
-type Acceptor = { accept: (peer: Peer) => PeerEvents };
+/** The most that a close frame holds. Reasons are ASCII. */
+const MAX_REASON_BYTES = 123;
 
-function attach(socket: WebSocket, relay: Acceptor): void {
-  const events = relay.accept({
-    send: json =>
-      socket.bufferedAmount > MAX_UNSENT_SOCKET_BYTES ? socket.terminate() : socket.send(json),
-    // Without a reason to give, there is nobody worth a closing handshake.
-    close: code => (code ? socket.close(code) : socket.terminate()),
-  });
-  let second = 0;
-  let count = 0;
-  socket.on('message', data => {
-    if (socket.readyState !== socket.OPEN) {
-      return;
-    }
-    const now = Math.floor(performance.now() / 1000);
-    count = now === second ? count + 1 : 1;
-    second = now;
-    if (count > MAX_SOCKET_MESSAGES_PER_SECOND) {
-      socket.close(CLOSE_TOO_FAST);
-      // The peer may never finish the closing handshake.
-      return events.closed();
-    }
-    events.receive(data.toString());
-  });
-  socket.on('close', events.closed);
+function peerOf(socket: WebSocket): Peer {
+  return {
+    send: json => {
+      if (socket.bufferedAmount > MAX_UNSENT_SOCKET_BYTES) {
+        socket.terminate();
+      } else {
+        socket.send(json);
+      }
+    },
+    close: (code, reason) => {
+      // Without a code to deliver, a closing handshake would only keep a dead peer around.
+      if (code) {
+        socket.close(code, reason?.slice(0, MAX_REASON_BYTES));
+      } else {
+        socket.terminate();
+      }
+    },
+  };
 }
 
-export function socketRoutes(api: Api, { config, gateway, feed }: Services): void {
-  const add = (path: string, relay: Acceptor, limits?: FastifyContextConfig): void => {
+function listen(socket: WebSocket, events: PeerEvents): void {
+  socket.on('message', data => {
+    if (socket.readyState === socket.OPEN) {
+      events.receive(data.toString());
+    }
+  });
+  socket.on('error', (error: NodeJS.ErrnoException) => {
+    if (error.code === 'WS_ERR_UNSUPPORTED_MESSAGE_LENGTH') {
+      events.closed(CLOSE_TOO_LONG);
+    }
+  });
+  socket.on('close', () => events.closed());
+}
+
+type SocketRoute = {
+  /** Throws to refuse the upgrade. */
+  check: (request: FastifyRequest, reply: FastifyReply) => void;
+  accept: (socket: WebSocket, request: FastifyRequest) => PeerEvents;
+};
+
+function robotRoute({ config, relay }: Services): SocketRoute {
+  const connects = new RateLimiter(systemClock, config.robotConnectsPerMinute);
+  return {
+    check: (request, reply) => enforceLimit(connects, addressOf(request), reply),
+    accept: socket => relay.robots.accept(peerOf(socket)),
+  };
+}
+
+/** A phone shows its token only after the upgrade, so only a wrong one counts against its address. */
+function liveRoute({ relay, requestLimiter }: Services): SocketRoute {
+  const unauthenticated = new Map<string, Set<WebSocket>>();
+  return {
+    check: (request, reply) => {
+      const waiting = unauthenticated.get(addressOf(request))?.size ?? 0;
+      if (waiting >= MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS) {
+        reply.header('retry-after', 1);
+        throw new Refusal('rate_limited');
+      }
+    },
+    accept: (socket, request) => {
+      const address = addressOf(request);
+      const waiting = unauthenticated.get(address) ?? new Set();
+      unauthenticated.set(address, waiting.add(socket));
+      const stopWaiting = (): void => {
+        if (waiting.delete(socket) && waiting.size === 0) {
+          unauthenticated.delete(address);
+        }
+      };
+      socket.on('close', stopWaiting);
+      const peer = peerOf(socket);
+      const close: Peer['close'] = (code, reason) => {
+        const isGuess = code === CLOSE_UNAUTHORIZED && waiting.has(socket);
+        peer.close(isGuess && requestLimiter.hit(address) > 0 ? CLOSE_TOO_FAST : code, reason);
+      };
+      return relay.phones.accept({ send: peer.send, close }, stopWaiting);
+    },
+  };
+}
+
+export function socketRoutes(api: Api, services: Services): void {
+  const add = (url: string, { check, accept }: SocketRoute): void => {
     api.route({
       method: 'GET',
-      url: path,
+      url,
       schema: { hide: true },
       // Each authenticates with its first message, since browsers cannot set headers on a socket.
-      config: { public: true, ...limits },
-      wsHandler: socket => attach(socket, relay),
+      config: { public: true, isSocket: true, skipRateLimit: true },
+      onRequest: async (request, reply) => check(request, reply),
+      wsHandler: (socket, request) => listen(socket, accept(socket, request)),
       handler: () => {
         throw new Refusal('not_found', 'This is a WebSocket. A proxy must pass on its upgrade.');
       },
     });
   };
-  add(ROBOT_SOCKET_PATH, gateway, { rateLimit: { max: config.robotConnectsPerMinute } });
-  add(LIVE_SOCKET_PATH, feed);
+  add(ROBOT_SOCKET_PATH, robotRoute(services));
+  add(LIVE_SOCKET_PATH, liveRoute(services));
 }

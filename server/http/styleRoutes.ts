@@ -6,10 +6,10 @@ import { listCatalog, previewSvg } from '../catalog';
 import { listAccessories, setFitted, setOwned } from '../devices/accessories';
 import { Refusal } from '../Refusal';
 import type { Services } from '../services';
-import { userOf } from './guards';
+import { userOf } from './hooks';
 import { ById, type Api } from './schemas';
 
-export function styleRoutes(api: Api, { db, devices, feed }: Services): void {
+export function styleRoutes(api: Api, { db, devices, relay }: Services): void {
   api.get('/catalog', {
     config: { public: true, cacheable: true },
     schema: {
@@ -52,7 +52,7 @@ export function styleRoutes(api: Api, { db, devices, feed }: Services): void {
       handler: async request => {
         const ownedByUserId = userOf(request);
         await setOwned(db, { ownedByUserId, id: request.params.id }, adding);
-        feed.publish(ownedByUserId, { type: 'changed' });
+        relay.phones.publish(ownedByUserId, { type: 'changed' });
         return listAccessories(db, ownedByUserId);
       },
     });
@@ -69,7 +69,7 @@ export function styleRoutes(api: Api, { db, devices, feed }: Services): void {
         const ownedByUserId = userOf(request);
         const { id: deviceId, accessoryId } = request.params;
         await setFitted(db, { deviceId, ownedByUserId, accessoryId }, adding);
-        feed.publish(ownedByUserId, { type: 'changed' });
+        relay.phones.publish(ownedByUserId, { type: 'changed' });
         return devices.get(ownedByUserId, deviceId);
       },
     });

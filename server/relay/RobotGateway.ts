@@ -1,276 +1,264 @@
-/** The connected robots: relays commands to them, and what they say to storage and owners. */
-import { every, type Cancel, type Clock } from '../../protocol/clock';
+/** The robots' socket: authenticates each robot, tells it who owns it, and relays its commands. */
+import * as v from 'valibot';
+import { every, type Cancel } from '../../protocol/clock';
 import { isAfter, type Ack, type Command, type Report } from '../../protocol/commands';
-import { parseJson } from '../../protocol/fields';
+import { parseJson, Serial } from '../../protocol/fields';
 import { ROLLBACK_MS } from '../../protocol/limits';
-import { oneAtATime } from '../../protocol/oneAtATime';
-import { supersedes, type Snapshot } from '../../protocol/settings';
+import { parseMessage, type ParsedMessage } from '../../protocol/parse';
+import { supersedes } from '../../protocol/settings';
 import {
+  CLOSE_TOO_FAST,
   CLOSE_UNAUTHORIZED,
   RobotUpstream,
-  type Install,
   type InstallProgress,
   type Peer,
   type PeerEvents,
-  type Presence,
   type RobotHello,
 } from '../../protocol/sockets';
+import { CLOSE_TOO_LONG, MAX_COMMANDS_IN_FLIGHT } from '../config';
 import { Refusal } from '../Refusal';
-import type { OwnerFeed } from './OwnerFeed';
-import type { BoundDevice, RobotStore, StoredDevice } from './ports';
-import { RobotSocket, type LiveRobot } from './RobotSocket';
+import { OnlineDevice, type OnlineDevicePorts, type RobotState } from './OnlineDevice';
+import { ownedDevice } from './ownedDevice';
+import type { BoundDevice } from './ports';
+import { RobotConnection } from './RobotConnection';
 
-export type GatewayPorts = {
-  clock: Clock;
-  store: RobotStore;
-  feed: Pick<OwnerFeed, 'publish' | 'isWatched'>;
-  onOnline: (device: BoundDevice, report: Report) => Promise<void>;
+export type RobotGatewayPorts = OnlineDevicePorts & {
+  /** The robot has come online, or has reported another firmware version. */
+  onVersion: (device: BoundDevice, report: Report) => Promise<void>;
   onProgress: (device: BoundDevice, progress: InstallProgress) => Promise<void>;
+  onOffline: (online: OnlineDevice) => void;
   onError: (error: unknown) => void;
 };
 
+/** `state` is set once the robot has authenticated, and `online` while it is bound. */
+type Robot = { connection: RobotConnection; state?: RobotState; online?: OnlineDevice };
+
 const SWEEP_MS = 2500;
 const RESET_WAIT_MS = 2000;
-const KEEP_LAST_SEEN_MS = 60_000;
+const WithSerial = v.object({ serial: Serial });
 
 export class RobotGateway {
-  private readonly sockets = new Set<RobotSocket>();
-  private readonly bySerial = new Map<string, RobotSocket>();
-  private readonly byDevice = new Map<string, RobotSocket>();
-  // Two phones must not both beat the same stored revision.
-  private readonly uploadInTurn = oneAtATime();
+  private readonly robots = new Set<Robot>();
+  private readonly bySerial = new Map<string, Robot>();
+  private readonly byDevice = new Map<string, OnlineDevice>();
   readonly stop: Cancel;
 
-  constructor(private readonly ports: GatewayPorts) {
-    this.stop = every(ports.clock, SWEEP_MS, () => {
-      const now = ports.clock.now();
-      this.sockets.forEach(socket => socket.isSilent(now) && this.drop(socket));
-    });
+  constructor(private readonly ports: RobotGatewayPorts) {
+    this.stop = every(ports.clock, SWEEP_MS, () => this.dropSilent());
+  }
+
+  get count(): number {
+    return this.bySerial.size;
   }
 
   accept(peer: Peer): PeerEvents {
-    const socket = new RobotSocket(peer, this.ports.clock);
-    this.sockets.add(socket);
+    const robot: Robot = { connection: new RobotConnection(peer, this.ports.clock) };
+    this.robots.add(robot);
     return {
-      receive: json => this.receive(socket, parseJson(RobotUpstream, json)),
-      closed: () => this.forget(socket),
+      receive: json => this.receive(robot, json),
+      closed: code => {
+        if (code === CLOSE_TOO_LONG) {
+          this.logDropped(robot, 'message too long');
+        }
+        this.remove(robot);
+      },
     };
   }
 
-  /** Answers with the robot's own acknowledgement. Nothing is queued for an offline robot. */
-  async relay(ownerId: string, deviceId: string, command: Command): Promise<Ack> {
-    const socket = this.byDevice.get(deviceId);
-    if (socket?.robot?.device?.ownerId !== ownerId) {
-      await this.storedDevice(ownerId, deviceId);
-      throw new Refusal('robot_offline');
-    }
-    const answer = await socket.ask(command, ROLLBACK_MS);
-    if (answer?.type !== 'ack') {
-      throw new Refusal('robot_timeout');
-    }
-    return answer;
+  findOnline(deviceId: string): OnlineDevice | undefined {
+    return this.byDevice.get(deviceId);
   }
 
-  /** Records a snapshot that a phone confirmed over Bluetooth. An online robot speaks for itself. */
-  upload(ownerId: string, deviceId: string, snapshot: Snapshot): Promise<void> {
-    return this.uploadInTurn(async () => {
-      const device = await this.storedDevice(ownerId, deviceId);
-      if (snapshot.binding !== device.binding) {
-        throw new Refusal('wrong_binding');
-      }
-      if (!this.byDevice.has(deviceId) && supersedes(snapshot, device.settings, device.binding)) {
-        this.ports.store.keep(deviceId, { settings: snapshot });
-        this.announce(ownerId, this.presenceOf({ ...device, settings: snapshot }));
-      }
-    });
+  /** Answers with the robot's own acknowledgement. Nothing is queued for an offline robot. */
+  async sendCommand(ownerId: string, deviceId: string, command: Command): Promise<Ack> {
+    const online = this.byDevice.get(deviceId);
+    if (online?.device.ownerId !== ownerId) {
+      await ownedDevice(this.ports.devices, ownerId, deviceId);
+      throw new Refusal('robot_offline');
+    }
+    if (online.connection.pendingCount >= MAX_COMMANDS_IN_FLIGHT) {
+      throw new Refusal('command_limit');
+    }
+    const reply = await online.connection.request(command, ROLLBACK_MS);
+    if (reply?.type !== 'ack') {
+      throw new Refusal('robot_timeout');
+    }
+    return reply;
   }
 
   /** Tells a connected robot that it was bound or unbound. Resolves true if it then reset. */
   async ownershipChanged(serial: string): Promise<boolean> {
-    const socket = this.bySerial.get(serial);
-    return socket ? this.settleOwnership(socket) : false;
+    const robot = this.bySerial.get(serial);
+    return robot?.state ? this.syncOwnership(robot, robot.state) : false;
   }
 
-  /** Resets the robot of a device that is no longer stored. Resolves true if it reset. */
-  async deviceRemoved(deviceId: string): Promise<boolean> {
-    const socket = this.byDevice.get(deviceId);
-    return socket ? this.settleOwnership(socket) : false;
-  }
-
-  install(deviceId: string, order: Install): void {
-    this.byDevice.get(deviceId)?.send(order);
-  }
-
-  reportOf(deviceId: string): Report | undefined {
-    return this.byDevice.get(deviceId)?.robot?.report;
-  }
-
-  presenceOf({ id, settings, lastSeenAt }: StoredDevice): Presence {
-    const socket = this.byDevice.get(id);
-    return socket?.robot
-      ? this.livePresence(id, socket, socket.robot)
-      : { deviceId: id, lastSeenAt, snapshot: settings, online: null };
-  }
-
-  private receive(socket: RobotSocket, message: RobotUpstream | null): void {
-    const { robot } = socket;
-    if (!message || !socket.open) {
+  private receive(robot: Robot, json: string): void {
+    const { connection, state } = robot;
+    if (!connection.open) {
       return;
     }
-    if (!robot) {
-      if (message.type === 'robot_hello') {
-        this.greet(socket, message).catch(error => {
-          this.ports.onError(error);
-          this.drop(socket);
-        });
-      }
+    if (!connection.budget.spend()) {
+      this.logDropped(robot, 'too many messages');
+      this.drop(robot, CLOSE_TOO_FAST, 'too many messages');
       return;
     }
-    socket.heardAt = this.ports.clock.now();
-    if (message.type === 'ack' || message.type === 'reset_done') {
-      socket.answered(message);
-    }
-    if (message.type === 'ack' || message.type === 'report') {
-      this.absorb(socket, robot, message);
-    }
-    if (message.type === 'install_progress' && robot.device) {
-      this.ports.onProgress(robot.device, message).catch(this.ports.onError);
+    const parsed = parseMessage(RobotUpstream, json);
+    if (state) {
+      this.handleMessage(robot, state, parsed);
+    } else if (parsed.message?.type === 'robot_hello') {
+      this.greet(robot, parsed.message, parsed.faults).catch(error => {
+        this.ports.onError(error);
+        this.drop(robot);
+      });
+    } else if (parsed.type === 'robot_hello' || (parsed.type === null && !connection.greeted)) {
+      const serial = parseJson(WithSerial, json)?.serial ?? null;
+      this.refuseGreeting(robot, serial, 'invalid', parsed.faults);
     }
   }
 
-  private async greet(socket: RobotSocket, hello: RobotHello): Promise<void> {
-    const { store, clock } = this.ports;
-    const { serial, report, capabilities } = hello;
-    if (!(await socket.verify(hello, store.secretOf))) {
-      return this.drop(socket, CLOSE_UNAUTHORIZED);
+  private handleMessage(
+    robot: Robot,
+    state: RobotState,
+    { message, type, faults }: ParsedMessage<RobotUpstream>,
+  ): void {
+    const { connection, online } = robot;
+    // Even a refused message shows that the robot is there.
+    connection.heardAt = this.ports.clock.now();
+    if (type === 'report') {
+      connection.send({ type: 'heartbeat' });
     }
-    await store.admit(serial, hello.ownership);
-    if (!socket.open) {
+    if (faults.length > 0) {
+      this.ports.log.warn(message ? 'robot message trimmed' : 'robot message refused', {
+        serial: state.serial,
+        // An unknown type is the robot's own text, which stays out of the log.
+        type: type === null || faults.includes('type') ? undefined : type,
+        fields: faults,
+      });
+    }
+    if (message && 'id' in message) {
+      connection.handleReply(message);
+    }
+    if (message?.type === 'ack' || message?.type === 'report') {
+      this.merge(state, message, online);
+    } else if (message?.type === 'install_progress' && online) {
+      this.ports.onProgress(online.device, message).catch(this.ports.onError);
+    }
+  }
+
+  private merge(state: RobotState, message: Ack | Report, online?: OnlineDevice): void {
+    const versionBefore = state.report.status.firmwareVersion;
+    const settingsChanged = supersedes(message.snapshot, state.snapshot, state.snapshot.binding);
+    if (settingsChanged) {
+      state.snapshot = message.snapshot;
+    }
+    if (message.type === 'report' && !isAfter(state.report, message)) {
+      state.report = message;
+      state.reportedAt = this.ports.clock.now();
+    }
+    online?.handleMessage(message.type === 'report', settingsChanged);
+    const { firmwareVersion } = state.report.status;
+    if (online && firmwareVersion !== versionBefore) {
+      online.save({ firmwareVersion });
+      this.ports.onVersion(online.device, state.report).catch(this.ports.onError);
+    }
+  }
+
+  private async greet(robot: Robot, hello: RobotHello, faults: string[]): Promise<void> {
+    const { devices, clock, log } = this.ports;
+    const { connection } = robot;
+    const { serial, ownership, report, capabilities, capabilitiesId } = hello;
+    if (connection.greeted) {
+      this.refuseGreeting(robot, serial, 'greeted twice');
+      return;
+    }
+    connection.greeted = true;
+    const reportedAt = clock.now();
+    const stored = await devices.findRobot(serial);
+    if (!stored || !connection.authenticate(hello, stored.secret)) {
+      const [reason, field] = stored ? ['wrong', 'answer'] : ['unknown', 'serial'];
+      this.refuseGreeting(robot, serial, reason, [field]);
+      return;
+    }
+    if (faults.length > 0) {
+      log.warn('robot message trimmed', { serial, type: hello.type, fields: faults });
+    }
+    if (ownership.ticketId || ownership.binding > stored.binding) {
+      await devices.recordOwnership(serial, ownership);
+    }
+    if (!connection.open) {
       return;
     }
     const earlier = this.bySerial.get(serial);
     if (earlier) {
       this.drop(earlier);
     }
-    socket.robot = {
-      serial,
-      report,
-      reportedAt: clock.now(),
-      snapshot: report.snapshot,
-      capabilities,
-    };
-    this.bySerial.set(serial, socket);
-    await this.settleOwnership(socket);
+    const { snapshot } = report;
+    robot.state = { serial, report, reportedAt, snapshot, capabilities, capabilitiesId };
+    this.bySerial.set(serial, robot);
+    await this.syncOwnership(robot, robot.state);
   }
 
-  private async settleOwnership(socket: RobotSocket): Promise<boolean> {
-    const robot = socket.robot as LiveRobot;
-    const { binding, device } = await this.ports.store.bindingOf(robot.serial);
-    if (!socket.open) {
+  private async syncOwnership(robot: Robot, state: RobotState): Promise<boolean> {
+    const { connection } = robot;
+    const stored = await this.ports.devices.findRobot(state.serial);
+    if (!stored || !connection.open) {
       return false;
     }
+    const { binding, device } = stored;
     const notice = { type: 'ownership', id: 'ownership', binding, bound: !!device } as const;
-    if (robot.device && robot.device.id !== device?.id) {
-      this.byDevice.delete(robot.device.id);
-      robot.device = undefined;
-      return (await socket.ask(notice, RESET_WAIT_MS))?.type === 'reset_done';
+    if (robot.online && robot.online.device.id !== device?.id) {
+      this.byDevice.delete(robot.online.device.id);
+      robot.online = undefined;
+      return (await connection.request(notice, RESET_WAIT_MS))?.type === 'reset_done';
     }
-    socket.send(notice);
-    if (device?.binding === robot.snapshot.binding && !robot.device) {
-      await this.bringOnline(socket, robot, device);
+    connection.send(notice);
+    if (device?.binding === state.snapshot.binding && !robot.online) {
+      robot.online = new OnlineDevice(device, connection, state, this.ports);
+      this.byDevice.set(device.id, robot.online);
+      robot.online.start(stored.capabilitiesId);
+      this.ports.onVersion(device, state.report).catch(this.ports.onError);
     }
     return false;
   }
 
-  private async bringOnline(
-    socket: RobotSocket,
-    robot: LiveRobot,
-    device: BoundDevice,
-  ): Promise<void> {
-    const presence = this.livePresence(device.id, socket, robot);
-    // The robot's own snapshot replaces the stored one outright, so that a bad upload heals.
-    this.ports.store.keep(device.id, {
-      settings: robot.snapshot,
-      capabilities: robot.capabilities,
-      firmwareVersion: robot.report.status.firmwareVersion,
-      lastSeenAt: this.lastSeen(socket),
-    });
-    Object.assign(robot, { device, capabilities: undefined });
-    socket.keptAt = socket.heardAt;
-    this.byDevice.set(device.id, socket);
-    this.announce(device.ownerId, presence);
-    await this.ports.onOnline(device, robot.report);
-    this.ports.feed.publish(device.ownerId, { type: 'changed' });
+  private refuseGreeting(
+    robot: Robot,
+    serial: string | null,
+    why: string,
+    fields?: string[],
+  ): void {
+    const reason = fields ? `${why} ${fields.join(', ')}` : why;
+    this.ports.log.warn('robot greeting refused', { serial, fields, reason });
+    this.drop(robot, CLOSE_UNAUTHORIZED, reason);
   }
 
-  private absorb(socket: RobotSocket, robot: LiveRobot, message: Ack | Report): void {
-    const { device } = robot;
-    const changed = supersedes(message.snapshot, robot.snapshot, robot.snapshot.binding);
-    if (changed) {
-      robot.snapshot = message.snapshot;
-    }
-    if (message.type === 'report') {
-      socket.send({ type: 'heartbeat' });
-      if (!isAfter(robot.report, message)) {
-        robot.report = message;
-        robot.reportedAt = socket.heardAt;
+  private logDropped({ state }: Robot, reason: string): void {
+    this.ports.log.warn('robot dropped', { serial: state?.serial ?? null, reason });
+  }
+
+  private dropSilent(): void {
+    const now = this.ports.clock.now();
+    for (const robot of this.robots) {
+      if (robot.connection.isSilent(now)) {
+        this.drop(robot);
       }
     }
-    if (!device) {
+  }
+
+  private drop(robot: Robot, code?: number, reason?: string): void {
+    this.remove(robot);
+    robot.connection.close(code, reason);
+  }
+
+  private remove(robot: Robot): void {
+    robot.connection.handleClosed();
+    if (!this.robots.delete(robot) || !robot.state) {
       return;
     }
-    if (changed) {
-      this.ports.store.keep(device.id, { settings: robot.snapshot });
-    }
-    if (socket.heardAt - socket.keptAt > KEEP_LAST_SEEN_MS) {
-      socket.keptAt = socket.heardAt;
-      this.ports.store.keep(device.id, { lastSeenAt: this.lastSeen(socket) });
-    }
-    if ((changed || message.type === 'report') && this.ports.feed.isWatched(device.ownerId)) {
-      this.announce(device.ownerId, this.livePresence(device.id, socket, robot));
-    }
-  }
-
-  private livePresence(deviceId: string, socket: RobotSocket, robot: LiveRobot): Presence {
-    const ageMs = Math.floor(this.ports.clock.now() - robot.reportedAt);
-    const online = { report: robot.report, ageMs };
-    return { deviceId, lastSeenAt: this.lastSeen(socket), snapshot: robot.snapshot, online };
-  }
-
-  private lastSeen(socket: RobotSocket): string {
-    return new Date(Date.now() - (this.ports.clock.now() - socket.heardAt)).toISOString();
-  }
-
-  private announce(ownerId: string, presence: Presence): void {
-    this.ports.feed.publish(ownerId, { type: 'presence', presence });
-  }
-
-  private async storedDevice(ownerId: string, deviceId: string): Promise<StoredDevice> {
-    const device = (await this.ports.store.devicesOf(ownerId)).find(({ id }) => id === deviceId);
-    if (!device) {
-      throw new Refusal('not_found');
-    }
-    return device;
-  }
-
-  private drop(socket: RobotSocket, code?: number): void {
-    this.forget(socket);
-    socket.peer.close(code);
-  }
-
-  private forget(socket: RobotSocket): void {
-    const { robot } = socket;
-    socket.ended();
-    if (!this.sockets.delete(socket) || !robot) {
-      return;
-    }
-    this.bySerial.delete(robot.serial);
-    if (robot.device) {
-      const { id, ownerId } = robot.device;
-      const lastSeenAt = this.lastSeen(socket);
-      this.byDevice.delete(id);
-      this.ports.store.keep(id, { lastSeenAt });
-      this.announce(ownerId, { deviceId: id, lastSeenAt, snapshot: robot.snapshot, online: null });
+    this.bySerial.delete(robot.state.serial);
+    if (robot.online) {
+      this.byDevice.delete(robot.online.device.id);
+      this.ports.onOffline(robot.online);
     }
   }
 }

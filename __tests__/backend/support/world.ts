@@ -24,7 +24,10 @@ export async function skip(ms) {
 export const later = ms => jest.setSystemTime(Date.now() + ms);
 
 export async function everyRow(db) {
-  const tables = await db.introspection.getTables();
+  // These two hold rows only for a moment.
+  const tables = (await db.introspection.getTables()).filter(
+    ({ name }) => name !== 'changes' && name !== 'write_probe',
+  );
   const read = async ({ name }) => [
     name,
     (await sql`select * from ${sql.table(name)}`.execute(db)).rows,
@@ -59,10 +62,13 @@ export async function startWorld(settings = {}) {
     issuer: issuer.url,
     clientId: CLIENT_ID,
     realm: 'test',
-    logLevel: 'silent',
+    logLevel: 'warn',
     ...settings,
   };
-  const { server, services } = await createBackend(config);
+  const log = [];
+  const { server, services } = await createBackend(config, {
+    write: line => log.push(JSON.parse(line)),
+  });
   const url = (await server.listen({ host: '127.0.0.1', port: 0 })) + config.prefix;
   const workshop = new Workshop(join(folder, 'robots'), url);
   afterTest(async () => {
@@ -77,6 +83,8 @@ export async function startWorld(settings = {}) {
     issuer,
     server,
     services,
+    /** The warnings and errors so far. */
+    log,
     anonymous: caller(url),
     signIn: name => signIn(url, issuer, name),
     watch: account => watch(url, account),
@@ -88,17 +96,16 @@ export async function startWorld(settings = {}) {
       return { ...account, ...(await pair(account, await world.newRobot(controls))) };
     },
     /** The same, with the test in the robot's place. */
-    async ownerOfPuppet(name = 'ada') {
+    async ownerOfPuppet(name = 'ada', greeting = {}) {
       const account = await world.signIn(name);
       const [factory] = await world.register(1);
       const { body } = await account.call('POST', '/devices', await bindBody(account, factory));
-      const uplink = await asRobot(url, factory);
+      const uplink = await asRobot(url, factory, greeting);
       await uplink.take('ownership');
       return { ...account, factory, uplink, device: body, path: `/devices/${body.id}` };
     },
     async stored() {
-      // Listing devices writes out what robots have reported.
-      await services.devices.list('nobody');
+      await services.writeBuffer.flush();
       return everyRow(services.db);
     },
   };

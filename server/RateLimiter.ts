@@ -1,0 +1,44 @@
+import type { Clock } from '../protocol/clock';
+
+type Window = { count: number; endsAt: number };
+
+const WINDOW_MS = 60_000;
+const MAX_KEYS = 200_000;
+
+/** Allows each key so many hits a minute. The clock is monotonic, so a changed date does nothing. */
+export class RateLimiter {
+  private readonly windows = new Map<string, Window>();
+  private sweepAt = 0;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly perMinute: number,
+  ) {}
+
+  /** Counts a hit. Returns 0 if it is allowed, or else the milliseconds until one will be. */
+  hit(key: string): number {
+    const now = this.clock.now();
+    let window = this.windows.get(key);
+    if (!window || window.endsAt <= now) {
+      this.sweep(now);
+      window = { count: 0, endsAt: now + WINDOW_MS };
+      this.windows.set(key, window);
+    }
+    window.count += 1;
+    return window.count > this.perMinute ? window.endsAt - now : 0;
+  }
+
+  private sweep(now: number): void {
+    if (this.windows.size >= MAX_KEYS) {
+      this.windows.clear();
+    }
+    if (now >= this.sweepAt) {
+      this.sweepAt = now + WINDOW_MS;
+      for (const [key, { endsAt }] of this.windows) {
+        if (endsAt <= now) {
+          this.windows.delete(key);
+        }
+      }
+    }
+  }
+}

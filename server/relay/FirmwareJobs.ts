@@ -1,0 +1,218 @@
+/** The rules of firmware jobs. A robot has one at most: a retry replaces the last. */
+import { randomUUID } from 'node:crypto';
+import { every, type Cancel } from '../../protocol/clock';
+import type { Report } from '../../protocol/commands';
+import {
+  isLaterVersion,
+  isRunning,
+  needsUpdate,
+  updateBlockers,
+  type FirmwareJob,
+} from '../../protocol/records';
+import type { InstallProgress } from '../../protocol/sockets';
+import { Refusal } from '../Refusal';
+import { KeyedQueue } from './KeyedQueue';
+import type { OnlineDevice } from './OnlineDevice';
+import type { PhoneGateway } from './PhoneGateway';
+import type { BoundDevice, RelayPorts, StoredJob } from './ports';
+
+export type FirmwareJobsPorts = Pick<RelayPorts, 'clock' | 'jobs' | 'onError'> & {
+  phones: Pick<PhoneGateway, 'publish'>;
+  findOnline: (deviceId: string) => OnlineDevice | undefined;
+};
+
+type JobChange = Partial<Pick<StoredJob, 'state' | 'progressPct' | 'error'>>;
+
+export const STALL_MS = 2 * 60_000;
+const STALL_CHECK_MS = 5000;
+/** Stalled jobs fail in small batches, with room for commands between. */
+const STALLS_PER_TURN = 20;
+
+const DONE: JobChange = { state: 'done', progressPct: 100, error: null };
+
+export function toFirmwareJob(job: StoredJob): FirmwareJob {
+  const { id, deviceId, targetVersion, state, progressPct, error, createdAt } = job;
+  return { id, deviceId, targetVersion, state, progressPct, error: error ?? undefined, createdAt };
+}
+
+/** By semver's order, in which `v1.1.0` and `1.1.0+7` are 1.1.0 too. */
+const hasTarget = (version: string | null, { targetVersion }: StoredJob): boolean =>
+  version !== null &&
+  !needsUpdate(version, targetVersion) &&
+  !isLaterVersion(version, targetVersion);
+
+/** Why a job failed whose robot has restarted without the new version. */
+function restartError(job: StoredJob, version: string | null): string {
+  if (job.state !== 'installing') {
+    return 'interrupted';
+  }
+  return version === null ? 'version_unknown' : 'old_version';
+}
+
+export class FirmwareJobs {
+  private readonly queue = new KeyedQueue();
+  /** When each running job last advanced, by device id, on the monotonic clock. */
+  private readonly running = new Map<string, { device: BoundDevice; advancedAt: number }>();
+  private checkingStalls = false;
+  readonly stop: Cancel;
+
+  constructor(private readonly ports: FirmwareJobsPorts) {
+    this.stop = every(ports.clock, STALL_CHECK_MS, () => {
+      this.failStalledJobs().catch(ports.onError);
+    });
+    // The time that the backend was down does not count against a job.
+    ports.jobs
+      .listUpdatingDevices()
+      .then(devices => devices.forEach(device => this.markAdvanced(device)), ports.onError);
+  }
+
+  /** Asking again while a job runs returns that job, and repeats the order to the robot. */
+  start(device: BoundDevice): Promise<FirmwareJob> {
+    return this.queue.run(device.id, async () => {
+      await this.failIfStalled(device);
+      const earlier = await this.ports.jobs.findJob(device.id);
+      const job = earlier && isRunning(earlier) ? earlier : await this.create(device);
+      await this.sendInstall(job);
+      return toFirmwareJob(job);
+    });
+  }
+
+  handleProgress(device: BoundDevice, progress: InstallProgress): Promise<void> {
+    return this.queue.run(device.id, async () => {
+      const job = await this.ports.jobs.findJob(device.id);
+      if (job?.id !== progress.jobId || !isRunning(job)) {
+        return;
+      }
+      const state = progress.state ?? job.state;
+      const progressPct = progress.progressPct ?? job.progressPct;
+      // Saying the same again is no progress, and must not keep a stuck job from failing.
+      if (state !== job.state || progressPct !== job.progressPct) {
+        await this.update(device, job, { state, progressPct, error: progress.error ?? null });
+      }
+    });
+  }
+
+  /** Takes the robot's own report, when it connects or changes its version. */
+  handleReport(device: BoundDevice, { boot, status }: Report): Promise<void> {
+    return this.queue.run(device.id, async () => {
+      const job = await this.completeIfInstalled(device, status.firmwareVersion);
+      if (!job || !isRunning(job)) {
+        return;
+      }
+      if (boot > job.boot) {
+        const error = restartError(job, status.firmwareVersion);
+        await this.update(device, job, { state: 'failed', error });
+      } else {
+        // The order or its outcome may have been lost with the last socket.
+        await this.sendInstall(job);
+      }
+    });
+  }
+
+  /** Takes a version that a phone heard over Bluetooth. */
+  async handleVersion(device: BoundDevice, version: string | null): Promise<void> {
+    await this.queue.run(device.id, () => this.completeIfInstalled(device, version));
+  }
+
+  /** Completes even a job that had stalled. Returns the job if it is still not done. */
+  private async completeIfInstalled(
+    device: BoundDevice,
+    version: string | null,
+  ): Promise<StoredJob | null> {
+    const job = await this.ports.jobs.findJob(device.id);
+    if (!job || job.state === 'done') {
+      return null;
+    }
+    if (!hasTarget(version, job)) {
+      return job;
+    }
+    await this.update(device, job, DONE);
+    return null;
+  }
+
+  private async create(device: BoundDevice): Promise<StoredJob> {
+    const { jobs, phones, findOnline } = this.ports;
+    const report = findOnline(device.id)?.state.report;
+    const [blocker] = updateBlockers(report ? 'wifi' : 'offline', report?.status.batteryPct);
+    if (blocker || !report) {
+      throw new Refusal(blocker ?? 'not_on_wifi');
+    }
+    const release = await jobs.findUpdate(report.status.firmwareVersion);
+    if (!release) {
+      throw new Refusal('up_to_date');
+    }
+    const job: StoredJob = {
+      id: randomUUID(),
+      deviceId: device.id,
+      targetVersion: release.version,
+      state: 'pending',
+      progressPct: 0,
+      error: null,
+      boot: report.boot,
+      createdAt: new Date().toISOString(),
+    };
+    await jobs.createJob(job);
+    this.markAdvanced(device);
+    phones.publish(device.ownerId, { type: 'firmware', job: toFirmwareJob(job) });
+    return job;
+  }
+
+  /** A repeated order can start an install too, so it must pass the same battery gate. */
+  private async sendInstall(job: StoredJob): Promise<void> {
+    const release = await this.ports.jobs.findRelease(job.targetVersion);
+    const online = this.ports.findOnline(job.deviceId);
+    const blockers = updateBlockers('wifi', online?.state.report.status.batteryPct);
+    if (release && online && blockers.length === 0) {
+      const { version, sha256, size } = release;
+      online.connection.send({ type: 'install', jobId: job.id, version, sha256, size });
+    }
+  }
+
+  private async update(device: BoundDevice, job: StoredJob, change: JobChange): Promise<void> {
+    const updated = { ...job, ...change };
+    // Before the write, so that a full disk does not turn progress into a stall.
+    if (isRunning(updated)) {
+      this.markAdvanced(device);
+    }
+    if (await this.ports.jobs.updateJob(updated, job.state)) {
+      this.ports.phones.publish(device.ownerId, { type: 'firmware', job: toFirmwareJob(updated) });
+    }
+  }
+
+  private markAdvanced(device: BoundDevice): void {
+    this.running.set(device.id, { device, advancedAt: this.ports.clock.now() });
+  }
+
+  private isOverdue(deviceId: string): boolean {
+    const advancedAt = this.running.get(deviceId)?.advancedAt ?? Infinity;
+    return this.ports.clock.now() - advancedAt > STALL_MS;
+  }
+
+  private async failIfStalled(device: BoundDevice): Promise<void> {
+    if (this.isOverdue(device.id)) {
+      const job = await this.ports.jobs.findJob(device.id);
+      if (job && isRunning(job)) {
+        await this.update(device, job, { state: 'failed', error: 'stalled' });
+      }
+      this.running.delete(device.id);
+    }
+  }
+
+  private async failStalledJobs(): Promise<void> {
+    if (this.checkingStalls) {
+      return;
+    }
+    this.checkingStalls = true;
+    try {
+      const overdue = [...this.running.values()].filter(({ device }) => this.isOverdue(device.id));
+      for (const [index, { device }] of overdue.entries()) {
+        await this.queue.run(device.id, () => this.failIfStalled(device));
+        if ((index + 1) % STALLS_PER_TURN === 0) {
+          await new Promise<void>(resume => this.ports.clock.after(1, resume));
+        }
+      }
+    } finally {
+      this.checkingStalls = false;
+    }
+  }
+}

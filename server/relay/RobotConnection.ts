@@ -1,0 +1,87 @@
+/** One robot's socket: checks who is on it, then matches its replies to what was asked. */
+import { randomBytes } from 'node:crypto';
+import type { Cancel, Clock } from '../../protocol/clock';
+import { sameSecret, socketAnswer } from '../../protocol/keys';
+import { REQUEST_MS, SILENCE_MS } from '../../protocol/limits';
+import type { Peer, RobotDownstream, RobotHello, RobotUpstream } from '../../protocol/sockets';
+import { MessageBudget } from './MessageBudget';
+
+type Request = Extract<RobotDownstream, { id: string }>;
+export type Reply = Extract<RobotUpstream, { id: string }>;
+type Pending = { id: string; resolve: (reply: Reply | null) => void; cancelTimeout: Cancel };
+
+export class RobotConnection {
+  open = true;
+  /** A challenge allows one greeting. */
+  greeted = false;
+  authenticated = false;
+  heardAt: number;
+  readonly budget: MessageBudget;
+  private readonly challenge = randomBytes(16).toString('hex');
+  private pending: Pending[] = [];
+
+  constructor(
+    private readonly peer: Peer,
+    private readonly clock: Clock,
+  ) {
+    this.heardAt = clock.now();
+    this.budget = new MessageBudget(clock);
+    this.send({ type: 'challenge', challenge: this.challenge, paged: true });
+  }
+
+  get pendingCount(): number {
+    return this.pending.length;
+  }
+
+  authenticate({ serial, answer }: RobotHello, secret: string): boolean {
+    this.authenticated = sameSecret(answer, socketAnswer({ serial, secret }, this.challenge));
+    return this.authenticated;
+  }
+
+  send(message: RobotDownstream): void {
+    this.peer.send(JSON.stringify(message));
+  }
+
+  /** Resolves with the reply that carries the message's id, or null if none comes in time. */
+  request(message: Request, timeoutMs: number): Promise<Reply | null> {
+    if (!this.open) {
+      return Promise.resolve(null);
+    }
+    return new Promise(resolve => {
+      const entry: Pending = {
+        id: message.id,
+        resolve,
+        cancelTimeout: this.clock.after(timeoutMs, () => this.settle(one => one === entry, null)),
+      };
+      this.pending.push(entry);
+      this.budget.allowReplies();
+      this.send(message);
+    });
+  }
+
+  handleReply(reply: Reply): void {
+    this.settle(({ id }) => id === reply.id, reply);
+  }
+
+  isSilent(now: number): boolean {
+    return now - this.heardAt > (this.authenticated ? SILENCE_MS : REQUEST_MS);
+  }
+
+  close(code?: number, reason?: string): void {
+    this.peer.close(code, reason);
+  }
+
+  handleClosed(): void {
+    this.open = false;
+    this.settle(() => true, null);
+  }
+
+  private settle(matches: (entry: Pending) => boolean, reply: Reply | null): void {
+    const settled = this.pending.filter(matches);
+    this.pending = this.pending.filter(entry => !matches(entry));
+    for (const { cancelTimeout, resolve } of settled) {
+      cancelTimeout();
+      resolve(reply);
+    }
+  }
+}
