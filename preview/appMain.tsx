@@ -1,4 +1,5 @@
 /** The app alone, as `/app` serves it. */
+import './native/installNetwork';
 import './native/installRadio';
 import i18next from 'i18next';
 import { createRoot } from 'react-dom/client';

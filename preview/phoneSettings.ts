@@ -5,6 +5,7 @@ import { parseJson } from '../protocol/fields';
 const PhoneSettings = v.object({
   bluetoothAllowed: v.optional(v.boolean(), true),
   bluetoothOn: v.optional(v.boolean(), true),
+  networkOn: v.optional(v.boolean(), true),
   largeText: v.optional(v.boolean(), false),
 });
 export type PhoneSettings = v.InferOutput<typeof PhoneSettings>;
@@ -20,7 +21,11 @@ export function changePhoneSettings(change: Partial<PhoneSettings>): void {
 
 /** Hears of changes made in another page or frame. Returns how to stop. */
 export function watchPhoneSettings(changed: () => void): () => void {
-  const listener = (event: StorageEvent): unknown => event.key === KEY && changed();
+  const listener = (event: StorageEvent): void => {
+    if (event.key === KEY) {
+      changed();
+    }
+  };
   addEventListener('storage', listener);
   return () => removeEventListener('storage', listener);
 }

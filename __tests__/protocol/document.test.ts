@@ -2,11 +2,16 @@
 import { createHash, createHmac } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import Ajv from 'ajv';
 import * as v from 'valibot';
+import published from '../../docs/protocol.schema.json';
 import * as bluetooth from '../../protocol/bluetooth';
 import { toPackets } from '../../protocol/framing';
+import { robotJsonSchema } from '../../protocol/jsonSchema';
 import * as keys from '../../protocol/keys';
 import { LiveEvent, LiveUpstream, RobotDownstream, RobotUpstream } from '../../protocol/sockets';
+import sample from '../formats/samples/robot-messages-1.json';
+import { ownedRobot } from './support/ownedRobot';
 
 const doc = readFileSync(join(__dirname, '../../docs/protocol.md'), 'utf8');
 const blocks = language =>
@@ -65,9 +70,50 @@ test('the doc has the UUIDs, and a row for every message', () => {
   expect(wanted.filter(name => !doc.includes(`| \`${name}\``))).toEqual([]);
 });
 
+const examples = blocks('json').map(json => JSON.parse(json));
+
 test("the doc's examples are valid, with no field that the code would drop", () => {
-  const schema = v.union([bluetooth.PhoneMessage, bluetooth.RobotMessage]);
-  const examples = blocks('json').map(json => JSON.parse(json));
   expect(examples).not.toEqual([]);
-  expect(examples.map(example => v.parse(schema, example))).toEqual(examples);
+  for (const example of examples) {
+    const parsed = [bluetooth.PhoneMessage, bluetooth.RobotMessage, RobotUpstream].map(schema =>
+      v.safeParse(schema, example),
+    );
+    expect(parsed.filter(({ success }) => success).map(({ output }) => output)).toContainEqual(
+      example,
+    );
+  }
+});
+
+describe('the JSON Schema', () => {
+  const ajv = new Ajv().addSchema(published, 'protocol');
+  const misfits = (name, messages) =>
+    messages.filter(message => !ajv.validate(`protocol${name && `#/$defs/${name}`}`, message));
+
+  test('is current: `npm run schema` remakes it', () => {
+    expect(published).toEqual(robotJsonSchema());
+  });
+
+  test("fits the released firmware's messages, the stand-in's and the doc's", () => {
+    const { connect } = ownedRobot({ voiceCount: 200 });
+    const sentOver = via =>
+      [false, true].flatMap(paged => {
+        const link = connect[via](paged);
+        link.ask({ type: 'capabilities', page: 0 });
+        return link.inbox;
+      });
+    expect(misfits('RobotToPhone', [...sample.bluetooth, ...sentOver('ble')])).toEqual([]);
+    expect(misfits('RobotToBackend', [...sample.socket, ...sentOver('wifi')])).toEqual([]);
+    expect(misfits('', examples)).toEqual([]);
+  });
+
+  test('does not fit what is merely tolerated', () => {
+    const report = sample.socket.find(({ type }) => type === 'report');
+    const tolerated = [
+      { charging: 'usb' },
+      { batteryPct: null },
+      { micMuted: undefined },
+      { playback: { state: 'playing', title: 'x'.repeat(201) } },
+    ].map(change => ({ ...report, status: { ...report.status, ...change } }));
+    expect(misfits('RobotToBackend', tolerated)).toEqual(tolerated);
+  });
 });

@@ -8,7 +8,9 @@ export * from 'react-native-web';
 
 const readScale = (): number => (phoneSettings().largeText ? 2 : 1);
 let fontScale = readScale();
-watchPhoneSettings(() => (fontScale = readScale()));
+watchPhoneSettings(() => {
+  fontScale = readScale();
+});
 
 const useFontScale = (): number => useSyncExternalStore(watchPhoneSettings, () => fontScale);
 

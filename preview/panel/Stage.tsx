@@ -5,9 +5,7 @@ import { faceById, MUTED_FACE } from '../../protocol/catalog/faces';
 import { RobotFigure } from '../../src/components/robot/RobotFigure';
 import type { RobotView } from '../../standin/robot/view';
 import { Switch } from './inputs';
-import type { Workbench } from './useRobots';
-
-export type RobotProps = { robot: RobotView; bench: Workbench };
+import type { RobotProps } from './useRobots';
 
 function caption({
   powered,
@@ -33,7 +31,7 @@ function caption({
   return captions.find(([applies]) => applies)?.[1] ?? `Waiting for “${settings.wakeWord}”.`;
 }
 
-export function Stage({ robot, bench }: RobotProps): ReactElement {
+export function Stage({ robot, standIns }: RobotProps): ReactElement {
   const { serial, settings, saying, micMuted, powered, batteryPct } = robot;
   const toBeat = settings.danceToMusic && robot.playback.state === 'playing';
   const dance = DANCES.find(({ id }) => id === (robot.danceId ?? (toBeat && 'bounce')));
@@ -42,11 +40,12 @@ export function Stage({ robot, bench }: RobotProps): ReactElement {
     : faceById(saying ? 'singing' : (dance?.faceId ?? settings.idleFaceId));
   const still = !powered || matchMedia('(prefers-reduced-motion: reduce)').matches;
   const stored = {
-    Voice: settings.voiceId,
-    Language: settings.language,
+    Voice: robot.voices.find(({ id }) => id === settings.voiceId)?.name ?? settings.voiceId,
+    Language:
+      robot.languages.find(({ tag }) => tag === settings.language)?.name ?? settings.language,
     Talkativeness: settings.talkativeness,
     Firmware: robot.firmwareVersion,
-    'Wi-Fi': robot.joined?.ssid ?? 'none',
+    'Wi-Fi': (robot.wifiUp && robot.joined?.ssid) || 'none',
   };
 
   return (
@@ -61,25 +60,27 @@ export function Stage({ robot, bench }: RobotProps): ReactElement {
         <div className="keys">
           <button
             aria-pressed={micMuted}
-            onClick={() => bench.adjust(serial, { micMuted: !micMuted })}
+            onClick={() => standIns.adjust(serial, { micMuted: !micMuted })}
           >
             Mute key
           </button>
-          <button onClick={() => bench.post(`/${serial}/wake`)}>Say “{settings.wakeWord}”</button>
-          <button onClick={() => bench.post(`/${serial}/restart`)}>Restart</button>
+          <button onClick={() => standIns.post(`/${serial}/wake`)}>
+            Say “{settings.wakeWord}”
+          </button>
+          <button onClick={() => standIns.post(`/${serial}/restart`)}>Restart</button>
         </div>
         <label className="field">
           <span className="battery">Battery {batteryPct}%</span>
           <input
             type="range"
             value={batteryPct}
-            onChange={event => bench.adjust(serial, { batteryPct: event.target.valueAsNumber })}
+            onChange={event => standIns.adjust(serial, { batteryPct: event.target.valueAsNumber })}
           />
         </label>
         <Switch
           label="Sun on the solar base"
           value={robot.charging === 'solar'}
-          onChange={on => bench.adjust(serial, { charging: on ? 'solar' : 'none' })}
+          onChange={on => standIns.adjust(serial, { charging: on ? 'solar' : 'none' })}
         />
       </div>
       <dl>

@@ -1,7 +1,7 @@
 /** The panel's labelled inputs. */
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-type Props<T> = { label: string; value: T; onChange: (value: T) => void };
+type Props<T> = { label: ReactNode; value: T; onChange: (value: T) => void };
 
 export function Switch({ label, value, onChange }: Props<boolean>): ReactElement {
   return (

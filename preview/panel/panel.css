@@ -87,7 +87,7 @@ code {
   padding: 1px 6px;
   border-radius: 6px;
   color: var(--text);
-  background: var(--card);
+  background: var(--well);
   white-space: nowrap;
   user-select: all;
 }
@@ -173,6 +173,19 @@ dd {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(250px, 1fr));
   gap: 12px;
+}
+.networks {
+  display: grid;
+  grid-column: 1 / -1;
+  grid-template-columns: subgrid;
+  column-gap: 44px;
+}
+.networks h2 {
+  grid-column: 1 / -1;
+}
+ol {
+  margin: 4px 0 0;
+  padding-left: 20px;
 }
 .field {
   display: flex;

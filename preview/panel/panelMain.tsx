@@ -2,32 +2,15 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { serialSuffix } from '../../protocol/bluetooth';
-import type { RobotView } from '../../standin/robot/view';
 import { Faults } from './Faults';
 import { Stage } from './Stage';
+import { Suggestions } from './Suggestions';
 import { useRobots } from './useRobots';
 
-function Networks({ robot }: { robot: RobotView }): ReactElement[] {
-  return robot.networks.map(({ ssid, password }, index) => (
-    <span key={index}>
-      {' '}
-      It sees the network <code>{ssid}</code>
-      {password === null ? (
-        ', which is open'
-      ) : (
-        <>
-          , with password <code>{password}</code>
-        </>
-      )}
-      .
-    </span>
-  ));
-}
-
 function Panel(): ReactElement {
-  const bench = useRobots();
+  const standIns = useRobots();
   const [chosen, choose] = useState<string>();
-  const robots = bench.robots ?? [];
+  const robots = standIns.robots ?? [];
   const robot =
     robots.find(({ serial }) => serial === chosen) ??
     robots.find(({ phase }) => phase !== 'free') ??
@@ -40,18 +23,16 @@ function Panel(): ReactElement {
     <>
       <header>
         <h1>Smart Companion</h1>
-        <p>
-          The real app and backend, with a stand-in robot.
-          {robot && <Networks robot={robot} />}
-        </p>
+        <p>The real app and backend, with a stand-in robot. Any name signs in.</p>
       </header>
-      {!bench.robots && (
+      {!standIns.robots && (
         <p role="alert">
           The demo has stopped. Start it again with <code>npm run demo</code>.
         </p>
       )}
       {robot && (
         <>
+          <Suggestions />
           <nav aria-label="Stand-in robots">
             {robots.map(({ serial }) => (
               <button
@@ -62,10 +43,12 @@ function Panel(): ReactElement {
                 Robot {serialSuffix(serial)}
               </button>
             ))}
-            <button onClick={() => bench.post('')}>+ New robot</button>
+            <button onClick={() => standIns.post('', { networks: robot.networks })}>
+              + New robot
+            </button>
           </nav>
-          <Stage robot={robot} bench={bench} />
-          <Faults robot={robot} bench={bench} />
+          <Stage robot={robot} standIns={standIns} />
+          <Faults robot={robot} standIns={standIns} />
         </>
       )}
     </>

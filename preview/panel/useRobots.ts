@@ -3,20 +3,22 @@ import { useEffect, useRef, useState } from 'react';
 import type { Controls } from '../../standin/robot/controls';
 import type { RobotView } from '../../standin/robot/view';
 
-export type Workbench = {
+export type StandIns = {
   /** Null while the demo's server does not answer. */
   robots: RobotView[] | null;
   adjust: (serial: string, controls: Partial<Controls>) => void;
   /** `path` is under the robots' route, such as a serial and `/restart`. */
-  post: (path: string) => void;
+  post: (path: string, body?: object) => void;
 };
+
+export type RobotProps = { robot: RobotView; standIns: StandIns };
 
 const ROBOTS = '/standin/robots';
 const POLL_MS = 200;
 
-export function useRobots(): Workbench {
+export function useRobots(): StandIns {
   const [robots, setRobots] = useState<RobotView[] | null>([]);
-  // A list that crossed a change would put the switch back for a moment.
+  // A list fetched during a change is dropped, or the switch would jump back for a moment.
   const changes = useRef({ begun: 0, ended: 0 }).current;
 
   useEffect(() => {
@@ -42,7 +44,9 @@ export function useRobots(): Workbench {
       body: JSON.stringify(body),
     })
       .catch(() => setRobots(null))
-      .finally(() => (changes.ended += 1));
+      .finally(() => {
+        changes.ended += 1;
+      });
   };
 
   return {
@@ -50,10 +54,10 @@ export function useRobots(): Workbench {
     adjust: (serial, controls) => {
       setRobots(
         all =>
-          all && all.map(robot => (robot.serial === serial ? { ...robot, ...controls } : robot)),
+          all?.map(robot => (robot.serial === serial ? { ...robot, ...controls } : robot)) ?? null,
       );
       send('PATCH', `/${serial}`, controls);
     },
-    post: path => send('POST', path, {}),
+    post: (path, body = {}) => send('POST', path, body),
   };
 }
