@@ -144,7 +144,8 @@ button[aria-pressed='true'] {
 .speech {
   display: flex;
   align-items: center;
-  min-height: 64px;
+  /* Room for the longest line, so that the keys below stay where they are. */
+  min-height: 108px;
   margin: 0 0 4px;
   padding: 10px 14px;
   border-radius: 14px 14px 14px 4px;
