@@ -1,6 +1,7 @@
 /** A tap acts on what was under the finger, and its result is in view. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as delay } from 'node:timers/promises';
 import { demo, newOwner } from './support/suite';
 
 const SMALL = { viewport: { width: 360, height: 640 } };
@@ -26,9 +27,8 @@ async function middleOf(phone, testId) {
 
 async function doubleTap(phone, testId) {
   const { x, y } = await middleOf(phone, testId);
-  await phone.page.touchscreen.tap(x, y);
-  await phone.page.waitForTimeout(80);
-  await phone.page.touchscreen.tap(x, y);
+  // Like a finger, the second tap does not wait for the page to deal with the first.
+  await Promise.all([0, 80].map(ms => delay(ms).then(() => phone.page.touchscreen.tap(x, y))));
   await phone.page.waitForTimeout(600);
 }
 
@@ -128,7 +128,7 @@ for (const [tile, control] of [
 
     const offline = await scrollToEnd();
     await demo.adjust(serial, { wifiUp: true, bleInRange: true });
-    await phone.get('robot-offline').last().waitFor({ state: 'detached' });
+    await phone.get('robot-offline').waitFor({ state: 'detached' });
     await phone.page.waitForTimeout(100);
     assert.equal(await topOf(phone, control), offline);
   });
@@ -186,4 +186,19 @@ test('at 200% text, buttons stay on their rows and a toast leaves most of the pa
   await phone.slide('talkativeness', 1);
   await inView(phone, 'toast-retry');
   assert.ok((await phone.get('page-body').last().boundingBox()).height > 568 / 2);
+});
+
+test('a choice at the end of a long list closes it, with "Saved" in view', async () => {
+  const { phone, serial } = await ownerAt('conversation', SMALL, { voiceCount: 50 });
+  const languages = phone.page.getByRole('radio').and(phone.get(/^language-/));
+  await phone.seesChecked('language-en-US');
+  assert.equal(await languages.count(), 1);
+  await phone.tap('language-more');
+  await languages.nth(9).waitFor();
+  const last = await languages.last().getAttribute('data-testid');
+  await phone.tap(last);
+  await inView(phone, 'saved-language');
+  await inView(phone, last);
+  assert.equal(await languages.count(), 1);
+  assert.equal(`language-${(await demo.robot(serial)).settings.language}`, last);
 });

@@ -18,9 +18,10 @@ export type CardProps = {
 export const CardRefContext = createContext<RefObject<View | null>>({ current: null });
 
 export function CardHeading({ title, description, badge }: CardProps): ReactElement {
+  const styles = useCardStyles();
   return (
-    <View style={useCardStyles().heading}>
-      <View style={layout.wrap}>
+    <View style={styles.heading}>
+      <View style={[layout.wrap, styles.titleRow]}>
         <AppText kind="title" role="heading" aria-level={2} style={layout.shrink}>
           {title}
         </AppText>
@@ -52,5 +53,7 @@ export const useCardStyles = paletteStyles(palette =>
     },
     card: { padding: GUTTER, gap: 12 },
     heading: { gap: 4 },
+    // A badge's touch target reaches over the description.
+    titleRow: { zIndex: 1 },
   }),
 );

@@ -79,10 +79,12 @@ export function Page({
         )}
         <PageFooter
           banners={
-            <>
-              {banners}
-              {account && focused && <ToastBar toasts={account.toasts} />}
-            </>
+            focused && (
+              <>
+                {banners}
+                {account && <ToastBar toasts={account.toasts} />}
+              </>
+            )
           }
         >
           {scrollsItself ? children : <PageScroll>{children}</PageScroll>}
