@@ -4,39 +4,16 @@ import { copyFileSync, existsSync, readFileSync, statSync, writeFileSync } from 
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { downloadToken } from '../../protocol/keys';
-import { Workshop } from '../../standin/Workshop';
-import { buildCli, jsonLines } from './support/cli';
+import { jsonLines } from './support/cli';
 import { bindBody, caller, outcome, signIn, until, watch } from './support/client';
-import { startIssuer } from './support/issuer';
-import { GARAGE, pair, setting } from './support/robots';
-import { afterTest, tempFolder } from './support/world';
+import { beforeEachWithCli } from './support/processes';
+import { GARAGE, setting } from './support/robots';
+import { tempFolder } from './support/world';
 
-let cli, issuer, folder, database;
-beforeAll(async () => {
-  cli = buildCli();
-  issuer = await startIssuer();
+let cli, issuer, folder, database, operate, addRobots, serveOwner;
+beforeEachWithCli(setup => {
+  ({ cli, issuer, folder, database, operate, addRobots, serveOwner } = setup);
 });
-afterAll(() => {
-  cli.remove();
-  issuer.close();
-});
-beforeEach(() => {
-  folder = tempFolder();
-  database = join(folder, 'data', 'backend.db');
-});
-
-const operate = (...args) => cli.run(args, { SMART_COMPANION_DATABASE: database });
-const addRobots = async count =>
-  jsonLines((await operate('robots', 'add', '--count', count)).stdout);
-
-async function serveOwner() {
-  const backend = await cli.serve(issuer, database);
-  const workshop = new Workshop(join(folder, 'robots'), backend.url);
-  afterTest(() => workshop.stop());
-  const account = await signIn(backend.url, issuer, 'ada');
-  const robot = workshop.add((await addRobots('1'))[0]);
-  return { backend, ada: { ...account, ...(await pair(account, robot)) }, robot };
-}
 
 test('--help lists the commands, and the docs have every setting of serve', async () => {
   expect((await cli.run(['--help'])).stdout).toMatch(
@@ -60,6 +37,7 @@ test.each([
   ['--trust-proxy', ['serve', ...PROVIDER, '--trust-proxy', 'true']],
   ['from 1 to 100000', ['robots', 'add', '--count', '0']],
   ['such as 1.2.0', ['firmware', 'publish', 'x', '--version', '1.2', '--notes', 'n']],
+  ['There is no database', ['robots', 'add']],
   ['There is no database', ['support', 'list']],
   ['There is no database', ['backup', 'copy.db']],
 ])('a wrong command line says "%s" and leaves no database', async (advice, args) => {
@@ -206,7 +184,7 @@ test('a backup taken while serving restores the account, and the robot catches i
   copyFileSync(copy, restored);
   await cli.serve(issuer, restored, { PORT: backend.port });
   const device = await until(async () =>
-    (await ada.call('GET', '/devices')).body.find(({ settings }) => settings.talkativeness === 5),
+    (await ada.call('GET', '/devices')).body.find(({ settings }) => settings?.talkativeness === 5),
   );
   expect(device).toMatchObject({ id: ada.device.id, name: 'Robot' });
   expect((await ada.call('GET', `${ada.path}/key`)).body.key).toBe(ada.key);

@@ -1,6 +1,6 @@
 import { hashText, randomHex } from '../../protocol/keys';
 import { DEFAULT_SETTINGS } from '../../standin/robot/firmwareData';
-import { bindBody, outcome, until } from './support/client';
+import { bindBody, outcome, tally, until } from './support/client';
 import { claim, GARAGE, overBluetooth, pair, setting } from './support/robots';
 import { later, startWorld } from './support/world';
 
@@ -17,8 +17,6 @@ beforeEach(async () => {
 const devicesOf = async account => (await account.call('GET', '/devices')).body;
 const askTicket = (account, { serial, nonce } = robot.memory) =>
   account.call('POST', '/pairings', { serial, nonce });
-const tally = replies =>
-  replies.map(outcome).reduce((sum, key) => ({ ...sum, [key]: (sum[key] ?? 0) + 1 }), {});
 
 describe('setup', () => {
   test('binds the robot, which comes online and opens to the key', async () => {

@@ -1,6 +1,5 @@
 import { isIP } from 'node:net';
 import { Command, InvalidArgumentError } from 'commander';
-import { createBackend } from '../backend';
 import { DEFAULTS, type BackendConfig } from '../config';
 import { stdoutLogStream } from '../log';
 import { closeOnSignal, databaseOption, secureUrl, setting, wholeNumber } from './options';
@@ -33,6 +32,8 @@ async function serve({ issuer, clientId, host, port, ...rest }: ServeOptions): P
       "Set SMART_COMPANION_CLIENT_ID (or --client-id) to the app's id at that provider.",
     );
   }
+  // Loaded only here, so that the other commands start quickly.
+  const { createBackend } = await import('../backend');
   const config = { ...DEFAULTS, ...rest, issuer, clientId, realm: issuer };
   const { server } = await createBackend(config, stdoutLogStream());
   closeOnSignal(() => server.close());

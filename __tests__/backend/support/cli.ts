@@ -1,15 +1,16 @@
 /** The built command line as a real process, away from the checkout's own `dist/`. */
-import { execFile, execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, openSync, readFileSync, rmSync, symlinkSync, closeSync } from 'node:fs';
+import { closeSync, mkdtempSync, openSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { until } from './client';
 import { CLIENT_ID } from './issuer';
 
 const ROOT = join(__dirname, '../../..');
 
-export const jsonLines = text => (text.match(/.+\n/g) ?? []).map(line => JSON.parse(line));
+export const jsonLines = lines => (lines.match(/.+\n/g) ?? []).map(line => JSON.parse(line));
 
 export function buildCli() {
   const folder = mkdtempSync(join(tmpdir(), 'smart-companion-cli-'));
@@ -20,44 +21,78 @@ export function buildCli() {
   const main = join(folder, 'dist/main.mjs');
   const children = [];
 
+  /** No file can grow past `maxFileBytes`, which to the process is a full disk. */
+  function start(args, { env, stdio, nodeArgs = [], maxFileBytes }) {
+    const limit = maxFileBytes ? `ulimit -f ${Math.ceil(maxFileBytes / 512)};` : '';
+    const command = [process.execPath, ...nodeArgs, main, ...args];
+    const child = spawn('/bin/sh', ['-c', `${limit} exec "$@"`, 'sh', ...command], {
+      cwd: folder,
+      env,
+      stdio,
+    });
+    children.push(child);
+    return child;
+  }
+
+  const killAll = () => children.splice(0).forEach(child => child.kill('SIGKILL'));
+
   return {
     folder,
-    run: (args, env = {}) =>
-      new Promise(resolve =>
-        execFile(
-          process.execPath,
-          [main, ...args],
-          { cwd: folder, env, maxBuffer: Infinity },
-          (error, stdout, stderr) => resolve({ status: error?.code ?? 0, stdout, stderr }),
-        ),
-      ),
+    killAll,
+
+    /** Standard output is appended to `outputFile` if there is one. */
+    async run(args, env = {}, { outputFile, maxFileBytes } = {}) {
+      const output = outputFile ? openSync(outputFile, 'a') : 'pipe';
+      const child = start(args, { env, maxFileBytes, stdio: ['ignore', output, 'pipe'] });
+      if (outputFile) {
+        closeSync(output);
+      }
+      const [[status], stdout, stderr] = await Promise.all([
+        once(child, 'exit'),
+        child.stdout ? text(child.stdout) : '',
+        text(child.stderr),
+      ]);
+      return { status, stdout, stderr };
+    },
 
     /** Starts `serve` with its log in a file, and waits until it listens. */
-    async serve(issuer, database, settings = {}, nodeArgs = []) {
-      const logFile = join(folder, `serve-${children.length}.log`);
-      const output = openSync(logFile, 'w');
+    async serve(issuer, database, settings = {}, options = {}) {
+      const { logFile = join(mkdtempSync(join(folder, 'log-')), 'serve.log'), nodeArgs = [] } =
+        options;
+      const output = openSync(logFile, 'a');
       const all = { ISSUER: issuer.url, CLIENT_ID, DATABASE: database, PORT: 0, ...settings };
-      const child = spawn(process.execPath, [...nodeArgs, main, 'serve'], {
+      const child = start(['serve'], {
         env: Object.fromEntries(
           Object.entries(all).map(([name, value]) => [`SMART_COMPANION_${name}`, String(value)]),
         ),
-        stdio: ['ignore', output, output],
+        stdio: ['ignore', output, output, 'ipc'],
+        nodeArgs: [...nodeArgs, '--require', join(__dirname, 'probe.js')],
+        maxFileBytes: options.maxFileBytes,
       });
       closeSync(output);
-      children.push(child);
       const exited = once(child, 'exit');
       const log = () => readFileSync(logFile, 'utf8');
-      const [url] = await until(() => /http:\/\/127\.0\.0\.1:\d+/.exec(log()));
+      /** Calls a function of probe.js inside the process. */
+      const probe = async (name, ...args) => {
+        child.send({ name, args });
+        return (await once(child, 'message'))[0].result;
+      };
+      const port = await until(() => {
+        if (child.exitCode !== null) {
+          throw new Error(`serve exited with ${child.exitCode}: ${log()}`);
+        }
+        return Promise.race([probe('port'), exited.then(() => null)]).catch(() => null);
+      });
       /** Resolves with the exit status, which is null after a kill. */
       const stop = async signal => {
         child.kill(signal);
         return (await exited)[0];
       };
-      return { url, port: new URL(url).port, pid: child.pid, log, stop };
+      return { url: `http://127.0.0.1:${port}`, port: `${port}`, pid: child.pid, log, stop, probe };
     },
 
     remove() {
-      children.forEach(child => child.kill('SIGKILL'));
+      killAll();
       rmSync(folder, { recursive: true, force: true });
     },
   };

@@ -41,6 +41,10 @@ export function caller(url, token?) {
 /** Such as `409 already_bound`, or `200`. */
 export const outcome = ({ status, body }) => `${status} ${body?.code ?? ''}`.trim();
 
+/** How many replies had each outcome. */
+export const tally = replies =>
+  replies.map(outcome).reduce((sum, key) => ({ ...sum, [key]: (sum[key] ?? 0) + 1 }), {});
+
 export async function signIn(url, issuer, sub) {
   const { body } = await caller(url)('POST', '/session', await issuer.signInBody({ sub }));
   return { ...body, call: caller(url, body.token) };
@@ -59,11 +63,15 @@ export async function openSocket(url, options?) {
   socket.on('message', data => inbox.push(JSON.parse(data.toString())));
   socket.on('error', () => socket.terminate());
   const closed = new Promise(resolve => socket.on('close', resolve));
+  const closeReason = new Promise(resolve =>
+    socket.on('close', (_, reason) => resolve(`${reason}`)),
+  );
   await once(socket, 'open');
   return {
     socket,
     inbox,
     closed,
+    closeReason,
     send: message => socket.send(JSON.stringify(message)),
     /** Takes the first message of this type that passes the check, waiting for one if need be. */
     async take(type, check = _message => true) {

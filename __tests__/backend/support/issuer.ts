@@ -6,12 +6,20 @@ import { hashText, randomHex } from '../../../protocol/keys';
 
 export const CLIENT_ID = 'test-app';
 
-export async function startIssuer() {
+async function newKey(kid) {
   const { publicKey, privateKey } = await generateKeyPair('ES256');
-  const keys = [{ ...(await exportJWK(publicKey)), kid: 'first' }];
+  return { kid, privateKey, jwk: { ...(await exportJWK(publicKey)), kid } };
+}
+
+export async function startIssuer() {
+  let current = await newKey('first');
   const server = createServer((request, response) => {
-    const page = request.url === '/keys' ? { keys } : issuer.discovery;
-    response.writeHead(issuer.down ? 503 : 200).end(issuer.down ? '' : JSON.stringify(page));
+    const page = {
+      '/.well-known/openid-configuration': issuer.discovery,
+      [`/keys/${current.kid}`]: { keys: [current.jwk] },
+    }[request.url];
+    const status = page ? 200 : 404;
+    response.writeHead(issuer.down ? 503 : status).end(issuer.down ? '' : JSON.stringify(page));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${server.address().port}`;
@@ -19,13 +27,18 @@ export async function startIssuer() {
   const issuer = {
     url,
     down: false,
-    discovery: { issuer: url, jwks_uri: `${url}/keys` },
+    discovery: { issuer: url, jwks_uri: `${url}/keys/first` },
+    /** Signs with a new key from now on, which is published at a new address. */
+    async moveKeys() {
+      current = await newKey(randomHex(4));
+      issuer.discovery.jwks_uri = `${url}/keys/${current.kid}`;
+    },
     /** The body of `POST /session`. */
-    async signInBody(claims, key = privateKey, alg = 'ES256') {
+    async signInBody(claims, key = current.privateKey, alg = 'ES256') {
       const nonce = randomHex(16);
       const exp = Math.floor(Date.now() / 1000) + 300;
       const payload = { iss: url, aud: CLIENT_ID, exp, nonce: hashText(nonce), ...claims };
-      const header = { alg, kid: 'first' };
+      const header = { alg, kid: current.kid };
       return { nonce, idToken: await new SignJWT(payload).setProtectedHeader(header).sign(key) };
     },
     close() {

@@ -2,7 +2,7 @@
 import { Reassembler, toPackets } from '../../../protocol/framing';
 import { phoneAnswer, randomHex, socketAnswer } from '../../../protocol/keys';
 import { CAPABILITIES, DEFAULT_SETTINGS } from '../../../standin/robot/firmwareData';
-import { openSocket, until } from './client';
+import { bindBody, openSocket, until } from './client';
 
 export const GARAGE = { ssid: 'Garage', password: 'open-sesame' };
 
@@ -97,4 +97,39 @@ export async function asRobot(url, factory, change = {}) {
   const hello = { ...helloOf(factory, (await uplink.take('challenge')).challenge), ...change };
   uplink.send(hello);
   return { ...uplink, hello };
+}
+
+/** Binds a registered robot, and connects in its place. */
+export async function bindPuppet(url, account, factory, greeting = {}) {
+  const { body } = await account.call('POST', '/devices', await bindBody(account, factory));
+  const uplink = await asRobot(url, factory, greeting);
+  await uplink.take('ownership');
+  return { ...account, factory, uplink, device: body, path: `/devices/${body.id}` };
+}
+
+export const ackOf = id => ({
+  ...FIRST_REPORT,
+  type: 'ack',
+  id,
+  result: 'applied',
+  status: undefined,
+});
+
+export const reportWith = (status, rest = {}) => ({
+  ...FIRST_REPORT,
+  status: { ...FIRST_REPORT.status, ...status },
+  ...rest,
+});
+
+/** Sends a command, answers it in the robot's place, and gives the phone's reply. */
+export async function roundTrip({ call, path, uplink }) {
+  const id = randomHex(8);
+  const reply = call('POST', `${path}/commands`, { type: 'query', id });
+  const answer = data => {
+    if (data.includes(id)) {
+      uplink.send(ackOf(id));
+    }
+  };
+  uplink.socket.on('message', answer);
+  return reply.finally(() => uplink.socket.off('message', answer));
 }

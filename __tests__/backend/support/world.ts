@@ -8,9 +8,9 @@ import { createBackend } from '../../../server/backend';
 import { DEFAULTS } from '../../../server/config';
 import { registerRobots } from '../../../server/devices/factory';
 import { Workshop } from '../../../standin/Workshop';
-import { bindBody, caller, signIn, watch } from './client';
+import { caller, signIn, watch } from './client';
 import { CLIENT_ID, startIssuer } from './issuer';
-import { asRobot, pair } from './robots';
+import { bindPuppet, pair } from './robots';
 
 /** Runs timers a second at a time, with room between for the sockets to keep up. */
 export async function skip(ms) {
@@ -99,10 +99,7 @@ export async function startWorld(settings = {}) {
     async ownerOfPuppet(name = 'ada', greeting = {}) {
       const account = await world.signIn(name);
       const [factory] = await world.register(1);
-      const { body } = await account.call('POST', '/devices', await bindBody(account, factory));
-      const uplink = await asRobot(url, factory, greeting);
-      await uplink.take('ownership');
-      return { ...account, factory, uplink, device: body, path: `/devices/${body.id}` };
+      return bindPuppet(url, account, factory, greeting);
     },
     async stored() {
       await services.writeBuffer.flush();
