@@ -70,6 +70,24 @@ describe('routes', () => {
     );
   });
 
+  test('keep every reply but the catalogue out of caches, refusals too', async () => {
+    const replies = [
+      await ada.call('GET', `${ada.path}/key`),
+      await ada.call('GET', '/devices'),
+      await ada.call('GET', '/devices/nothing/key'),
+      await ada.call('GET', '/devices/%ff'),
+      await world.anonymous('GET', '/devices'),
+      await world.anonymous('POST', '/session', await world.issuer.signInBody({ sub: 'ada' })),
+      await caller(world.url, downloadToken(ada.factory, job.id))(
+        'GET',
+        `/firmware/${job.id}/image`,
+      ),
+      await ada.call('GET', '/catalog'),
+    ];
+    const headers = replies.map(reply => reply.headers.get('cache-control'));
+    expect(headers).toEqual([...Array(7).fill('no-store'), null]);
+  });
+
   test('refuse a request with no token', () =>
     expectRefused(guarded(), world.anonymous, '401 unauthorized'));
 

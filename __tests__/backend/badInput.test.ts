@@ -1,3 +1,4 @@
+import { nameProblem } from '../../protocol/input';
 import { randomHex } from '../../protocol/keys';
 import { outcome } from './support/client';
 import { FIRST_REPORT } from './support/robots';
@@ -37,6 +38,8 @@ const INVALID = [
   ['POST /devices/:id/commands', { type: 'ownership', id: 'a', binding: 1, bound: false }, 'type'],
   ['POST /support', { ...support, message: ' ' }, 'message'],
   ['POST /support', { ...support, message: 'x'.repeat(2001) }, 'message'],
+  ['POST /support', { ...support, contact: 'x'.repeat(201) }, 'contact'],
+  ['PUT /devices/:id/robot-info', { binding: 1, ageMs: -1 }, 'ageMs'],
   ['GET /catalog?type=hat', undefined, 'type'],
   ['GET /catalog?type=face&type=dance', undefined, 'type'],
 ];
@@ -64,6 +67,12 @@ test('a wrong field is named, and nothing changes', () =>
       ]);
     }
   }));
+
+test('a name of any character that Unicode draws as nothing is empty', () => {
+  const everyCharacter = Array.from({ length: 0xe1000 }, (_, code) => String.fromCodePoint(code));
+  const invisible = everyCharacter.filter(one => /[\p{DI}\p{Zs}\u2800]/u.test(one));
+  expect(invisible.filter(one => nameProblem(one + one) !== 'empty')).toEqual([]);
+});
 
 test('a body that is no JSON object is refused on every route that takes one', () =>
   expectNoChange(async () => {

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { isRunning } from '../../protocol/records';
 import { publishRelease } from '../../server/firmware/releases';
 import { outcome, until } from './support/client';
-import { asRobot, FIRST_REPORT } from './support/robots';
+import { asRobot, FIRST_REPORT, reportWith } from './support/robots';
 import { skip, startWorld } from './support/world';
 
 let world, ada;
@@ -28,6 +28,8 @@ async function update() {
 test('the latest release is the highest version, and only a higher one can follow', async () => {
   ada = await world.owner();
   await publish('1.9.0');
+  await publish('1.10.0-rc.2');
+  await publish('1.10.0-rc.10');
   await publish('1.10.0');
   await expect(publish('1.10.0')).rejects.toThrow('not later than the published 1.10.0');
   expect((await device()).update).toEqual({ version: '1.10.0', notes: 'Notes' });
@@ -53,6 +55,19 @@ describe('with the stand-in', () => {
 
     await publish('1.2.0');
     expect(await update()).toMatchObject({ state: 'done', targetVersion: '1.2.0' });
+  });
+
+  test('an update carries on through a tunnel', async () => {
+    ada.robot.adjust({ downloadMs: 10_000 });
+    const job = (await start()).body;
+    await until(async () => {
+      await skip(200);
+      return (await read(job)).progressPct >= 10;
+    });
+    ada.robot.adjust({ wifiUp: false });
+    await skip(3000);
+    ada.robot.adjust({ wifiUp: true });
+    expect(await update()).toMatchObject({ id: job.id, state: 'done' });
   });
 
   test('the gate needs 30% and Wi-Fi', async () => {
@@ -104,10 +119,72 @@ describe("in the robot's place", () => {
     await uplink.take('heartbeat');
   }
 
-  async function reconnect(boot, firmwareVersion) {
-    const report = { ...FIRST_REPORT, boot, status: { ...FIRST_REPORT.status, firmwareVersion } };
-    await (await asRobot(world.url, ada.factory, { report })).take('ownership');
+  /** Gives the orders that the robot gets as it connects. */
+  async function reconnect(boot, firmwareVersion, batteryPct = 80) {
+    const report = reportWith({ firmwareVersion, batteryPct }, { boot });
+    ada.uplink = await asRobot(world.url, ada.factory, { report });
+    await ada.uplink.take('ownership');
+    ada.uplink.send(report);
+    await ada.uplink.take('heartbeat');
+    return ada.uplink.inbox.splice(0);
   }
+
+  test.each([
+    ['1.0.0-rc1', '200'],
+    ['1.1.0-rc.2', '200'],
+    ['nightly', '200'],
+    [null, '200'],
+    ['v1.1.0+7', '409 up_to_date'],
+    ['1.10.0-beta', '409 up_to_date'],
+  ])('with version %s, an update to 1.1.0 answers %s', async (version, expected) => {
+    await reconnect(1, version);
+    expect((await device()).update !== null).toBe(expected === '200');
+    expect(outcome(await start())).toBe(expected);
+  });
+
+  test('a battery level that is not understood does not pass the gate', async () => {
+    await reconnect(1, '1.0.0', 'full');
+    expect(outcome(await start())).toBe('409 battery_unknown');
+  });
+
+  test('the order is repeated on a new socket and on a retry, but not under 30%', async () => {
+    const job = (await start()).body;
+    const order = await ada.uplink.take('install');
+    expect(await reconnect(1, '1.0.0', 29)).toEqual([]);
+    expect(await reconnect(1, '1.0.0')).toEqual([order]);
+    expect((await start()).body).toEqual(job);
+    expect(await ada.uplink.take('install')).toEqual(order);
+
+    ada.uplink.send({ type: 'install_progress', jobId: job.id, state: 'failed', progressPct: '?' });
+    await until(async () => (await read(job)).state === 'failed');
+    expect(await reconnect(1, '1.0.0')).toEqual([]);
+    expect((await start()).body).toMatchObject({
+      state: 'pending',
+      id: expect.not.stringMatching(job.id),
+    });
+  });
+
+  test('a version that changes in a later report is stored, and ends the job', async () => {
+    const job = (await start()).body;
+    const live = await world.watch(ada);
+    ada.uplink.send(reportWith({ firmwareVersion: 'v1.1.0' }));
+    await live.take('changed');
+    expect(await read(job)).toMatchObject({ state: 'done' });
+    expect(await device()).toMatchObject({ firmwareVersion: 'v1.1.0', update: null });
+  });
+
+  test('a restart with an unreadable version is not called the old version', async () => {
+    const job = (await start()).body;
+    ada.uplink.send({
+      type: 'install_progress',
+      jobId: job.id,
+      state: 'installing',
+      progressPct: 90,
+    });
+    await until(async () => (await read(job)).state === 'installing');
+    await reconnect(2, null);
+    expect(await read(job)).toMatchObject({ state: 'failed', error: 'version_unknown' });
+  });
 
   test('parallel requests make one job', async () => {
     const replies = await Promise.all(Array.from({ length: 10 }, start));

@@ -18,6 +18,12 @@ test('the backend names its provider', async () => {
   expect(body).toEqual({ issuer: world.issuer.url, clientId: CLIENT_ID });
 });
 
+test("the backend names the operator's privacy policy", async () => {
+  const privacyPolicyUrl = 'https://example.com/privacy';
+  const { anonymous } = await startWorld({ privacyPolicyUrl });
+  expect((await anonymous('GET', '/provider')).body).toMatchObject({ privacyPolicyUrl });
+});
+
 test('one subject is one account, under the name that the provider last gave', async () => {
   const first = (await exchange(await signed({ email: 'ada@example.com' }))).body;
   const second = (await exchange(await signed({ name: 'Ada' }))).body;

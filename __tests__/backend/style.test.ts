@@ -65,3 +65,14 @@ test('an accessory is owned once, fitted for each robot, and taken off when remo
   expect(await fitted()).toEqual([]);
   expect((await ada.call('GET', '/accessories')).body).toEqual([]);
 });
+
+test('a second hat replaces the first, and the settings list what is fitted', async () => {
+  const ada = await world.owner();
+  for (const id of ['top-hat', 'round-glasses', 'bow-tie', 'sprout', 'party-hat']) {
+    await ada.call('PUT', `/accessories/${id}`);
+    await ada.call('PUT', `${ada.path}/accessories/${id}`);
+  }
+  await ada.call('DELETE', `${ada.path}/accessories/top-hat`);
+  const { body } = await ada.call('GET', `${ada.path}/settings`);
+  expect(body.fittedAccessoryIds).toEqual(['bow-tie', 'party-hat', 'round-glasses', 'sprout']);
+});

@@ -1,0 +1,215 @@
+/** Robots that are older, newer or stranger than the stand-in, on the backend's socket. */
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { randomHex, socketAnswer } from '../../protocol/keys';
+import { CAPABILITIES } from '../../standin/robot/firmwareData';
+import { bindBody, openSocket, outcome, until } from './support/client';
+import { ackOf, asRobot, FIRST_REPORT, helloOf, reportWith, roundTrip } from './support/robots';
+import { skip, startWorld } from './support/world';
+
+let world;
+beforeEach(async () => {
+  world = await startWorld();
+});
+
+const deviceOf = async owner => (await owner.call('GET', '/devices')).body[0];
+const statusOf = async owner => (await world.watch(owner)).robots[0].online.report.status;
+
+async function report({ uplink }, message) {
+  uplink.send(message);
+  await uplink.take('heartbeat');
+}
+
+describe('a value that is not understood', () => {
+  test('costs only itself, and the log names the field and not the value', async () => {
+    const odd = reportWith({ charging: 'usb', firmwareVersion: '1.0.0-rc1' });
+    const ada = await world.ownerOfPuppet('ada', { protocol: 2, report: odd });
+    expect(await statusOf(ada)).toMatchObject({ charging: null, firmwareVersion: '1.0.0-rc1' });
+
+    const playback = { state: 'playing', title: 'x'.repeat(201), artist: null };
+    await report(ada, reportWith({ playback, micMuted: true }));
+    expect(await statusOf(ada)).toMatchObject({
+      micMuted: true,
+      playback: { title: 'x'.repeat(200) },
+    });
+    expect(outcome(await roundTrip(ada))).toBe('200');
+
+    const { serial } = ada.factory;
+    expect(world.log).toMatchObject([
+      {
+        msg: 'robot message trimmed',
+        serial,
+        type: 'robot_hello',
+        fields: ['report.status.charging'],
+      },
+      { serial, type: 'report', fields: expect.arrayContaining(['status.playback.title']) },
+    ]);
+    expect(JSON.stringify(world.log)).not.toMatch(/usb|xxx/);
+  });
+
+  test('replaces the stored one, and settings that are new or missing break nothing', async () => {
+    const ada = await world.ownerOfPuppet();
+    const { speakerMode: _, ...older } = FIRST_REPORT.snapshot;
+    const snapshot = { ...older, revision: 1, talkativeness: 9, humour: 'dry' };
+    await report(ada, reportWith({ firmwareVersion: 7 }, { snapshot }));
+    const expected = {
+      firmwareVersion: null,
+      settings: { ...older, revision: 1, talkativeness: null },
+    };
+    const read = async () => {
+      const { firmwareVersion, settings } = await deviceOf(ada);
+      return { firmwareVersion, settings };
+    };
+    expect(await read()).toEqual(expected);
+    await world.stored();
+    expect(await read()).toEqual(expected);
+  });
+
+  test('is logged once a minute, and no robot can flood the log', async () => {
+    const ada = await world.ownerOfPuppet();
+    const odd = reportWith({ charging: 'usb' });
+    for (let elapsed = 0; elapsed <= 60_000; elapsed += 20_000) {
+      await report(ada, odd);
+      await skip(elapsed < 60_000 ? 20_000 : 0);
+    }
+    expect(world.log).toHaveLength(2);
+
+    const fields = ['batteryPct', 'micMuted', 'volume', 'playback', 'wifi'];
+    for (let chosen = 1; chosen < 32; chosen++) {
+      const junk = fields.filter((_, bit) => chosen & (1 << bit)).map(field => [field, 'junk']);
+      await report(ada, reportWith(Object.fromEntries(junk)));
+    }
+    expect(world.log).toHaveLength(1 + 10);
+  });
+});
+
+test('a refused message is logged, and keeps its robot online', async () => {
+  const ada = await world.ownerOfPuppet();
+  const secret = randomHex(16);
+  ada.uplink.send({ type: secret });
+  for (let n = 0; n < 3; n++) {
+    await report(ada, { ...FIRST_REPORT, boot: -1 });
+    await skip(15_000);
+  }
+  expect(outcome(await roundTrip(ada))).toBe('200');
+  const refused = { msg: 'robot message refused', serial: ada.factory.serial };
+  expect(world.log).toMatchObject([
+    { ...refused, fields: ['type'] },
+    { ...refused, type: 'report', fields: ['boot'] },
+  ]);
+  expect(JSON.stringify(world.log)).not.toContain(secret);
+});
+
+test('a message that is too long is logged as its robot is dropped', async () => {
+  const { uplink, factory } = await world.ownerOfPuppet();
+  uplink.socket.send('x'.repeat(8193));
+  expect(await uplink.closed).toBe(1009);
+  expect(world.log).toMatchObject([{ serial: factory.serial, reason: 'message too long' }]);
+});
+
+test.each([
+  ['wrong answer', { answer: '0'.repeat(64) }],
+  ['unknown serial', { serial: 'SC-UNKNOWN' }],
+  [
+    'invalid ownership.binding, report.boot',
+    { ownership: { binding: 'one' }, report: { ...FIRST_REPORT, boot: null } },
+  ],
+])('a greeting is closed at once with the reason "%s"', async (reason, change) => {
+  const [factory] = await world.register(1);
+  const uplink = await asRobot(world.url, factory, change);
+  expect([await uplink.closed, await uplink.closeReason]).toEqual([4401, reason]);
+  const { serial, answer } = uplink.hello;
+  expect(world.log).toMatchObject([{ msg: 'robot greeting refused', serial, reason }]);
+  expect(JSON.stringify(world.log)).not.toContain(answer);
+});
+
+test('a robot that sends only the messages of the first release is served', async () => {
+  const sample = join(__dirname, '../formats/samples/robot-messages-1.json');
+  const [hello, ...later] = JSON.parse(readFileSync(sample, 'utf8')).socket;
+  const ada = await world.ownerOfPuppet();
+  const uplink = await openSocket(`${world.url}/robot`);
+  const answer = socketAnswer(ada.factory, (await uplink.take('challenge')).challenge);
+  uplink.send({ ...hello, serial: ada.factory.serial, answer });
+  expect(await uplink.take('ownership')).toMatchObject({ bound: true });
+
+  const ack = later.find(({ type }) => type === 'ack');
+  const reply = ada.call('POST', `${ada.path}/commands`, { type: 'query', id: ack.id });
+  await uplink.take('query');
+  later.forEach(uplink.send);
+  expect((await reply).body).toEqual(ack);
+  expect(await deviceOf(ada)).toMatchObject({
+    settings: ack.snapshot,
+    capabilities: hello.capabilities,
+  });
+  expect(uplink.inbox.filter(({ type }) => type !== 'heartbeat')).toEqual([]);
+  expect(world.log).toEqual([]);
+});
+
+describe('paged capabilities', () => {
+  const paged = capabilitiesId => ({ capabilities: undefined, capabilitiesId });
+  const pageFor = ({ id, page }, capabilitiesId, pages = 1) => {
+    const voices = [{ ...CAPABILITIES.voices[0], id: `${capabilitiesId}-${page}` }];
+    return { ...CAPABILITIES, type: 'capabilities', id, capabilitiesId, page, pages, voices };
+  };
+
+  test("the stand-in's 200 voices arrive, and those past the limit are cut and logged", async () => {
+    const ada = await world.owner('ada', { voiceCount: 200 });
+    const voices = count =>
+      until(async () => (await deviceOf(ada)).capabilities?.voices.length === count);
+    await voices(200);
+    expect((await deviceOf(ada)).capabilities.languages).toHaveLength(40);
+    expect(world.log).toEqual([]);
+
+    ada.robot.adjust({ voiceCount: 600 });
+    await skip(2000);
+    await voices(500);
+    expect(world.log).toContainEqual(
+      expect.objectContaining({ type: 'capabilities', fields: ['voices'] }),
+    );
+  });
+
+  test('are fetched beside commands, and again only when their id changes', async () => {
+    const ada = await world.ownerOfPuppet('ada', paged('a'));
+    const live = await world.watch(ada);
+    const first = await ada.uplink.take('capabilities');
+    expect(outcome(await roundTrip(ada))).toBe('200');
+    // More pages than a socket may send messages in a second.
+    ada.uplink.socket.on('message', data => ada.uplink.send(pageFor(JSON.parse(data), 'a', 300)));
+    ada.uplink.send(pageFor(first, 'a', 300));
+    await live.take('changed');
+    expect((await deviceOf(ada)).capabilities.voices).toHaveLength(300);
+
+    for (const flush of [() => undefined, world.stored]) {
+      await flush();
+      const same = await asRobot(world.url, ada.factory, paged('a'));
+      await same.take('ownership');
+      await report({ uplink: same }, FIRST_REPORT);
+      expect(same.inbox).toEqual([]);
+    }
+
+    const other = await asRobot(world.url, ada.factory, paged('b'));
+    other.send(pageFor(await other.take('capabilities'), 'b'));
+    await until(async () => (await deviceOf(ada)).capabilities.id === 'b');
+  });
+
+  test('are asked for again after a page is lost', async () => {
+    const ada = await world.ownerOfPuppet('ada', paged('a'));
+    await ada.uplink.take('capabilities');
+    await skip(26_000);
+    expect(world.log).toMatchObject([{ msg: 'robot capabilities not read' }]);
+    ada.uplink.send(ackOf('any'));
+    ada.uplink.send(pageFor(await ada.uplink.take('capabilities'), 'a'));
+    await until(async () => (await deviceOf(ada)).capabilities?.id === 'a');
+  });
+});
+
+test('a robot with a phase that is not understood can still be bound', async () => {
+  const ada = await world.signIn('ada');
+  const [factory] = await world.register(1);
+  const body = await bindBody(ada, factory);
+  const ownership = { ...helloOf(factory, '').ownership, phase: 'pairing' };
+  const uplink = await asRobot(world.url, factory, { ownership });
+  await uplink.take('ownership');
+  expect(outcome(await ada.call('POST', '/devices', body))).toBe('201');
+  expect(await uplink.take('ownership')).toMatchObject({ binding: 1, bound: true });
+});
