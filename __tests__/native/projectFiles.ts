@@ -2,9 +2,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { XMLParser } from 'fast-xml-parser';
+import { APP_REDIRECT_URL } from '../../protocol/http';
 
 export const ROOT = path.resolve(__dirname, '../..');
-export const REDIRECT_SCHEME = 'com.smartcompanion.auth';
+export const REDIRECT_SCHEME = APP_REDIRECT_URL.split(':')[0];
 
 export type XmlElement = {
   tag: string;

@@ -40,6 +40,13 @@
     <uses-permission android:name="android.permission.USE_FULL_SCREEN_INTENT" tools:node="remove" />
     <uses-permission android:name="android.permission.VIBRATE" tools:node="remove" />
 
+    <!-- Linking.sendIntent refuses an action whose activity the app cannot see. -->
+    <queries>
+        <intent>
+            <action android:name="android.settings.BLUETOOTH_SETTINGS" />
+        </intent>
+    </queries>
+
     <!-- React Native's Gradle plugin sets usesCleartextTraffic: true in debug builds only. -->
     <application
         android:name=".MainApplication"
@@ -50,11 +57,12 @@
         android:supportsRtl="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}">
+        <!-- Not singleTask: the launcher icon would then close a sign-in that is open on top. -->
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
-            android:launchMode="singleTask"
+            android:launchMode="singleTop"
             android:screenOrientation="portrait"
             android:windowSoftInputMode="adjustResize">
             <intent-filter>
