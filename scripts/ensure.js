@@ -64,7 +64,9 @@ function ensureBuilt(names) {
 module.exports = { ensureBuilt };
 
 if (require.main === module) {
-  const names = process.argv.slice(2);
   // `prepare` is the last step of an install, and must not begin another.
-  (process.env.npm_lifecycle_event === 'prepare' ? build : ensureBuilt)(names);
+  if (process.env.npm_lifecycle_event !== 'prepare') {
+    ensureInstalled();
+  }
+  build(process.argv.slice(2));
 }

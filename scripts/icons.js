@@ -9,7 +9,7 @@ const GRID = 108;
 const DRAWABLES = path.join(ROOT, 'android/app/src/main/res/drawable');
 const ASSETS = path.join(ROOT, 'ios/SmartCompanion/Images.xcassets');
 
-/** `span` is how much of the grid's middle the picture shows. */
+/** `span` is the width, in grid units, of the centred square that the picture shows. */
 function writeDrawable(name, shapes, { dp, span }) {
   const shift = (span - GRID) / 2;
   const paths = shapes.map(

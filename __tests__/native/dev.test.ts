@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
 import { fakeComputer, type FakeComputer } from './fakeComputer';
 
 const { readArguments } = require('../../scripts/native/command-line');
@@ -61,6 +63,20 @@ describe('what is missing', () => {
     });
   });
 
+  test('a Metro that is already running, perhaps with the other radio, is not used', async () => {
+    const metro = createServer().listen(0, '127.0.0.1');
+    await once(metro, 'listening');
+    const RCT_METRO_PORT = String((metro.address() as AddressInfo).port);
+    const env = { ...computer.addAndroidTools('R5CT\tdevice\n'), RCT_METRO_PORT };
+    const result = dev(['android'], env);
+    metro.close();
+    expect(result).toMatchObject({
+      status: 1,
+      stdout: '',
+      stderr: expect.stringContaining(`Port ${RCT_METRO_PORT} is in use`),
+    });
+  });
+
   test('iOS needs a Mac, then Xcode and Bundler', () => {
     const env = { PATH: computer.at('bin') };
     expect(missingTools('ios', env, 'linux')).toEqual(['iOS builds need a Mac with Xcode.']);
@@ -81,7 +97,7 @@ describe('what it runs', () => {
   test("Android: the backend's port on each ready device, then backend, Metro and the .dev app", () => {
     const env = computer.addAndroidTools('R5CT\tdevice\nR6AB\toffline\nemulator-5554\tdevice\n');
     const command = computer.at('sdk/platform-tools/adb');
-    expect(devPlan('android', androidDevices(env), env)).toMatchObject({
+    expect(devPlan('android', androidDevices(env), env, [])).toMatchObject({
       steps: [
         { command, args: ['-s', 'R5CT', 'reverse', 'tcp:4780', 'tcp:4780'] },
         { command, args: ['-s', 'emulator-5554', 'reverse', 'tcp:4780', 'tcp:4780'] },
@@ -94,8 +110,13 @@ describe('what it runs', () => {
     });
   });
 
+  test("--real-bluetooth is not passed on to React Native's command", () => {
+    const { runOptions } = devPlan('ios', [], {}, ['--real-bluetooth', '--device', 'Work phone']);
+    expect(runOptions).toEqual(['--device', 'Work phone']);
+  });
+
   test('iOS: the pods come first', () => {
-    const { steps, commands } = devPlan('ios', [], {});
+    const { steps, commands } = devPlan('ios', [], {}, []);
     expect(steps.at(-1)).toEqual({
       folder: 'ios',
       command: 'bundle',

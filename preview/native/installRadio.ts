@@ -6,7 +6,7 @@ import { socketAir } from './socketAir';
 
 const radio = new FakeBlePlx({
   os: 'browser',
-  air: socketAir,
+  air: socketAir(location.host),
   emit: (event, payload) => DeviceEventEmitter.emit(event, payload),
 });
 const followSwitch = (): void => radio.setPower(phoneSettings().bluetoothOn);

@@ -1,17 +1,18 @@
-/** Air that reaches the demo's stand-in robots, through its radio routes. */
+/** Carries the fake radio's traffic to the demo's stand-in robots, over its radio routes. */
 import { RAISE_MTU, type Air } from '../../standin/radio/air';
 
 const RADIO = '/standin/radio';
 
-export const socketAir: Air = {
+/** `host` is the demo's, with its port. */
+export const socketAir = (host: string): Air => ({
   listen: () =>
-    fetch(RADIO)
+    fetch(`http://${host}${RADIO}`)
       .then(response => response.json())
       .catch(() => []),
 
   open: (serial, events) =>
     new Promise(opened => {
-      const socket = new WebSocket(`ws://${location.host}${RADIO}/${serial}`);
+      const socket = new WebSocket(`ws://${host}${RADIO}/${serial}`);
       socket.onclose = () => opened(null);
       socket.onmessage = terms => {
         socket.onmessage = packet => events.packet(packet.data);
@@ -24,4 +25,4 @@ export const socketAir: Air = {
         });
       };
     }),
-};
+});

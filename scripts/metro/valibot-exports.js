@@ -24,6 +24,11 @@ function valibotNamesIn(source, filename) {
         names.push((specifier.node.imported ?? specifier.node.local).name);
       }
     },
+    'ExportAllDeclaration|ExportNamespaceSpecifier'(reexport) {
+      if (reexport.node.source?.value === 'valibot' || fromValibot(reexport)) {
+        refuse();
+      }
+    },
     ImportNamespaceSpecifier(specifier) {
       if (!fromValibot(specifier)) {
         return;

@@ -1,6 +1,8 @@
-// Finds out which of a platform's build tools this computer lacks.
+// Finds out what this computer lacks for building and running the app.
 const { spawnSync } = require('node:child_process');
+const { once } = require('node:events');
 const fs = require('node:fs');
+const net = require('node:net');
 const path = require('node:path');
 
 const OLDEST_JDK = 17;
@@ -57,4 +59,16 @@ function androidDevices(env) {
   return [...listing.matchAll(/^(.+)\tdevice\r?$/gm)].map(match => match[1]);
 }
 
-module.exports = { adbPath, androidDevices, missingTools };
+async function isPortInUse(port) {
+  const socket = net.connect(port, '127.0.0.1');
+  try {
+    await once(socket, 'connect');
+    return true;
+  } catch {
+    return false;
+  } finally {
+    socket.destroy();
+  }
+}
+
+module.exports = { adbPath, androidDevices, isPortInUse, missingTools };
