@@ -5,8 +5,10 @@
 import { Buffer } from 'buffer';
 import { SERVICE_UUID } from '../../protocol/bluetooth';
 import { packetSize } from '../../protocol/framing';
-import { hashText, randomHex } from '../../protocol/keys';
+import { randomHex } from '../../protocol/keys';
 import { DEFAULT_MTU, type Advert, type Air, type Channel } from './air';
+import { Bonds, type PairingResult } from './Bonds';
+import { nativeError } from './nativeError';
 
 export type RadioOptions = {
   /** A `browser` has neither system's limits: no stale pairings, and no ration of scans. */
@@ -20,13 +22,13 @@ type Connection = {
   mtu: number;
   discovered: boolean;
   writing: boolean;
-  monitor?: { transactionId: string; liveAt: number; end: () => void };
+  /** The system's pairing, which every protected operation waits for. */
+  pairing?: Promise<PairingResult>;
+  monitor?: { transactionId: string; liveAt: number; end: (error: Error) => void };
 };
 
 const ADVERT_MS = 250;
 
-const failure = (errorCode: number, details: object = {}): Error =>
-  new Error(JSON.stringify({ errorCode, ...details }));
 const pause = (ms: number): Promise<void> => new Promise(resume => setTimeout(resume, ms));
 
 export class FakeBlePlx {
@@ -39,25 +41,31 @@ export class FakeBlePlx {
   powerOnMs = 10;
   /** How long a new subscription misses notifications. */
   subscribeLagMs = 0;
-  /** How long the person takes over the system's pairing prompt. */
-  pairingPromptMs = 0;
   /** How many of the next connections fail, on Android with GATT 133. */
   transientFailures = 0;
   clientsCreated = 0;
   readonly scanStarts: number[] = [];
   readonly connections = new Map<string, Connection>();
-  /** The system's pairings, which iOS keeps until the person forgets the device. */
-  readonly bonds = new Map<string, number>();
+  readonly bonds: Bonds;
+  /** Android's connection priorities, as they were asked for. */
+  readonly priorities: number[] = [];
 
   private power = 'PoweredOn';
   private starting = false;
   private scan: object | null = null;
-  private readonly serials = new Map<string, string>();
   private readonly attempts = new Map<string, object>();
-  // Each phone knows a robot under an id of its own.
-  private readonly salt = randomHex(8);
+  // Each phone knows a robot under an id of its own. A browser's ids outlive a reload.
+  private idPrefix: string;
 
-  constructor(private readonly options: RadioOptions) {}
+  constructor(private readonly options: RadioOptions) {
+    this.bonds = new Bonds(options.os);
+    this.idPrefix = options.os === 'browser' ? 'browser' : randomHex(4);
+  }
+
+  /** Makes every peripheral id that the app has stored stop working. */
+  changePeripheralIds(): void {
+    this.idPrefix = randomHex(4);
+  }
 
   get scanning(): boolean {
     return this.scan !== null;
@@ -100,7 +108,8 @@ export class FakeBlePlx {
     const tooOften =
       os === 'android' && this.scanStarts.filter(at => Date.now() - at < 30_000).length >= 5;
     if (tooOften || (await this.state()) !== 'PoweredOn') {
-      return emit(this.ScanEvent, [failure(tooOften ? 600 : 102).message, null]);
+      emit(this.ScanEvent, [nativeError(tooOften ? 600 : 102).message, null]);
+      return;
     }
     this.scanStarts.push(Date.now());
     this.scan = {};
@@ -120,15 +129,20 @@ export class FakeBlePlx {
   async connectToDevice(id: string, options?: { timeout?: number }): Promise<object> {
     const { os, air } = this.options;
     if (this.connections.has(id)) {
-      throw failure(203);
+      throw nativeError(203);
     }
     if (this.transientFailures-- > 0) {
       throw this.failedToConnect(
         id,
-        os === 'android' ? failure(201, { androidErrorCode: 133 }) : failure(200),
+        os === 'android' ? nativeError(201, { androidErrorCode: 133 }) : nativeError(200),
       );
     }
-    const serial = this.serials.get(id) ?? '';
+    const [prefix, encodedSerial = ''] = id.split(':');
+    // Android connects to any address, and times out. iOS must know the id.
+    if (prefix !== this.idPrefix && os !== 'android') {
+      throw nativeError(204);
+    }
+    const serial = prefix === this.idPrefix ? Buffer.from(encodedSerial, 'hex').toString() : '';
     const attempt = {};
     const givesUpAt = Date.now() + (options?.timeout ?? Infinity);
     this.attempts.set(id, attempt);
@@ -139,22 +153,26 @@ export class FakeBlePlx {
     ) {
       const channel: Channel | null = await air.open(serial, {
         packet: value => this.notified(id, value),
-        closed: () => this.connections.get(id)?.channel === channel && this.disconnected(id),
+        closed: () => {
+          if (this.connections.get(id)?.channel === channel) {
+            this.disconnected(id);
+          }
+        },
       });
       if (!channel) {
         await pause(ADVERT_MS);
       } else if (this.attempts.get(id) !== attempt) {
         channel.close();
-      } else if (os === 'ios' && (this.bonds.get(id) ?? channel.bondEpoch) !== channel.bondEpoch) {
+      } else if (os === 'ios' && this.bonds.isStale(id, channel)) {
         channel.close();
-        throw this.failedToConnect(id, failure(200, { iosErrorCode: 14 }));
+        throw this.failedToConnect(id, nativeError(200, { iosErrorCode: 14 }));
       } else {
         this.connections.set(id, { channel, mtu: DEFAULT_MTU, discovered: false, writing: false });
         return { id, mtu: DEFAULT_MTU };
       }
     }
     const timedOut = this.attempts.get(id) === attempt;
-    throw timedOut ? this.failedToConnect(id, failure(os === 'ios' ? 3 : 2)) : failure(2);
+    throw timedOut ? this.failedToConnect(id, nativeError(os === 'ios' ? 3 : 2)) : nativeError(2);
   }
 
   async cancelDeviceConnection(id: string): Promise<object> {
@@ -166,6 +184,11 @@ export class FakeBlePlx {
 
   async requestMTUForDevice(id: string): Promise<object> {
     return this.describe(id, this.options.os !== 'ios');
+  }
+
+  async requestConnectionPriorityForDevice(id: string, priority: number): Promise<object> {
+    this.priorities.push(priority);
+    return this.describe(id, false);
   }
 
   async discoverAllServicesAndCharacteristicsForDevice(id: string): Promise<object> {
@@ -183,8 +206,10 @@ export class FakeBlePlx {
     _uuid: string,
     transactionId: string,
   ): Promise<void> {
-    const connection = await this.paired(id, 403);
-    return new Promise(end => {
+    // Android wraps the failure of the subscription's descriptor write, and loses its status.
+    const refusal = this.options.os === 'android' ? {} : { attErrorCode: 15 };
+    const connection = await this.paired(id, nativeError(403, refusal));
+    return new Promise((_, end) => {
       connection.monitor = { transactionId, end, liveAt: Date.now() + this.subscribeLagMs };
     });
   }
@@ -192,7 +217,7 @@ export class FakeBlePlx {
   async cancelTransaction(transactionId: string): Promise<void> {
     for (const connection of this.connections.values()) {
       if (connection.monitor?.transactionId === transactionId) {
-        connection.monitor.end();
+        connection.monitor.end(nativeError(2));
         connection.monitor = undefined;
       }
     }
@@ -204,9 +229,11 @@ export class FakeBlePlx {
     uuid: string,
     value: string,
   ): Promise<object> {
-    const connection = await this.paired(id, 401);
+    const refusal =
+      this.options.os === 'android' ? { androidErrorCode: 137 } : { attErrorCode: 15 };
+    const connection = await this.paired(id, nativeError(401, refusal));
     if (connection.writing || Buffer.byteLength(value, 'base64') > packetSize(connection.mtu)) {
-      throw failure(401, { reason: 'The write overlaps another or exceeds the MTU' });
+      throw nativeError(401, { reason: 'The write overlaps another or exceeds the MTU' });
     }
     connection.writing = true;
     await connection.channel.write(value).finally(() => (connection.writing = false));
@@ -230,8 +257,7 @@ export class FakeBlePlx {
   }
 
   private scanResult({ serial, name, rssi }: Advert): object {
-    const id = hashText(this.salt + serial).slice(0, 12);
-    this.serials.set(id, serial);
+    const id = `${this.idPrefix}:${Buffer.from(serial).toString('hex')}`;
     const ios = this.options.os === 'ios';
     return { id, rssi, name: ios ? 'A cached name' : name, localName: ios ? name : null };
   }
@@ -248,26 +274,29 @@ export class FakeBlePlx {
   private connected(id: string): Connection {
     const connection = this.connections.get(id);
     if (!connection) {
-      throw failure(205);
+      throw nativeError(205);
     }
     return connection;
   }
 
   /** The first touch of a protected characteristic starts the system's pairing. */
-  private async paired(id: string, errorCode: number): Promise<Connection> {
+  private async paired(id: string, refusal: Error): Promise<Connection> {
     const connection = this.connected(id);
-    const { bondEpoch, refusePairing } = connection.channel;
     if (!connection.discovered) {
-      throw failure(303);
+      throw nativeError(303);
     }
-    if (this.bonds.get(id) !== bondEpoch) {
-      if (this.pairingPromptMs > 0) {
-        await pause(this.pairingPromptMs);
-      }
-      if (refusePairing) {
-        throw failure(errorCode, { attErrorCode: this.options.os === 'ios' ? 15 : 5 });
-      }
-      this.bonds.set(id, bondEpoch);
+    const isOpen = (): boolean => this.connections.get(id) === connection;
+    connection.pairing ??= this.bonds.pair(id, connection.channel, isOpen);
+    const result = await connection.pairing;
+    if (result === 'refused') {
+      throw refusal;
+    }
+    if (result === 'dropped' && isOpen()) {
+      connection.channel.close();
+      this.disconnected(id);
+    }
+    if (!isOpen()) {
+      throw nativeError(201);
     }
     return connection;
   }
@@ -280,12 +309,14 @@ export class FakeBlePlx {
   }
 
   private failedToConnect(id: string, error: Error): Error {
-    this.options.emit(this.DisconnectionEvent, [error.message, { id }]);
+    // Android's disconnect events never carry an error.
+    const told = this.options.os === 'android' ? null : error.message;
+    this.options.emit(this.DisconnectionEvent, [told, { id }]);
     return error;
   }
 
   private disconnected(id: string): void {
-    this.connections.get(id)?.monitor?.end();
+    this.connections.get(id)?.monitor?.end(nativeError(201));
     this.connections.delete(id);
     this.options.emit(this.DisconnectionEvent, [null, { id }]);
   }

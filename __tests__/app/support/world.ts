@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { cleanup } from '@testing-library/react-native/pure';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { createBackend } from '../../../server/backend';
 import { DEFAULTS } from '../../../server/config';
 import { registerRobots } from '../../../server/devices/factory';
@@ -51,7 +51,13 @@ export const world = {
     return world.workshop.add(factory, controls);
   },
   /** Puts down the current phone and picks up a new one. */
-  newPhone: () => newHandset(localAir(world.workshop.robots)),
+  newPhone() {
+    const phone = newHandset(localAir(world.workshop.robots));
+    // Android's passkey dialog pauses the app's activity. Under iOS's, the app is only inactive.
+    const underPrompt = Platform.OS === 'android' ? 'background' : 'inactive';
+    phone.radio.bonds.onPrompt = open => world.moveApp(open ? underPrompt : 'active');
+    return phone;
+  },
   async restartBackend() {
     await stopBackend();
     await startBackend();
