@@ -12,6 +12,22 @@ const LAYERS = [
 ];
 const FIRST_WITHOUT_REACT = LAYERS.findIndex(([name]) => name === 'account');
 
+const FIRST_WITHOUT_UI = LAYERS.findIndex(([name]) => name === 'state');
+
+const climbingTo = paths => paths.flatMap(path => [`../${path}`, `../../${path}`]);
+
+const HOOKS_ONLY = {
+  group: climbingTo([
+    ...['context', 'account', 'robot', 'api'].map(name => `${name}/**`),
+    'platform/bluetooth/**',
+    'state/atoms',
+    'state/bridge',
+    'state/useAccountCallback',
+    'utils/Observable',
+  ]),
+  message: 'Screens and components reach the logic only through the named hooks in src/state.',
+};
+
 const folders = (names, message) => ({
   group: names.map(name => `**/${name}/**`),
   message,
@@ -30,12 +46,15 @@ const restrict = (files, patterns, paths = []) => ({
 const layerRules = LAYERS.flatMap((layer, depth) =>
   layer.map(name => {
     // `components/robot` shares its name with a layer, so only paths that climb are matched.
-    const above = LAYERS.slice(0, depth)
-      .flat()
-      .flatMap(upper => [`../${upper}/**`, `../../${upper}/**`]);
+    const above = climbingTo(
+      LAYERS.slice(0, depth)
+        .flat()
+        .map(upper => `${upper}/**`),
+    );
     const upwards = { group: above, message: 'Imports run one way: see docs/architecture.md.' };
     const isLogic = depth >= FIRST_WITHOUT_REACT && name !== 'i18n' && name !== 'theme';
-    return restrict([`src/${name}/**`], depth === 0 ? [OFF_THE_PHONE] : [OFF_THE_PHONE, upwards], [
+    const patterns = [OFF_THE_PHONE, depth > 0 && upwards, depth < FIRST_WITHOUT_UI && HOOKS_ONLY];
+    return restrict([`src/${name}/**`], patterns.filter(Boolean), [
       ...(name === 'state' ? [] : ['recoil']),
       ...(isLogic ? ['react'] : []),
     ]);
@@ -48,6 +67,7 @@ module.exports = {
   ignorePatterns: ['dist'],
   env: { es2021: true },
   rules: {
+    'no-unused-expressions': 'error',
     'react/no-unstable-nested-components': ['error', { propNamePattern: 'render*' }],
     '@typescript-eslint/no-unused-vars': [
       'error',

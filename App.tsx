@@ -3,19 +3,21 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { RecoilRoot } from 'recoil';
-import { CompanionProvider } from './src/context/CompanionContext';
+import { ControllerProvider } from './src/context/ControllerContext';
 import './src/i18n';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import type { NotificationPort } from './src/platform/notifications/NotificationPort';
+import { StateBridge } from './src/state/StateBridge';
 
 export function App({ notifications }: { notifications: NotificationPort }): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <RecoilRoot>
-          <CompanionProvider notifications={notifications}>
+          <ControllerProvider notifications={notifications}>
+            <StateBridge />
             <AppNavigation />
-          </CompanionProvider>
+          </ControllerProvider>
         </RecoilRoot>
       </SafeAreaProvider>
     </GestureHandlerRootView>

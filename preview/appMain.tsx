@@ -4,11 +4,11 @@ import './native/installRadio';
 import i18next from 'i18next';
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
-import { MemoryNotifications } from '../src/platform/notifications/MemoryNotifications';
+import { MemoryNotifications } from './native/MemoryNotifications';
 import { showSystemBanner } from './native/systemBanner';
 
 const notifications = new MemoryNotifications();
-notifications.scheduled.watch(notices =>
+notifications.scheduled.subscribe(notices =>
   notices
     .slice(-1)
     .forEach(notice =>

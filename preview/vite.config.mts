@@ -6,6 +6,7 @@ import { defineConfig, type Plugin } from 'vite';
 const here = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
 
 const NATIVE_TWINS = {
+  '@react-native-community/netinfo': 'netInfo.ts',
   'react-native': 'reactNative.tsx',
   'react-native-device-info': 'deviceInfo.ts',
   'react-native-keychain': 'keychain.ts',

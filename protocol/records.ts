@@ -59,9 +59,6 @@ export const RobotStatus = v.object({
 });
 export type RobotStatus = v.InferOutput<typeof RobotStatus>;
 
-/** Only the phone knows its link, so it adds that to the robot's own status. */
-export type DeviceStatus = RobotStatus & { deviceId: string; link: Link };
-
 export const FirmwareState = v.picklist(['pending', 'downloading', 'installing', 'done', 'failed']);
 
 export const FirmwareJob = v.object({

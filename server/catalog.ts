@@ -1,18 +1,11 @@
 /** The catalogue as the API serves it, from the same drawings that the app bundles. */
 import { ACCESSORIES, ACCESSORY_LINE_WIDTH } from '../protocol/catalog/accessories';
 import { DANCES } from '../protocol/catalog/dances';
-import {
-  oval,
-  paintOf,
-  SCREEN_COLOR,
-  solid,
-  type Names,
-  type Shape,
-} from '../protocol/catalog/drawing';
+import { oval, paintOf, SCREEN_COLOR, solid, type Shape } from '../protocol/catalog/drawing';
 import { faceById, FACES } from '../protocol/catalog/faces';
 import type { CatalogItem, CatalogType } from '../protocol/records';
 
-type Entry = { id: string; type: CatalogType; names: Names; paths: string };
+type Entry = { id: string; type: CatalogType; name: string; paths: string };
 
 const kebab = (name: string): string => name.replace(/[A-Z]/g, '-$&').toLowerCase();
 
@@ -38,10 +31,10 @@ const ENTRIES: Entry[] = [
 
 /** `previewUrl` is relative to the catalogue's own address, so it holds behind any proxy. */
 export function listCatalog(only?: CatalogType): CatalogItem[] {
-  return ENTRIES.filter(({ type }) => !only || type === only).map(({ id, type, names }) => ({
+  return ENTRIES.filter(({ type }) => !only || type === only).map(({ id, type, name }) => ({
     id,
     type,
-    name: names.en,
+    name,
     previewUrl: `catalog/${id}/preview`,
   }));
 }

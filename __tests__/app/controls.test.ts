@@ -88,7 +88,7 @@ test.each([
     act(() =>
       screen
         .UNSAFE_getByType(FlatList)
-        .props.onViewableItemsChanged({ viewableItems: [{ key: 'bounce' }] }),
+        .props.onViewableItemsChanged({ viewableItems: [{ key: 'dance/bounce' }] }),
     );
     // That dance moves its head, and its face has one moving layer.
     expect(screen.queryAllByTestId('moving', { includeHiddenElements: true })).toHaveLength(

@@ -23,7 +23,7 @@ function caption({
     [saying, `${saying?.voice}: “${saying?.line}”`],
     [micMuted, 'Microphone off.'],
     [wakeTest?.outcome === 'listening', `Listening for “${settings.wakeWord}”…`],
-    [dance, `Dancing: ${dance?.names.en}`],
+    [dance, `Dancing: ${dance?.name}`],
     [playback.state === 'playing', `Playing ${playback.title}, by ${playback.artist}`],
     [phase === 'free', 'Ready to pair. Sign in on the phone, then tap Add device.'],
     [phase === 'claimed', 'Being set up…'],

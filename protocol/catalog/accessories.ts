@@ -1,15 +1,15 @@
-/** The magnetic accessories, drawn on the robot's own box. Chinese names are model-translated. */
+/** The magnetic accessories, drawn on the robot's own box. */
 import type { AccessoryKind } from '../records';
-import { line, oval, solid, type Names, type Shape } from './drawing';
+import { line, oval, solid, type Shape } from './drawing';
 
-export type AccessoryArt = { id: string; names: Names; kind: AccessoryKind; shapes: Shape[] };
+export type AccessoryArt = { id: string; name: string; kind: AccessoryKind; shapes: Shape[] };
 
 export const ACCESSORY_LINE_WIDTH = 1.8;
 
 export const ACCESSORIES: AccessoryArt[] = [
   {
     id: 'top-hat',
-    names: { en: 'Top hat', zh: '礼帽' },
+    name: 'Top hat',
     kind: 'hat',
     shapes: [
       solid('M38 3q12 -3 24 0l-1 15h-22z', '#57534e'),
@@ -19,7 +19,7 @@ export const ACCESSORIES: AccessoryArt[] = [
   },
   {
     id: 'party-hat',
-    names: { en: 'Party hat', zh: '派对帽' },
+    name: 'Party hat',
     kind: 'hat',
     shapes: [
       solid('M50 3l11 17q-11 3 -22 0z', '#a78bfa'),
@@ -29,7 +29,7 @@ export const ACCESSORIES: AccessoryArt[] = [
   },
   {
     id: 'round-glasses',
-    names: { en: 'Round glasses', zh: '圆框眼镜' },
+    name: 'Round glasses',
     kind: 'glasses',
     shapes: [
       line(
@@ -40,7 +40,7 @@ export const ACCESSORIES: AccessoryArt[] = [
   },
   {
     id: 'bow-tie',
-    names: { en: 'Bow tie', zh: '领结' },
+    name: 'Bow tie',
     kind: 'other',
     shapes: [
       solid('M50 80l-11 -5v10zM50 80l11 -5v10z', '#e11d48'),
@@ -49,7 +49,7 @@ export const ACCESSORIES: AccessoryArt[] = [
   },
   {
     id: 'sprout',
-    names: { en: 'Sprout', zh: '小豆芽' },
+    name: 'Sprout',
     kind: 'other',
     shapes: [
       line('M68 22l4 -8', '#16a34a'),

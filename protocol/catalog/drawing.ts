@@ -1,7 +1,5 @@
 /** How catalogue pictures are described: SVG paths in a 100 × 100 box, and keyframes. */
 
-export type Names = { en: string; zh: string };
-
 /** Filled, or else drawn as a line. */
 export type Shape = { d: string; color: string; filled: boolean };
 

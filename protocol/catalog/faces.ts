@@ -1,8 +1,8 @@
-/** The faces, as layers that move on their own. Chinese names are model-translated. */
-import { line, oval, solid, type Motion, type Names, type Shape } from './drawing';
+/** The faces, as layers that move on their own. */
+import { line, oval, solid, type Motion, type Shape } from './drawing';
 
 export type FaceLayer = { shapes: Shape[]; motion?: Motion };
-export type FaceArt = { id: string; names: Names; layers: FaceLayer[] };
+export type FaceArt = { id: string; name: string; layers: FaceLayer[] };
 
 const CYAN = '#67e8f9';
 const PINK = '#fb7faf';
@@ -48,58 +48,54 @@ const wobble = line('M35 69q5 -6 10 0t10 0t10 0', CYAN);
 
 const layer = (motion: Motion, ...shapes: Shape[]): FaceLayer => ({ shapes, motion });
 const still = (...shapes: Shape[]): FaceLayer => ({ shapes });
-const face = (id: string, en: string, zh: string, ...layers: FaceLayer[]): FaceArt => ({
+const face = (id: string, name: string, ...layers: FaceLayer[]): FaceArt => ({
   id,
-  names: { en, zh },
+  name,
   layers,
 });
 
-export const DEFAULT_FACE = face(
-  'happy',
-  'Happy',
-  '开心',
-  layer(blink, ...pair(pill)),
-  still(smile),
-);
+export const DEFAULT_FACE = face('happy', 'Happy', layer(blink, ...pair(pill)), still(smile));
 
 // prettier-ignore
 export const FACES: FaceArt[] = [
   DEFAULT_FACE,
-  face('joyful', 'Joyful', '欢乐', layer(bob, ...pair(arch), grin)),
-  face('wink', 'Wink', '眨眼', layer(tilt, ...pair(pill, arch), smirk)),
-  face('love', 'In love', '心动', layer(pulse, ...pair(heart)), still(line(smile.d, PINK))),
-  face('starry', 'Starry', '星星眼', layer(pulse, ...pair(star)), still(solid(grin.d, GOLD))),
-  face('cool', 'Cool', '酷', layer(tilt, solid('M16 36h68v5l-4 2q-2 12 -14 12t-14 -12h-4q-2 12 -14 12t-14 -12l-4 -2z', BLUE), smirk)),
-  face('curious', 'Curious', '好奇', layer(glance, ...pair(dot, ring)), still(flat)),
-  face('surprised', 'Surprised', '惊讶', layer(pulse, ...pair(ring), gasp)),
-  face('sleepy', 'Sleepy', '困倦', layer(breathe, ...pair(shut), solid(oval(50, 69, 4), CYAN)), layer(rise, line('M61 19h10l-10 11h10', BLUE))),
-  face('calm', 'Calm', '平静', layer(breathe, ...pair(shut), smile)),
-  face('laughing', 'Laughing', '大笑', layer({ ms: 420, y: [0, -3, 0] }, ...squeezed, grin)),
-  face('shy', 'Shy', '害羞', layer(glance, ...pair(dot)), still(...cheeks, line('M45 65q5 5 10 0', CYAN))),
-  face('cheeky', 'Cheeky', '调皮', still(...pair(arch, pill), line('M37 63h26', CYAN)), layer(shiver, solid('M47 66h13v5a6.5 6.5 0 0 1 -13 0z', PINK))),
-  face('thinking', 'Thinking', '思考', still(...pair(dash, pill), line('M44 70l13 -4', CYAN)), layer(rise, solid(oval(41, 22, 2.6) + oval(50, 22, 2.6) + oval(59, 22, 2.6), BLUE))),
-  face('singing', 'Singing', '歌唱', layer(tilt, ...pair(arch), gasp), layer(rise, solid(`${oval(73, 71, 4)}M74.5 71v-15l9 3v4l-6.5 -2v10z`, GOLD))),
-  face('sad', 'Sad', '难过', layer(breathe, line('M26 47l14 -6M74 47l-14 -6', CYAN), frown)),
-  face('crying', 'Crying', '哭泣', still(...pair(dash), frown), layer(drip, solid('M29 51q9 13 0 13t0 -13zM71 51q9 13 0 13t0 -13z', BLUE))),
-  face('grumpy', 'Grumpy', '生气', layer(shiver, solid('M24 36l20 9a10.5 10.5 0 0 1 -20 -9zM76 36l-20 9a10.5 10.5 0 0 0 20 -9z', RED), line(frown.d, RED))),
-  face('dizzy', 'Dizzy', '头晕', layer(tilt, ...pair(cross), line(wobble.d, GREEN))),
-  face('nervous', 'Nervous', '紧张', layer(shiver, ...pair(dot), wobble), layer(drip, solid('M77 24q9 13 0 13t0 -13z', BLUE))),
-  face('bored', 'Bored', '无聊', layer(glance, ...pair(lidded)), still(flat)),
-  face('kitty', 'Kitty', '猫咪', layer(blink, ...pair(pill)), still(line('M38 63q6 8 12 0q6 8 12 0', CYAN), line('M14 57l9 2M17 68l8 -2M86 57l-9 2M83 68l-8 -2', PINK))),
-  face('kiss', 'Kiss', '亲亲', still(...pair(shut), line('M46 60q11 3 1 7q10 4 -1 7', PINK)), layer(rise, solid('M72 75c-13 -9 -5 -17 0 -10c5 -7 13 1 0 10z', PINK))),
-  face('retro', 'Retro', '像素', layer(blink, ...pair(block)), still(solid('M32 61h6v6h24v-6h6v12h-36z', GREEN))),
+  face('joyful', 'Joyful', layer(bob, ...pair(arch), grin)),
+  face('wink', 'Wink', layer(tilt, ...pair(pill, arch), smirk)),
+  face('love', 'In love', layer(pulse, ...pair(heart)), still(line(smile.d, PINK))),
+  face('starry', 'Starry', layer(pulse, ...pair(star)), still(solid(grin.d, GOLD))),
+  face('cool', 'Cool', layer(tilt, solid('M16 36h68v5l-4 2q-2 12 -14 12t-14 -12h-4q-2 12 -14 12t-14 -12l-4 -2z', BLUE), smirk)),
+  face('curious', 'Curious', layer(glance, ...pair(dot, ring)), still(flat)),
+  face('surprised', 'Surprised', layer(pulse, ...pair(ring), gasp)),
+  face('sleepy', 'Sleepy', layer(breathe, ...pair(shut), solid(oval(50, 69, 4), CYAN)), layer(rise, line('M61 19h10l-10 11h10', BLUE))),
+  face('calm', 'Calm', layer(breathe, ...pair(shut), smile)),
+  face('laughing', 'Laughing', layer({ ms: 420, y: [0, -3, 0] }, ...squeezed, grin)),
+  face('shy', 'Shy', layer(glance, ...pair(dot)), still(...cheeks, line('M45 65q5 5 10 0', CYAN))),
+  face('cheeky', 'Cheeky', still(...pair(arch, pill), line('M37 63h26', CYAN)), layer(shiver, solid('M47 66h13v5a6.5 6.5 0 0 1 -13 0z', PINK))),
+  face('thinking', 'Thinking', still(...pair(dash, pill), line('M44 70l13 -4', CYAN)), layer(rise, solid(oval(41, 22, 2.6) + oval(50, 22, 2.6) + oval(59, 22, 2.6), BLUE))),
+  face('singing', 'Singing', layer(tilt, ...pair(arch), gasp), layer(rise, solid(`${oval(73, 71, 4)}M74.5 71v-15l9 3v4l-6.5 -2v10z`, GOLD))),
+  face('sad', 'Sad', layer(breathe, line('M26 47l14 -6M74 47l-14 -6', CYAN), frown)),
+  face('crying', 'Crying', still(...pair(dash), frown), layer(drip, solid('M29 51q9 13 0 13t0 -13zM71 51q9 13 0 13t0 -13z', BLUE))),
+  face('grumpy', 'Grumpy', layer(shiver, solid('M24 36l20 9a10.5 10.5 0 0 1 -20 -9zM76 36l-20 9a10.5 10.5 0 0 0 20 -9z', RED), line(frown.d, RED))),
+  face('dizzy', 'Dizzy', layer(tilt, ...pair(cross), line(wobble.d, GREEN))),
+  face('nervous', 'Nervous', layer(shiver, ...pair(dot), wobble), layer(drip, solid('M77 24q9 13 0 13t0 -13z', BLUE))),
+  face('bored', 'Bored', layer(glance, ...pair(lidded)), still(flat)),
+  face('kitty', 'Kitty', layer(blink, ...pair(pill)), still(line('M38 63q6 8 12 0q6 8 12 0', CYAN), line('M14 57l9 2M17 68l8 -2M86 57l-9 2M83 68l-8 -2', PINK))),
+  face('kiss', 'Kiss', still(...pair(shut), line('M46 60q11 3 1 7q10 4 -1 7', PINK)), layer(rise, solid('M72 75c-13 -9 -5 -17 0 -10c5 -7 13 1 0 10z', PINK))),
+  face('retro', 'Retro', layer(blink, ...pair(block)), still(solid('M32 61h6v6h24v-6h6v12h-36z', GREEN))),
 ];
 
 /** Shown on the robot while its mute key is down; it cannot be chosen. */
 export const MUTED_FACE = face(
   'muted',
   'Microphone off',
-  '麦克风已关闭',
   still(
     solid('M42 33a8 8 0 0 1 16 0v14a8 8 0 0 1 -16 0z', RED),
     line('M34 48a16 16 0 0 0 32 0M50 65v9M30 26l40 46', RED),
   ),
 );
+
+/** Stands for a face that the app has no drawing of. */
+export const BLANK_FACE = face('blank', 'Unknown');
 
 export const faceById = (id: string | undefined): FaceArt =>
   FACES.find(art => art.id === id) ?? DEFAULT_FACE;

@@ -11,7 +11,7 @@ export async function listAccessories(db: Db, ownedByUserId: string): Promise<Ac
     .where('ownedByUserId', '=', ownedByUserId)
     .execute();
   return ACCESSORIES.filter(art => owned.some(({ id }) => id === art.id)).map(
-    ({ id, names, kind }) => ({ id, name: names.en, kind, ownedByUserId }),
+    ({ id, name, kind }) => ({ id, name, kind, ownedByUserId }),
   );
 }
 

@@ -1,56 +1,63 @@
 /** What the phone remembers of one account, so that the app opens with no network. */
 import * as v from 'valibot';
-import { Id } from '../../protocol/fields';
+import { Id, listOf } from '../../protocol/fields';
 import { Accessory, Device } from '../../protocol/records';
-import { readStored, removeStored, writeStored } from '../platform/storage';
-import { RobotCache } from '../robot/RobotSession';
+import type { PhoneStorage } from '../platform/storage';
+import { RobotCache } from '../robot/robotCache';
 
-const Belongings = v.object({ devices: v.array(Device), accessories: v.array(Accessory) });
-export type Belongings = v.InferOutput<typeof Belongings>;
+const AccountData = v.object({ devices: listOf(Device), accessories: listOf(Accessory) });
+export type AccountData = v.InferOutput<typeof AccountData>;
 
-export type Cached = {
-  belongings: Belongings | null;
+export type CachedAccount = {
+  data: AccountData | null;
   activeDeviceId: string | null;
   robots: Map<string, RobotCache | null>;
 };
 
 const ROOT = 'account/';
+const DATA_KEY = 'belongings';
+const ACTIVE_KEY = 'active-device';
+const robotKey = (deviceId: string): string => `robot/${deviceId}`;
 
 export class AccountCache {
   private readonly prefix: string;
   private closed = false;
 
-  constructor(userId: string) {
+  constructor(
+    private readonly storage: PhoneStorage,
+    userId: string,
+  ) {
     this.prefix = `${ROOT}${userId}/`;
   }
 
-  async read(): Promise<Cached> {
-    const [belongings, activeDeviceId] = await Promise.all([
-      readStored(`${this.prefix}belongings`, Belongings),
-      readStored(`${this.prefix}active-device`, Id),
+  async read(): Promise<CachedAccount> {
+    const { storage, prefix } = this;
+    const [data, activeDeviceId] = await Promise.all([
+      storage.read(prefix + DATA_KEY, AccountData),
+      storage.read(prefix + ACTIVE_KEY, Id),
     ]);
     const robots = await Promise.all(
-      (belongings?.devices ?? []).map(
-        async ({ id }) => [id, await readStored(this.robotKey(id), RobotCache)] as const,
+      (data?.devices ?? []).map(
+        async ({ id }) => [id, await storage.read(prefix + robotKey(id), RobotCache)] as const,
       ),
     );
-    return { belongings, activeDeviceId, robots: new Map(robots) };
+    return { data, activeDeviceId, robots: new Map(robots) };
   }
 
-  writeBelongings(belongings: Belongings): void {
-    this.write(`${this.prefix}belongings`, belongings);
+  writeData(data: AccountData | null): void {
+    this.write(DATA_KEY, data);
   }
 
-  writeActive(deviceId: string): void {
-    this.write(`${this.prefix}active-device`, deviceId);
+  writeActiveDevice(deviceId: string): void {
+    this.write(ACTIVE_KEY, deviceId);
   }
 
   writeRobot(deviceId: string, cache: RobotCache): void {
-    this.write(this.robotKey(deviceId), cache);
+    this.write(robotKey(deviceId), cache);
   }
 
   removeRobot(deviceId: string): void {
-    removeStored(key => key === this.robotKey(deviceId));
+    this.storage.remove(key => key === this.prefix + robotKey(deviceId));
   }
 
   /** Ignores every later write, so that nothing comes back after a sign-out. */
@@ -59,21 +66,17 @@ export class AccountCache {
   }
 
   erase(): Promise<void> {
-    return removeStored(key => key.startsWith(this.prefix));
+    return this.storage.remove(key => key.startsWith(this.prefix));
   }
 
   /** An account whose session expired stays cached until another signs in. */
   eraseOtherAccounts(): Promise<void> {
-    return removeStored(key => key.startsWith(ROOT) && !key.startsWith(this.prefix));
-  }
-
-  private robotKey(deviceId: string): string {
-    return `${this.prefix}robot/${deviceId}`;
+    return this.storage.remove(key => key.startsWith(ROOT) && !key.startsWith(this.prefix));
   }
 
   private write(key: string, value: unknown): void {
     if (!this.closed) {
-      writeStored(key, value);
+      this.storage.write(this.prefix + key, value);
     }
   }
 }

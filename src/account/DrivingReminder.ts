@@ -2,14 +2,14 @@
 import * as v from 'valibot';
 import { randomHex } from '../../protocol/keys';
 import { readStored, writeStored } from '../platform/storage';
-import { Cell } from '../utils/Cell';
+import { Observable } from '../utils/Observable';
 
 const KEY = 'driving-banner';
 const Dismissal = v.object({ launch: v.string(), lastUsedAt: v.number() });
 const AWAY_MS = 30 * 60_000;
 
 export class DrivingReminder {
-  readonly shown = new Cell(true);
+  readonly shown = new Observable(true);
   private readonly launch = randomHex(8);
 
   dismiss(): void {
@@ -17,8 +17,8 @@ export class DrivingReminder {
     writeStored(KEY, { launch: this.launch, lastUsedAt: Date.now() });
   }
 
-  async moved(inFront: boolean): Promise<void> {
-    if (inFront) {
+  async handleForegroundChange(inForeground: boolean): Promise<void> {
+    if (inForeground) {
       const dismissal = await readStored(KEY, Dismissal);
       this.shown.set(
         dismissal?.launch !== this.launch || Date.now() - dismissal.lastUsedAt >= AWAY_MS,

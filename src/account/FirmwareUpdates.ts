@@ -1,48 +1,106 @@
 /** Starts firmware jobs, follows them, and announces how each ends. */
-import { every, systemClock, type Cancel } from '../../protocol/clock';
-import { isRunning, type Device, type FirmwareJob } from '../../protocol/records';
-import type { Client } from '../api/client';
+import { every, type Cancel, type Clock } from '../../protocol/clock';
+import { isRunning, type FirmwareJob } from '../../protocol/records';
+import type { BackendConnection } from '../api/BackendConnection';
 import { getFirmwareJob, postFirmwareJob } from '../api/routes';
+import type { RobotSession } from '../robot/RobotSession';
+import { subscribeAll } from '../utils/Observable';
 import { ignore } from '../utils/problem';
-import type { Roster } from './Roster';
+import type { ActionRunner } from './actions/ActionRunner';
+import { actionKey } from './actions/types';
+import type { DeviceList } from './DeviceList';
+import type { RobotSessions } from './RobotSessions';
+import type { Toasts } from './Toasts';
 
-// Progress is pushed. Asking as well covers a network that lets requests through but no socket.
-const ASK_MS = 5000;
+export type UpdateNews = { deviceId: string; name: string; news: 'updateDone' | 'updateFailed' };
 
-const runningJobs = (devices: Device[]): FirmwareJob[] =>
-  devices.flatMap(({ firmwareJob }) =>
-    firmwareJob && isRunning(firmwareJob) ? [firmwareJob] : [],
-  );
+type Ports = {
+  clock: Clock;
+  backend: BackendConnection;
+  deviceList: DeviceList;
+  sessions: RobotSessions;
+  actions: ActionRunner;
+  toasts: Toasts;
+  notify: (update: UpdateNews) => void;
+};
+
+// Progress is pushed. Polling as well covers a network that lets requests through but no socket.
+const POLL_MS = 5000;
+
+const resultKey = (deviceId: string): string => `update-result/${deviceId}`;
 
 export class FirmwareUpdates {
   readonly stop: Cancel;
-  private running: FirmwareJob[];
+  private readonly followed = new WeakSet<RobotSession>();
 
-  constructor(
-    private readonly call: Client,
-    private readonly roster: Roster,
-    announce: (device: Device, succeeded: boolean) => void,
-  ) {
-    // The cache counts too, so a job that ended while the app was closed is announced on opening.
-    this.running = runningJobs(roster.devices);
-    roster.belongings.watch(() => {
-      const watched = this.running;
-      this.running = runningJobs(roster.devices);
-      for (const device of roster.devices) {
-        const job = device.firmwareJob;
-        if (job && !isRunning(job) && watched.some(({ id }) => id === job.id)) {
-          announce(device, job.state === 'done');
-        }
-      }
-    });
-    this.stop = every(systemClock, ASK_MS, () =>
-      this.running.forEach(({ id }) =>
-        getFirmwareJob(call, id).then(job => roster.putJob(job), ignore),
-      ),
-    );
+  constructor(private readonly ports: Ports) {
+    const followAll = (): void => ports.sessions.all.value.forEach(robot => this.follow(robot));
+    followAll();
+    ports.sessions.all.subscribe(followAll);
+    this.stop = every(ports.clock, POLL_MS, () => this.poll());
   }
 
-  async start(deviceId: string): Promise<void> {
-    this.roster.putJob(await postFirmwareJob(this.call, deviceId));
+  start({ id, device }: RobotSession): void {
+    const { actions, backend, deviceList, toasts } = this.ports;
+    const earlierJobId = device.value.firmwareJob?.id;
+    // The last try's failure would read as this one's.
+    toasts.dismiss(resultKey(id));
+    actions.run({
+      key: actionKey('update', id),
+      label: { name: 'update', robotName: device.value.name },
+      route: 'backend',
+      // The job's progress shows on Device, and its result is announced.
+      announce: ignore,
+      perform: async () => deviceList.putJob(await postFirmwareJob(backend.call, id)),
+      isDone: () => (deviceList.find(id)?.firmwareJob?.id ?? earlierJobId) !== earlierJobId,
+    });
+  }
+
+  private follow(robot: RobotSession): void {
+    if (this.followed.has(robot)) {
+      return;
+    }
+    this.followed.add(robot);
+    // The cache counts too, so a job that ended while the app was closed is announced on opening.
+    let before = robot.device.value.firmwareJob;
+    subscribeAll([robot.device, robot.status.latest], () => {
+      const job = robot.device.value.firmwareJob;
+      const earlier = before;
+      before = job;
+      const version = robot.status.latest.value?.status.firmwareVersion;
+      if (job && job.state !== 'done' && !!version && version === job.targetVersion) {
+        this.markDone(job);
+      } else if (job && (job.id !== earlier?.id || job.state !== earlier.state)) {
+        this.announce(robot, job);
+      }
+    });
+  }
+
+  /** The robot's own word settles it, even if only Bluetooth has carried that word. */
+  private async markDone(job: FirmwareJob): Promise<void> {
+    // The device list may be in the middle of publishing this job.
+    await Promise.resolve();
+    this.ports.deviceList.putJob({ ...job, state: 'done', progressPct: 100, error: undefined });
+  }
+
+  private announce({ id, device }: RobotSession, { state }: FirmwareJob): void {
+    const { toasts, notify } = this.ports;
+    const { name } = device.value;
+    if (state === 'done' || state === 'failed') {
+      const news = state === 'done' ? 'updateDone' : 'updateFailed';
+      toasts.showNews(resultKey(id), name, news);
+      notify({ deviceId: id, name, news });
+    } else {
+      toasts.dismiss(resultKey(id));
+    }
+  }
+
+  private poll(): void {
+    const { backend, deviceList } = this.ports;
+    for (const { firmwareJob } of deviceList.devices) {
+      if (firmwareJob && isRunning(firmwareJob)) {
+        getFirmwareJob(backend.call, firmwareJob.id).then(job => deviceList.putJob(job), ignore);
+      }
+    }
   }
 }

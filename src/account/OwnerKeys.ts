@@ -1,36 +1,56 @@
 /** The keys that open the account's robots over Bluetooth, fetched ahead of being needed. */
-import type { Client } from '../api/client';
+import type { BackendConnection } from '../api/BackendConnection';
 import { getOwnerKey } from '../api/routes';
-import { writeSecrets, type Secrets } from '../platform/keychain';
-import { dataCell, type Cell } from '../utils/Cell';
+import { observableData, type Observable } from '../utils/Observable';
 import { ignore } from '../utils/problem';
+import type { DeviceList } from './DeviceList';
 
 export class OwnerKeys {
-  readonly byDevice: Cell<Secrets['ownerKeys']>;
+  readonly byDevice: Observable<Record<string, string>>;
+  /** The devices whose key could not be fetched so far. */
+  readonly failed = observableData<string[]>([]);
   private readonly fetching = new Set<string>();
 
   constructor(
-    private readonly call: Client,
-    secrets: Secrets,
+    private readonly backend: BackendConnection,
+    private readonly deviceList: DeviceList,
+    stored: Record<string, string>,
   ) {
-    this.byDevice = dataCell(secrets.ownerKeys);
-    this.byDevice.watch(ownerKeys => writeSecrets({ ...secrets, ownerKeys }));
+    this.byDevice = observableData(stored);
   }
 
-  /** Forgets the keys of other devices. One that cannot be fetched is tried at the next call. */
-  match(deviceIds: string[]): void {
-    this.byDevice.set(
-      Object.fromEntries(
-        Object.entries(this.byDevice.value).filter(([id]) => deviceIds.includes(id)),
-      ),
-    );
-    for (const id of deviceIds.filter(
-      wanted => !this.byDevice.value[wanted] && !this.fetching.has(wanted),
-    )) {
-      this.fetching.add(id);
-      getOwnerKey(this.call, id)
-        .then(({ key }) => this.byDevice.update({ [id]: key }), ignore)
-        .finally(() => this.fetching.delete(id));
+  start(): void {
+    this.deviceList.data.subscribe(() => this.matchList());
+    this.matchList();
+  }
+
+  private matchList(): void {
+    const { deviceList, byDevice } = this;
+    if (!deviceList.data.value) {
+      return;
     }
+    byDevice.set(
+      Object.fromEntries(Object.entries(byDevice.value).filter(([id]) => deviceList.find(id))),
+    );
+    for (const { id } of deviceList.devices) {
+      if (!byDevice.value[id] && !this.fetching.has(id)) {
+        this.fetchUntilKnown(id).catch(ignore);
+      }
+    }
+  }
+
+  private async fetchUntilKnown(id: string): Promise<void> {
+    this.fetching.add(id);
+    for (let failures = 0; this.deviceList.find(id); failures += 1) {
+      const reply = await getOwnerKey(this.backend.call, id).catch(ignore);
+      if (reply && this.deviceList.find(id)) {
+        this.byDevice.update({ [id]: reply.key });
+        break;
+      }
+      this.failed.set([...new Set([...this.failed.value, id])]);
+      await this.backend.waitToRetry(failures);
+    }
+    this.failed.set(this.failed.value.filter(other => other !== id));
+    this.fetching.delete(id);
   }
 }

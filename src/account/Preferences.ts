@@ -1,26 +1,29 @@
-/** Choices that belong to this phone, whoever is signed in. */
+/** Preferences kept on this phone. */
 import * as v from 'valibot';
 import { builtInServerUrl } from '../config';
 import { readStored, writeStored } from '../platform/storage';
-import { dataCell } from '../utils/Cell';
+import { observableData } from '../utils/Observable';
 
 const KEY = 'preferences';
-const Choices = v.object({ notifications: v.boolean(), developmentServer: v.optional(v.string()) });
-export type Choices = v.InferOutput<typeof Choices>;
+const PreferenceValues = v.object({
+  notifications: v.boolean(),
+  developmentServer: v.optional(v.string()),
+});
+export type PreferenceValues = v.InferOutput<typeof PreferenceValues>;
 
 export class Preferences {
-  readonly choices = dataCell<Choices>({ notifications: false });
+  readonly values = observableData<PreferenceValues>({ notifications: false });
 
   get serverUrl(): string {
-    return (__DEV__ && this.choices.value.developmentServer) || builtInServerUrl();
+    return (__DEV__ && this.values.value.developmentServer) || builtInServerUrl();
   }
 
   async load(): Promise<void> {
-    this.choices.set((await readStored(KEY, Choices)) ?? this.choices.value);
+    this.values.set((await readStored(KEY, PreferenceValues)) ?? this.values.value);
   }
 
-  choose(change: Partial<Choices>): void {
-    this.choices.update(change);
-    writeStored(KEY, this.choices.value);
+  update(change: Partial<PreferenceValues>): void {
+    this.values.update(change);
+    writeStored(KEY, this.values.value);
   }
 }

@@ -1,45 +1,51 @@
 /** Short messages for the owner. They belong to the account, so they outlive any screen. */
 import type { Settings } from '../../protocol/settings';
-import { Cell } from '../utils/Cell';
+import { Observable } from '../utils/Observable';
 import type { ProblemCode } from '../utils/problem';
+import type { ActionLabel, NamedAccessory } from './actions/types';
 
 export type News =
   | 'alreadyYours'
   | 'wifiChanged'
   | 'unbound'
   | 'unboundOutOfReach'
+  | 'unboundResetUnknown'
   | 'removed'
+  | 'takenOff'
   | 'updateDone'
   | 'updateFailed';
 
-export type Toast = { key: string; robotName: string } & (
-  | { kind: 'setting'; setting: keyof Settings; reason: ProblemCode; retry: () => void }
-  | { kind: 'action'; reason: ProblemCode }
-  | { kind: 'news'; news: News }
+/** A toast replaces the earlier one with the same key, and no other. */
+export type Toast = { key: string } & (
+  | {
+      kind: 'setting';
+      deviceId: string;
+      robotName: string;
+      setting: keyof Settings;
+      reason: ProblemCode;
+    }
+  | { kind: 'action'; label: ActionLabel; outcome: 'done' }
+  | { kind: 'action'; label: ActionLabel; outcome: 'failed' | 'unknown'; reason: ProblemCode }
+  | { kind: 'news'; news: News; robotName: string; accessory?: NamedAccessory }
 );
 
 export class Toasts {
-  /** Oldest first. The newest is the one on screen. */
-  readonly queue = new Cell<Toast[]>([]);
+  /** Oldest first. The newest is on screen, and the others follow it in turn. */
+  readonly queue = new Observable<Toast[]>([]);
 
   show(toast: Toast): void {
     this.queue.set([...this.queue.value.filter(({ key }) => key !== toast.key), toast]);
   }
 
-  /** There is one piece of news at a time: an older one would come back out of date. */
-  tell(robotName: string, news: News): void {
-    this.show({ key: 'news', kind: 'news', robotName, news });
-  }
-
-  withdrawNews(): void {
-    this.withdraw('news');
+  showNews(key: string, robotName: string, news: News): void {
+    this.show({ key, kind: 'news', robotName, news });
   }
 
   has(key: string): boolean {
     return this.queue.value.some(toast => toast.key === key);
   }
 
-  withdraw(key: string): void {
+  dismiss(key: string): void {
     if (this.has(key)) {
       this.queue.set(this.queue.value.filter(toast => toast.key !== key));
     }

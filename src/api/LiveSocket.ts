@@ -1,4 +1,4 @@
-/** The socket on which the backend pushes. Whether it is up is whether the phone has a network. */
+/** The socket on which the backend pushes events. It reconnects by itself. */
 import { backoffMs, type Cancel, type Clock } from '../../protocol/clock';
 import { parseJson } from '../../protocol/fields';
 import { HEARTBEAT_MS, REQUEST_MS } from '../../protocol/limits';
@@ -9,10 +9,10 @@ import {
   type LiveUpstream,
   type Peer,
 } from '../../protocol/sockets';
-import { Cell } from '../utils/Cell';
+import { Observable } from '../utils/Observable';
 import { recordTraffic } from '../utils/traffic';
 
-export type NetworkState = 'connecting' | 'up' | 'down';
+export type SocketState = 'connecting' | 'up' | 'down';
 
 export type LivePorts = {
   clock: Clock;
@@ -26,7 +26,7 @@ const PONG_MS = 5000;
 const MAX_PAUSE_MS = 4000;
 
 export class LiveSocket {
-  readonly network = new Cell<NetworkState>('connecting');
+  readonly state = new Observable<SocketState>('connecting');
   private peer?: Peer;
   private failures = 0;
   private awaitingPong = false;
@@ -35,23 +35,38 @@ export class LiveSocket {
 
   constructor(private readonly ports: LivePorts) {}
 
-  /** Starts afresh. Whatever the last socket said no longer counts as current. */
+  /** Opens a new socket. What the last one said is no longer current. */
   connect(): void {
     this.close();
-    if (this.network.value === 'up') {
-      this.network.set('connecting');
+    if (this.state.value === 'up') {
+      this.state.set('connecting');
     }
     const peer: Peer = this.ports.dial({
-      receive: json => this.peer === peer && this.receive(parseJson(LiveEvent, json)),
-      closed: code => this.peer === peer && this.lost(code),
+      receive: json => {
+        if (this.peer === peer) {
+          this.receive(parseJson(LiveEvent, json));
+        }
+      },
+      closed: code => {
+        if (this.peer === peer) {
+          this.handleClose(code);
+        }
+      },
     });
     this.peer = peer;
     this.ask({ type: 'auth', token: this.ports.token }, REQUEST_MS);
   }
 
+  /** For a change of network, after which earlier failures say nothing. */
+  reconnect(): void {
+    this.failures = 0;
+    this.state.set('connecting');
+    this.connect();
+  }
+
   /** Tests the socket now, since one that has died does not always say so. */
   probe(): void {
-    if (this.network.value === 'up' && !this.awaitingPong) {
+    if (this.state.value === 'up' && !this.awaitingPong) {
       this.ask({ type: 'ping' }, PONG_MS);
     }
   }
@@ -65,7 +80,7 @@ export class LiveSocket {
 
   private ask(message: LiveUpstream, withinMs: number): void {
     this.awaitingPong = true;
-    this.countDown(withinMs, () => this.lost());
+    this.setTimer(withinMs, () => this.handleClose());
     this.peer?.send(JSON.stringify(message));
   }
 
@@ -77,24 +92,25 @@ export class LiveSocket {
     if (event.type === 'ready' || event.type === 'pong') {
       this.failures = 0;
       this.awaitingPong = false;
-      this.countDown(HEARTBEAT_MS, () => this.probe());
+      this.setTimer(HEARTBEAT_MS, () => this.probe());
     }
     this.ports.onEvent(event);
     if (event.type === 'ready') {
-      this.network.set('up');
+      this.state.set('up');
     }
   }
 
-  private lost(code?: number): void {
+  private handleClose(code?: number): void {
     this.close();
     if (code === CLOSE_UNAUTHORIZED) {
-      return this.ports.onUnauthorized();
+      this.ports.onUnauthorized();
+      return;
     }
-    this.countDown(backoffMs(this.failures++, MAX_PAUSE_MS), () => this.connect());
-    this.network.set('down');
+    this.setTimer(backoffMs(this.failures++, MAX_PAUSE_MS), () => this.connect());
+    this.state.set('down');
   }
 
-  private countDown(ms: number, then: () => void): void {
+  private setTimer(ms: number, then: () => void): void {
     this.cancelTimer?.();
     this.cancelTimer = this.ports.clock.after(ms, then);
   }

@@ -1,11 +1,18 @@
 /** Makes one call to the backend, and turns every way it can fail into a `Problem`. */
-import axios, { type Method } from 'axios';
 import * as v from 'valibot';
-import { systemClock } from '../../protocol/clock';
+import type { Clock } from '../../protocol/clock';
 import { REQUEST_MS } from '../../protocol/limits';
-import { knownCode, Problem } from '../utils/problem';
+import type { Observable } from '../utils/Observable';
+import { ignore, knownCode, Problem, type ProblemCode } from '../utils/problem';
 import { recordTraffic } from '../utils/traffic';
-import { stopIfAborted } from '../utils/waiting';
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+export type HttpRequest = { method: Method; path: string; body?: object; signal: AbortSignal };
+export type HttpResponse = { status: number; data?: { code?: unknown } };
+
+/** Rejects if no reply comes, or once the signal is aborted. */
+export type Transport = (request: HttpRequest) => Promise<HttpResponse>;
 
 export type Client = <S extends v.GenericSchema>(
   method: Method,
@@ -14,49 +21,46 @@ export type Client = <S extends v.GenericSchema>(
   body?: object,
 ) => Promise<v.InferOutput<S>>;
 
-export type SignedIn = {
-  token: string;
-  /** Aborted when the sign-in ends, after which no reply is passed on. */
-  signal: AbortSignal;
-  onProblem: (problem: Problem) => void;
+export type ClientPorts = { transport: Transport; clock: Clock; hasNetwork: Observable<boolean> };
+
+const BY_STATUS: Record<number, ProblemCode> = {
+  401: 'unauthorized',
+  429: 'rate_limited',
+  502: 'unreachable',
+  503: 'unreachable',
+  504: 'unreachable',
 };
 
-export function createClient(baseURL: string, signedIn?: SignedIn): Client {
-  const http = axios.create({
-    baseURL,
-    headers: signedIn && { Authorization: `Bearer ${signedIn.token}` },
-    validateStatus: null,
-  });
+function problemOf({ status, data }: HttpResponse): Problem {
+  if (data?.code === 'robot_timeout') {
+    return new Problem('no_answer', true);
+  }
+  const code = knownCode(data?.code, BY_STATUS[status] ?? 'server_error');
+  // A proxy may have passed the request on, and a success that cannot be read may be a real one.
+  return new Problem(code, code === 'unreachable' || status < 300);
+}
 
-  const fail = (problem: Problem): never => {
-    signedIn?.onProblem(problem);
-    throw problem;
-  };
-
-  return async (method, url, reply, data) => {
+export function createClient({ transport, clock, hasNetwork }: ClientPorts): Client {
+  return async (method, path, reply, body) => {
+    const hadNetwork = hasNetwork.value;
     // axios's own timeout looks like a network failure on Android.
     const limit = new AbortController();
-    const cancelLimit = systemClock.after(REQUEST_MS, () => limit.abort());
-    // With no body axios would still name a form as its type, which the backend refuses.
-    const headers = { 'Content-Type': data ? 'application/json' : false };
-    recordTraffic(`→ ${method} ${url}`, data);
-    const response = await http
-      .request({ method, url, data, headers, signal: limit.signal })
-      .catch(() => null);
+    const cancelLimit = clock.after(REQUEST_MS, () => limit.abort());
+    recordTraffic(`→ ${method} ${path}`, body);
+    const response = await transport({ method, path, body, signal: limit.signal }).catch(ignore);
     cancelLimit();
-    recordTraffic(`← ${response?.status ?? '✕'} ${url}`, response?.data);
-    if (signedIn) {
-      stopIfAborted(signedIn.signal);
-    }
+    recordTraffic(`← ${response?.status ?? '✕'} ${path}`, response?.data);
 
+    if (!response && !hasNetwork.value) {
+      throw new Problem('no_network', hadNetwork || limit.signal.aborted);
+    }
     if (!response) {
-      return fail(new Problem(limit.signal.aborted ? 'timeout' : 'no_network'));
+      throw new Problem(limit.signal.aborted ? 'timeout' : 'unreachable', true);
     }
     const parsed = response.status < 300 ? v.safeParse(reply, response.data) : undefined;
-    if (parsed?.success) {
-      return parsed.output;
+    if (!parsed?.success) {
+      throw problemOf(response);
     }
-    const otherwise = response.status === 401 ? 'unauthorized' : 'server_error';
-    return fail(new Problem(knownCode(response.data?.code, otherwise)));
+    return parsed.output;
   };
 }

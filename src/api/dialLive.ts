@@ -5,13 +5,29 @@ export const dialLive =
   events => {
     const socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + LIVE_SOCKET_PATH);
     // React Native throws on a send before the socket opens.
-    const early: string[] = [];
-    socket.onopen = () => early.splice(0).forEach(json => socket.send(json));
+    const unsent: string[] = [];
+    let abandoned = false;
+    socket.onopen = () => {
+      if (abandoned) {
+        // Android ignores a close while the socket is still connecting.
+        socket.close();
+      } else {
+        unsent.splice(0).forEach(json => socket.send(json));
+      }
+    };
     socket.onmessage = event => events.receive(String(event.data));
     socket.onclose = event => events.closed(event.code);
     return {
-      send: json =>
-        socket.readyState === WebSocket.CONNECTING ? early.push(json) : socket.send(json),
-      close: () => socket.close(),
+      send: json => {
+        if (socket.readyState === WebSocket.CONNECTING) {
+          unsent.push(json);
+        } else {
+          socket.send(json);
+        }
+      },
+      close: () => {
+        abandoned = true;
+        socket.close();
+      },
     };
   };

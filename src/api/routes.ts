@@ -1,6 +1,7 @@
 /** One typed function for each route that the app calls. */
 import * as v from 'valibot';
 import { Ack, type Command } from '../../protocol/commands';
+import { listOf } from '../../protocol/fields';
 import {
   KeyReply,
   PairingReply,
@@ -10,15 +11,18 @@ import {
   type BindBody,
   type DeviceEdit,
   type PairingBody,
+  type RobotInfoBody,
   type SignInBody,
   type SupportBody,
 } from '../../protocol/http';
-import { Accessory, Device, FirmwareJob } from '../../protocol/records';
-import { Snapshot } from '../../protocol/settings';
+import { Accessory, CatalogItem, Device, FirmwareJob } from '../../protocol/records';
+import type { Snapshot } from '../../protocol/settings';
 import type { Client } from './client';
 
 const Nothing = v.unknown();
-const Accessories = v.array(Accessory);
+const Accessories = listOf(Accessory);
+
+export const getHealth = (call: Client): Promise<unknown> => call('GET', '/health', Nothing);
 
 export const getProvider = (call: Client): Promise<Provider> => call('GET', '/provider', Provider);
 
@@ -27,6 +31,9 @@ export const postSession = (call: Client, body: SignInBody): Promise<SignInReply
 
 export const deleteSession = (call: Client): Promise<unknown> =>
   call('DELETE', '/session', Nothing);
+
+export const deleteAccount = (call: Client): Promise<unknown> =>
+  call('DELETE', '/account', Nothing);
 
 export const postSupport = (call: Client, body: SupportBody): Promise<unknown> =>
   call('POST', '/support', Nothing, body);
@@ -49,11 +56,17 @@ export const deleteDevice = (call: Client, id: string): Promise<{ robotReset: bo
 export const getOwnerKey = (call: Client, id: string): Promise<{ key: string }> =>
   call('GET', `/devices/${id}/key`, KeyReply);
 
-export const putSnapshot = (call: Client, id: string, snapshot: Snapshot): Promise<Snapshot> =>
-  call('PUT', `/devices/${id}/settings`, Snapshot, snapshot);
+export const putSnapshot = (call: Client, id: string, snapshot: Snapshot): Promise<unknown> =>
+  call('PUT', `/devices/${id}/settings`, Nothing, snapshot);
+
+export const putRobotInfo = (call: Client, id: string, info: RobotInfoBody): Promise<unknown> =>
+  call('PUT', `/devices/${id}/robot-info`, Nothing, info);
 
 export const postCommand = (call: Client, id: string, command: Command): Promise<Ack> =>
   call('POST', `/devices/${id}/commands`, Ack, command);
+
+export const getCatalog = (call: Client): Promise<CatalogItem[]> =>
+  call('GET', '/catalog', listOf(CatalogItem));
 
 export const getAccessories = (call: Client): Promise<Accessory[]> =>
   call('GET', '/accessories', Accessories);

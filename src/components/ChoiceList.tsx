@@ -13,7 +13,9 @@ import { TextField } from './TextField';
 export const MAX_SHORT_LIST = 6;
 const ROWS_IN_FIRST_FRAME = 12;
 
-type Props = Omit<RadioGroupProps, 'value'> & {
+type Props = Omit<RadioGroupProps, 'value' | 'choices'> & {
+  /** Null until the robot's list has arrived. */
+  choices: Choice[] | null;
   /** Null is a value that the app does not understand. */
   value: string | null | undefined;
   /** Names a current value that is not among the choices. */
@@ -61,7 +63,7 @@ function SearchableRows({
   );
 }
 
-function LongList({ label, choices, value, ...row }: Props): ReactElement {
+function LongList({ label, choices, value, ...row }: RadioGroupProps): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const [choiceCount, setChoiceCount] = useState(0);
@@ -97,11 +99,13 @@ function LongList({ label, choices, value, ...row }: Props): ReactElement {
 
 export function ChoiceList({ valueLabel, ...props }: Props): ReactElement {
   const { t } = useTranslation();
-  const { id, value, choices: offered } = props;
+  const { id, value } = props;
+  const offered = props.choices ?? [];
+  const hint = t(props.choices ? 'choices.notOffered' : 'choices.noList');
   const isOffered = (wanted: string): boolean => offered.some(choice => choice.value === wanted);
   const choices: Choice[] =
     value && !isOffered(value)
-      ? [{ value, label: valueLabel ?? value, hint: t('choices.notOffered') }, ...offered]
+      ? [{ value, label: valueLabel ?? value, hint }, ...offered]
       : offered;
   const onChange = (chosen: string): void => {
     if (isOffered(chosen)) {

@@ -9,13 +9,15 @@ import { TapBlocker } from './DoubleTapGuard';
 type Props = {
   title: string;
   description: string;
-  onCancel: () => void;
+  /** False once closing would no longer stop anything. The button then says Close. */
+  canCancel?: boolean;
+  onClose: () => void;
   children: ReactNode;
   testID: string;
 };
 
 /** A question over the page. It is open for as long as it is rendered. */
-export function Dialog({ onCancel, children, ...card }: Props): ReactElement {
+export function Dialog({ canCancel = true, onClose, children, ...card }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -24,16 +26,16 @@ export function Dialog({ onCancel, children, ...card }: Props): ReactElement {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={card.title}
-      onRequestClose={onCancel}
+      onRequestClose={onClose}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.middle}>
         <Card {...card}>
           {children}
           <Button
             kind="secondary"
-            label={t('common.cancel')}
-            onPress={onCancel}
-            testID="dialog-cancel"
+            label={t(canCancel ? 'common.cancel' : 'common.close')}
+            onPress={onClose}
+            testID={canCancel ? 'dialog-cancel' : 'dialog-close'}
           />
         </Card>
       </ScrollView>

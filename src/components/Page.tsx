@@ -4,7 +4,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAccountIfAny } from '../state/account';
 import { GUTTER } from '../theme/palette';
 import { paletteStyles } from '../theme/usePalette';
 import { AppText } from './AppText';
@@ -42,7 +41,6 @@ export function Page({
   const styles = usePageStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const account = useAccountIfAny();
   const focused = useIsFocused();
   const padding = { paddingTop: insets.top, paddingBottom: place === 'tab' ? 0 : insets.bottom };
   return (
@@ -82,7 +80,7 @@ export function Page({
             focused && (
               <>
                 {banners}
-                {account && <ToastBar toasts={account.toasts} />}
+                <ToastBar />
               </>
             )
           }

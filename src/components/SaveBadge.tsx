@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { SaveState } from '../robot/settings/SettingsSync';
+import type { SaveState } from '../state/settings';
 import { CONTROL_RADIUS, TOUCH_SIZE } from '../theme/palette';
 import { paletteStyles } from '../theme/usePalette';
 import { AppText, type Tone } from './AppText';

@@ -3,9 +3,9 @@ import type { TFunction } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { systemClock } from '../../protocol/clock';
-import type { Toast, Toasts } from '../account/Toasts';
-import { useCompanion } from '../context/CompanionContext';
-import { useCell } from '../state/useCell';
+import { useIsInForeground } from '../state/phone';
+import { useRetrySetting } from '../state/settings';
+import { useDismissToast, useToasts, type Toast } from '../state/toasts';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { useIsNarrow } from './useIsNarrow';
@@ -16,58 +16,82 @@ const SHOWN_MS = 12_000;
 const announced = new WeakSet<Toast>();
 
 function toastMessage(toast: Toast, t: TFunction): string {
-  const name = toast.robotName;
   if (toast.kind === 'news') {
-    return t(`toast.${toast.news}`, { name });
+    return t(`toast.${toast.news}`, { name: toast.robotName, item: toast.accessory?.name });
+  }
+  if (toast.kind === 'setting') {
+    const setting = t(`setting.${toast.setting}`);
+    const reason = t(`problem.${toast.reason}`);
+    return t('toast.setting', { name: toast.robotName, reason, setting });
+  }
+  const { name, robotName, accessory } = toast.label;
+  const action =
+    name === 'command'
+      ? robotName
+      : t(`actionName.${name}`, { name: robotName, item: accessory?.name });
+  if (toast.outcome === 'done') {
+    return t('toast.done', { action });
   }
   const reason = t(`problem.${toast.reason}`);
-  return toast.kind === 'setting'
-    ? t('toast.setting', { name, reason, setting: t(`setting.${toast.setting}`) })
-    : t('toast.action', { name, reason });
+  if (name === 'command' || toast.reason === 'unconfirmed') {
+    // These may have happened, and there is no way to find out.
+    const inDoubt = toast.outcome === 'unknown' && toast.reason !== 'unconfirmed';
+    return t(inDoubt ? 'toast.inDoubt' : 'toast.reason', { action, reason });
+  }
+  return t(`toast.${toast.outcome}`, { action, reason });
 }
 
-export function ToastBar({ toasts }: { toasts: Toasts }): ReactElement | null {
-  const { t } = useTranslation();
+function isError(toast: Toast): boolean {
+  if (toast.kind === 'news') {
+    return toast.news === 'updateFailed';
+  }
+  return toast.kind === 'setting' || toast.outcome !== 'done';
+}
+
+function RetryButton({ toast }: { toast: Toast & { kind: 'setting' } }): ReactElement | null {
+  const label = useTranslation().t('common.retry');
   const narrow = useIsNarrow();
-  const toast = useCell(toasts.queue).at(-1);
-  const inForeground = useCell(useCompanion().foreground);
-  useEffect(
-    () =>
-      toast && inForeground
-        ? systemClock.after(SHOWN_MS, () => toasts.withdraw(toast.key))
-        : undefined,
-    [toast, toasts, inForeground],
-  );
+  const retry = useRetrySetting(toast.deviceId, toast.setting);
+  return retry ? (
+    <Button
+      kind="secondary"
+      {...(narrow ? { icon: 'refresh', accessibilityLabel: label } : { label })}
+      onPress={retry}
+      testID="toast-retry"
+    />
+  ) : null;
+}
+
+export function ToastBar(): ReactElement | null {
+  const { t } = useTranslation();
+  const toasts = useToasts();
+  const dismiss = useDismissToast();
+  const inForeground = useIsInForeground();
+  const toast = toasts.at(-1);
   useEffect(() => {
-    if (toast) {
-      announced.add(toast);
+    if (!toast || !inForeground) {
+      return undefined;
     }
-  }, [toast]);
+    announced.add(toast);
+    return systemClock.after(SHOWN_MS, () => dismiss(toast.key));
+  }, [toast, dismiss, inForeground]);
   if (!toast) {
     return null;
   }
-  const isGood = toast.kind === 'news' && toast.news !== 'updateFailed';
-  const retry = t('common.retry');
+  const message = toastMessage(toast, t);
   return (
     <Banner
       testID="toast"
-      kind={isGood ? 'info' : 'error'}
-      message={toastMessage(toast, t)}
-      announcement={announced.has(toast) ? null : undefined}
+      kind={isError(toast) ? 'error' : 'info'}
+      message={toasts.length > 1 ? t('toast.more', { message, n: toasts.length - 1 }) : message}
+      announcement={announced.has(toast) ? null : message}
     >
-      {toast.kind === 'setting' && (
-        <Button
-          kind="secondary"
-          {...(narrow ? { icon: 'refresh', accessibilityLabel: retry } : { label: retry })}
-          onPress={toast.retry}
-          testID="toast-retry"
-        />
-      )}
+      {toast.kind === 'setting' && <RetryButton toast={toast} />}
       <Button
         kind="plain"
         icon="close"
         accessibilityLabel={t('common.dismiss')}
-        onPress={() => toasts.withdraw(toast.key)}
+        onPress={() => dismiss(toast.key)}
         testID="toast-dismiss"
       />
     </Banner>

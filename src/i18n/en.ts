@@ -13,10 +13,9 @@ export const en = {
     signOut: 'Sign out',
     addDevice: 'Add device',
     openSettings: 'Open system settings',
-    waitingForNetwork:
-      'Waiting for a network connection. This goes on by itself when the phone is back online.',
     unknown: 'Unknown',
     separator: ', ',
+    close: 'Close',
   },
   age: {
     now: 'just now',
@@ -37,10 +36,12 @@ export const en = {
     noMatch: 'Nothing else matches. Try fewer letters.',
     notOffered: 'No longer offered',
     unknown: 'Unknown. Choose one to set it.',
+    noList: "The robot's list has not arrived yet",
   },
   welcome: {
     tagline: 'Set up, tune and control the robot on your dashboard.',
     browse: 'Browse without device',
+    accountDeleted: 'Your account was deleted.',
   },
   safety: {
     title: 'Safety first',
@@ -59,6 +60,7 @@ export const en = {
     contacts:
       'This app does not read your contacts or messages, and never asks for the camera. It asks for Bluetooth, and for notifications if you turn them on.',
     vehicle: 'Neither the robot nor this app connects to the car or reads any vehicle data.',
+    policy: 'Privacy policy',
   },
   signIn: {
     lead: 'Your robots and their settings are kept with your account, so they follow you to any phone.',
@@ -79,14 +81,21 @@ export const en = {
     offline: 'Offline',
     connecting: 'Connecting…',
     looking: 'Looking for {{name}}…',
-    robotOffline: '{{name}} is offline. Controls return when it is near or back on Wi-Fi.',
-    phoneOffline: 'This phone has no network. Move near {{name}} to control it over Bluetooth.',
-    bluetoothOnly: 'This phone has no network, so {{name}} is controlled over Bluetooth.',
+    robotOffline: '{{name}} is offline.',
+    bluetoothOnly: '{{name}} is controlled over Bluetooth.',
     lastValues: 'These values were last confirmed {{age}}.',
     noValues: 'It has not reported its settings yet.',
     lastSeen: 'Last seen {{age}}',
     neverSeen: 'Not seen yet',
     allowBluetooth: 'Allow Bluetooth',
+    controlsReturn: 'Controls return when it is near or back on Wi-Fi.',
+    moveNear: 'Move near {{name}} to control it over Bluetooth.',
+    needsBackend:
+      'Colour and accessories are kept with your account, so they cannot be changed now.',
+    readingsFrom: 'Readings last heard {{age}}',
+    near: 'Near this phone',
+    afar: 'Reached from afar, over the internet',
+    openBluetoothSettings: 'Open Bluetooth settings',
   },
   home: {
     title: 'Home',
@@ -118,7 +127,7 @@ export const en = {
     permissionLead: 'The app uses Bluetooth to find your robot and set it up.',
     scan: 'Choose your robot',
     scanLead:
-      'Its name ends with the last four characters of its serial number. The nearest comes first.',
+      'Its name ends with the last four characters of its serial number, which is on the label under its base. The nearest comes first.',
     scanning: 'Looking for robots…',
     rescan: 'Scan again',
     unnamed: 'Unnamed robot',
@@ -139,6 +148,17 @@ export const en = {
     keepName: 'Keep its current name',
     defaultName: 'Companion {{suffix}}',
     withoutWifi: 'Finish with Bluetooth only',
+    yours: 'Yours · {{advertised}}',
+    wifiLead:
+      "Wi-Fi gives the robot the internet, its updates, and control from afar. In a car, a phone's hotspot will do.",
+    withoutWifiHint:
+      'Settings work over Bluetooth while this phone is near. The internet, updates and control from afar wait until you add Wi-Fi under Device.',
+    wifiLost:
+      'The robot is no longer on Wi-Fi. If another phone began setting it up, that erased the network. Add it again under Device.',
+    languageLead: "The robot also speaks {{language}}, this phone's language.",
+    languageSet: 'The robot now speaks {{language}}.',
+    useLanguage: 'Use {{language}}',
+    wakeWord: 'Say “{{word}}” to start a conversation.',
   },
   name: {
     label: 'Name',
@@ -150,10 +170,11 @@ export const en = {
   wifi: {
     change: 'Change Wi-Fi',
     changeLead:
-      'Keep the phone near the robot. If the new network fails, the robot stays on its old one.',
+      'A new network is added beside the old ones. If it fails, the robot goes on as before.',
     inRange: 'Networks in range',
     scanning: 'Asking the robot…',
-    noNetworks: 'None so far. You can still type a name below.',
+    noNetworks:
+      'The robot has found none. It needs 2.4 GHz. For a hotspot, switch it on, keep its settings page open, and choose 2.4 GHz or “Maximize Compatibility”. Then look again, or type a name below.',
     refresh: 'Look again',
     secured: 'Needs a password',
     unsecured: 'Open',
@@ -173,6 +194,8 @@ export const en = {
     password_too_short: 'A Wi-Fi password has at least 8 characters.',
     password_too_long: 'A Wi-Fi password has at most 63 characters.',
     network_secured: 'This network needs a password. Turn off “Open network” and type it.',
+    needsBluetooth:
+      'Changing Wi-Fi needs Bluetooth, and the robot is not connected that way. Move near it; the app keeps looking.',
   },
   setting: {
     wakeWord: 'Wake word',
@@ -196,10 +219,8 @@ export const en = {
     wakeLead: 'Say this to start a conversation.',
     test: 'Test the wake word',
     testMuted: 'The test needs the microphone, which is muted.',
-    listening: 'Listening for 10 seconds. Say “{{word}}”.',
-    heard: 'The robot heard you.',
-    not_heard: 'The robot did not hear it. Move closer and try again.',
     muted: 'The microphone is off. Only the mute key on the robot can turn it back on.',
+    hearLevel: 'Hear this level',
   },
   talk: {
     level1: 'Quiet: only short answers',
@@ -222,6 +243,7 @@ export const en = {
     speaker: "Play this phone's audio through the robot",
     speakerHow:
       "Open this phone's Bluetooth settings and choose the robot whose name ends in {{suffix}}. The phone's audio then plays through it.",
+    unknown: 'Playback unknown',
   },
   faces: {
     lead: 'Tap the face that the robot shows at rest.',
@@ -246,15 +268,18 @@ export const en = {
     add: 'Add',
     addItem: 'Add {{item}}',
     removeItem: 'Remove {{item}}',
+    fittedOn: 'Fitted on {{list}}',
   },
   device: {
     serial: 'Serial number',
-    wifiLead: 'The robot remembers up to five networks.',
+    wifiLead: 'A new network is added beside the old ones. The robot remembers up to five.',
     unbind: 'Unbind',
     unbindLead: 'Do this before you give the robot away.',
     unbindAsk: 'Unbind {{name}}?',
     unbindWarning:
       'Its settings leave your account, and the robot is reset to how it left the factory.',
+    network: 'Current network',
+    noNetwork: 'None',
   },
   firmware: {
     title: 'Firmware',
@@ -268,6 +293,12 @@ export const en = {
     done: 'Done. The robot runs version {{version}}.',
     failed: 'The update failed, and the robot keeps its old version.',
     stalled: 'The update failed: the robot stopped reporting progress. Check its power and Wi-Fi.',
+    unchecked: 'The app could not check for an update yet.',
+    lastHeard: 'This is the last progress heard. More comes when the robot is reached over Wi-Fi.',
+    withdrawn: 'The update stopped, because version {{version}} was withdrawn.',
+    version_unknown:
+      'The robot restarted with a version that cannot be read, so the update is not confirmed.',
+    unknownState: 'The state of the update is unknown.',
   },
   settings: {
     title: 'Settings',
@@ -281,6 +312,11 @@ export const en = {
     notifyRefused: "Notifications are off for this app in the phone's settings.",
     traffic: 'Traffic log',
     noTraffic: 'Nothing has been sent yet.',
+    delete: 'Delete account',
+    deleteLead: 'Removes your account and everything kept with it.',
+    deleteAsk: 'Delete your account?',
+    deleteWarning:
+      'Every robot is unbound and reset, and every phone is signed out. This cannot be undone.',
   },
   support: {
     title: 'Support',
@@ -290,10 +326,37 @@ export const en = {
     sent: 'Your request was sent.',
     empty: 'Describe the problem first.',
     too_long: 'Shorten the message to 2,000 characters or fewer.',
+    contact: 'Email or phone (optional)',
+    contactHint: 'Without it, support cannot answer.',
+    contactTooLong: 'Shorten this to 200 characters or fewer.',
+  },
+  wakeTest: {
+    listening: 'Listening for 10 seconds. Say “{{word}}”.',
+    heard: 'The robot heard you say “{{word}}”.',
+    not_heard: 'The robot did not hear “{{word}}”. Move closer and try again.',
+    muted: 'The microphone was muted during the test.',
+    restarted: 'The robot restarted during the test. Try again.',
+    no_result: 'No result came from the robot. Try again.',
+  },
+  action: {
+    waiting:
+      '{{reason}} Nothing has been sent. This goes on by itself when the connection is back.',
+    unknown: '{{reason}} It may have gone through; the app is finding out.',
+  },
+  actionName: {
+    bind: 'Adding {{name}}',
+    unbind: 'Unbinding {{name}}',
+    wifi: 'The Wi-Fi change for {{name}}',
+    rename: 'Renaming {{name}}',
+    color: 'The body colour of {{name}}',
+    fit: 'The change to {{item}} on {{name}}',
+    own: 'The change to {{item}}',
+    update: 'Starting the update of {{name}}',
+    support: 'Your support request',
+    deleteAccount: 'Deleting your account',
   },
   toast: {
     setting: '{{setting}} was not saved on {{name}}. {{reason}}',
-    action: '{{name}}: {{reason}}',
     alreadyYours: '{{name}} is already on your account.',
     wifiChanged: '{{name}} joined the new network.',
     unbound: '{{name}} was unbound and reset.',
@@ -302,10 +365,19 @@ export const en = {
     removed: '{{name}} is no longer on this account.',
     updateDone: '{{name}} has its new firmware.',
     updateFailed: 'The update of {{name}} failed. You can retry it under Device.',
+    done: '{{action}} went through.',
+    failed: '{{action}} did not go through. {{reason}}',
+    unknown: '{{action}} is not confirmed. {{reason}} The app is finding out.',
+    reason: '{{action}}: {{reason}}',
+    inDoubt: '{{action}}: {{reason}} It may not have happened.',
+    more: '{{message}} (+{{n}} more)',
+    unboundResetUnknown:
+      '{{name}} was unbound. If it has not reset yet, it does when it next connects or is set up.',
+    takenOff: '{{item}} was removed, and is no longer fitted on {{name}} either.',
   },
   problem: {
-    no_network: 'This phone cannot reach the service. Check its network and try again.',
-    timeout: 'The service did not answer within 10 seconds. Try again.',
+    no_network: 'This phone has no network.',
+    timeout: 'The service did not answer within 10 seconds.',
     server_error: 'The service had a problem. Try again in a moment.',
     unauthorized: 'Your sign-in has ended. Sign in again.',
     rate_limited: 'Too many requests. Wait a minute and try again.',
@@ -314,7 +386,7 @@ export const en = {
     invalid_id_token: "The account provider's answer was not accepted. Try again.",
     provider_unreachable: 'The account provider cannot be reached. Try again in a moment.',
     already_bound:
-      'This robot is bound to another account. Its owner must unbind it in their app, under Device; they need not be near it. Then try again.',
+      'This robot is bound to another account. Its owner must unbind it in their app, under Device; they need not be near it. If you cannot reach them, send the serial number to support from Settings.',
     device_limit:
       'Your account already has 10 robots, the most it can hold. Unbind one under Device, then try again.',
     unknown_serial:
@@ -335,16 +407,15 @@ export const en = {
     nothing_found: 'No robot was found. Check that it is switched on and near the phone.',
     out_of_reach: 'The robot is out of Bluetooth reach. Move closer and try again.',
     pairing_refused:
-      "Bluetooth pairing was declined. Try again, and enter the code on the robot's face when the phone asks.",
+      "Bluetooth pairing did not finish. Retry, and enter the code on the robot's face. If the phone does not ask for it, forget the robot in its Bluetooth settings.",
     stale_pairing:
-      "The robot was reset, but this phone still has its old pairing. Forget the robot in the phone's Bluetooth settings, then try again.",
+      "This phone seems to have a pairing from before the robot was reset. Forget the robot in the phone's Bluetooth settings, then try again.",
     disconnected: 'The Bluetooth connection dropped. Keep the phone near the robot and try again.',
     robot_silent: 'The robot connected but does not answer. Restart it and try again.',
-    incompatible: 'This robot needs a newer version of the app. Update the app and try again.',
     not_genuine:
       'This device could not prove that it is a genuine robot, so it was sent no password. Check that you chose yours.',
     bad_ticket:
-      'The robot turned this setup down; another phone may be setting it up. Connect to it again.',
+      'Another phone has begun setting this robot up. Agree who keeps it; if that is you, connect again.',
     bad_key:
       "The robot no longer accepts this account's key. Unbind it under Device and add it again.",
     wrong_password: 'Wrong password. Check it and join again.',
@@ -353,7 +424,7 @@ export const en = {
     no_internet:
       'The robot joined, but that network has no internet. Networks with a sign-in page do not work. Try another one.',
     join_timeout:
-      'The robot did not join within a minute. Move it nearer the router and join again.',
+      'The robot did not report a join within a minute. Move it nearer the router and join again.',
     join_failed:
       'The robot could not join. Check that the network is on and has room for another device, or try another one.',
     no_answer: 'The robot did not answer.',
@@ -366,5 +437,13 @@ export const en = {
     refused: 'The robot refused.',
     cancelled: 'It was cancelled.',
     unexpected: 'Something went wrong. Try again.',
+    unreachable: 'The service cannot be reached.',
+    storage_unavailable: 'The service cannot save anything just now. Try again later.',
+    support_limit: 'This account has sent too many requests today. Try again tomorrow.',
+    pairing_limit: 'This account has begun too many setups. Try again in ten minutes.',
+    battery_unknown: "An update needs a battery of 30% or more, and the robot's level is unknown.",
+    no_key:
+      "Bluetooth needs this robot's key, which the service has not given yet. The app keeps asking.",
+    robot_offline: 'The robot went offline.',
   },
 };

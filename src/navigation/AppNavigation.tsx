@@ -1,12 +1,15 @@
 /** Chooses the screens for who is signed in. A change of account starts a fresh stack. */
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StatusBar, View } from 'react-native';
-import type { Account } from '../account/Account';
 import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { usePageStyles } from '../components/Page';
-import { useCompanion } from '../context/CompanionContext';
 import { AddDeviceScreen } from '../screens/add/AddDeviceScreen';
 import { ConversationScreen } from '../screens/conversation/ConversationScreen';
 import { DeviceScreen } from '../screens/device/DeviceScreen';
@@ -18,11 +21,13 @@ import { TrafficScreen } from '../screens/settings/TrafficScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { StyleScreen } from '../screens/style/StyleScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
-import { useCell } from '../state/useCell';
+import { useAuth, useAuthActions } from '../state/auth';
+import { useDevices } from '../state/devices';
 import { DARK, type Palette } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
 import { MainTabs } from './MainTabs';
 import type { StackScreens } from './routes';
+import { useOpenTappedNotice } from './useOpenTappedNotice';
 
 const Stack = createNativeStackNavigator<StackScreens>();
 const SCREEN_OPTIONS = {
@@ -54,8 +59,8 @@ function VisitorStack(): ReactElement {
   );
 }
 
-function OwnerStack({ account }: { account: Account }): ReactElement {
-  const loaded = useCell(account.roster.belongings) !== null;
+function OwnerStack(): ReactElement {
+  const loaded = useDevices() !== null;
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {loaded ? sharedScreens : <Stack.Screen name="FirstLoad" component={FirstLoadScreen} />}
@@ -71,33 +76,50 @@ function themeOf(palette: Palette): Theme {
   return { ...DefaultTheme, dark: palette === DARK, colors };
 }
 
-function Navigation(): ReactElement {
+function Navigation({
+  signedIn,
+  atSignIn,
+}: {
+  signedIn: boolean;
+  atSignIn: boolean;
+}): ReactElement {
   const palette = usePalette();
-  const { page } = usePageStyles();
-  const access = useCell(useCompanion().access);
-  if (access.kind === 'launching') {
-    return <View style={page} />;
-  }
-  const account = access.kind === 'signedIn' ? access.account : null;
+  const { startAccount } = useAuthActions();
+  const navigation = useNavigationContainerRef<StackScreens>();
+  const [ready, setReady] = useState(false);
+  useOpenTappedNotice(ready ? navigation : null);
   return (
     <NavigationContainer
-      key={account?.user.id ?? 'visitor'}
+      ref={navigation}
       theme={themeOf(palette)}
       documentTitle={{ enabled: false }}
-      initialState={access.kind === 'signedOut' && access.problem ? AT_SIGN_IN : undefined}
-      onReady={() => account?.start()}
+      initialState={atSignIn ? AT_SIGN_IN : undefined}
+      onReady={() => {
+        startAccount();
+        setReady(true);
+      }}
     >
       <StatusBar barStyle={palette === DARK ? 'light-content' : 'dark-content'} />
-      {account ? <OwnerStack account={account} /> : <VisitorStack />}
+      {signedIn ? <OwnerStack /> : <VisitorStack />}
     </NavigationContainer>
   );
 }
 
 export function AppNavigation(): ReactElement {
+  const auth = useAuth();
+  const { page } = usePageStyles();
   // The guard is outermost because a tap can replace the whole stack, as Sign out does.
   return (
     <DoubleTapGuard>
-      <Navigation />
+      {auth.kind === 'launching' ? (
+        <View style={page} />
+      ) : (
+        <Navigation
+          key={auth.kind === 'signedIn' ? auth.userId : 'visitor'}
+          signedIn={auth.kind === 'signedIn'}
+          atSignIn={auth.kind === 'signedOut' && !!auth.problem}
+        />
+      )}
     </DoubleTapGuard>
   );
 }

@@ -1,7 +1,10 @@
 import { AppState } from 'react-native';
 import type { Cancel } from '../../protocol/clock';
 
-/** iOS is `inactive` under a system prompt, such as Bluetooth pairing: that is still in front. */
+/**
+ * Under a system prompt, such as Bluetooth pairing, iOS is `inactive`, which counts as the
+ * foreground. Android reports `background` there, just as if the owner had left.
+ */
 export const isInForeground = (): boolean => AppState.currentState !== 'background';
 
 export function watchForeground(changed: (inForeground: boolean) => void): Cancel {

@@ -1,13 +1,12 @@
 import { Platform } from 'react-native';
 import {
   checkMultiple,
-  openSettings,
   PERMISSIONS,
   requestMultiple,
   type Permission,
   type PermissionStatus,
 } from 'react-native-permissions';
-import { ignore, Problem } from '../utils/problem';
+import { Problem } from '../utils/problem';
 
 const bluetooth = (): Permission[] =>
   Platform.OS === 'ios'
@@ -29,8 +28,4 @@ export async function requireBluetoothPermission(mode: 'ask' | 'check'): Promise
   if (statuses.some(status => status !== 'granted')) {
     throw new Problem(statuses.includes('blocked') ? 'permission_blocked' : 'permission_denied');
   }
-}
-
-export function openSystemSettings(): void {
-  openSettings().catch(ignore);
 }

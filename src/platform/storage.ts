@@ -4,8 +4,8 @@ import type * as v from 'valibot';
 import { parseJson } from '../../protocol/fields';
 import { ignore } from '../utils/problem';
 
-/** The layout of what is stored here and in the keychain. A change to it needs a migration. */
-export const STORAGE_FORMAT = 1;
+/** The layout of what is stored here and in the keychain. Only optional fields can be added freely. */
+const STORAGE_FORMAT = 1;
 
 export async function readStored<S extends v.GenericSchema>(
   key: string,
@@ -25,8 +25,11 @@ export function removeStored(chosen: (key: string) => boolean): Promise<void> {
     .catch(ignore);
 }
 
+export const phoneStorage = { read: readStored, write: writeStored, remove: removeStored };
+export type PhoneStorage = typeof phoneStorage;
+
 /** Marks the storage with its format. True only for a new install, never for a broken store. */
-export async function beginStorage(): Promise<boolean> {
+export async function initStorage(): Promise<boolean> {
   try {
     const keys = await AsyncStorage.getAllKeys();
     if (!keys.includes('format')) {

@@ -1,259 +1,264 @@
-/** One robot as this phone knows it: which link reaches it, its status, and its commands. */
-import deepEqual from 'fast-deep-equal';
-import * as v from 'valibot';
+/** One robot as this phone knows it: which link reaches it, and where its messages go. */
+import type { RobotReply } from '../../protocol/bluetooth';
 import type { Clock } from '../../protocol/clock';
-import {
-  isAfter,
-  type Ack,
-  type Action,
-  type Command,
-  type Report,
-  type Stamp,
-} from '../../protocol/commands';
-import { Millis } from '../../protocol/fields';
-import { ROLLBACK_MS } from '../../protocol/limits';
-import { RobotStatus, type Device, type DeviceStatus, type Link } from '../../protocol/records';
-import { Capabilities, Snapshot } from '../../protocol/settings';
+import type { Ack, Action, Command, Report } from '../../protocol/commands';
+import type { Device, Link } from '../../protocol/records';
+import { fieldOf, type Patch, type Settings, type Snapshot } from '../../protocol/settings';
 import type { Presence } from '../../protocol/sockets';
-import { Cell, dataCell } from '../utils/Cell';
-import { codeOf, ignore, Problem, type ProblemCode } from '../utils/problem';
-import { requestId } from './requestId';
-import { Delivery, TURNED_AWAY, type Outcome, type Send } from './settings/Delivery';
+import type { BackendStatus } from '../api/BackendConnection';
+import { Observable, observableData, subscribeAll } from '../utils/Observable';
+import { codeOf, type ProblemCode } from '../utils/problem';
+import { ActionSender } from './ActionSender';
+import { BackendSync, type RobotRoutes } from './BackendSync';
+import type { Connection } from './bluetooth/Connection';
+import { CapabilitiesLoader } from './CapabilitiesLoader';
+import type { Remembered, RobotCache } from './robotCache';
+import type { SendCommand } from './settings/Delivery';
 import { RobotClock } from './settings/RobotClock';
 import { SettingsSync } from './settings/SettingsSync';
+import { retryPatch, type VoiceContext } from './settings/voiceChoice';
+import { StatusTracker } from './StatusTracker';
+import { WakeWordTest } from './WakeWordTest';
 
-export const RobotCache = v.object({
-  snapshot: v.nullable(Snapshot),
-  status: v.nullable(RobotStatus),
-  capabilities: v.nullable(Capabilities),
-  lastSeenAt: v.nullable(Millis),
-});
-export type RobotCache = v.InferOutput<typeof RobotCache>;
-
-export type SessionPorts = {
+export type RobotSessionPorts = RobotRoutes & {
   clock: Clock;
-  relay: (command: Command) => Promise<Ack>;
-  upload: (snapshot: Snapshot) => Promise<unknown>;
-  store: (cache: RobotCache) => void;
+  backendStatus: Observable<BackendStatus>;
+  save: (cache: RobotCache) => void;
 };
 
 export class RobotSession {
-  readonly device: Cell<Device>;
-  readonly settings: SettingsSync;
-  readonly link = new Cell<Link>('offline');
-  /** The last one heard, which outlives the link. */
-  readonly status = dataCell<DeviceStatus | null>(null);
-  readonly capabilities = dataCell<Capabilities | null>(null);
-  readonly lastSeenAt = new Cell<number | null>(null);
-  private readonly robotClock = new RobotClock();
-  private readonly actions = new Set<Delivery>();
-  private reportedAt?: Stamp;
-  private bluetooth: Send | null = null;
+  readonly device: Observable<Device>;
+  readonly remembered: Observable<Remembered>;
+  /** The unlocked Bluetooth connection. */
+  readonly connection = new Observable<Connection | null>(null);
   /** The backend's last word, while this phone can reach it. */
-  private presence: Presence | null = null;
+  readonly presence = new Observable<Presence | null>(null);
+  readonly settings: SettingsSync;
+  readonly status: StatusTracker;
+  readonly capabilities: CapabilitiesLoader;
+  readonly wakeWordTest: WakeWordTest;
+  readonly backendSync: BackendSync;
+  private readonly actions: ActionSender;
+  private readonly robotClock = new RobotClock();
+  private savePending = false;
+  private stopped = false;
 
   constructor(
     device: Device,
     cache: RobotCache | null,
-    private readonly ports: SessionPorts,
+    private readonly ports: RobotSessionPorts,
   ) {
-    this.device = dataCell(device);
-    this.settings = new SettingsSync(device.binding, {
-      clock: ports.clock,
-      robotClock: this.robotClock,
-      send: this.send,
-    });
-    if (cache) {
-      this.showStatus(cache.status);
-      this.capabilities.set(cache.capabilities);
-      this.lastSeenAt.set(cache.lastSeenAt);
-      this.absorb(cache.snapshot);
-    }
-    this.settings.confirmed.watch(() => {
-      this.store();
-      this.uploadIfAhead();
-    });
-    this.hearRecord(device);
+    const commandPorts = { clock: ports.clock, robotClock: this.robotClock, send: this.send };
+    this.device = observableData(device);
+    this.remembered = observableData(cache?.remembered ?? {});
+    this.settings = new SettingsSync(device.binding, commandPorts);
+    this.actions = new ActionSender(commandPorts);
+    this.status = new StatusTracker(cache);
+    this.capabilities = new CapabilitiesLoader(
+      ports.clock,
+      cache?.capabilities ?? null,
+      device.capabilities,
+    );
+    this.wakeWordTest = new WakeWordTest(ports.clock, this.status, this.settings);
+    const { presence, settings, status } = this;
+    const capabilities = this.capabilities.current;
+    const isNearby = (): boolean => this.connection.value !== null;
+    this.backendSync = new BackendSync(
+      { device: this.device, presence, capabilities, settings, status, isNearby },
+      ports,
+    );
+
+    settings.confirmed.subscribe(snapshot => this.rememberVoice(snapshot));
+    this.addSnapshot(cache?.snapshot);
+    subscribeAll([settings.confirmed, status.latest, capabilities, this.remembered], () =>
+      this.saveSoon(),
+    );
+    this.handleRecord(device);
   }
 
   get id(): string {
     return this.device.value.id;
   }
 
-  /** Resolves with the command's id once the robot has run it. It is never run twice. */
-  act(action: Action): Promise<string> {
-    const { clock } = this.ports;
-    return new Promise((resolve, reject) => {
-      const end = (outcome: Outcome): void => {
-        cancelTimeout();
-        delivery.stop();
-        this.actions.delete(delivery);
-        return outcome === 'applied' ? resolve(delivery.id ?? '') : reject(new Problem(outcome));
-      };
-      const cancelTimeout = clock.after(ROLLBACK_MS, () => end('unconfirmed'));
-      const delivery = new Delivery(
-        { type: 'act', action },
-        { clock, send: this.send, deadlineAt: at => this.robotClock.stampAt(at), onOutcome: end },
-      );
-      this.actions.add(delivery);
-      delivery.pursue();
-    });
+  get link(): Link {
+    if (this.presence.value?.online) {
+      return 'wifi';
+    }
+    return this.connection.value ? 'ble' : 'offline';
   }
 
-  hearRecord(device: Device): void {
-    this.device.set(device);
-    if (device.capabilities && !this.bluetooth) {
-      this.capabilities.set(device.capabilities);
+  get voiceContext(): VoiceContext {
+    return {
+      capabilities: this.capabilities.current.value,
+      values: this.settings.view.value.values,
+      voiceByLanguage: this.remembered.value.voiceByLanguage,
+    };
+  }
+
+  /** The settings that were rolled back, and for which Retry can work now. */
+  get retryableSettings(): (keyof Settings)[] {
+    return Object.values(this.settings.failures.value)
+      .map(({ setting }) => setting)
+      .filter(setting => this.retryPatchFor(setting));
+  }
+
+  retrySetting(setting: keyof Settings): void {
+    const patch = this.retryPatchFor(setting);
+    if (patch) {
+      this.settings.change(patch);
     }
-    this.seenAt(device.lastSeenAt);
-    this.absorb(device.settings);
+  }
+
+  /** Resolves once the robot has run the action. It is never run twice. */
+  async perform(action: Action): Promise<void> {
+    if (action.name === 'wake_test') {
+      this.wakeWordTest.clear();
+    }
+    const ack = await this.actions.send(action);
+    if (action.name === 'wake_test') {
+      this.wakeWordTest.begin(ack.id, ack, ack.snapshot.wakeWord);
+    }
+  }
+
+  handleRecord(device: Device): void {
+    this.device.set(device);
+    this.capabilities.handleRecord(device.capabilities);
+    this.status.markSeen(device.lastSeenAt);
+    this.addSnapshot(device.settings);
   }
 
   /** Null when the phone has lost the backend. */
-  hearPresence(presence: Presence | null): void {
-    const cameOnline = !this.presence?.online && !!presence?.online;
-    this.presence = presence;
-    if (presence?.online) {
-      this.hearReport(presence.online.report, presence.online.ageMs);
+  handlePresence(presence: Presence | null): void {
+    const routeChanged = !this.presence.value?.online !== !presence?.online;
+    const { online, lastReport } = presence ?? {};
+    if (online) {
+      this.handleReport(online.report, online.ageMs);
+    } else if (lastReport && this.status.isNewer(lastReport.report)) {
+      this.handleReport(lastReport.report, lastReport.ageMs);
     }
-    this.seenAt(presence?.lastSeenAt);
-    this.absorb(presence?.snapshot);
-    this.showLink(cameOnline && !this.bluetooth);
-    this.uploadIfAhead();
-    if (presence?.online && (this.isAheadOfBackend || this.contradictsBackend)) {
-      this.recheck();
+    this.status.markSeen(presence?.lastSeenAt);
+    this.addSnapshot(presence?.snapshot);
+    this.presence.set(presence);
+    if (routeChanged && !this.connection.value) {
+      this.settings.handleRouteChange();
     }
+    this.backendSync.upload();
+    this.backendSync.resolveConflict();
   }
 
   /** `heldWhenAsked` is the snapshot that was confirmed when the phone sent the owner's key. */
-  bluetoothUp(
-    send: Send,
-    report: Report,
-    capabilities: Capabilities,
+  attachBluetooth(
+    connection: Connection,
+    unlocked: RobotReply<'unlocked'>,
     heldWhenAsked: Snapshot | null,
   ): void {
-    this.bluetooth = send;
-    this.capabilities.set(capabilities);
-    this.settings.absorb(report.snapshot, heldWhenAsked);
-    this.hearReport(report);
-    this.showLink(true);
-  }
-
-  bluetoothDown(): void {
-    this.bluetooth = null;
-    this.showLink(true);
-  }
-
-  hearReport(report: Report, ageMs: number = 0): void {
-    if (!this.heardFrom(report, ageMs)) {
+    this.settings.addSnapshot(unlocked.report.snapshot, heldWhenAsked);
+    this.handleReport(unlocked.report);
+    if (!connection.isOpen) {
       return;
     }
-    // The two links can deliver reports in either order.
-    if (!this.reportedAt || !isAfter(this.reportedAt, report)) {
-      this.reportedAt = report;
-      this.showStatus(report.status);
-    }
-    this.absorb(report.snapshot);
-    this.store();
-  }
-
-  hearAck(ack: Ack): void {
-    if (this.heardFrom(ack)) {
-      this.settings.hear(ack);
-      [...this.actions].forEach(action => action.hear(ack));
-    }
-  }
-
-  /** An online robot tells the backend itself. Calling this again retries a failed upload. */
-  uploadIfAhead(): void {
-    const snapshot = this.settings.confirmed.value;
-    if (snapshot && this.presence && !this.presence.online && this.isAheadOfBackend) {
-      this.ports.upload(snapshot).catch(ignore);
-    }
+    connection.watchForSilence();
+    connection.listen(message => {
+      if (message.type === 'ack') {
+        this.handleAck(message);
+      } else if (message.type === 'report') {
+        this.handleReport(message);
+      }
+    });
+    connection.closeReason.subscribe(() => this.setConnection(null));
+    this.setConnection(connection);
+    this.capabilities.handleGreeting(connection, unlocked, this.ports.backendStatus.value === 'up');
   }
 
   stop(): void {
+    this.stopped = true;
     this.settings.stop();
-    this.actions.forEach(action => action.stop());
+    this.actions.stop();
+    this.wakeWordTest.clear();
   }
 
-  private readonly send: Send = (command, wanted) => {
-    if (this.bluetooth) {
-      this.bluetooth(command, wanted);
-    } else if (this.presence?.online) {
-      this.ports.relay(command).then(
-        ack => this.hearAck(ack),
-        error => TURNED_AWAY.includes(codeOf(error)) && this.turnedAway(command, codeOf(error)),
+  private readonly send: SendCommand = (command, isWanted) => {
+    const connection = this.connection.value;
+    const backend = this.ports.backendStatus.value;
+    if (connection) {
+      connection.expectReply();
+      connection.send(command, isWanted);
+    } else if (this.presence.value?.online) {
+      this.ports.sendCommand(command).then(
+        ack => this.handleAck(ack),
+        error => this.handleSendFailure(command, codeOf(error)),
       );
+    } else if (backend === 'up') {
+      this.handleSendFailure(command, 'robot_offline');
+    } else {
+      this.handleSendFailure(command, backend === 'no_network' ? backend : 'unreachable');
     }
   };
 
-  private turnedAway(command: Command, reason: ProblemCode): void {
-    this.settings.turnedAway(command, reason);
-    [...this.actions].forEach(action => action.turnedAway(command, reason));
+  private retryPatchFor(setting: keyof Settings): Patch | null {
+    const failure = this.settings.failures.value[fieldOf(setting)];
+    return failure && this.link !== 'offline' ? retryPatch(this.voiceContext, failure) : null;
   }
 
-  private heardFrom(message: Ack | Report, ageMs: number = 0): boolean {
-    if (message.snapshot.binding !== this.device.value.binding) {
-      return false;
-    }
-    this.robotClock.observe(message, this.ports.clock.now() - ageMs);
-    this.seenAt(Date.now() - ageMs);
-    return true;
+  private handleSendFailure(command: Command, reason: ProblemCode): void {
+    this.settings.handleSendFailure(command, reason);
+    this.actions.handleSendFailure(command, reason);
   }
 
-  private get isAheadOfBackend(): boolean {
-    return (
-      (this.settings.confirmed.value?.revision ?? -1) > (this.presence?.snapshot?.revision ?? -1)
-    );
+  private setConnection(connection: Connection | null): void {
+    this.connection.set(connection);
+    this.settings.handleRouteChange();
   }
 
-  /** One revision never has two sets of values, so one side holds a bad upload. */
-  private get contradictsBackend(): boolean {
-    const held = this.settings.confirmed.value;
-    const told = this.presence?.snapshot;
-    return !!held && held.revision === told?.revision && !deepEqual(held, told);
-  }
-
-  /** The phone holds what the backend has not heard from the robot: the robot says who is right. */
-  private recheck(): void {
-    const held = this.settings.confirmed.value;
-    this.ports
-      .relay({ type: 'query', id: requestId() })
-      .then(ack => this.settings.absorb(ack.snapshot, held), ignore);
-  }
-
-  private showLink(routeChanged: boolean): void {
-    const nearby = this.bluetooth ? 'ble' : 'offline';
-    this.link.set(this.presence?.online ? 'wifi' : nearby);
-    this.showStatus(this.status.value);
-    if (routeChanged) {
-      this.settings.linkChanged();
+  private handleReport(report: Report, ageMs: number = 0): void {
+    if (report.snapshot.binding === this.device.value.binding) {
+      const now = this.ports.clock.now();
+      this.robotClock.observe(report, now - ageMs);
+      this.status.addReport(report, Math.max(ageMs, this.robotClock.ageOf(report, now)));
+      this.addSnapshot(report.snapshot);
     }
   }
 
-  private showStatus(status: RobotStatus | null): void {
-    this.status.set(status && { ...status, deviceId: this.id, link: this.link.value });
-  }
-
-  private seenAt(time: number | string | null | undefined): void {
-    if (time) {
-      this.lastSeenAt.set(Math.max(this.lastSeenAt.value ?? 0, new Date(time).getTime()));
+  private handleAck(ack: Ack): void {
+    if (ack.snapshot.binding === this.device.value.binding) {
+      this.robotClock.observe(ack, this.ports.clock.now());
+      this.status.markSeen(Date.now());
+      this.settings.handleAck(ack);
+      this.actions.handleAck(ack);
     }
   }
 
-  private absorb(snapshot: Snapshot | null | undefined): void {
+  private addSnapshot(snapshot: Snapshot | null | undefined): void {
     if (snapshot) {
-      this.settings.absorb(snapshot);
+      this.settings.addSnapshot(snapshot);
     }
   }
 
-  private store(): void {
-    this.ports.store({
-      snapshot: this.settings.confirmed.value,
-      status: this.status.value,
-      capabilities: this.capabilities.value,
-      lastSeenAt: this.lastSeenAt.value,
-    });
+  private rememberVoice(snapshot: Snapshot | null): void {
+    if (snapshot?.language && snapshot.voiceId) {
+      const { voiceByLanguage } = this.remembered.value;
+      this.remembered.update({
+        voiceByLanguage: { ...voiceByLanguage, [snapshot.language]: snapshot.voiceId },
+      });
+    }
+  }
+
+  /** One message can change several parts, which are then written and uploaded once. */
+  private async saveSoon(): Promise<void> {
+    if (this.savePending) {
+      return;
+    }
+    this.savePending = true;
+    await Promise.resolve();
+    this.savePending = false;
+    if (!this.stopped) {
+      this.ports.save({
+        ...this.status.toCache(),
+        snapshot: this.settings.confirmed.value,
+        capabilities: this.capabilities.current.value,
+        remembered: this.remembered.value,
+      });
+      this.backendSync.upload();
+    }
   }
 }

@@ -7,15 +7,13 @@ import { layout } from '../components/layout';
 import { ProblemNotice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { IllustratedMessage } from '../components/robot/IllustratedMessage';
-import { useCompanion } from '../context/CompanionContext';
-import { useAccount } from '../state/account';
-import { useCell } from '../state/useCell';
+import { useAuthActions } from '../state/auth';
+import { useDeviceLoad } from '../state/devices';
 
 export function FirstLoadScreen(): ReactElement {
   const { t } = useTranslation();
-  const companion = useCompanion();
-  const { roster } = useAccount();
-  const { busy, problem } = useCell(roster.loading);
+  const { signOut } = useAuthActions();
+  const { loading, problem, reload } = useDeviceLoad();
   return (
     <Page place="first" title={t('common.signIn')}>
       <IllustratedMessage faceId={problem ? 'sad' : 'thinking'}>
@@ -26,16 +24,11 @@ export function FirstLoadScreen(): ReactElement {
       {problem && (
         <>
           <ProblemNotice problem={problem} testID="load-error" />
-          <Button
-            label={t('common.retry')}
-            busy={busy}
-            onPress={() => roster.refresh()}
-            testID="retry"
-          />
+          <Button label={t('common.retry')} busy={loading} onPress={reload} testID="retry" />
           <Button
             kind="secondary"
             label={t('common.signOut')}
-            onPress={() => companion.signOut()}
+            onPress={signOut}
             testID="sign-out"
           />
         </>

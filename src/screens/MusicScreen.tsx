@@ -9,8 +9,7 @@ import { Notice } from '../components/Notice';
 import { ActionButton } from '../components/robot/ActionButton';
 import { RobotPage } from '../components/robot/RobotPage';
 import { SliderCard, ToggleCard } from '../components/robot/SettingCards';
-import type { RobotSession } from '../robot/RobotSession';
-import { useCell } from '../state/useCell';
+import { useDevice, useIsOffline, useStatus } from '../state/robot';
 
 const ICONS = {
   previous: 'play-skip-back',
@@ -19,14 +18,14 @@ const ICONS = {
   next: 'play-skip-forward',
 };
 
-function Player({ robot }: { robot: RobotSession }): ReactElement {
+function Player({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
-  const status = useCell(robot.status);
+  const status = useStatus(deviceId);
   const { state = 'stopped', title, artist } = status?.playback ?? {};
-  const live = !!status && status.link !== 'offline';
+  const live = !useIsOffline(deviceId) && !!status;
   const buttons = ['previous', state === 'playing' ? 'pause' : 'play', 'next'] as const;
   return (
-    <Card title={t(live ? `music.${state}` : 'music.last')}>
+    <Card title={t(live ? `music.${state ?? 'unknown'}` : 'music.last')}>
       {state === 'stopped' ? (
         <AppText kind="description">{live ? t('music.empty') : '–'}</AppText>
       ) : (
@@ -43,7 +42,7 @@ function Player({ robot }: { robot: RobotSession }): ReactElement {
         {buttons.map((name, place) => (
           <View key={place} style={layout.fill}>
             <ActionButton
-              robot={robot}
+              deviceId={deviceId}
               action={{ name }}
               kind={place === 1 ? 'primary' : 'secondary'}
               repeatable={place !== 1}
@@ -58,25 +57,29 @@ function Player({ robot }: { robot: RobotSession }): ReactElement {
   );
 }
 
+function SpeakerHelp({ deviceId }: { deviceId: string }): ReactElement {
+  const { t } = useTranslation();
+  const suffix = serialSuffix(useDevice(deviceId).serial);
+  return (
+    <Notice icon="bluetooth" message={t('music.speakerHow', { suffix })} testID="speaker-help" />
+  );
+}
+
 export function MusicScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <RobotPage title={t('tile.Music')}>
-      {robot => (
+      {deviceId => (
         <>
-          <Player robot={robot} />
-          <SliderCard robot={robot} setting="volume" id="music-volume" />
+          <Player deviceId={deviceId} />
+          <SliderCard deviceId={deviceId} setting="volume" id="music-volume" />
           <ToggleCard
-            robot={robot}
+            deviceId={deviceId}
             setting="speakerMode"
             id="speaker-mode"
             label={t('music.speaker')}
           >
-            <Notice
-              icon="bluetooth"
-              message={t('music.speakerHow', { suffix: serialSuffix(robot.device.value.serial) })}
-              testID="speaker-help"
-            />
+            <SpeakerHelp deviceId={deviceId} />
           </ToggleCard>
         </>
       )}

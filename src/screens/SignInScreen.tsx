@@ -7,23 +7,16 @@ import { ProblemNotice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { IllustratedMessage } from '../components/robot/IllustratedMessage';
 import { TextField } from '../components/TextField';
-import { useCompanion } from '../context/CompanionContext';
-import { useCell } from '../state/useCell';
+import { useAuth, useAuthActions } from '../state/auth';
+import { useServerUrl } from '../state/phone';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
-  const companion = useCompanion();
-  const access = useCell(companion.access);
-  const { busy, problem } = access.kind === 'signedOut' ? access : { busy: true, problem: null };
-  const [server, setServer] = useState(companion.preferences.serverUrl);
+  const auth = useAuth();
+  const { signIn } = useAuthActions();
+  const { busy, problem } = auth.kind === 'signedOut' ? auth : { busy: true, problem: null };
+  const [server, setServer] = useState(useServerUrl());
   const serverIsValid = !__DEV__ || /^https?:\/\/\S+$/i.test(server.trim());
-
-  const signIn = (): void => {
-    if (server !== companion.preferences.serverUrl) {
-      companion.preferences.choose({ developmentServer: server.trim().replace(/\/+$/, '') });
-    }
-    companion.signIn();
-  };
 
   return (
     <Page title={t('common.signIn')}>
@@ -49,7 +42,7 @@ export function SignInScreen(): ReactElement {
         label={t(problem && problem !== 'unauthorized' ? 'common.retry' : 'signIn.provider')}
         busy={busy}
         disabled={busy || !serverIsValid}
-        onPress={signIn}
+        onPress={() => signIn(server.trim().replace(/\/+$/, ''))}
         testID="sign-in-provider"
       />
     </Page>

@@ -1,49 +1,68 @@
-/** Narrow views of one robot, so that a status update redraws no settings control. */
-import { isLaterVersion } from '../../protocol/records';
-import type { Settings } from '../../protocol/settings';
-import type { RobotSession } from '../robot/RobotSession';
-import type { SaveState } from '../robot/settings/SettingsSync';
-import { useAccount } from './account';
-import { useCell } from './useCell';
+/** What is known of one robot. Each hook reads one atom, so a status update redraws no setting. */
+import { useRecoilValue } from 'recoil';
+import { isLaterVersion, type Link, type RobotStatus } from '../../protocol/records';
+import type { Capabilities } from '../../protocol/settings';
+import type { WakeTestResult } from '../robot/WakeWordTest';
+import type { ProblemCode } from '../utils/problem';
+import {
+  bluetoothProblemState,
+  capabilitiesState,
+  deviceState,
+  lastSeenState,
+  linkState,
+  statusState,
+  wakeTestState,
+  type DeviceDetails,
+  type LastSeen,
+} from './atoms';
+import { useAccountCallback } from './useAccountCallback';
 
-export function useIsOffline(robot: RobotSession): boolean {
-  return useCell(robot.link) === 'offline';
+export function useDevice(deviceId: string): DeviceDetails {
+  const device = useRecoilValue(deviceState(deviceId));
+  if (!device) {
+    throw new Error("useDevice needs the id of one of the account's devices");
+  }
+  return device;
 }
 
-export type Setting<K extends keyof Settings> = {
-  /** Undefined until the robot has first been heard. */
-  value: Settings[K] | undefined;
-  state: SaveState | undefined;
-  disabled: boolean;
-};
+export const useLink = (deviceId: string): Link => useRecoilValue(linkState(deviceId)).link;
 
-export function useSetting<K extends keyof Settings>(robot: RobotSession, key: K): Setting<K> {
-  const { values, states } = useCell(robot.settings.view);
-  return { value: values?.[key], state: states[key], disabled: useIsOffline(robot) || !values };
+export const useIsOffline = (deviceId: string): boolean => useLink(deviceId) === 'offline';
+
+/** True while Bluetooth is connected, whichever link is shown. */
+export const useIsNearby = (deviceId: string): boolean =>
+  useRecoilValue(linkState(deviceId)).nearby;
+
+/** The newest status heard, which outlives the link. */
+export const useStatus = (deviceId: string): RobotStatus | null =>
+  useRecoilValue(statusState(deviceId));
+
+/** Null while the robot is offline. */
+export function useLiveStatus(deviceId: string): RobotStatus | null {
+  const status = useStatus(deviceId);
+  return useIsOffline(deviceId) ? null : status;
 }
 
-export type RunErrand<T> = (value: T, task: () => Promise<unknown>) => void;
+export const useLastSeen = (deviceId: string): LastSeen => useRecoilValue(lastSeenState(deviceId));
 
-/** The value of the newest errand of this name that is still under way, and a way to start one. */
-export function useErrand<T>(robot: RobotSession, name: string): [T | undefined, RunErrand<T>] {
-  const { errands } = useAccount();
-  const mine = useCell(errands.pending).filter(
-    errand => errand.robot === robot && errand.name === name,
-  );
-  return [
-    mine.at(-1)?.value as T | undefined,
-    (value, task) => errands.run({ robot, name, value }, task),
-  ];
-}
+export const useCapabilities = (deviceId: string): Capabilities | null =>
+  useRecoilValue(capabilitiesState(deviceId));
+
+export const useWakeTestResult = (deviceId: string): WakeTestResult | null =>
+  useRecoilValue(wakeTestState(deviceId));
 
 /** The robot's own word while there is a link, and else the later of the two records. */
-export function useFirmwareVersion(robot: RobotSession): string | null {
-  const recorded = useCell(robot.device).firmwareVersion;
-  const status = useCell(robot.status);
-  if (!status) {
-    return recorded;
-  }
-  const recordIsLater =
-    status.link === 'offline' && recorded && isLaterVersion(recorded, status.firmwareVersion);
-  return recordIsLater ? recorded : status.firmwareVersion;
+export function useFirmwareVersion(deviceId: string): string | null {
+  const recorded = useDevice(deviceId).firmwareVersion;
+  const status = useStatus(deviceId);
+  const offline = useIsOffline(deviceId);
+  const reported = status?.firmwareVersion ?? null;
+  const recordIsLater = !!recorded && (!reported || isLaterVersion(recorded, reported));
+  return !status || (offline && recordIsLater) ? recorded : reported;
+}
+
+/** Why Bluetooth cannot reach the active robot, when that is more than distance. */
+export function useBluetoothProblem(): { problem: ProblemCode | null; retry: () => void } {
+  const retry = useAccountCallback(account => account.connector.retry());
+  return { problem: useRecoilValue(bluetoothProblemState), retry };
 }

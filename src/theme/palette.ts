@@ -35,7 +35,7 @@ export const DARK: Palette = {
   scrim: '#000000b3',
 };
 
-export const SHELLS: Record<BodyColor, string> = {
+const SHELLS: Record<BodyColor, string> = {
   c1: '#8ec9f7',
   c2: '#fb937e',
   c3: '#6edcb5',
@@ -47,3 +47,8 @@ export const CARD_RADIUS = 12;
 export const CONTROL_RADIUS = 8;
 export const TOUCH_SIZE = 44;
 export const DIMMED = 0.45;
+
+const UNKNOWN_SHELL = '#8b929e';
+
+export const shellColor = (color: keyof typeof SHELLS | null): string =>
+  color ? SHELLS[color] : UNKNOWN_SHELL;

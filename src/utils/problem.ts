@@ -3,10 +3,14 @@
 export const PROBLEM_CODES = [
   // The phone and the backend
   'no_network',
+  'unreachable',
   'timeout',
   'server_error',
+  'storage_unavailable',
   'unauthorized',
   'rate_limited',
+  'support_limit',
+  'pairing_limit',
   'not_found',
   'sign_in_failed',
   'invalid_id_token',
@@ -16,6 +20,7 @@ export const PROBLEM_CODES = [
   'unknown_serial',
   'invalid_proof',
   'battery_low',
+  'battery_unknown',
   'not_on_wifi',
   'up_to_date',
   // Bluetooth
@@ -30,10 +35,10 @@ export const PROBLEM_CODES = [
   'stale_pairing',
   'disconnected',
   'robot_silent',
-  'incompatible',
   'not_genuine',
   'bad_ticket',
   'bad_key',
+  'no_key',
   // Joining Wi-Fi
   'wrong_password',
   'network_not_found',
@@ -41,6 +46,7 @@ export const PROBLEM_CODES = [
   'join_timeout',
   'join_failed',
   // Commands
+  'robot_offline',
   'no_answer',
   'unconfirmed',
   'expired',
@@ -57,7 +63,11 @@ export const PROBLEM_CODES = [
 export type ProblemCode = (typeof PROBLEM_CODES)[number];
 
 export class Problem extends Error {
-  constructor(readonly code: ProblemCode) {
+  /** `uncertain` means that the request may have worked, and only its reply is missing. */
+  constructor(
+    readonly code: ProblemCode,
+    readonly uncertain: boolean = false,
+  ) {
     super(code);
   }
 }
@@ -69,8 +79,9 @@ export const knownCode = (code: unknown, otherwise: ProblemCode): ProblemCode =>
 export const codeOf = (error: unknown): ProblemCode =>
   error instanceof Problem ? error.code : 'unexpected';
 
-/** After either, the request may still have reached the backend. */
-export const isUnreachable = (code: ProblemCode): boolean =>
-  code === 'no_network' || code === 'timeout';
+export const isUncertain = (error: unknown): boolean => error instanceof Problem && error.uncertain;
+
+export const isConnectivityProblem = (code: ProblemCode): boolean =>
+  code === 'no_network' || code === 'unreachable' || code === 'timeout';
 
 export const ignore = (): undefined => undefined;

@@ -1,5 +1,5 @@
 /** Recent messages in both directions, for developers. Release builds record nothing. */
-import { Cell } from './Cell';
+import { Observable } from './Observable';
 
 export type TrafficLine = { id: number; time: string; label: string; body: string };
 
@@ -7,7 +7,7 @@ const KEPT_LINES = 200;
 const KEPT_CHARACTERS = 600;
 const SECRET_FIELD = /password|token|key|proof|answer|mac|nonce|challenge/i;
 
-export const traffic = new Cell<TrafficLine[]>([]);
+export const traffic = new Observable<TrafficLine[]>([]);
 
 export function recordTraffic(label: string, message?: unknown): void {
   if (!__DEV__) {

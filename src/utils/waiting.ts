@@ -1,6 +1,6 @@
-/** Waits that can be called off. */
-import { systemClock, type Cancel } from '../../protocol/clock';
-import type { Cell } from './Cell';
+/** Waits that can be cancelled. */
+import type { Cancel, Clock } from '../../protocol/clock';
+import { subscribeAll, type Subscribable } from './Observable';
 import { Problem } from './problem';
 
 export function onAbort(signal: AbortSignal, run: () => void): Cancel {
@@ -11,35 +11,41 @@ export function onAbort(signal: AbortSignal, run: () => void): Cancel {
   return () => signal.removeEventListener('abort', run);
 }
 
-export function stopIfAborted(signal: AbortSignal): void {
+export function throwIfAborted(signal: AbortSignal): void {
   if (signal.aborted) {
     throw new Problem('cancelled');
   }
 }
 
-/** Resolves after `ms`, or sooner if `wake` calls back. Rejects as `cancelled` on abort. */
-export async function pause(
-  ms: number,
-  signal: AbortSignal,
-  wake?: (resume: () => void) => Cancel,
-): Promise<void> {
-  const cleanUps: (Cancel | undefined)[] = [];
-  await new Promise<void>(resume => {
-    cleanUps.push(systemClock.after(ms, resume), onAbort(signal, resume), wake?.(resume));
-  });
-  cleanUps.forEach(cleanUp => cleanUp?.());
-  stopIfAborted(signal);
-}
+type Wait = {
+  signal: AbortSignal;
+  /** The longest wait. Without it there is no limit. */
+  ms?: number;
+  /** A change in any of these ends the wait early, if `until` then holds. */
+  watching?: Subscribable[];
+  /** There is no wait at all if this already holds. */
+  until?: () => boolean;
+};
 
-/** Returns the cell's value once it passes the test, or as it stands after `ms`. */
-export async function until<T>(
-  cell: Cell<T>,
-  passes: (value: T) => boolean,
-  ms: number,
-  signal: AbortSignal,
-): Promise<T> {
-  if (!passes(cell.value)) {
-    await pause(ms, signal, resume => cell.watch(value => passes(value) && resume()));
+/** Rejects as `cancelled` if the signal is aborted. */
+export async function wait(
+  clock: Clock,
+  { signal, ms, watching = [], until }: Wait,
+): Promise<void> {
+  if (!until?.()) {
+    const cleanUps: Cancel[] = [];
+    await new Promise<void>(resume => {
+      const check = (): void => {
+        if (!until || until()) {
+          resume();
+        }
+      };
+      cleanUps.push(onAbort(signal, resume), subscribeAll(watching, check));
+      if (ms !== undefined) {
+        cleanUps.push(clock.after(ms, resume));
+      }
+    });
+    cleanUps.forEach(cleanUp => cleanUp());
   }
-  return cell.value;
+  throwIfAborted(signal);
 }

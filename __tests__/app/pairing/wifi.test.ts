@@ -163,6 +163,7 @@ test('if Bluetooth drops before wifi_ok, the app reconnects, asks and goes on', 
 test('a robot that leaves during the step says so, and joins when it is back', async () => {
   const robot = await atWifiStep();
   robot.adjust({ bleInRange: false });
+  await elapse(100);
   await joinWifi();
   await elapse(9000);
   await expectShown('wifi-error', 'out of Bluetooth reach');

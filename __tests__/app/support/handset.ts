@@ -1,6 +1,6 @@
 /** One phone's native side: what lies under the app, and outlives it. */
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { MemoryNotifications } from '../../../src/platform/notifications/MemoryNotifications';
+import { MemoryNotifications } from '../../../preview/native/MemoryNotifications';
 import { FakeBlePlx } from '../../../standin/radio/FakeBlePlx';
 
 export const current = { handset: null };
@@ -21,6 +21,8 @@ export function newHandset(air) {
     promptAnswer: 'granted',
     permissionRequests: [],
     settingsOpened: 0,
+    hasNetwork: true,
+    networkListeners: new Set(),
     /** Whom the provider's page signs in; null cancels it. */
     account: null,
   };

@@ -49,6 +49,16 @@ export const permissions = {
   openSettings: async () => (current.handset.settingsOpened += 1),
 };
 
+export const netInfo = {
+  configure: () => {},
+  addEventListener: listener => {
+    const { networkListeners, hasNetwork } = current.handset;
+    networkListeners.add(listener);
+    setImmediate(listener, { isConnected: hasNetwork });
+    return () => networkListeners.delete(listener);
+  },
+};
+
 export const deviceInfo = { getVersion: () => '0.1.0', getModel: () => 'Test Phone' };
 
 export const appAuth = {

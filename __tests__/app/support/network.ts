@@ -3,21 +3,44 @@ import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import { connect } from 'node:net';
 import { buffer } from 'node:stream/consumers';
+import { current } from './handset';
 
 export async function startNetwork(port) {
   const sockets = new Set();
   const network = {
     up: true,
     log: [],
-    /** By "METHOD /path": a status to answer with, `hang`, or `lose-reply` for the next one. */
+    /**
+     * By "METHOD /path": a status to answer with, `hang`, `lose-reply` for the next one, or a
+     * promise that holds the request until it resolves. `SOCKET /live` takes a promise too.
+     */
     faults: {},
+    liveSockets: new Set(),
+    /** The phone's own network, which the system tells the app about. */
     setUp(up) {
+      network.setReachable(up);
+      current.handset.hasNetwork = up;
+      current.handset.networkListeners.forEach(listener => listener({ isConnected: up }));
+    },
+    /** The way to the backend, while the phone keeps its network. */
+    setReachable(up) {
       network.up = up;
-      sockets.forEach(socket => up || socket.destroy());
+      if (!up) {
+        sockets.forEach(socket => socket.destroy());
+      }
+    },
+    /** Holds a route's requests until the returned function is called. */
+    hold(line) {
+      let release;
+      network.faults[line] = new Promise(resolve => (release = resolve));
+      return () => {
+        delete network.faults[line];
+        release();
+      };
     },
     count: line => network.log.filter(entry => entry.line === line).length,
     close() {
-      network.setUp(false);
+      network.setReachable(false);
       server.close();
     },
   };
@@ -27,7 +50,7 @@ export async function startNetwork(port) {
     const line = `${method} ${path.replace(/[0-9a-f-]{36}/, ':id')}`;
     const body = await buffer(incoming).catch(() => '');
     network.log.push({ line, body: String(body) });
-    const fault = network.faults[line];
+    const fault = await network.faults[line];
     if (typeof fault === 'number') {
       return outgoing.writeHead(fault).end();
     }
@@ -46,8 +69,10 @@ export async function startNetwork(port) {
     sockets.add(socket.on('close', () => sockets.delete(socket)));
     return network.up || socket.destroy();
   });
-  server.on('upgrade', ({ url, headers }, socket) => {
+  server.on('upgrade', async ({ url, headers }, socket) => {
     network.log.push({ line: `SOCKET ${url}` });
+    network.liveSockets.add(socket.on('close', () => network.liveSockets.delete(socket)));
+    await network.faults[`SOCKET ${url}`];
     const backend = connect(port, '127.0.0.1');
     const head = Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`);
     backend.write(`GET ${url} HTTP/1.1\r\n${head.join('')}\r\n`);

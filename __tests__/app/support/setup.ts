@@ -1,12 +1,13 @@
 /** Makes Jest's world a phone's: native modules are faked, and what Hermes lacks is taken away. */
 import { randomBytes } from 'node:crypto';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { WebSocket } from 'ws';
 // The backend runs in this process, and takes what it needs of Node before that goes.
 import '../../../server/backend';
 import { appAuth, blePlx } from './nativeFakes';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./nativeFakes').asyncStorage);
+jest.mock('@react-native-community/netinfo', () => require('./nativeFakes').netInfo);
 jest.mock('react-native-keychain', () => require('./nativeFakes').keychain);
 jest.mock('react-native-permissions', () => require('./nativeFakes').permissions);
 jest.mock('react-native-device-info', () => require('./nativeFakes').deviceInfo);
@@ -38,6 +39,13 @@ global.WebSocket = class extends WebSocket {
     super(url);
     // A phone's socket reports a failure by closing; Node's would also throw.
     this.on('error', () => {});
+  }
+
+  close() {
+    // Android ignores this while the socket is still connecting.
+    if (Platform.OS !== 'android' || this.readyState !== WebSocket.CONNECTING) {
+      super.close();
+    }
   }
 };
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openSystemSettings } from '../../platform/permissions';
+import { openAppSettings, openBluetoothSettings } from '../../platform/systemLinks';
 import type { ProblemCode } from '../../utils/problem';
 import { Button } from '../Button';
 import { ProblemNotice } from '../Notice';
@@ -13,11 +13,7 @@ type Props = {
   testID: string;
 };
 
-const FIXED_IN_SETTINGS: ProblemCode[] = [
-  'permission_denied',
-  'permission_blocked',
-  'stale_pairing',
-];
+const FIXED_IN_APP_SETTINGS: ProblemCode[] = ['permission_denied', 'permission_blocked'];
 
 /** A failure on the way to the robot, with its next step. */
 export function BluetoothNotice({ problem, retryLabel, onRetry, ...rest }: Props): ReactElement {
@@ -26,15 +22,25 @@ export function BluetoothNotice({ problem, retryLabel, onRetry, ...rest }: Props
     problem === 'permission_denied' ? t('link.allowBluetooth') : (retryLabel ?? t('common.retry'));
   return (
     <ProblemNotice problem={problem} {...rest}>
-      {FIXED_IN_SETTINGS.includes(problem) && (
+      {FIXED_IN_APP_SETTINGS.includes(problem) && (
         <Button
           kind="secondary"
           label={t('common.openSettings')}
-          onPress={openSystemSettings}
+          onPress={openAppSettings}
           testID="open-settings"
         />
       )}
-      <Button kind="secondary" label={retry} onPress={onRetry} testID="retry" />
+      {problem === 'stale_pairing' && (
+        <Button
+          kind="secondary"
+          label={t('link.openBluetoothSettings')}
+          onPress={openBluetoothSettings}
+          testID="open-settings"
+        />
+      )}
+      {problem !== 'no_key' && (
+        <Button kind="secondary" label={retry} onPress={onRetry} testID="retry" />
+      )}
     </ProblemNotice>
   );
 }

@@ -1,47 +1,69 @@
-/** Says why a robot cannot be controlled. An offline phone is not an offline robot. */
+/** Says why a robot cannot be controlled: what stops Wi-Fi, and what stops Bluetooth. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RobotSession } from '../../robot/RobotSession';
-import { useAccount } from '../../state/account';
-import { useCell } from '../../state/useCell';
+import { useBackendStatus } from '../../state/devices';
+import { useBluetoothProblem, useDevice, useIsOffline, useLastSeen } from '../../state/robot';
+import { useSetting } from '../../state/settings';
 import { Banner } from '../Banner';
 import { useTimeAgo } from '../useTimeAgo';
 
-const CAUSES = {
-  up: 'link.robotOffline',
-  down: 'link.phoneOffline',
-  connecting: 'link.looking',
-} as const;
+type Props = {
+  deviceId: string;
+  /** For Home, which has its own words for the values' age and for a Bluetooth problem. */
+  brief?: boolean;
+  /** The page's controls need the backend, so Bluetooth does not help. */
+  needsBackend?: boolean;
+};
 
-/** `withAge` also says how old the values on the screen are. */
-export function LinkBanner({
-  robot,
-  withAge,
-}: {
-  robot: RobotSession;
-  withAge?: boolean;
-}): ReactElement | null {
+const TEST_IDS = {
+  up: 'robot-offline',
+  connecting: 'connecting',
+  no_network: 'phone-offline',
+  unreachable: 'phone-offline',
+};
+
+export function LinkBanner({ deviceId, brief, needsBackend }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const network = useCell(useAccount().live.network);
-  const link = useCell(robot.link);
-  const { name } = useCell(robot.device);
-  const age = useTimeAgo(useCell(robot.lastSeenAt));
-
-  if (link !== 'offline') {
-    return network === 'down' ? (
-      <Banner testID="phone-offline" icon="bluetooth" message={t('link.bluetoothOnly', { name })} />
-    ) : null;
+  const backend = useBackendStatus();
+  const offline = useIsOffline(deviceId);
+  const { name } = useDevice(deviceId);
+  const { problem } = useBluetoothProblem();
+  const age = useTimeAgo(useLastSeen(deviceId).robotAt);
+  const { value, lacking } = useSetting(deviceId, 'talkativeness');
+  const backendIsDown = backend === 'no_network' || backend === 'unreachable';
+  if (!offline && !backendIsDown) {
+    return null;
   }
-  const cause = t(CAUSES[network], { name });
-  const values = age ? t('link.lastValues', { age }) : t('link.noValues');
+
+  const advice = (): string | null => {
+    if (needsBackend && backendIsDown) {
+      return t('link.needsBackend');
+    }
+    if (!offline) {
+      return t('link.bluetoothOnly', { name });
+    }
+    if (problem) {
+      return brief && problem !== 'bluetooth_off' ? null : t(`problem.${problem}`);
+    }
+    if (backend === 'connecting') {
+      return null;
+    }
+    return t(backendIsDown ? 'link.moveNear' : 'link.controlsReturn', { name });
+  };
+  const cause = backendIsDown
+    ? t(`problem.${backend}`)
+    : t(backend === 'up' ? 'link.robotOffline' : 'link.looking', { name });
+  const reason = [cause, advice()].filter(Boolean).join(' ');
+  const hasValues = value !== undefined || lacking;
+  const values = hasValues ? age && t('link.lastValues', { age }) : t('link.noValues');
   return (
     <Banner
-      testID={{ up: 'robot-offline', down: 'phone-offline', connecting: 'connecting' }[network]}
-      kind={network === 'connecting' ? 'busy' : 'info'}
-      icon="cloud-offline-outline"
-      message={withAge ? `${cause} ${values}` : cause}
+      testID={TEST_IDS[backend]}
+      kind={backend === 'connecting' ? 'busy' : 'info'}
+      icon={offline ? 'cloud-offline-outline' : 'bluetooth'}
+      message={offline && !brief && values ? `${reason} ${values}` : reason}
       // Without the age, which would have it spoken again every minute.
-      announcement={cause}
+      announcement={reason}
     />
   );
 }

@@ -1,40 +1,42 @@
 /** Names a robot, at the end of setup and under Device. */
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { nameProblem } from '../../../protocol/input';
-import type { Device } from '../../../protocol/records';
-import { useAccount } from '../../state/account';
-import { codeOf } from '../../utils/problem';
+import { nameProblem, type NameProblem } from '../../../protocol/input';
+import { useRename } from '../../state/actions';
+import { useDevice } from '../../state/robot';
+import { actionMessage } from '../ActionNotice';
 import { Button } from '../Button';
 import { ScrollIntoView } from '../PageScroll';
 import { TextField } from '../TextField';
 
-type Props = { device: Device; saveLabel: string; prominent?: boolean; onSaved?: () => void };
+type Props = { deviceId: string; saveLabel: string; prominent?: boolean; onSaved?: () => void };
 
-export function NameForm({ device, saveLabel, prominent, onSaved }: Props): ReactElement {
+export function NameForm({ deviceId, saveLabel, prominent, onSaved }: Props): ReactElement {
   const { t } = useTranslation();
-  const { roster } = useAccount();
+  const stored = useDevice(deviceId).name;
+  const { state, run, clear } = useRename(deviceId);
   /** Null while the field follows the stored name. */
   const [typed, setTyped] = useState<string | null>(null);
-  const [error, setError] = useState<string>();
-  const [phase, setPhase] = useState<'editing' | 'saving' | 'saved'>('editing');
-  const name = typed ?? device.name;
+  const [invalid, setInvalid] = useState<NameProblem | null>(null);
+  const name = typed ?? stored;
+  const error = invalid ? t(`name.${invalid}`) : actionMessage(state, t);
+  const saved = state?.phase === 'done' && name.trim() === stored;
 
-  const save = async (): Promise<void> => {
-    const problem = nameProblem(name);
-    setError(problem ? t(`name.${problem}`) : undefined);
-    if (problem) {
-      return;
+  const handleSaved = useEffectEvent(() => {
+    setTyped(null);
+    onSaved?.();
+  });
+  useEffect(() => {
+    if (saved) {
+      handleSaved();
     }
-    setPhase('saving');
-    try {
-      await roster.edit(device.id, { name });
-      setPhase('saved');
-      setTyped(current => (current === name ? null : current));
-      onSaved?.();
-    } catch (failure) {
-      setPhase('editing');
-      setError(t(`problem.${codeOf(failure)}`));
+  }, [saved]);
+
+  const save = (): void => {
+    const problem = nameProblem(name);
+    setInvalid(problem);
+    if (!problem) {
+      run(name);
     }
   };
 
@@ -43,14 +45,14 @@ export function NameForm({ device, saveLabel, prominent, onSaved }: Props): Reac
       <TextField
         testID="device-name"
         label={t('name.label')}
-        hint={phase === 'saved' ? t('save.saved') : t('name.hint')}
+        hint={saved ? t('save.saved') : t('name.hint')}
         error={error}
         errorTestID="device-name-error"
         value={name}
         onChangeText={text => {
           setTyped(text);
-          setError(undefined);
-          setPhase('editing');
+          setInvalid(null);
+          clear();
         }}
         onSubmitEditing={save}
         selectTextOnFocus={prominent}
@@ -60,7 +62,7 @@ export function NameForm({ device, saveLabel, prominent, onSaved }: Props): Reac
       <Button
         kind={prominent ? 'primary' : 'secondary'}
         label={saveLabel}
-        busy={phase === 'saving'}
+        busy={state?.phase === 'running'}
         onPress={save}
         testID="device-name-save"
       />

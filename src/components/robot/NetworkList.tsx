@@ -1,8 +1,7 @@
 /** The networks that the robot sees, strongest first. */
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { WifiSetup } from '../../robot/setup/WifiSetup';
-import { useCell } from '../../state/useCell';
+import type { WifiSetup } from '../../state/setup';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { RadioGroup } from '../RadioGroup';
@@ -14,12 +13,13 @@ const SHOWN_AT_FIRST = 5;
 
 export function NetworkList({ setup, chosen, onPick }: Props): ReactElement {
   const { t } = useTranslation();
-  const { networks, scanning, joining } = useCell(setup.state);
+  const { networks, scanning } = setup.scan;
   const [showAll, setShowAll] = useState(false);
   const shown = showAll ? networks : networks.slice(0, SHOWN_AT_FIRST);
   const whyEmpty = t(scanning ? 'wifi.scanning' : 'wifi.noNetworks');
   return (
     <Card
+      testID="wifi-networks"
       title={t('wifi.inRange')}
       description={networks.length === 0 ? whyEmpty : undefined}
       badge={
@@ -28,8 +28,8 @@ export function NetworkList({ setup, chosen, onPick }: Props): ReactElement {
           icon="refresh"
           accessibilityLabel={t('wifi.refresh')}
           busy={scanning}
-          disabled={joining}
-          onPress={() => setup.scan()}
+          disabled={setup.joinState?.phase === 'running'}
+          onPress={setup.rescan}
           testID="wifi-refresh"
         />
       }

@@ -5,14 +5,15 @@ import { ACCESSORY_LINE_WIDTH, accessoryById } from '../../../protocol/catalog/a
 import { line, oval, solid, type Motion, type Shape } from '../../../protocol/catalog/drawing';
 import { DEFAULT_FACE, type FaceArt } from '../../../protocol/catalog/faces';
 import type { BodyColor } from '../../../protocol/records';
-import { SHELLS } from '../../theme/palette';
+import { shellColor } from '../../theme/palette';
 import { Face } from './Face';
 import { AnimatedLayer } from './AnimatedLayer';
 import { Shapes } from './Shapes';
 
 type Props = {
   size: number;
-  color?: BodyColor;
+  /** Null is a colour that the app does not know. */
+  color?: BodyColor | null;
   face?: FaceArt;
   accessoryIds?: string[];
   /** Moves the head. */
@@ -55,7 +56,7 @@ export function RobotFigure({
   dance,
   animated = false,
 }: Props): ReactElement {
-  const shell = SHELLS[color];
+  const shell = shellColor(color);
   const worn = accessoryIds.flatMap(id => accessoryById(id)?.shapes ?? []);
   return (
     <View aria-hidden style={{ width: size, height: size }}>

@@ -1,9 +1,8 @@
 /** A page about the active robot. */
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import type { RobotSession } from '../../robot/RobotSession';
-import { useActiveRobot } from '../../state/account';
-import { useCell } from '../../state/useCell';
+import { useActiveDeviceId } from '../../state/devices';
+import { useDevice } from '../../state/robot';
 import { Page, type PageProps } from '../Page';
 import { LinkBanner } from './LinkBanner';
 import { RobotPrompt } from './RobotPrompt';
@@ -11,49 +10,57 @@ import { RobotPrompt } from './RobotPrompt';
 type Props = Pick<PageProps, 'title' | 'scrollsItself'> & {
   /** What to show with no robot. The default asks for one. */
   browsing?: ReactNode;
+  /** Its controls need the backend as well as the robot. */
+  needsBackend?: boolean;
   /** Banners to show after the one about the link. */
-  renderBanners?: (robot: RobotSession) => ReactNode;
-  children: (robot: RobotSession) => ReactNode;
+  renderBanners?: (deviceId: string) => ReactNode;
+  children: (deviceId: string) => ReactNode;
 };
 
 function ActiveRobotPage({
-  robot,
+  deviceId,
+  needsBackend,
   renderBanners,
   children,
   ...page
-}: Omit<Props, 'browsing'> & { robot: RobotSession }): ReactElement {
+}: Omit<Props, 'browsing'> & { deviceId: string }): ReactElement {
   return (
     <Page
       {...page}
-      subtitle={useCell(robot.device).name}
+      subtitle={useDevice(deviceId).name}
       banners={
         <>
-          <LinkBanner robot={robot} withAge />
-          {renderBanners?.(robot)}
+          <LinkBanner deviceId={deviceId} needsBackend={needsBackend} />
+          {renderBanners?.(deviceId)}
         </>
       }
     >
-      {children(robot)}
+      {children(deviceId)}
     </Page>
   );
 }
 
-export function RobotPage({ browsing, renderBanners, children, ...page }: Props): ReactElement {
+export function RobotPage({ browsing, ...props }: Props): ReactElement {
   const navigation = useNavigation();
-  const active = useActiveRobot();
-  const [robot] = useState(active);
+  const focused = useIsFocused();
+  const activeId = useActiveDeviceId();
+  // The page stays with the first robot that it shows.
+  const [deviceId, setDeviceId] = useState(activeId);
+  if (deviceId === null && activeId !== null) {
+    setDeviceId(activeId);
+  }
   // If the robot changed under the page, the next tap would land on the wrong one.
   useEffect(() => {
-    if (active !== robot && navigation.isFocused()) {
+    if (focused && deviceId !== null && activeId !== deviceId) {
       navigation.dispatch(StackActions.popToTop());
     }
-  }, [active, robot, navigation]);
+  }, [activeId, deviceId, focused, navigation]);
 
-  return robot ? (
-    <ActiveRobotPage {...page} robot={robot} renderBanners={renderBanners}>
-      {children}
-    </ActiveRobotPage>
+  return deviceId ? (
+    <ActiveRobotPage {...props} deviceId={deviceId} />
   ) : (
-    <Page {...page}>{browsing ?? <RobotPrompt />}</Page>
+    <Page title={props.title} scrollsItself={props.scrollsItself}>
+      {browsing ?? <RobotPrompt />}
+    </Page>
   );
 }

@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccountIfAny } from '../../state/account';
+import { useIsSignedIn } from '../../state/auth';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Dialog } from '../Dialog';
@@ -11,7 +11,7 @@ import { Dialog } from '../Dialog';
 export function RobotPrompt({ onClose }: { onClose?: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const need = useAccountIfAny() ? 'addDevice' : 'signIn';
+  const need = useIsSignedIn() ? 'addDevice' : 'signIn';
   const texts = {
     title: t('prompt.title'),
     description: t(`prompt.${need}`),
@@ -23,7 +23,7 @@ export function RobotPrompt({ onClose }: { onClose?: () => void }): ReactElement
   };
   const button = <Button label={t(`common.${need}`)} onPress={go} testID="prompt-go" />;
   return onClose ? (
-    <Dialog {...texts} onCancel={onClose}>
+    <Dialog {...texts} onClose={onClose}>
       {button}
     </Dialog>
   ) : (

@@ -2,8 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Settings } from '../../../protocol/settings';
-import type { RobotSession } from '../../robot/RobotSession';
-import { useSetting } from '../../state/robot';
+import { useChangeSetting, useRetrySetting, useSetting } from '../../state/settings';
 import { Card } from '../Card';
 import { SaveBadge } from '../SaveBadge';
 import { Slider } from '../Slider';
@@ -11,27 +10,33 @@ import { ToggleRow } from '../ToggleRow';
 
 /** `id` is the control's test id, and ends those of its save states. */
 type Props<K extends keyof Settings> = {
-  robot: RobotSession;
+  deviceId: string;
   setting: K;
   id: string;
   description?: string;
   children?: ReactNode;
 };
 
-export function SettingBadge({ robot, setting, id }: Props<keyof Settings>): ReactElement {
+export function SettingBadge({ deviceId, setting, id }: Props<keyof Settings>): ReactElement {
   const { t } = useTranslation();
   return (
-    <SaveBadge id={id} subject={t(`setting.${setting}`)} state={useSetting(robot, setting).state} />
+    <SaveBadge
+      id={id}
+      subject={t(`setting.${setting}`)}
+      state={useSetting(deviceId, setting).state}
+      onRetry={useRetrySetting(deviceId, setting)}
+    />
   );
 }
 
+/** It draws nothing for a setting that the robot's firmware lacks. */
 export function SettingCard({
   description,
   children,
   ...props
-}: Props<keyof Settings>): ReactElement {
+}: Props<keyof Settings>): ReactElement | null {
   const { t } = useTranslation();
-  return (
+  return useSetting(props.deviceId, props.setting).lacking ? null : (
     <Card
       title={t(`setting.${props.setting}`)}
       description={description}
@@ -52,21 +57,24 @@ export function SliderCard({
   min = 0,
   max = 100,
   describe = value => `${value}%`,
+  children,
   ...card
 }: SliderProps): ReactElement {
   const { t } = useTranslation();
-  const { robot, setting, id } = card;
-  const { value, disabled } = useSetting(robot, setting);
+  const { deviceId, setting, id } = card;
+  const { value, disabled } = useSetting(deviceId, setting);
+  const change = useChangeSetting(deviceId);
   return (
     <SettingCard {...card}>
       {value !== undefined && (
         <Slider
           {...{ min, max, value, describe, disabled }}
           label={t(`setting.${setting}`)}
-          onChange={chosen => robot.settings.change({ [setting]: chosen })}
+          onChange={chosen => change({ [setting]: chosen })}
           testID={id}
         />
       )}
+      {children}
     </SettingCard>
   );
 }
@@ -77,13 +85,14 @@ export function ToggleCard({
   children,
   ...card
 }: Props<'danceToMusic' | 'speakerMode'> & { label: string }): ReactElement {
-  const { robot, setting, id } = card;
-  const { value = false, disabled } = useSetting(robot, setting);
+  const { deviceId, setting, id } = card;
+  const { value = null, disabled } = useSetting(deviceId, setting);
+  const change = useChangeSetting(deviceId);
   return (
     <SettingCard {...card}>
       <ToggleRow
         {...{ label, value, disabled }}
-        onChange={on => robot.settings.change({ [setting]: on })}
+        onChange={on => change({ [setting]: on })}
         testID={id}
       />
       {value && children}

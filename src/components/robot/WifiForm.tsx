@@ -2,16 +2,15 @@
 import { useReducer, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import type { WifiCredentials } from '../../../protocol/input';
+import type { WifiSetup } from '../../state/setup';
 import {
   checkDraft,
   hasEdgeSpace,
   nearMatch,
   type DraftProblem,
   type WifiDraft,
-} from '../../robot/setup/wifiDraft';
-import type { WifiSetup } from '../../robot/setup/WifiSetup';
-import { useCell } from '../../state/useCell';
+} from '../../utils/wifiDraft';
+import { ActionNotice } from '../ActionNotice';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Notice, ProblemNotice } from '../Notice';
@@ -24,8 +23,9 @@ type Props = {
   setup: WifiSetup;
   draft: WifiDraft;
   onDraft: (draft: WifiDraft) => void;
-  onJoin: (credentials: WifiCredentials) => void;
-  /** Another way on from a failed join. */
+  /** The next step after an error. */
+  errorAction?: ReactNode;
+  /** Another way on, after Join. */
   children?: ReactNode;
 };
 
@@ -38,9 +38,11 @@ const NO_AUTOCORRECT = {
 
 const increment = (count: number): number => count + 1;
 
-export function WifiForm({ setup, draft, onDraft, onJoin, children }: Props): ReactElement {
+export function WifiForm({ setup, draft, onDraft, errorAction, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const { networks, joining, problem } = useCell(setup.state);
+  const { scan, joinState } = setup;
+  const { networks } = scan;
+  const joining = joinState?.phase === 'running';
   const [invalid, setInvalid] = useState<DraftProblem | null>(null);
   const [revealed, setRevealed] = useState(false);
   // Each counts the times that its field has needed the owner, and brings it into view.
@@ -61,7 +63,7 @@ export function WifiForm({ setup, draft, onDraft, onJoin, children }: Props): Re
     const checked = checkDraft(draft, networks);
     setInvalid(checked.problem);
     if (!checked.problem) {
-      onJoin(checked.credentials);
+      setup.join(checked.credentials);
     } else if (checked.problem.startsWith('ssid')) {
       promptForSsid();
     } else {
@@ -122,20 +124,26 @@ export function WifiForm({ setup, draft, onDraft, onJoin, children }: Props): Re
               testID="wifi-open"
             />
             {/* Messages come after Join, so that they never push it away. */}
-            <ScrollIntoView trigger={joining || problem}>
+            <ScrollIntoView trigger={joining || joinState?.problem}>
               <Button label={t('wifi.join')} disabled={joining} onPress={join} testID="wifi-join" />
               {invalid === 'network_secured' && (
                 <Notice kind="error" message={t('wifi.network_secured')} testID="wifi-error" />
               )}
-              {problem && !invalid && (
-                <ProblemNotice problem={problem} testID="wifi-error">
-                  {children}
+              {!invalid && (
+                <ActionNotice state={joinState} errorTestID="wifi-error">
+                  {errorAction}
+                </ActionNotice>
+              )}
+              {scan.problem && !invalid && !joinState && (
+                <ProblemNotice problem={scan.problem} testID="wifi-error">
+                  {errorAction}
                 </ProblemNotice>
               )}
               {joining && <Notice kind="busy" message={t('wifi.joining')} testID="wifi-joining" />}
             </ScrollIntoView>
           </ScrollIntoView>
         </ScrollIntoView>
+        {children}
       </Card>
     </>
   );

@@ -1,59 +1,57 @@
 /** One Bluetooth connection to a robot, carrying whole messages. */
-import { Buffer } from 'buffer';
-import type { BleManager, Subscription } from 'react-native-ble-plx';
-import {
-  NOTIFY_UUID,
-  RobotMessage,
-  SERVICE_UUID,
-  WRITE_UUID,
-  type PhoneMessage,
-  type RobotReply,
-} from '../../../protocol/bluetooth';
-import { systemClock, type Cancel } from '../../../protocol/clock';
-import { parseJson } from '../../../protocol/fields';
+import type { Buffer } from 'buffer';
+import { RobotMessage, type PhoneMessage, type RobotReply } from '../../../protocol/bluetooth';
+import type { Cancel, Clock } from '../../../protocol/clock';
 import { Reassembler, toPackets } from '../../../protocol/framing';
-import { REQUEST_MS } from '../../../protocol/limits';
+import { PROTOCOL_VERSION, REQUEST_MS, SILENCE_MS } from '../../../protocol/limits';
 import { oneAtATime } from '../../../protocol/oneAtATime';
-import { Cell } from '../../utils/Cell';
-import { ignore, knownCode, Problem } from '../../utils/problem';
+import { parseMessage } from '../../../protocol/parse';
+import type { BluetoothChannel } from '../../platform/bluetooth/BluetoothAdapter';
+import { Observable } from '../../utils/Observable';
+import { codeOf, Problem, type ProblemCode } from '../../utils/problem';
 import { recordTraffic } from '../../utils/traffic';
-import { bleProblem } from './bleProblems';
+import { requestId } from '../requestId';
+
+// Together they leave a change 2 s of its deadline in which to go by Wi-Fi.
+const PING_AFTER_MS = 1000;
+const PING_TIMEOUT_MS = 1500;
+
+const REFUSALS = new Map<string | null, ProblemCode>([
+  ['bad_key', 'bad_key'],
+  ['bad_ticket', 'bad_ticket'],
+  // A connection loses its rights only when another phone takes over the setup.
+  ['locked', 'bad_ticket'],
+]);
 
 export class Connection {
   /** Why the connection ended; null while it is open. */
-  readonly ending = new Cell<Problem | null>(null);
-  /** Resolves once the phone has let go of the robot. */
-  readonly released: Promise<void>;
+  readonly closeReason = new Observable<Problem | null>(null);
+  readonly pendingRequests = new Observable(0);
+  /** A write succeeds only once the system has paired. */
+  hasWritten = false;
   private readonly listeners = new Set<(message: RobotMessage) => void>();
+  private readonly reassembler = new Reassembler();
   // Overlapping writes are unsafe on iOS, and would mix the packets of two messages.
-  private readonly inTurn = oneAtATime();
+  private readonly writeQueue = oneAtATime();
+  private expectingReply = false;
+  private cancelWatchdog?: Cancel;
 
   constructor(
-    private readonly manager: BleManager,
-    readonly peripheralId: string,
-    private readonly mtu: number,
+    private readonly channel: BluetoothChannel,
+    private readonly clock: Clock,
   ) {
-    const reassembler = new Reassembler();
-    const subscriptions: Subscription[] = [
-      manager.onDeviceDisconnected(peripheralId, error => this.fail(error)),
-      manager.monitorCharacteristicForDevice(
-        peripheralId,
-        SERVICE_UUID,
-        NOTIFY_UUID,
-        (error, packet) =>
-          error
-            ? this.fail(error)
-            : this.receive(reassembler.push(Buffer.from(packet?.value ?? '', 'base64'))),
-      ),
-    ];
-    this.released = new Promise(resolve => this.ending.watch(resolve)).then(async () => {
-      subscriptions.forEach(subscription => subscription.remove());
-      await manager.cancelDeviceConnection(peripheralId).catch(ignore);
+    channel.listen({
+      onPacket: packet => this.receive(packet),
+      onClosed: problem => this.close(problem),
     });
   }
 
+  get peripheralId(): string {
+    return this.channel.peripheralId;
+  }
+
   get isOpen(): boolean {
-    return this.ending.value === null;
+    return this.closeReason.value === null;
   }
 
   listen(listener: (message: RobotMessage) => void): Cancel {
@@ -62,71 +60,104 @@ export class Connection {
   }
 
   /** Resolves once the message is written. A failed write ends the connection instead of rejecting. */
-  send(message: PhoneMessage, wanted: () => boolean = () => true): Promise<void> {
-    return this.inTurn(async () => {
-      if (!this.isOpen || !wanted()) {
+  send(message: PhoneMessage, isWanted: () => boolean = () => true): Promise<void> {
+    return this.writeQueue(async () => {
+      if (!this.isOpen || !isWanted()) {
         return;
       }
       recordTraffic('→ Bluetooth', message);
-      for (const packet of toPackets(JSON.stringify(message), this.mtu)) {
-        const value = packet.toString('base64');
-        await this.manager.writeCharacteristicWithResponseForDevice(
-          this.peripheralId,
-          SERVICE_UUID,
-          WRITE_UUID,
-          value,
-        );
+      for (const packet of toPackets(JSON.stringify(message), this.channel.mtu)) {
+        await this.channel.write(packet);
+        this.hasWritten = true;
       }
-    }).catch(error => this.fail(error));
+    }).catch(error => this.close(new Problem(codeOf(error))));
   }
 
   /** The wait starts after the write, which the system's pairing prompt can hold up. */
-  async request<T extends RobotMessage['type']>(
+  request<T extends RobotMessage['type']>(
     message: PhoneMessage,
     replies: T[],
     withinMs: number = REQUEST_MS,
   ): Promise<RobotReply<T>> {
     const cleanUps: Cancel[] = [];
-    let answered = false;
+    let settled = false;
+    this.pendingRequests.set(this.pendingRequests.value + 1);
     return new Promise<RobotReply<T>>((resolve, reject) => {
-      if (this.ending.value) {
-        return reject(this.ending.value);
+      if (this.closeReason.value) {
+        throw this.closeReason.value;
       }
-      const hear = (reply: RobotMessage): void => {
+      const handleReply = (reply: RobotMessage): void => {
+        if (!('id' in reply) || reply.id !== message.id) {
+          return;
+        }
         if (reply.type === 'refused') {
-          reject(new Problem(knownCode(reply.reason, 'refused')));
+          reject(new Problem(REFUSALS.get(reply.reason) ?? 'refused'));
         } else if (replies.includes(reply.type as T)) {
           resolve(reply as RobotReply<T>);
         }
       };
-      cleanUps.push(
-        this.ending.watch(reject),
-        this.listen(reply => 'id' in reply && reply.id === message.id && hear(reply)),
-      );
-      this.send(message).then(
-        () =>
-          answered ||
-          cleanUps.push(systemClock.after(withinMs, () => reject(new Problem('robot_silent')))),
-      );
+      cleanUps.push(this.closeReason.subscribe(reject), this.listen(handleReply));
+      this.send(message).then(() => {
+        if (!settled) {
+          cleanUps.push(this.clock.after(withinMs, () => reject(new Problem('robot_silent'))));
+        }
+      });
     }).finally(() => {
-      answered = true;
+      settled = true;
       cleanUps.forEach(cleanUp => cleanUp());
+      this.pendingRequests.set(this.pendingRequests.value - 1);
     });
   }
 
-  close(): void {
-    this.fail(new Problem('disconnected'));
+  /** A link can go silent without disconnecting. An unlocked robot reports every 15 s. */
+  watchForSilence(): void {
+    this.expectingReply = false;
+    this.setWatchdog(SILENCE_MS, () => this.ping());
   }
 
-  private receive(json: string | null): void {
-    const message = json === null ? null : parseJson(RobotMessage, json);
-    if (message && this.isOpen) {
-      recordTraffic('← Bluetooth', message);
-      [...this.listeners].forEach(listener => listener(message));
+  /** Closes the connection unless something arrives soon. */
+  expectReply(): void {
+    if (!this.expectingReply) {
+      this.expectingReply = true;
+      this.setWatchdog(PING_AFTER_MS, () => this.ping());
     }
   }
 
-  private fail(error: unknown): void {
-    this.ending.set(this.ending.value ?? bleProblem(error, 'disconnected'));
+  close(reason: Problem = new Problem('disconnected')): void {
+    if (this.isOpen) {
+      this.cancelWatchdog?.();
+      this.closeReason.set(reason);
+      this.channel.close();
+    }
+  }
+
+  /** Every robot answers `hello`, at any time and with no other effect. */
+  private ping(): void {
+    this.expectingReply = true;
+    this.setWatchdog(PING_TIMEOUT_MS, () => this.close());
+    this.send({ type: 'hello', id: requestId(), protocol: PROTOCOL_VERSION });
+  }
+
+  private setWatchdog(ms: number, then: () => void): void {
+    this.cancelWatchdog?.();
+    this.cancelWatchdog = this.isOpen ? this.clock.after(ms, then) : undefined;
+  }
+
+  private receive(packet: Buffer): void {
+    if (this.cancelWatchdog) {
+      this.watchForSilence();
+    }
+    const json = this.reassembler.push(packet);
+    if (json === null || !this.isOpen) {
+      return;
+    }
+    const { message, type, faults } = parseMessage(RobotMessage, json);
+    if (faults.length > 0) {
+      recordTraffic(`← Bluetooth: ${message ? 'trimmed' : 'refused'} ${type ?? ''}`, faults);
+    }
+    if (message) {
+      recordTraffic('← Bluetooth', message);
+      [...this.listeners].forEach(listener => listener(message));
+    }
   }
 }

@@ -7,33 +7,41 @@ import {
   type Command,
   type Stamp,
 } from '../../../protocol/commands';
-import { DEADLINE_MS, HEARTBEAT_MS } from '../../../protocol/limits';
+import { DEADLINE_MS, HEARTBEAT_MS, ROLLBACK_MS } from '../../../protocol/limits';
 import type { Patch } from '../../../protocol/settings';
-import { knownCode, type ProblemCode } from '../../utils/problem';
+import type { ProblemCode } from '../../utils/problem';
 import { requestId } from '../requestId';
+import type { RobotClock } from './RobotClock';
 
-export type Order = { type: 'set'; patch: Patch } | { type: 'act'; action: Action };
+type CommandBody = { type: 'set'; patch: Patch } | { type: 'act'; action: Action };
 
 export type Outcome = 'applied' | ProblemCode;
 
-/** `wanted` turns false when a command that still waits for the radio is no longer worth sending. */
-export type Send = (command: Command, wanted: () => boolean) => void;
+/** `isWanted` turns false when a command that still waits for the radio is no longer worth sending. */
+export type SendCommand = (command: Command, isWanted: () => boolean) => void;
 
-export type DeliveryPorts = {
+export type CommandPorts = { clock: Clock; robotClock: RobotClock; send: SendCommand };
+
+type DeliveryPorts = {
   clock: Clock;
-  send: Send;
+  send: SendCommand;
   /** The deadline for a phone time, or null until the robot's clock has been heard. */
   deadlineAt: (at: number) => Stamp | null;
-  onOutcome: (outcome: Outcome) => void;
+  /** Given the acknowledgement that settled it, if one did. */
+  onOutcome: (ack?: Ack) => void;
 };
 
 /** Refusals that the backend gives before it passes anything to the robot. */
-export const TURNED_AWAY: Outcome[] = ['not_found', 'rate_limited'];
+export const NEVER_RELAYED: Outcome[] = ['not_found', 'rate_limited'];
+
+const ROBOT_REFUSALS: ProblemCode[] = ['expired', 'wrong_boot', 'superseded', 'invalid', 'muted'];
 
 export class Delivery {
   readonly tappedAt: number;
   /** Once set, the command can no longer take effect. */
   outcome: Outcome | null = null;
+  /** What kept the command or its answer from getting through, if the phone saw anything. */
+  obstacle: ProblemCode | null = null;
   private command?: Exclude<Command, { type: 'query' }>;
   private readonly ids: string[] = [];
   private sends = 0;
@@ -43,7 +51,7 @@ export class Delivery {
   private cancelQuery: Cancel;
 
   constructor(
-    private readonly order: Order,
+    private readonly body: CommandBody,
     private readonly ports: DeliveryPorts,
   ) {
     this.tappedAt = ports.clock.now();
@@ -51,44 +59,49 @@ export class Delivery {
     this.cancelQuery = ports.clock.after(DEADLINE_MS, () => this.query());
   }
 
-  get id(): string | undefined {
-    return this.command?.id;
+  get failureReason(): ProblemCode {
+    const { outcome, obstacle } = this;
+    const isSilence = outcome === null || outcome === 'applied' || outcome === 'no_answer';
+    return isSilence ? (obstacle ?? 'no_answer') : outcome;
   }
 
-  get pastDeadline(): boolean {
+  private get pastDeadline(): boolean {
     return this.ports.clock.now() >= this.tappedAt + DEADLINE_MS;
   }
 
   /** True also for the command that a rewrite replaced. */
-  wrote(id: string): boolean {
+  hasId(id: string): boolean {
     return this.ids.includes(id);
   }
 
   /** Sends on the best link that there is now. The robot runs an id only once. */
-  pursue(): void {
+  send(): void {
     if (this.stopped) {
       return;
     }
     if (this.pastDeadline) {
       this.queries = 0;
-      return this.query();
-    }
-    // A restart makes the robot forget ids, and unlike a setting an action must not run twice.
-    if (this.order.type === 'act' && this.command) {
+      this.query();
       return;
     }
-    this.command ??= this.write();
+    // A restart makes the robot forget ids, and unlike a setting an action must not run twice.
+    if (this.body.type === 'act' && this.command) {
+      return;
+    }
+    this.command ??= this.buildCommand();
     if (this.command) {
       this.sends += 1;
+      this.obstacle = null;
       this.ports.send(this.command, () => !this.stopped);
     }
   }
 
-  hear(ack: Ack): void {
+  handleAck(ack: Ack): void {
     const { command } = this;
-    // It can be overtaken by the answer of a robot that has since restarted and forgotten it.
-    if (ack.result === 'applied' && this.wrote(ack.id) && this.outcome !== 'applied') {
-      return this.finish('applied');
+    // This counts even after `unknown`, which a robot that restarted since may have sent first.
+    if (ack.result === 'applied' && this.hasId(ack.id) && this.outcome !== 'applied') {
+      this.finish('applied', ack);
+      return;
     }
     if (this.stopped || ack.id !== command?.id) {
       return;
@@ -106,14 +119,25 @@ export class Delivery {
       this.rewritten = true;
       this.command = undefined;
       this.sends = 0;
-      return this.pursue();
+      this.send();
+      return;
     }
-    this.finish(knownCode(ack.result, 'refused'));
+    const otherwise = ack.result === null ? 'unconfirmed' : 'refused';
+    this.finish(ROBOT_REFUSALS.find(code => code === ack.result) ?? otherwise);
   }
 
-  /** The backend's refusal is final only if no other copy of the command is on its way. */
-  turnedAway(command: Command, reason: ProblemCode): void {
-    if (!this.stopped && command === this.command && this.sends === 1) {
+  handleSendFailure(command: Command, reason: ProblemCode): void {
+    if (this.stopped || command.id !== this.command?.id) {
+      return;
+    }
+    // What stops a question after the rollback is not why the command failed.
+    const isLateQuery =
+      command.type === 'query' && this.ports.clock.now() >= this.tappedAt + ROLLBACK_MS;
+    if (reason !== 'no_answer' && !isLateQuery) {
+      this.obstacle ??= reason;
+    }
+    // The backend's refusal is final only if no other copy of the command is on its way.
+    if (NEVER_RELAYED.includes(reason) && command === this.command && this.sends === 1) {
       this.finish(reason);
     }
   }
@@ -123,20 +147,21 @@ export class Delivery {
     this.cancelQuery();
   }
 
-  private write(): Delivery['command'] {
+  private buildCommand(): Delivery['command'] {
     const deadline = this.ports.deadlineAt(this.tappedAt + DEADLINE_MS);
     if (!deadline) {
       return undefined;
     }
     const id = requestId();
     this.ids.push(id);
-    return { ...this.order, id, boot: deadline.boot, deadline: deadline.uptime };
+    return { ...this.body, id, boot: deadline.boot, deadline: deadline.uptime };
   }
 
   private query(): void {
     this.cancelQuery();
     if (!this.command) {
-      return this.finish('no_answer');
+      this.finish('no_answer');
+      return;
     }
     this.cancelQuery = this.ports.clock.after(backoffMs(2 + this.queries++, HEARTBEAT_MS), () =>
       this.query(),
@@ -144,9 +169,9 @@ export class Delivery {
     this.ports.send({ type: 'query', id: this.command.id }, () => !this.stopped);
   }
 
-  private finish(outcome: Outcome): void {
+  private finish(outcome: Outcome, ack?: Ack): void {
     this.stop();
     this.outcome = outcome;
-    this.ports.onOutcome(outcome);
+    this.ports.onOutcome(ack);
   }
 }

@@ -1,4 +1,4 @@
-/** Puts the phone's moments on the robot's clock, erring early, so no clocks need syncing. */
+/** Converts phone time to the robot's uptime. It errs early, so no clocks need syncing. */
 import { isAfter, type Stamp } from '../../../protocol/commands';
 
 // Far more than two crystals drift apart: an old reading may only ever make a deadline earlier.
@@ -23,5 +23,11 @@ export class RobotClock {
     const elapsed = at - this.reading.at;
     const uptime = Math.floor(this.reading.uptime + elapsed - Math.abs(elapsed) * DRIFT);
     return { boot: this.reading.boot, uptime: Math.max(0, uptime) };
+  }
+
+  /** The least time that has passed since the robot's clock showed this stamp. */
+  ageOf({ boot, uptime }: Stamp, now: number): number {
+    const current = this.stampAt(now);
+    return current?.boot === boot ? Math.max(0, current.uptime - uptime) : 0;
   }
 }

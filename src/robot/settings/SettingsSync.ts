@@ -2,7 +2,7 @@
  * One robot's settings as the screen shows them: the confirmed snapshot, under the changes that
  * are in flight. Every robot setting goes through here; docs/settings.md has the promises.
  */
-import type { Cancel, Clock } from '../../../protocol/clock';
+import type { Cancel } from '../../../protocol/clock';
 import { isAfter, type Ack, type Command, type Stamp } from '../../../protocol/commands';
 import { ROLLBACK_MS } from '../../../protocol/limits';
 import {
@@ -11,25 +11,23 @@ import {
   supersedes,
   type Field,
   type Patch,
+  type ReportedSettings,
   type Settings,
   type Snapshot,
 } from '../../../protocol/settings';
-import { dataCell } from '../../utils/Cell';
+import { observableData } from '../../utils/Observable';
 import type { ProblemCode } from '../../utils/problem';
-import { Delivery, TURNED_AWAY, type Outcome, type Send } from './Delivery';
-import type { RobotClock } from './RobotClock';
+import { Delivery, NEVER_RELAYED, type CommandPorts, type Outcome } from './Delivery';
 
 export type SaveState = 'saving' | 'saved' | 'failed';
 
 export type SettingsView = {
   /** Null until the robot has first been heard. */
-  values: Settings | null;
+  values: ReportedSettings | null;
   states: Partial<Record<keyof Settings, SaveState>>;
 };
 
 export type Failure = { setting: keyof Settings; patch: Patch; reason: ProblemCode };
-
-export type SyncPorts = { clock: Clock; robotClock: RobotClock; send: Send };
 
 type Change = {
   patch: Patch;
@@ -42,11 +40,13 @@ type Change = {
   /** The robot was seen to move to this value, which no later change can make untrue. */
   landed: boolean;
   delivery: Delivery;
-  phase: 'saving' | 'saved' | 'rolledBack';
+  /** `dismissed` is a rollback that no longer shows, while the robot is still being asked. */
+  phase: 'saving' | 'saved' | 'rolledBack' | 'dismissed';
   cancelTimer?: Cancel;
 };
 
 const SAVED_SHOWN_MS = 4000;
+export const FAILURE_SHOWN_MS = 60_000;
 /** After the background, how long a link has to come back and tell what happened. */
 export const RESUME_GRACE_MS = 3000;
 
@@ -55,19 +55,19 @@ const holds = (snapshot: Snapshot, patch: Patch): boolean =>
 
 export class SettingsSync {
   /** Only this is ever stored or uploaded. */
-  readonly confirmed = dataCell<Snapshot | null>(null);
-  readonly view = dataCell<SettingsView>({ values: null, states: {} });
-  readonly failures = dataCell<Partial<Record<Field, Failure>>>({});
+  readonly confirmed = observableData<Snapshot | null>(null);
+  readonly view = observableData<SettingsView>({ values: null, states: {} });
+  readonly failures = observableData<Partial<Record<Field, Failure>>>({});
   private readonly changes = new Map<Field, Change>();
   private readonly lastDeadlines = new Map<Field, Stamp>();
   private inBackground = false;
 
   constructor(
     private readonly binding: number,
-    private readonly ports: SyncPorts,
+    private readonly ports: CommandPorts,
   ) {}
 
-  get busy(): boolean {
+  get isSaving(): boolean {
     return [...this.changes.values()].some(change => change.phase === 'saving');
   }
 
@@ -106,16 +106,16 @@ export class SettingsSync {
       ),
     };
     this.changes.set(field, change);
-    this.countDown(change, ROLLBACK_MS, () => this.timeUp(change));
+    this.setTimer(change, ROLLBACK_MS, () => this.handleTimeout(change));
     this.publish();
-    change.delivery.pursue();
+    change.delivery.send();
   }
 
   /**
    * Takes a snapshot from any source. `heldWhenAsked` marks a direct answer from the robot, which
    * cannot be older than what was held when it was asked for: if it seems so, that was wrong.
    */
-  absorb(snapshot: Snapshot, heldWhenAsked?: Snapshot | null): void {
+  addSnapshot(snapshot: Snapshot, heldWhenAsked?: Snapshot | null): void {
     const held = this.confirmed.value;
     if (supersedes(snapshot, held === heldWhenAsked ? null : held, this.binding)) {
       for (const change of this.changes.values()) {
@@ -127,18 +127,19 @@ export class SettingsSync {
     }
   }
 
-  hear(ack: Ack): void {
-    const change = [...this.changes.values()].find(({ delivery }) => delivery.wrote(ack.id));
-    this.absorb(ack.snapshot, change?.base);
-    change?.delivery.hear(ack);
+  handleAck(ack: Ack): void {
+    const change = [...this.changes.values()].find(({ delivery }) => delivery.hasId(ack.id));
+    this.addSnapshot(ack.snapshot, change?.base);
+    change?.delivery.handleAck(ack);
   }
 
-  turnedAway(command: Command, reason: ProblemCode): void {
-    this.changes.forEach(({ delivery }) => delivery.turnedAway(command, reason));
+  handleSendFailure(command: Command, reason: ProblemCode): void {
+    this.changes.forEach(({ delivery }) => delivery.handleSendFailure(command, reason));
+    this.publish();
   }
 
-  linkChanged(): void {
-    this.changes.forEach(({ delivery }) => delivery.pursue());
+  handleRouteChange(): void {
+    this.changes.forEach(({ delivery }) => delivery.send());
   }
 
   /** Timers and links both fail in the background, so silence there proves nothing. */
@@ -147,8 +148,10 @@ export class SettingsSync {
     for (const change of inBackground ? [] : this.changes.values()) {
       if (change.phase === 'saving' && !change.delivery.outcome) {
         const wait = Math.max(this.untilRollback(change), RESUME_GRACE_MS);
-        this.countDown(change, wait, () => this.timeUp(change));
-        change.delivery.pursue();
+        this.setTimer(change, wait, () => this.handleTimeout(change));
+        change.delivery.send();
+      } else if (change.phase === 'rolledBack') {
+        this.rollBack(change);
       }
     }
   }
@@ -175,18 +178,17 @@ export class SettingsSync {
   private settle(field: Field, change: Change): void {
     const outcome = change.delivery.outcome as Outcome;
     // The robot never saw what the backend turned away, so it would still take the earlier change.
-    const waits = outcome === 'no_answer' || (change.overtakes && TURNED_AWAY.includes(outcome));
+    const waits = outcome === 'no_answer' || (change.overtakes && NEVER_RELAYED.includes(outcome));
     if (outcome === 'applied') {
       change.phase = 'saved';
-      this.countDown(change, SAVED_SHOWN_MS, () => {
+      this.setTimer(change, SAVED_SHOWN_MS, () => {
         this.drop(field);
         this.publish();
       });
     } else if (waits && this.untilRollback(change) > 0) {
-      this.countDown(change, this.untilRollback(change), () => this.timeUp(change));
-    } else {
-      change.cancelTimer?.();
-      change.phase = 'rolledBack';
+      this.setTimer(change, this.untilRollback(change), () => this.handleTimeout(change));
+    } else if (change.phase === 'saving') {
+      this.rollBack(change);
     }
     this.publish();
   }
@@ -195,14 +197,25 @@ export class SettingsSync {
     return delivery.tappedAt + ROLLBACK_MS - this.ports.clock.now();
   }
 
-  private timeUp(change: Change): void {
+  private handleTimeout(change: Change): void {
     if (!this.inBackground || change.delivery.outcome) {
-      change.phase = 'rolledBack';
+      this.rollBack(change);
       this.publish();
     }
   }
 
-  private countDown(change: Change, ms: number, then: () => void): void {
+  /** The mark clears once the owner has had a minute in the foreground to see it. */
+  private rollBack(change: Change): void {
+    change.phase = 'rolledBack';
+    this.setTimer(change, FAILURE_SHOWN_MS, () => {
+      if (!this.inBackground) {
+        change.phase = 'dismissed';
+        this.publish();
+      }
+    });
+  }
+
+  private setTimer(change: Change, ms: number, then: () => void): void {
     change.cancelTimer?.();
     change.cancelTimer = this.ports.clock.after(ms, then);
   }
@@ -216,12 +229,18 @@ export class SettingsSync {
 
   private stateOf(change: Change, confirmed: Snapshot): SaveState | undefined {
     const { phase, patch, base, landed } = change;
-    const held = holds(confirmed, patch);
     if (phase === 'rolledBack') {
       // The robot has the value after all: no error, but without its acknowledgement no "Saved".
-      return landed || (held && confirmed.revision > base.revision) ? undefined : 'failed';
+      return landed || (holds(confirmed, patch) && confirmed.revision > base.revision)
+        ? undefined
+        : 'failed';
     }
-    return phase === 'saving' || held ? phase : undefined;
+    if (phase === 'saved') {
+      // A value that cannot be read does not contradict the acknowledgement.
+      const stands = keysOf(patch).every(key => (confirmed[key] ?? patch[key]) === patch[key]);
+      return stands ? phase : undefined;
+    }
+    return phase === 'saving' ? phase : undefined;
   }
 
   private publish(): void {
@@ -236,7 +255,9 @@ export class SettingsSync {
       const { patch, controls, delivery } = change;
       const state = this.stateOf(change, confirmed);
       if (state) {
-        controls.forEach(control => (states[control] = state));
+        for (const control of controls) {
+          states[control] = state;
+        }
       } else if (delivery.outcome) {
         this.drop(field);
       }
@@ -245,11 +266,7 @@ export class SettingsSync {
       }
       if (state === 'failed') {
         const setting = controls.includes('language') ? 'language' : field;
-        failures[field] = {
-          setting,
-          patch,
-          reason: (delivery.outcome as ProblemCode | null) ?? 'no_answer',
-        };
+        failures[field] = { setting, patch, reason: delivery.failureReason };
       }
     }
     this.view.set({ values, states });

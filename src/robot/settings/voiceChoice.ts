@@ -1,12 +1,71 @@
-import { voicesFor, type Capabilities, type Patch } from '../../../protocol/settings';
+/** Voice and language are sent together, so choosing one also settles the other. */
+import {
+  voicesFor,
+  type Capabilities,
+  type Patch,
+  type ReportedSettings,
+} from '../../../protocol/settings';
+import type { Failure } from './SettingsSync';
 
-/** Keeps the voice if it speaks the language, and else takes the first that does. */
+export type VoiceContext = {
+  capabilities: Capabilities | null;
+  values: ReportedSettings | null;
+  voiceByLanguage?: Record<string, string>;
+};
+
+/** Takes the voice last used with the language, else the current one, else the first that speaks it. */
 export function languagePatch(
-  capabilities: Capabilities,
-  voiceId: string,
+  { capabilities, values, voiceByLanguage }: VoiceContext,
   language: string,
-): Patch {
-  const voices = voicesFor(capabilities, language);
-  const voice = voices.find(({ id }) => id === voiceId) ?? voices[0];
-  return { language, voiceId: voice?.id ?? voiceId };
+): Patch | null {
+  if (language === values?.language && values.voiceId) {
+    return { language, voiceId: values.voiceId };
+  }
+  const speakers = capabilities ? voicesFor(capabilities, language).map(({ id }) => id) : [];
+  const preferred = [voiceByLanguage?.[language], values?.voiceId];
+  const voiceId =
+    preferred.find(id => !!id && speakers.includes(id)) ?? speakers[0] ?? values?.voiceId;
+  return voiceId ? { language, voiceId } : null;
+}
+
+/** Keeps the language, so it is null for a voice that does not speak it. */
+export function voicePatch({ capabilities, values }: VoiceContext, voiceId: string): Patch | null {
+  const spoken = capabilities?.voices.find(({ id }) => id === voiceId)?.languages ?? [];
+  const language = values?.language ?? spoken[0];
+  return language && spoken.includes(language) ? { voiceId, language } : null;
+}
+
+/** What Retry sends: the owner's own choice again, on top of what other phones have set since. */
+export function retryPatch(context: VoiceContext, { setting, patch }: Failure): Patch | null {
+  const { voiceId, language } = patch;
+  if (!voiceId || !language) {
+    return patch;
+  }
+  if (setting !== 'language') {
+    return voicePatch(context, voiceId);
+  }
+  return languagePatch(context, language);
+}
+
+const primaryLanguage = (tag: string): string => tag.toLowerCase().replace(/[-_].*/, '');
+
+/** The robot's closest language to the phone's, unless it already speaks one as close. */
+export function suggestedLanguage(
+  { capabilities, values }: VoiceContext,
+  phoneLocale: string,
+): Capabilities['languages'][number] | null {
+  const phoneParts = phoneLocale.toLowerCase().split(/[-_]/);
+  const closeness = (tag: string): number =>
+    primaryLanguage(tag) === phoneParts[0]
+      ? tag
+          .toLowerCase()
+          .split('-')
+          .filter(part => phoneParts.includes(part)).length
+      : 0;
+  const [best] = [...(capabilities?.languages ?? [])].sort(
+    (a, b) => closeness(b.tag) - closeness(a.tag),
+  );
+  const current = values?.language;
+  const isCloser = !!best && closeness(best.tag) > closeness(current ?? '');
+  return isCloser && current !== undefined ? best : null;
 }

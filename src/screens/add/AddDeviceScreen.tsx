@@ -1,21 +1,20 @@
-/** The six steps of adding a robot. Leaving at any of them stops the scan and lets the robot go. */
+/** The six steps of adding a robot. Leaving stops the scan and lets the robot go. */
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isUnderWay } from '../../components/ActionNotice';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card, CardHeading } from '../../components/Card';
 import { Page } from '../../components/Page';
 import { ProgressBar } from '../../components/ProgressBar';
-import { IllustratedMessage } from '../../components/robot/IllustratedMessage';
 import { NameForm } from '../../components/robot/NameForm';
-import { WifiForm } from '../../components/robot/WifiForm';
-import type { Pairing, PairingStep } from '../../robot/setup/Pairing';
-import { BLANK_DRAFT } from '../../robot/setup/wifiDraft';
-import { useAccount } from '../../state/account';
-import { useCell } from '../../state/useCell';
+import { useBindState, usePairing, type PairingState, type PairingStep } from '../../state/setup';
+import { BLANK_DRAFT } from '../../utils/wifiDraft';
+import { ReadyCards } from './ReadyCards';
 import { ScanResults } from './ScanResults';
 import { StepStatus } from './StepStatus';
+import { WifiStep } from './WifiStep';
 
 const STEPS = [
   'permission',
@@ -26,12 +25,11 @@ const STEPS = [
   'name',
 ] as const satisfies PairingStep[];
 
-function Steps({ pairing }: { pairing: Pairing }): ReactElement | null {
+function Steps({ pairing }: { pairing: PairingState }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { toasts } = useAccount();
-  const { step, serial, device, problem } = useCell(pairing.state);
-  const wifiProblem = useCell(pairing.wifi.state).problem;
+  const { step, serial, deviceId, problem } = pairing;
+  const bindState = useBindState(serial);
   // Kept here, so that it is still there if setup has to go back a step.
   const [draft, setDraft] = useState(BLANK_DRAFT);
   const goHome = useCallback(
@@ -40,18 +38,17 @@ function Steps({ pairing }: { pairing: Pairing }): ReactElement | null {
   );
 
   useEffect(() => {
-    if (step === 'owned' && device) {
-      toasts.tell(device.name, 'alreadyYours');
+    if (step === 'owned') {
       goHome();
     }
-  }, [step, device, toasts, goHome]);
+  }, [step, goHome]);
 
   if (step === 'owned') {
     return null;
   }
   const number = STEPS.indexOf(step) + 1;
-  const lead = problem || step === 'wifi' || step === 'bind' ? undefined : t(`add.${step}Lead`);
-  const cancel = step !== 'name' && (
+  const lead = problem || step === 'bind' ? undefined : t(`add.${step}Lead`);
+  const cancel = step !== 'name' && !isUnderWay(bindState) && (
     <Button
       kind="plain"
       icon="close"
@@ -73,36 +70,12 @@ function Steps({ pairing }: { pairing: Pairing }): ReactElement | null {
           {t('add.serial', { serial })}
         </AppText>
       )}
-      {step === 'scan' && <ScanResults pairing={pairing} />}
-      {step === 'wifi' && (
-        <WifiForm
-          setup={pairing.wifi}
-          draft={draft}
-          onDraft={setDraft}
-          onJoin={credentials => pairing.join(credentials)}
-        >
-          {wifiProblem === 'no_internet' && (
-            <Button
-              kind="secondary"
-              label={t('add.withoutWifi')}
-              onPress={() => pairing.bind()}
-              testID="wifi-skip"
-            />
-          )}
-          {wifiProblem === 'bad_ticket' && (
-            <Button
-              kind="secondary"
-              label={t('add.connect')}
-              onPress={() => pairing.retry()}
-              testID="retry"
-            />
-          )}
-        </WifiForm>
-      )}
-      {step === 'name' && device && (
+      {step === 'scan' && <ScanResults results={pairing.scanResults} />}
+      {step === 'wifi' && <WifiStep draft={draft} onDraft={setDraft} />}
+      {step === 'name' && deviceId && (
         <>
           <Card>
-            <NameForm device={device} saveLabel={t('add.finish')} prominent onSaved={goHome} />
+            <NameForm deviceId={deviceId} saveLabel={t('add.finish')} prominent onSaved={goHome} />
             <Button
               kind="plain"
               label={t('add.keepName')}
@@ -110,21 +83,16 @@ function Steps({ pairing }: { pairing: Pairing }): ReactElement | null {
               testID="device-name-keep"
             />
           </Card>
-          <IllustratedMessage faceId="joyful" />
+          {/* These arrive from the robot a moment later, so they go where they move nothing. */}
+          <ReadyCards deviceId={deviceId} joinedWifi={pairing.joinedWifi} />
         </>
       )}
-      {step !== 'wifi' && step !== 'name' && <StepStatus pairing={pairing} />}
+      {step !== 'wifi' && step !== 'name' && <StepStatus pairing={pairing} bindState={bindState} />}
     </Page>
   );
 }
 
 export function AddDeviceScreen(): ReactElement | null {
-  const account = useAccount();
-  const [pairing, setPairing] = useState<Pairing | null>(null);
-  useEffect(() => {
-    const begun = account.beginPairing();
-    setPairing(begun);
-    return () => begun.close();
-  }, [account]);
+  const pairing = usePairing();
   return pairing && <Steps pairing={pairing} />;
 }

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { serialSuffix } from '../../../protocol/bluetooth';
 import { AppText } from '../../components/AppText';
 import { useCardStyles } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { RobotFigure } from '../../components/robot/RobotFigure';
 import { Touchable } from '../../components/Touchable';
-import type { Pairing } from '../../robot/setup/Pairing';
-import { useCell } from '../../state/useCell';
+import { useDevices } from '../../state/devices';
+import { usePairingActions, type PairingState } from '../../state/setup';
 
 function strengthOf(rssi: number): 'strong' | 'fair' | 'weak' {
   if (rssi >= -60) {
@@ -17,26 +18,36 @@ function strengthOf(rssi: number): 'strong' | 'fair' | 'weak' {
   return rssi >= -80 ? 'fair' : 'weak';
 }
 
-export function ScanResults({ pairing }: { pairing: Pairing }): ReactElement {
+export function ScanResults({ results }: { results: PairingState['scanResults'] }): ReactElement {
   const { t } = useTranslation();
   const { surface } = useCardStyles();
+  const { choose } = usePairingActions();
+  const devices = useDevices();
   return (
     <>
-      {useCell(pairing.state).sightings.map(({ peripheralId, name, rssi }) => (
-        <Touchable
-          key={peripheralId}
-          testID="scan-result"
-          onPress={() => pairing.choose(peripheralId)}
-          style={[surface, layout.row, styles.row]}
-        >
-          <RobotFigure size={48} color="c4" />
-          <View style={layout.fill}>
-            <AppText kind="strong">{name || t('add.unnamed')}</AppText>
-            <AppText kind="hint">{t(`add.${strengthOf(rssi)}`)}</AppText>
-          </View>
-          <Icon name="chevron-forward" tone="quiet" />
-        </Touchable>
-      ))}
+      {results.map(({ peripheralId, name, rssi }) => {
+        const own = devices?.find(({ serial }) => name.endsWith(serialSuffix(serial)));
+        return (
+          <Touchable
+            key={peripheralId}
+            testID="scan-result"
+            onPress={() => choose(peripheralId)}
+            style={[surface, layout.row, styles.row]}
+          >
+            <RobotFigure size={48} color="c4" />
+            <View style={layout.fill}>
+              <AppText kind="strong">{own?.name ?? (name || t('add.unnamed'))}</AppText>
+              {own && (
+                <AppText kind="hint" tone="success" testID="scan-result-yours">
+                  {t('add.yours', { advertised: name })}
+                </AppText>
+              )}
+              <AppText kind="hint">{t(`add.${strengthOf(rssi)}`)}</AppText>
+            </View>
+            <Icon name="chevron-forward" tone="quiet" />
+          </Touchable>
+        );
+      })}
     </>
   );
 }

@@ -1,19 +1,25 @@
 /** What a step without a form is waiting for, or why it failed and what to do next. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionNotice } from '../../components/ActionNotice';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { BluetoothNotice } from '../../components/robot/BluetoothNotice';
-import type { Pairing } from '../../robot/setup/Pairing';
-import { useCell } from '../../state/useCell';
+import type { ActionState } from '../../state/actions';
+import { usePairingActions, type PairingState } from '../../state/setup';
 import type { ProblemCode } from '../../utils/problem';
+
+type Props = { pairing: PairingState; bindState: ActionState | undefined };
 
 const BIND_REFUSALS: ProblemCode[] = ['already_bound', 'device_limit', 'unknown_serial'];
 
-export function StepStatus({ pairing }: { pairing: Pairing }): ReactElement | null {
+export function StepStatus({ pairing, bindState }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { step, busy, waitingForNetwork, problem } = useCell(pairing.state);
-  const search = (): void => pairing.search();
+  const { search, retry } = usePairingActions();
+  const { step, busy, waitingFor } = pairing;
+  const ticketState = waitingFor ? ({ phase: 'waiting', problem: waitingFor } as const) : undefined;
+  const state = step === 'bind' ? bindState : ticketState;
+  const problem = pairing.problem ?? (state?.phase === 'failed' ? state.problem : null);
 
   if (problem) {
     return (
@@ -21,7 +27,7 @@ export function StepStatus({ pairing }: { pairing: Pairing }): ReactElement | nu
         <BluetoothNotice
           problem={problem}
           retryLabel={step === 'scan' ? t('add.rescan') : undefined}
-          onRetry={() => pairing.retry()}
+          onRetry={retry}
           testID={
             step === 'bind' || BIND_REFUSALS.includes(problem) ? 'bind-error' : `${step}-error`
           }
@@ -37,10 +43,8 @@ export function StepStatus({ pairing }: { pairing: Pairing }): ReactElement | nu
       </>
     );
   }
-  if (waitingForNetwork) {
-    return (
-      <Notice kind="busy" message={t('common.waitingForNetwork')} testID="waiting-for-network" />
-    );
+  if (state?.problem) {
+    return <ActionNotice state={state} errorTestID="bind-error" />;
   }
   if (step === 'scan') {
     return busy ? (

@@ -4,16 +4,14 @@ import { Banner } from '../../components/Banner';
 import { PrivacyCard } from '../../components/GuidanceCards';
 import { RobotPage } from '../../components/robot/RobotPage';
 import { SliderCard } from '../../components/robot/SettingCards';
-import type { RobotSession } from '../../robot/RobotSession';
-import { useCell } from '../../state/useCell';
+import { useLiveStatus } from '../../state/robot';
+import { TalkativenessCard } from './TalkativenessCard';
 import { VoiceCards } from './VoiceCards';
 import { WakeWordCard } from './WakeWordCard';
 
-type Level = 1 | 2 | 3 | 4 | 5;
-
-function MutedBanner({ robot }: { robot: RobotSession }): ReactElement | null {
+function MutedBanner({ deviceId }: { deviceId: string }): ReactElement | null {
   const { t } = useTranslation();
-  return useCell(robot.status)?.micMuted ? (
+  return useLiveStatus(deviceId)?.micMuted ? (
     <Banner icon="mic-off-outline" message={t('conversation.muted')} testID="mic-muted" />
   ) : null;
 }
@@ -23,22 +21,14 @@ export function ConversationScreen(): ReactElement {
   return (
     <RobotPage
       title={t('tile.Conversation')}
-      renderBanners={robot => <MutedBanner robot={robot} />}
+      renderBanners={deviceId => <MutedBanner deviceId={deviceId} />}
     >
-      {robot => (
+      {deviceId => (
         <>
-          <VoiceCards robot={robot} />
-          <SliderCard
-            robot={robot}
-            setting="talkativeness"
-            id="talkativeness"
-            description={t('conversation.talkLead')}
-            min={1}
-            max={5}
-            describe={level => `${level} · ${t(`talk.level${level as Level}`)}`}
-          />
-          <SliderCard robot={robot} setting="speechVolume" id="speech-volume" />
-          <WakeWordCard robot={robot} />
+          <VoiceCards deviceId={deviceId} />
+          <TalkativenessCard deviceId={deviceId} />
+          <SliderCard deviceId={deviceId} setting="speechVolume" id="speech-volume" />
+          <WakeWordCard deviceId={deviceId} />
           <PrivacyCard brief />
         </>
       )}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { ChoiceList } from '../../components/ChoiceList';
@@ -6,41 +6,33 @@ import { Notice } from '../../components/Notice';
 import { ScrollIntoView } from '../../components/PageScroll';
 import { ActionButton } from '../../components/robot/ActionButton';
 import { SettingCard } from '../../components/robot/SettingCards';
-import type { RobotSession } from '../../robot/RobotSession';
-import { useSetting } from '../../state/robot';
-import { useCell } from '../../state/useCell';
+import { useCapabilities, useLiveStatus, useWakeTestResult } from '../../state/robot';
+import { useChangeSetting, useSetting } from '../../state/settings';
 
-function WakeWordTest({
-  robot,
-  word,
-}: {
-  robot: RobotSession;
-  word: string | null | undefined;
-}): ReactElement {
+function WakeWordTest({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
-  const status = useCell(robot.status);
-  const [testId, setTestId] = useState<string>();
-  const canHear = !!status && !status.micMuted && status.link !== 'offline';
-  const outcome = canHear && status.wakeTest?.id === testId ? status.wakeTest?.outcome : undefined;
+  const { value: word, state } = useSetting(deviceId, 'wakeWord');
+  const muted = !!useLiveStatus(deviceId)?.micMuted;
+  const result = useWakeTestResult(deviceId);
   return (
-    <ScrollIntoView trigger={outcome === 'listening' && testId}>
+    <ScrollIntoView trigger={result === 'listening'}>
       <ActionButton
-        robot={robot}
+        deviceId={deviceId}
         action={{ name: 'wake_test' }}
         label={t('conversation.test')}
-        disabled={!canHear}
-        onDone={setTestId}
+        // Until the change is confirmed, the robot may still listen for the old word.
+        disabled={muted || state === 'saving'}
         testID="wake-test"
       />
-      {status?.micMuted && (
+      {muted && (
         <AppText kind="hint" testID="wake-test-blocked">
           {t('conversation.testMuted')}
         </AppText>
       )}
-      {outcome && (
+      {result && (
         <Notice
-          kind={outcome === 'listening' ? 'busy' : 'info'}
-          message={t(`conversation.${outcome}`, { word: word ?? t('setting.wakeWord') })}
+          kind={result === 'listening' ? 'busy' : 'info'}
+          message={t(`wakeTest.${result}`, { word: word ?? t('setting.wakeWord') })}
           testID="wake-test-result"
         />
       )}
@@ -48,14 +40,14 @@ function WakeWordTest({
   );
 }
 
-export function WakeWordCard({ robot }: { robot: RobotSession }): ReactElement {
+export function WakeWordCard({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
-  const { value, disabled } = useSetting(robot, 'wakeWord');
-  // Until the robot's list arrives, the current word must not be marked as no longer offered.
-  const words = useCell(robot.capabilities)?.wakeWords ?? (value ? [value] : []);
+  const { value, disabled } = useSetting(deviceId, 'wakeWord');
+  const change = useChangeSetting(deviceId);
+  const words = useCapabilities(deviceId)?.wakeWords;
   return (
     <SettingCard
-      robot={robot}
+      deviceId={deviceId}
       setting="wakeWord"
       id="wake-word"
       description={t('conversation.wakeLead')}
@@ -63,12 +55,12 @@ export function WakeWordCard({ robot }: { robot: RobotSession }): ReactElement {
       <ChoiceList
         id="wake-word"
         label={t('setting.wakeWord')}
-        choices={words.map(word => ({ value: word, label: word }))}
+        choices={words?.map(word => ({ value: word, label: word })) ?? null}
         value={value}
         disabled={disabled}
-        onChange={wakeWord => robot.settings.change({ wakeWord })}
+        onChange={wakeWord => change({ wakeWord })}
       />
-      <WakeWordTest robot={robot} word={value} />
+      <WakeWordTest deviceId={deviceId} />
     </SettingCard>
   );
 }

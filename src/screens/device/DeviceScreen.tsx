@@ -6,33 +6,44 @@ import { Card } from '../../components/Card';
 import { LabeledValue } from '../../components/LabeledValue';
 import { NameForm } from '../../components/robot/NameForm';
 import { RobotPage } from '../../components/robot/RobotPage';
-import type { RobotSession } from '../../robot/RobotSession';
-import { useIsOffline } from '../../state/robot';
-import { useCell } from '../../state/useCell';
+import { useDevice, useIsOffline, useLiveStatus } from '../../state/robot';
 import { FirmwareCard } from './FirmwareCard';
 import { UnbindDialog } from './UnbindDialog';
 
-function DeviceCards({ robot }: { robot: RobotSession }): ReactElement {
+function WifiCard({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const device = useCell(robot.device);
+  const wifi = useLiveStatus(deviceId)?.wifi;
+  return (
+    <Card title={t('link.wifi')} description={t('device.wifiLead')}>
+      <LabeledValue
+        label={t('device.network')}
+        value={wifi ? (wifi.ssid ?? t('device.noNetwork')) : t('common.unknown')}
+        testID="device-network"
+      />
+      <Button
+        kind="secondary"
+        label={t('wifi.change')}
+        disabled={useIsOffline(deviceId)}
+        onPress={() => navigation.navigate('WifiChange')}
+        testID="wifi-change"
+      />
+    </Card>
+  );
+}
+
+function DeviceCards({ deviceId }: { deviceId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { serial } = useDevice(deviceId);
   const [confirming, setConfirming] = useState(false);
   return (
     <>
-      <FirmwareCard robot={robot} />
+      <FirmwareCard deviceId={deviceId} />
       <Card>
-        <LabeledValue label={t('device.serial')} value={device.serial} testID="device-serial" />
-        <NameForm device={device} saveLabel={t('common.save')} />
+        <LabeledValue label={t('device.serial')} value={serial} testID="device-serial" />
+        <NameForm deviceId={deviceId} saveLabel={t('common.save')} />
       </Card>
-      <Card title={t('link.wifi')} description={t('device.wifiLead')}>
-        <Button
-          kind="secondary"
-          label={t('wifi.change')}
-          disabled={useIsOffline(robot)}
-          onPress={() => navigation.navigate('WifiChange')}
-          testID="wifi-change"
-        />
-      </Card>
+      <WifiCard deviceId={deviceId} />
       <Card title={t('device.unbind')} description={t('device.unbindLead')}>
         <Button
           kind="danger"
@@ -41,12 +52,16 @@ function DeviceCards({ robot }: { robot: RobotSession }): ReactElement {
           testID="unbind"
         />
       </Card>
-      {confirming && <UnbindDialog robot={robot} onClose={() => setConfirming(false)} />}
+      {confirming && <UnbindDialog deviceId={deviceId} onClose={() => setConfirming(false)} />}
     </>
   );
 }
 
 export function DeviceScreen(): ReactElement {
   const { t } = useTranslation();
-  return <RobotPage title={t('tile.Device')}>{robot => <DeviceCards robot={robot} />}</RobotPage>;
+  return (
+    <RobotPage title={t('tile.Device')}>
+      {deviceId => <DeviceCards deviceId={deviceId} />}
+    </RobotPage>
+  );
 }

@@ -1,9 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  isLaterVersion,
   isRunning,
+  needsUpdate,
   updateBlockers,
   type FirmwareJob,
 } from '../../../protocol/records';
@@ -14,17 +14,19 @@ import { LabeledValue } from '../../components/LabeledValue';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
-import type { RobotSession } from '../../robot/RobotSession';
-import { useAccount } from '../../state/account';
-import { useErrand, useFirmwareVersion } from '../../state/robot';
-import { useCell } from '../../state/useCell';
+import { useStartUpdate } from '../../state/actions';
+import { useBackendStatus, useDeviceLoad } from '../../state/devices';
+import { useDevice, useFirmwareVersion, useLink, useLiveStatus } from '../../state/robot';
 
-function Progress({ job }: { job: FirmwareJob }): ReactElement {
+const ERRORS_WITH_TEXT = ['stalled', 'withdrawn', 'version_unknown'] as const;
+
+function Progress({ job, onWifi }: { job: FirmwareJob; onWifi: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { state, progressPct, targetVersion, error } = job;
-  const message = t(`firmware.${error === 'stalled' ? error : state}`, {
-    percent: progressPct,
-    version: targetVersion,
+  const { state, progressPct, targetVersion } = job;
+  const error = ERRORS_WITH_TEXT.find(known => state === 'failed' && known === job.error);
+  const message = t(`firmware.${error ?? state ?? 'unknownState'}`, {
+    percent: progressPct ?? '–',
+    version: targetVersion ?? t('common.unknown'),
   });
   return (
     <View testID="firmware-progress" style={layout.stack}>
@@ -33,11 +35,12 @@ function Progress({ job }: { job: FirmwareJob }): ReactElement {
           <AppText kind="description" tone="text">
             {message}
           </AppText>
-          <ProgressBar label={message} percent={progressPct} />
+          <ProgressBar label={message} percent={progressPct ?? 0} />
+          {!onWifi && <AppText kind="hint">{t('firmware.lastHeard')}</AppText>}
         </>
       ) : (
         <Notice
-          kind={state === 'done' ? 'info' : 'error'}
+          kind={state === 'failed' ? 'error' : 'info'}
           icon={state === 'done' ? 'checkmark-circle' : undefined}
           message={message}
         />
@@ -46,43 +49,46 @@ function Progress({ job }: { job: FirmwareJob }): ReactElement {
   );
 }
 
-export function FirmwareCard({ robot }: { robot: RobotSession }): ReactElement {
+export function FirmwareCard({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
-  const { firmware, roster, toasts } = useAccount();
-  const { update: published, firmwareJob } = useCell(robot.device);
-  const version = useFirmwareVersion(robot);
-  const blockers = updateBlockers(useCell(robot.link), useCell(robot.status)?.batteryPct);
-  const [starting, run] = useErrand<true>(robot, 'firmware');
-  // Releases are published from the command line, so the running backend cannot announce them.
-  useEffect(() => {
-    roster.refresh();
-  }, [roster]);
+  const { update: published, firmwareJob, firmwareVersion: recorded } = useDevice(deviceId);
+  const version = useFirmwareVersion(deviceId);
+  const link = useLink(deviceId);
+  const blockers = updateBlockers(link, useLiveStatus(deviceId)?.batteryPct);
+  const { pending, run } = useStartUpdate(deviceId);
+  const backendIsUp = useBackendStatus() === 'up';
+  // "No update" is true only if the backend has just said so, about this version.
+  const hasChecked = !useDeviceLoad().problem && backendIsUp && !!version && recorded === version;
 
-  const update =
-    published && version && isLaterVersion(published.version, version) ? published : null;
+  const update = published && needsUpdate(version, published.version) ? published : null;
   const running = !!firmwareJob && isRunning(firmwareJob);
-  // A finished job is hidden once a later release is on offer.
-  const job =
-    running || firmwareJob?.targetVersion === (update?.version ?? version) ? firmwareJob : null;
+  // A finished job is hidden once another release is on offer.
+  const isCurrentJob =
+    firmwareJob?.targetVersion === (update?.version ?? version) ||
+    (!update && firmwareJob?.error === 'withdrawn');
+  const job = running || isCurrentJob ? firmwareJob : null;
 
   return (
     <Card title={t('firmware.title')}>
       <LabeledValue
         label={t('firmware.version')}
-        value={version ?? '–'}
+        value={version ?? t('common.unknown')}
         testID="firmware-version"
       />
-      {update ? (
+      {update && (
         <View>
           <AppText kind="strong">{t('firmware.available', { version: update.version })}</AppText>
           <AppText kind="description" testID="firmware-notes">
             {update.notes}
           </AppText>
         </View>
-      ) : (
-        !job && <AppText kind="description">{t('firmware.current')}</AppText>
       )}
-      {job && <Progress job={job} />}
+      {!update && !job && (
+        <AppText kind="description" testID="firmware-current">
+          {t(hasChecked ? 'firmware.current' : 'firmware.unchecked')}
+        </AppText>
+      )}
+      {job && <Progress job={job} onWifi={link === 'wifi'} />}
       {update && !running && blockers.length > 0 && (
         <Notice
           message={blockers.map(blocker => t(`problem.${blocker}`)).join(' ')}
@@ -92,13 +98,9 @@ export function FirmwareCard({ robot }: { robot: RobotSession }): ReactElement {
       {update && !running && (
         <Button
           label={t(job?.state === 'failed' ? 'common.retry' : 'firmware.update')}
-          busy={starting}
+          busy={pending}
           disabled={blockers.length > 0}
-          onPress={() => {
-            // The toast about the last attempt would seem to be about this one.
-            toasts.withdrawNews();
-            run(true, () => firmware.start(robot.id));
-          }}
+          onPress={run}
           testID="firmware-update"
         />
       )}

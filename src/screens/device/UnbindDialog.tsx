@@ -1,56 +1,23 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { Notice, ProblemNotice } from '../../components/Notice';
-import type { RobotSession } from '../../robot/RobotSession';
-import { useAccount } from '../../state/account';
-import { codeOf, type ProblemCode } from '../../utils/problem';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { useUnbind } from '../../state/actions';
+import { useDevice } from '../../state/robot';
 
-export function UnbindDialog({
-  robot,
-  onClose,
-}: {
-  robot: RobotSession;
-  onClose: () => void;
-}): ReactElement {
+type Props = { deviceId: string; onClose: () => void };
+
+export function UnbindDialog({ deviceId, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const account = useAccount();
-  const [control] = useState(() => new AbortController());
-  const [{ phase, problem }, setProgress] = useState<{
-    phase?: 'asking' | 'waiting';
-    problem?: ProblemCode;
-  }>({});
-  // Closing the dialog ends the wait: nothing is queued out of sight.
-  useEffect(() => () => control.abort(), [control]);
-
-  const unbind = (): void => {
-    setProgress({ phase: 'asking' });
-    account
-      .unbind(robot, { signal: control.signal, onWaiting: () => setProgress({ phase: 'waiting' }) })
-      .then(onClose, error => setProgress({ problem: codeOf(error) }));
-  };
-
+  const { state, run } = useUnbind(deviceId);
   return (
-    <Dialog
-      title={t('device.unbindAsk', { name: robot.device.value.name })}
+    <ConfirmDialog
+      id="unbind"
+      title={t('device.unbindAsk', { name: useDevice(deviceId).name })}
       description={t('device.unbindWarning')}
-      onCancel={onClose}
-      testID="unbind-dialog"
-    >
-      {problem && <ProblemNotice problem={problem} testID="unbind-error" />}
-      {phase === 'waiting' ? (
-        <Notice kind="busy" message={t('common.waitingForNetwork')} testID="waiting-for-network" />
-      ) : (
-        <Button
-          kind="danger"
-          label={t('device.unbind')}
-          busy={!!phase}
-          disabled={!!phase}
-          onPress={unbind}
-          testID="unbind-confirm"
-        />
-      )}
-    </Dialog>
+      confirmLabel={t('device.unbind')}
+      state={state}
+      onConfirm={run}
+      onClose={onClose}
+    />
   );
 }

@@ -1,52 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { WifiCredentials } from '../../../protocol/input';
+import { isUnderWay } from '../../components/ActionNotice';
 import { AppText } from '../../components/AppText';
+import { Notice } from '../../components/Notice';
 import { BluetoothNotice } from '../../components/robot/BluetoothNotice';
 import { RobotPage } from '../../components/robot/RobotPage';
 import { WifiForm } from '../../components/robot/WifiForm';
-import type { RobotSession } from '../../robot/RobotSession';
-import { BLANK_DRAFT } from '../../robot/setup/wifiDraft';
-import { WifiSetup } from '../../robot/setup/WifiSetup';
-import { useAccount } from '../../state/account';
-import { useCell } from '../../state/useCell';
+import { useBluetoothProblem, useIsNearby } from '../../state/robot';
+import { useWifiChange } from '../../state/setup';
+import { BLANK_DRAFT } from '../../utils/wifiDraft';
 
-function WifiChangeForm({ robot }: { robot: RobotSession }): ReactElement {
+function WifiChange({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { bluetooth, toasts } = useAccount();
-  const problem = useCell(bluetooth.problem);
+  const setup = useWifiChange(deviceId);
+  const nearby = useIsNearby(deviceId);
+  const { problem, retry } = useBluetoothProblem();
   const [draft, setDraft] = useState(BLANK_DRAFT);
-  const [control] = useState(() => new AbortController());
-  const [setup] = useState(() => new WifiSetup(() => bluetooth.reach(robot, control.signal)));
-  useEffect(() => () => control.abort(), [control]);
+  const joined = setup.joinState?.phase === 'done';
   useEffect(() => {
-    if (!problem) {
-      setup.scan();
+    if (joined) {
+      navigation.goBack();
     }
-  }, [setup, problem]);
+  }, [joined, navigation]);
 
-  const join = async (credentials: WifiCredentials): Promise<void> => {
-    if (await setup.join(credentials)) {
-      toasts.tell(robot.device.value.name, 'wifiChanged');
-      if (!control.signal.aborted) {
-        navigation.goBack();
-      }
-    }
-  };
-
+  // A join's progress and outcome stay in view even if Bluetooth drops.
+  const showsForm = nearby || isUnderWay(setup.joinState) || !!setup.joinState?.problem;
   return (
     <>
       <AppText kind="description">{t('wifi.changeLead')}</AppText>
-      {problem ? (
-        <BluetoothNotice
-          problem={problem}
-          onRetry={() => bluetooth.retry()}
-          testID="connect-error"
-        />
-      ) : (
-        <WifiForm setup={setup} draft={draft} onDraft={setDraft} onJoin={join} />
+      {problem && <BluetoothNotice problem={problem} onRetry={retry} testID="connect-error" />}
+      {showsForm && <WifiForm setup={setup} draft={draft} onDraft={setDraft} />}
+      {!showsForm && !problem && (
+        <Notice kind="busy" message={t('wifi.needsBluetooth')} testID="wifi-needs-bluetooth" />
       )}
     </>
   );
@@ -55,6 +42,6 @@ function WifiChangeForm({ robot }: { robot: RobotSession }): ReactElement {
 export function WifiChangeScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <RobotPage title={t('wifi.change')}>{robot => <WifiChangeForm robot={robot} />}</RobotPage>
+    <RobotPage title={t('wifi.change')}>{deviceId => <WifiChange deviceId={deviceId} />}</RobotPage>
   );
 }

@@ -7,33 +7,34 @@ import { RobotPage } from '../../components/robot/RobotPage';
 import { useRobotPrompt } from '../../components/robot/RobotPrompt';
 import { SettingBadge, ToggleCard } from '../../components/robot/SettingCards';
 import { ToggleRow } from '../../components/ToggleRow';
-import type { RobotSession } from '../../robot/RobotSession';
-import { useSetting } from '../../state/robot';
-import { useCell } from '../../state/useCell';
+import { useDevice } from '../../state/robot';
+import { useChangeSetting, useSetting } from '../../state/settings';
 import { Gallery } from './Gallery';
 
-function OwnerContent({ robot }: { robot: RobotSession }): ReactElement {
+function OwnerContent({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
-  const { value, disabled } = useSetting(robot, 'idleFaceId');
-  const badge = <SettingBadge robot={robot} setting="idleFaceId" id="face" />;
+  const { value, disabled, lacking } = useSetting(deviceId, 'idleFaceId');
+  const change = useChangeSetting(deviceId);
+  const badge = <SettingBadge deviceId={deviceId} setting="idleFaceId" id="face" />;
   return (
     <Gallery
-      color={useCell(robot.device).bodyColor}
+      color={useDevice(deviceId).bodyColor}
       faceId={value}
+      hideFaces={lacking}
       disabled={disabled}
-      onFace={idleFaceId => robot.settings.change({ idleFaceId })}
+      onFace={idleFaceId => change({ idleFaceId })}
       renderPlay={(danceId, button, doneMessage) => (
         <ActionButton
           {...button}
           doneMessage={doneMessage}
-          robot={robot}
+          deviceId={deviceId}
           action={{ name: 'dance', danceId }}
         />
       )}
       faceBadge={badge}
       footer={
         <ToggleCard
-          robot={robot}
+          deviceId={deviceId}
           setting="danceToMusic"
           id="dance-to-music"
           label={t('faces.beat')}
@@ -71,7 +72,7 @@ export function FacesScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <RobotPage title={t('tile.Faces')} scrollsItself browsing={<BrowseContent />}>
-      {robot => <OwnerContent robot={robot} />}
+      {deviceId => <OwnerContent deviceId={deviceId} />}
     </RobotPage>
   );
 }

@@ -2,24 +2,27 @@
 import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View, type ViewToken } from 'react-native';
-import { DANCES, type DanceArt } from '../../../protocol/catalog/dances';
-import { faceById, FACES, type FaceArt } from '../../../protocol/catalog/faces';
+import { DANCES } from '../../../protocol/catalog/dances';
+import { faceById, FACES } from '../../../protocol/catalog/faces';
 import type { BodyColor } from '../../../protocol/records';
 import { AppText } from '../../components/AppText';
 import { CardHeading, useCardStyles } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { usePageBodyStyle } from '../../components/PageScroll';
+import { RemotePicture } from '../../components/RemotePicture';
 import { Face } from '../../components/robot/Face';
 import { RobotFigure } from '../../components/robot/RobotFigure';
 import { Touchable } from '../../components/Touchable';
 import { useShouldAnimate } from '../../components/useShouldAnimate';
-import { catalogName } from '../../i18n';
+import { useCatalog, type CatalogEntry } from '../../state/catalog';
 import { paletteStyles } from '../../theme/usePalette';
 
 type Props = {
-  color?: BodyColor;
+  color?: BodyColor | null;
   /** Null is a face that the app does not understand. */
   faceId?: string | null;
+  /** The robot has no idle face to set. */
+  hideFaces?: boolean;
   disabled?: boolean;
   onFace: (faceId: string) => void;
   renderPlay: (
@@ -32,7 +35,7 @@ type Props = {
   footer: ReactElement;
 };
 
-type Row = { key: string; faces?: FaceArt[]; dance?: DanceArt };
+type Row = { key: string; faces?: CatalogEntry[]; dance?: CatalogEntry };
 
 const IN_VIEW = { itemVisiblePercentThreshold: 1 };
 
@@ -40,23 +43,43 @@ const IN_VIEW = { itemVisiblePercentThreshold: 1 };
 const MemoFace = memo(Face);
 const MemoFigure = memo(RobotFigure);
 
-function rowsOf(columns: number): Row[] {
-  const faceRows = Array.from({ length: Math.ceil(FACES.length / columns) }, (_, row) => ({
+function rowsOf(faces: CatalogEntry[], dances: CatalogEntry[], columns: number): Row[] {
+  const faceRows = Array.from({ length: Math.ceil(faces.length / columns) }, (_, row) => ({
     key: `faces/${columns}/${row}`,
-    faces: FACES.slice(row * columns, (row + 1) * columns),
+    faces: faces.slice(row * columns, (row + 1) * columns),
   }));
   return [
-    { key: 'faceHeading' },
-    { key: 'faceLead' },
+    ...(faces.length > 0 ? [{ key: 'faceHeading' }, { key: 'faceLead' }] : []),
     ...faceRows,
     { key: 'danceHeading' },
-    ...DANCES.map(dance => ({ key: dance.id, dance })),
+    ...dances.map(dance => ({ key: `dance/${dance.id}`, dance })),
   ];
+}
+
+function FacePicture({ item, animated }: { item: CatalogEntry; animated: boolean }): ReactElement {
+  const art = FACES.find(({ id }) => id === item.id);
+  return art ? (
+    <MemoFace art={art} size={62} animated={animated} />
+  ) : (
+    <RemotePicture url={item.previewUrl} size={62} />
+  );
+}
+
+type DanceProps = { item: CatalogEntry; size: number; color: Props['color']; animated: boolean };
+
+function DancePicture({ item, ...figure }: DanceProps): ReactElement {
+  const art = DANCES.find(({ id }) => id === item.id);
+  return art ? (
+    <MemoFigure {...figure} face={faceById(art.faceId)} dance={art.motion} />
+  ) : (
+    <RemotePicture url={item.previewUrl} size={figure.size} />
+  );
 }
 
 export function Gallery({
   color,
   faceId,
+  hideFaces,
   disabled,
   onFace,
   renderPlay,
@@ -68,8 +91,14 @@ export function Gallery({
   const { surface } = useCardStyles();
   const { width, fontScale } = useWindowDimensions();
   const columns = Math.max(2, Math.min(4, Math.floor(width / (92 * fontScale))));
-  const rows = useMemo(() => rowsOf(columns), [columns]);
-  const headingIndices = [0, rows.findIndex(({ key }) => key === 'danceHeading')];
+  const allFaces = useCatalog('face');
+  const dances = useCatalog('dance');
+  const rows = useMemo(
+    () => rowsOf(hideFaces ? [] : allFaces, dances, columns),
+    [allFaces, columns, dances, hideFaces],
+  );
+  const headingIndices = rows.flatMap(({ key }, index) => (key.endsWith('Heading') ? [index] : []));
+  const faceIsUnknown = faceId !== undefined && !allFaces.some(({ id }) => id === faceId);
   const [headingHeight, setHeadingHeight] = useState(0);
   const shouldAnimate = useShouldAnimate();
   const [inView, setInView] = useState<string[]>([]);
@@ -79,19 +108,19 @@ export function Gallery({
     [],
   );
 
-  const faceButton = (art: FaceArt, animated: boolean): ReactElement => (
+  const faceButton = (face: CatalogEntry, animated: boolean): ReactElement => (
     <Touchable
-      key={art.id}
+      key={face.id}
       role="radio"
-      aria-checked={art.id === faceId}
-      testID={`face-${art.id}`}
+      aria-checked={face.id === faceId}
+      testID={`face-${face.id}`}
       disabled={disabled}
-      onPress={() => onFace(art.id)}
-      style={[surface, styles.face, art.id === faceId && styles.chosen]}
+      onPress={() => onFace(face.id)}
+      style={[surface, styles.face, face.id === faceId && styles.chosen]}
     >
-      <MemoFace art={art} size={62} animated={animated} />
+      <FacePicture item={face} animated={animated} />
       <AppText kind="hint" tone="text" style={layout.centredText}>
-        {catalogName('face', art.id, art.names.en)}
+        {face.name}
       </AppText>
     </Touchable>
   );
@@ -99,13 +128,11 @@ export function Gallery({
   const renderRow = ({ item: { key, faces, dance } }: { item: Row }): ReactElement => {
     const animated = shouldAnimate && inView.includes(key);
     if (faces) {
-      return <View style={styles.faces}>{faces.map(art => faceButton(art, animated))}</View>;
+      return <View style={styles.faces}>{faces.map(face => faceButton(face, animated))}</View>;
     }
     if (key === 'faceLead') {
       return (
-        <AppText kind="description">
-          {t(faceId === null ? 'choices.unknown' : 'faces.lead')}
-        </AppText>
+        <AppText kind="description">{t(faceIsUnknown ? 'choices.unknown' : 'faces.lead')}</AppText>
       );
     }
     if (key === 'faceHeading') {
@@ -126,15 +153,14 @@ export function Gallery({
         </View>
       );
     }
-    const name = catalogName('dance', dance.id, dance.names.en);
+    const { name } = dance;
     return (
       <View style={[surface, layout.row, styles.dance]}>
         <View style={[layout.row, layout.fill]}>
-          <MemoFigure
+          <DancePicture
+            item={dance}
             size={fontScale > 1.5 ? 40 : 64}
             color={color}
-            face={faceById(dance.faceId)}
-            dance={dance.motion}
             animated={animated}
           />
           <AppText style={layout.shrink}>{name}</AppText>

@@ -6,16 +6,16 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
-import { Notice, ProblemNotice } from '../../components/Notice';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { BluetoothNotice } from '../../components/robot/BluetoothNotice';
 import { LinkBanner } from '../../components/robot/LinkBanner';
 import { RobotFigure } from '../../components/robot/RobotFigure';
 import { useShouldAnimate } from '../../components/useShouldAnimate';
-import { useCompanion } from '../../context/CompanionContext';
-import type { RobotSession } from '../../robot/RobotSession';
-import { useAccount, useAccountIfAny, useActiveRobot } from '../../state/account';
-import { useCell } from '../../state/useCell';
+import { useIsSignedIn } from '../../state/auth';
+import { useActiveDeviceId, useBackendStatus, useDeviceLoad } from '../../state/devices';
+import { useDrivingBanner } from '../../state/phone';
+import { useBluetoothProblem } from '../../state/robot';
 import { RobotCard } from './RobotCard';
 import { RobotSwitcher } from './RobotSwitcher';
 import { Tiles } from './Tiles';
@@ -23,7 +23,7 @@ import { Tiles } from './Tiles';
 function EmptyCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const signedIn = useAccountIfAny() !== null;
+  const signedIn = useIsSignedIn();
   return (
     <Card testID="home-empty">
       <View style={layout.centred}>
@@ -51,33 +51,39 @@ function EmptyCard(): ReactElement {
   );
 }
 
-function ActiveRobot({ robot }: { robot: RobotSession }): ReactElement {
+function LoadError(): ReactElement | null {
   const { t } = useTranslation();
-  const { bluetooth, roster, live } = useAccount();
-  const bluetoothProblem = useCell(bluetooth.problem);
-  const { problem } = useCell(roster.loading);
-  const online = useCell(live.network) === 'up';
+  const { loading, problem, reload } = useDeviceLoad();
+  return (
+    problem && (
+      <Notice
+        kind="error"
+        message={`${t('signIn.loadFailed')} ${t(`problem.${problem}`)}`}
+        testID="load-error"
+      >
+        <Button
+          kind="secondary"
+          label={t('common.retry')}
+          busy={loading}
+          onPress={reload}
+          testID="reload"
+        />
+      </Notice>
+    )
+  );
+}
+
+function ActiveRobot({ deviceId }: { deviceId: string }): ReactElement {
+  const { problem, retry } = useBluetoothProblem();
+  // Otherwise the banner about the link already says that the backend is down.
+  const backendIsUp = useBackendStatus() === 'up';
   return (
     <>
-      <RobotSwitcher active={robot} />
-      <RobotCard robot={robot} />
-      {problem && online && (
-        <ProblemNotice problem={problem} testID="load-error">
-          <Button
-            kind="secondary"
-            label={t('common.retry')}
-            onPress={() => roster.refresh()}
-            testID="reload"
-          />
-        </ProblemNotice>
-      )}
-      {bluetoothProblem && (
-        <BluetoothNotice
-          kind="info"
-          problem={bluetoothProblem}
-          onRetry={() => bluetooth.retry()}
-          testID="bluetooth-problem"
-        />
+      <RobotSwitcher activeId={deviceId} />
+      <RobotCard deviceId={deviceId} />
+      {backendIsUp && <LoadError />}
+      {problem && (
+        <BluetoothNotice kind="info" problem={problem} onRetry={retry} testID="bluetooth-problem" />
       )}
     </>
   );
@@ -86,9 +92,10 @@ function ActiveRobot({ robot }: { robot: RobotSession }): ReactElement {
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { drivingReminder } = useCompanion();
-  const robot = useActiveRobot();
-  const addAnother = robot && (
+  const drivingBanner = useDrivingBanner();
+  const deviceId = useActiveDeviceId();
+  const loadFailed = !!useDeviceLoad().problem;
+  const addAnother = (deviceId || loadFailed) && (
     <Button
       kind="plain"
       icon="add"
@@ -102,17 +109,19 @@ export function HomeScreen(): ReactElement {
       place="tab"
       title={t('home.title')}
       action={addAnother}
-      banners={robot && <LinkBanner robot={robot} />}
+      banners={deviceId && <LinkBanner deviceId={deviceId} brief />}
     >
-      {useCell(drivingReminder.shown) && (
+      {drivingBanner.shown && (
         <Notice
           icon="car-outline"
           message={t('safety.banner')}
-          onDismiss={() => drivingReminder.dismiss()}
+          onDismiss={drivingBanner.dismiss}
           testID="driving-banner"
         />
       )}
-      {robot ? <ActiveRobot robot={robot} /> : <EmptyCard />}
+      {deviceId && <ActiveRobot deviceId={deviceId} />}
+      {/* An empty list in the cache may be out of date. */}
+      {!deviceId && (loadFailed ? <LoadError /> : <EmptyCard />)}
       <Tiles />
     </Page>
   );

@@ -1,23 +1,22 @@
 /** The active robot, live. A sideways swipe moves to the account's next one. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { accessoryById } from '../../../protocol/catalog/accessories';
-import { faceById, MUTED_FACE } from '../../../protocol/catalog/faces';
+import { BLANK_FACE, FACES, MUTED_FACE } from '../../../protocol/catalog/faces';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { RobotFigure } from '../../components/robot/RobotFigure';
-import { useTimeAgo } from '../../components/useTimeAgo';
 import { useShouldAnimate } from '../../components/useShouldAnimate';
-import { catalogName } from '../../i18n';
-import type { RobotSession } from '../../robot/RobotSession';
-import { useAccount } from '../../state/account';
-import { useFirmwareVersion, useSetting } from '../../state/robot';
-import { useCell } from '../../state/useCell';
+import { useTimeAgo } from '../../components/useTimeAgo';
+import { useOwnedAccessories } from '../../state/catalog';
+import { useBackendStatus, useSelectNeighbour } from '../../state/devices';
+import { useDevice, useIsNearby, useLastSeen, useLink, useStatus } from '../../state/robot';
+import { useSetting } from '../../state/settings';
 import { paletteStyles } from '../../theme/usePalette';
+import { StatusItems } from './StatusItems';
 
 const SWIPE_DISTANCE = 60;
 const LINK_ICONS = {
@@ -27,54 +26,41 @@ const LINK_ICONS = {
   connecting: 'ellipsis-horizontal',
 };
 
-function batteryIcon(percent: number): string {
-  if (percent >= 75) {
-    return 'battery-full-outline';
-  }
-  return percent >= 15 ? 'battery-half-outline' : 'battery-dead-outline';
-}
+const MINUTE_MS = 60_000;
 
-type StatusItemProps = {
-  icon: string;
-  label: string;
-  value: string | null;
-  stale: boolean;
-  warning?: boolean;
-  testID: string;
-};
-
-function StatusItem({ icon, label, value, stale, warning, testID }: StatusItemProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const liveTone = warning ? 'error' : 'text';
-  const tone = stale ? 'quiet' : liveTone;
+/** How the robot is reached, or how old the card is. It always has a line, so the tiles stay put. */
+function Whereabouts({ deviceId }: { deviceId: string }): ReactElement {
+  const { t } = useTranslation();
+  const offline = useLink(deviceId) === 'offline';
+  const nearby = useIsNearby(deviceId);
+  const { robotAt, statusAt } = useLastSeen(deviceId);
+  const age = useTimeAgo(statusAt ?? robotAt);
+  const statusIsOlder = !!statusAt && !!robotAt && robotAt - statusAt > MINUTE_MS;
+  const lastSeen = age && t(statusIsOlder ? 'link.readingsFrom' : 'link.lastSeen', { age });
+  const [text, testID] = offline
+    ? [lastSeen ?? t('link.neverSeen'), 'home-last-seen']
+    : [t(nearby ? 'link.near' : 'link.afar'), nearby ? 'home-near' : 'home-afar'];
   return (
-    <View accessible style={[layout.row, useStyles().reading, { flexBasis: 120 * fontScale }]}>
-      <Icon name={icon} tone={tone} />
-      <View style={layout.fill}>
-        <AppText kind="hint">{label}</AppText>
-        <AppText kind="strong" tone={tone} testID={testID}>
-          {value ?? '–'}
-        </AppText>
-      </View>
-    </View>
+    <AppText kind="description" testID={testID} style={layout.centredText}>
+      {text}
+    </AppText>
   );
 }
 
-export function RobotCard({ robot }: { robot: RobotSession }): ReactElement {
+export function RobotCard({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fleet, live } = useAccount();
-  const { name, bodyColor, fittedAccessoryIds } = useCell(robot.device);
-  const status = useCell(robot.status);
-  const link = useCell(robot.link);
+  const selectNeighbour = useSelectNeighbour();
+  const { name, bodyColor, fittedAccessoryIds } = useDevice(deviceId);
+  const link = useLink(deviceId);
   const stale = link === 'offline';
-  const shownLink = useCell(live.network) === 'connecting' && stale ? 'connecting' : link;
-  const age = useTimeAgo(useCell(robot.lastSeenAt));
-  const idleFace = faceById(useSetting(robot, 'idleFaceId').value);
-  const fitted = fittedAccessoryIds.map(id =>
-    catalogName('accessory', id, accessoryById(id)?.names.en ?? id),
-  );
-  const muted = status?.micMuted;
+  const shownLink = useBackendStatus() === 'connecting' && stale ? 'connecting' : link;
+  const idleFaceId = useSetting(deviceId, 'idleFaceId').value;
+  const idleFace = FACES.find(({ id }) => id === idleFaceId) ?? BLANK_FACE;
+  const fitted = useOwnedAccessories()
+    .filter(({ id }) => fittedAccessoryIds.includes(id))
+    .map(item => item.name);
+  const muted = useStatus(deviceId)?.micMuted;
 
   const swipe = Gesture.Pan()
     .withTestId('home-swipe')
@@ -83,7 +69,7 @@ export function RobotCard({ robot }: { robot: RobotSession }): ReactElement {
     .failOffsetY([-15, 15])
     .onEnd(({ translationX }, completed) => {
       if (completed && Math.abs(translationX) >= SWIPE_DISTANCE) {
-        fleet.selectNeighbour(translationX < 0 ? 1 : -1);
+        selectNeighbour(translationX < 0 ? 1 : -1);
       }
     });
 
@@ -112,7 +98,9 @@ export function RobotCard({ robot }: { robot: RobotSession }): ReactElement {
             <View
               accessible
               role="img"
-              aria-label={t('home.picture', { color: t(`style.${bodyColor}`) })}
+              aria-label={t('home.picture', {
+                color: t(bodyColor ? `style.${bodyColor}` : 'common.unknown'),
+              })}
               testID={`home-robot-${bodyColor}`}
               style={stale && layout.dimmed}
             >
@@ -124,48 +112,14 @@ export function RobotCard({ robot }: { robot: RobotSession }): ReactElement {
                 animated={useShouldAnimate() && !stale}
               />
             </View>
-            {stale && (
-              <AppText kind="description" testID="home-last-seen">
-                {age ? t('link.lastSeen', { age }) : t('link.neverSeen')}
-              </AppText>
-            )}
+            <Whereabouts deviceId={deviceId} />
             {fitted.length > 0 && (
               <AppText kind="description" testID="home-fitted" style={layout.centredText}>
                 {t('home.fitted', { list: fitted.join(t('common.separator')) })}
               </AppText>
             )}
           </View>
-          <View style={styles.readings}>
-            <StatusItem
-              stale={stale}
-              icon={batteryIcon(status?.batteryPct ?? 0)}
-              label={t('home.battery')}
-              value={status && `${status.batteryPct}%`}
-              testID="home-battery"
-            />
-            <StatusItem
-              stale={stale}
-              icon="sunny-outline"
-              label={t('home.charging')}
-              value={status && t(`home.${status.charging}`)}
-              testID="home-charging"
-            />
-            <StatusItem
-              stale={stale}
-              warning={muted}
-              icon={muted ? 'mic-off-outline' : 'mic-outline'}
-              label={t('home.microphone')}
-              value={status && t(muted ? 'home.micMuted' : 'home.micOn')}
-              testID="home-mic"
-            />
-            <StatusItem
-              stale={stale}
-              icon="hardware-chip-outline"
-              label={t('firmware.title')}
-              value={useFirmwareVersion(robot)}
-              testID="home-firmware"
-            />
-          </View>
+          <StatusItems deviceId={deviceId} />
         </Card>
       </View>
     </GestureDetector>
@@ -183,14 +137,5 @@ const useStyles = paletteStyles(palette =>
       borderRadius: 999,
       backgroundColor: palette.well,
     },
-    readings: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      rowGap: 10,
-      paddingTop: 12,
-      borderTopWidth: StyleSheet.hairlineWidth,
-      borderColor: palette.border,
-    },
-    reading: { flexGrow: 1, flexShrink: 1 },
   }),
 );

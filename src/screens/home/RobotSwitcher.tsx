@@ -5,42 +5,48 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { layout } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
-import type { RobotSession } from '../../robot/RobotSession';
-import { useAccount } from '../../state/account';
-import { useCell } from '../../state/useCell';
-import { GUTTER, SHELLS } from '../../theme/palette';
+import { useDevices, useSelectDevice } from '../../state/devices';
+import { useDevice, useLink } from '../../state/robot';
+import { GUTTER, shellColor } from '../../theme/palette';
 import { paletteStyles } from '../../theme/usePalette';
 
-type ChipProps = { robot: RobotSession; checked: boolean; onPlaced: (x: number) => void };
+type ChipProps = { deviceId: string; checked: boolean; onPlaced: (x: number) => void };
 
-function Chip({ robot, checked, onPlaced }: ChipProps): ReactElement {
+function Chip({ deviceId, checked, onPlaced }: ChipProps): ReactElement {
   const styles = useStyles();
-  const { fleet } = useAccount();
-  const { name, bodyColor } = useCell(robot.device);
+  const { t } = useTranslation();
+  const selectDevice = useSelectDevice();
+  const link = useLink(deviceId);
+  const { name, bodyColor } = useDevice(deviceId);
   return (
     <Touchable
       role="radio"
       aria-checked={checked}
       testID="robot-choice"
-      onPress={() => fleet.select(robot.id)}
+      onPress={() => selectDevice(deviceId)}
       onLayout={event => onPlaced(event.nativeEvent.layout.x)}
       style={[layout.row, styles.chip, checked && styles.checked]}
     >
-      <View style={[styles.shell, { backgroundColor: SHELLS[bodyColor] }]} />
-      <AppText kind="strong" tone={checked ? 'onPrimary' : 'text'}>
-        {name}
-      </AppText>
+      <View style={[styles.shell, { backgroundColor: shellColor(bodyColor) }]} />
+      <View>
+        <AppText kind="strong" tone={checked ? 'onPrimary' : 'text'}>
+          {name}
+        </AppText>
+        <AppText kind="hint" tone={checked ? 'onPrimary' : 'quiet'} testID="robot-choice-link">
+          {t(`link.${link}`)}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
 
-export function RobotSwitcher({ active }: { active: RobotSession }): ReactElement | null {
+export function RobotSwitcher({ activeId }: { activeId: string }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const robots = useCell(useAccount().fleet.robots);
+  const robots = useDevices() ?? [];
   const scroller = useRef<ScrollView>(null);
   const [places, setPlaces] = useState<Record<string, number>>({});
-  const activePlace = places[active.id] ?? 0;
+  const activePlace = places[activeId] ?? 0;
   // A swipe on the card can choose a robot whose chip is out of sight.
   useEffect(() => scroller.current?.scrollTo({ x: Math.max(0, activePlace - 48) }), [activePlace]);
 
@@ -55,8 +61,8 @@ export function RobotSwitcher({ active }: { active: RobotSession }): ReactElemen
         {robots.map(robot => (
           <Chip
             key={robot.id}
-            robot={robot}
-            checked={robot === active}
+            deviceId={robot.id}
+            checked={robot.id === activeId}
             onPlaced={x => setPlaces(known => ({ ...known, [robot.id]: x }))}
           />
         ))}
@@ -70,7 +76,9 @@ const useStyles = paletteStyles(palette =>
     scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
     chips: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER },
     chip: {
-      paddingHorizontal: 14,
+      paddingLeft: 14,
+      paddingRight: 18,
+      paddingVertical: 4,
       borderRadius: 999,
       borderWidth: 1,
       borderColor: palette.border,

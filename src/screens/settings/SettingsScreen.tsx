@@ -7,23 +7,22 @@ import { PrivacyCard, SafetyCard } from '../../components/GuidanceCards';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { ToggleRow } from '../../components/ToggleRow';
-import { useCompanion } from '../../context/CompanionContext';
-import { openSystemSettings } from '../../platform/permissions';
-import { useAccountIfAny } from '../../state/account';
-import { useCell } from '../../state/useCell';
+import { openAppSettings, openWebPage } from '../../platform/systemLinks';
+import { useIsSignedIn } from '../../state/auth';
+import { useNotificationsEnabled, usePrivacyPolicyUrl } from '../../state/phone';
+import { AccountCard, DeleteAccountCard } from './AccountCards';
 import { SupportCard } from './SupportCard';
 
 function NotificationsCard(): ReactElement {
   const { t } = useTranslation();
-  const companion = useCompanion();
-  const { notifications } = useCell(companion.preferences.choices);
+  const [enabled, setEnabled] = useNotificationsEnabled();
   const [refused, setRefused] = useState(false);
   return (
     <Card title={t('settings.notifications')} description={t('settings.notifyLead')}>
       <ToggleRow
         label={t('settings.notifyMe')}
-        value={notifications}
-        onChange={async on => setRefused(!(await companion.setNotifications(on)))}
+        value={enabled}
+        onChange={async on => setRefused(!(await setEnabled(on)))}
         testID="notifications"
       />
       {refused && (
@@ -31,7 +30,7 @@ function NotificationsCard(): ReactElement {
           <Button
             kind="secondary"
             label={t('common.openSettings')}
-            onPress={openSystemSettings}
+            onPress={openAppSettings}
             testID="open-settings"
           />
         </Notice>
@@ -43,37 +42,25 @@ function NotificationsCard(): ReactElement {
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const companion = useCompanion();
-  const account = useAccountIfAny();
+  const signedIn = useIsSignedIn();
+  const policyUrl = usePrivacyPolicyUrl();
   return (
     <Page place="tab" title={t('settings.title')}>
-      {account ? (
-        <>
-          <Card
-            title={t('settings.account')}
-            description={t('settings.signedInAs', { name: account.user.displayName })}
-          >
-            <Button
-              kind="secondary"
-              label={t('common.signOut')}
-              onPress={() => companion.signOut()}
-              testID="sign-out"
-            />
-          </Card>
-          <NotificationsCard />
-        </>
-      ) : (
-        <Card title={t('settings.account')} description={t('settings.browsing')}>
-          <Button
-            label={t('common.signIn')}
-            onPress={() => navigation.navigate('SignIn')}
-            testID="settings-sign-in"
-          />
-        </Card>
-      )}
+      <AccountCard />
+      {signedIn && <NotificationsCard />}
       <SafetyCard />
       <PrivacyCard />
-      {account && <SupportCard account={account} />}
+      {policyUrl && (
+        <Button
+          kind="secondary"
+          icon="open-outline"
+          label={t('privacy.policy')}
+          onPress={() => openWebPage(policyUrl)}
+          testID="privacy-policy"
+        />
+      )}
+      {signedIn && <SupportCard />}
+      {signedIn && <DeleteAccountCard />}
       {__DEV__ && (
         <Button
           kind="secondary"

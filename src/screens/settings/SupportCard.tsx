@@ -1,36 +1,32 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { supportProblem } from '../../../protocol/input';
-import type { Account } from '../../account/Account';
+import { contactProblem, supportProblem } from '../../../protocol/input';
+import { ActionNotice } from '../../components/ActionNotice';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { ScrollIntoView } from '../../components/PageScroll';
 import { TextField } from '../../components/TextField';
 import { appVersion, phoneModel } from '../../platform/phoneInfo';
-import { codeOf } from '../../utils/problem';
+import { useSupportRequest } from '../../state/actions';
 
-export function SupportCard({ account }: { account: Account }): ReactElement {
+export function SupportCard(): ReactElement {
   const { t } = useTranslation();
+  const { state, run, clear, sentCount } = useSupportRequest();
   const [message, setMessage] = useState('');
-  const [{ phase, error }, setProgress] = useState<{ phase?: 'sending' | 'sent'; error?: string }>(
-    {},
-  );
-  const sending = phase === 'sending';
+  const [contact, setContact] = useState('');
+  const [submitted, setSubmitted] = useState(false);
+  const sending = state?.phase === 'running';
+  const messageProblem = supportProblem(message);
+  const contactIsTooLong = contactProblem(contact) !== null;
 
-  const send = async (): Promise<void> => {
-    const problem = supportProblem(message);
-    if (problem) {
-      setProgress({ error: t(`support.${problem}`) });
-      return;
-    }
-    setProgress({ phase: 'sending' });
-    try {
-      await account.askForSupport(message);
-      setMessage('');
-      setProgress({ phase: 'sent' });
-    } catch (failure) {
-      setProgress({ error: t(`problem.${codeOf(failure)}`) });
+  useEffect(() => setMessage(''), [sentCount]);
+
+  const send = (): void => {
+    setSubmitted(!!messageProblem);
+    if (!messageProblem && !contactIsTooLong) {
+      const phone = { appVersion: appVersion(), phoneModel: phoneModel() };
+      run({ message, contact: contact.trim() || undefined, ...phone });
     }
   };
 
@@ -39,23 +35,35 @@ export function SupportCard({ account }: { account: Account }): ReactElement {
       title={t('support.title')}
       description={t('support.lead', { version: appVersion(), model: phoneModel() })}
     >
-      <ScrollIntoView trigger={error ?? phase === 'sent'}>
+      <ScrollIntoView trigger={submitted || (!sending && state?.phase)}>
         <TextField
           multiline
           testID="support-message"
           label={t('support.label')}
-          error={error}
+          error={submitted && messageProblem ? t(`support.${messageProblem}`) : undefined}
           errorTestID="support-error"
-          readOnly={sending}
+          // What is typed now would be cleared when the request is confirmed.
+          readOnly={sending || state?.phase === 'unknown'}
           value={message}
           onChangeText={text => {
             setMessage(text);
-            setProgress({});
+            setSubmitted(false);
+            clear();
           }}
         />
-        {phase === 'sent' && (
-          <Notice icon="checkmark-circle" message={t('support.sent')} testID="support-sent" />
-        )}
+        <TextField
+          testID="support-contact"
+          label={t('support.contact')}
+          hint={t('support.contactHint')}
+          error={contactIsTooLong ? t('support.contactTooLong') : undefined}
+          errorTestID="support-contact-error"
+          readOnly={sending}
+          value={contact}
+          onChangeText={setContact}
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
         <Button
           kind="secondary"
           label={t('support.send')}
@@ -64,6 +72,10 @@ export function SupportCard({ account }: { account: Account }): ReactElement {
           onPress={send}
           testID="support-send"
         />
+        <ActionNotice state={state} errorTestID="support-error" />
+        {state?.phase === 'done' && (
+          <Notice icon="checkmark-circle" message={t('support.sent')} testID="support-sent" />
+        )}
       </ScrollIntoView>
     </Card>
   );

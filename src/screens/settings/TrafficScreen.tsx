@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Page } from '../../components/Page';
-import { useCell } from '../../state/useCell';
-import { traffic } from '../../utils/traffic';
+import { useTraffic } from '../../state/phone';
 
 export function TrafficScreen(): ReactElement {
   const { t } = useTranslation();
-  const lines = useCell(traffic);
+  const lines = useTraffic();
   return (
     <Page title={t('settings.traffic')}>
       {lines.length === 0 && <AppText kind="description">{t('settings.noTraffic')}</AppText>}

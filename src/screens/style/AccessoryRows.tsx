@@ -1,83 +1,102 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { AccessoryArt } from '../../../protocol/catalog/accessories';
+import { accessoryById } from '../../../protocol/catalog/accessories';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { layout } from '../../components/layout';
+import { RemotePicture } from '../../components/RemotePicture';
 import { RobotFigure } from '../../components/robot/RobotFigure';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useIsNarrow } from '../../components/useIsNarrow';
-import { catalogName } from '../../i18n';
-import type { RobotSession } from '../../robot/RobotSession';
-import { useAccount } from '../../state/account';
-import { useErrand, useIsOffline } from '../../state/robot';
-import { useCell } from '../../state/useCell';
+import { useSetFitted, useSetOwned } from '../../state/actions';
+import type { CatalogEntry } from '../../state/catalog';
+import { useDevices } from '../../state/devices';
+import { useDevice } from '../../state/robot';
 
-type RowProps = { art: AccessoryArt; button: ReactElement; children: ReactElement };
+type RowProps = { item: CatalogEntry; button: ReactElement; children: ReactNode };
 
-function Row({ art, button, children }: RowProps): ReactElement {
+function Row({ item, button, children }: RowProps): ReactElement {
   // With large text the picture gives way, so that the name and its button stay on one row.
   const narrow = useIsNarrow(240);
+  const picture = accessoryById(item.id) ? (
+    <RobotFigure size={48} color="c4" accessoryIds={[item.id]} />
+  ) : (
+    <RemotePicture url={item.previewUrl} size={48} />
+  );
   return (
     <View style={layout.row}>
-      {!narrow && <RobotFigure size={48} color="c4" accessoryIds={[art.id]} />}
+      {!narrow && picture}
       <View style={layout.fill}>{children}</View>
       {button}
     </View>
   );
 }
 
-type CatalogProps = { art: AccessoryArt; busy?: boolean; disabled?: boolean; onAdd: () => void };
+type CatalogProps = { item: CatalogEntry; busy?: boolean; disabled?: boolean; onAdd: () => void };
 
-export function CatalogRow({ art, onAdd, ...state }: CatalogProps): ReactElement {
+export function CatalogRow({ item, onAdd, ...state }: CatalogProps): ReactElement {
   const { t } = useTranslation();
-  const item = catalogName('accessory', art.id, art.names.en);
   const add = (
     <Button
       {...state}
       kind="secondary"
       label={t('style.add')}
-      accessibilityLabel={t('style.addItem', { item })}
+      accessibilityLabel={t('style.addItem', { item: item.name })}
       onPress={onAdd}
-      testID={`accessory-add-${art.id}`}
+      testID={`accessory-add-${item.id}`}
     />
   );
   return (
-    <Row art={art} button={add}>
-      <AppText>{item}</AppText>
+    <Row item={item} button={add}>
+      <AppText>{item.name}</AppText>
     </Row>
   );
 }
 
-export function OwnedRow({ robot, art }: { robot: RobotSession; art: AccessoryArt }): ReactElement {
+type Props = { deviceId: string; item: CatalogEntry; disabled: boolean };
+
+export function AddableRow({ deviceId, item, disabled }: Props): ReactElement {
+  const { pending, run } = useSetOwned(deviceId, item.id);
+  return (
+    <CatalogRow item={item} busy={pending} disabled={disabled} onAdd={() => run(item, true)} />
+  );
+}
+
+export function OwnedRow({ deviceId, item, disabled }: Props): ReactElement {
   const { t } = useTranslation();
-  const { roster } = useAccount();
-  const item = catalogName('accessory', art.id, art.names.en);
-  const disabled = useIsOffline(robot);
-  const fitted = useCell(robot.device).fittedAccessoryIds.includes(art.id);
-  const [fitting, fit] = useErrand<boolean>(robot, `fit-${art.id}`);
-  const [removing, remove] = useErrand<true>(robot, `remove-${art.id}`);
+  const fitted = useDevice(deviceId).fittedAccessoryIds.includes(item.id);
+  const fit = useSetFitted(deviceId, item.id);
+  const own = useSetOwned(deviceId, item.id);
+  const list = (useDevices() ?? [])
+    .filter(device => device.id !== deviceId && device.fittedAccessoryIds.includes(item.id))
+    .map(({ name }) => name)
+    .join(t('common.separator'));
   const removeButton = (
     <Button
       kind="plain"
       icon="trash-outline"
-      accessibilityLabel={t('style.removeItem', { item })}
-      busy={removing}
+      accessibilityLabel={t('style.removeItem', { item: item.name })}
+      busy={own.pending === false}
       disabled={disabled}
-      onPress={() => remove(true, () => roster.setOwned(art.id, false))}
-      testID={`accessory-remove-${art.id}`}
+      onPress={() => own.run(item, false)}
+      testID={`accessory-remove-${item.id}`}
     />
   );
   return (
-    <Row art={art} button={removeButton}>
+    <Row item={item} button={removeButton}>
       <ToggleRow
-        label={item}
-        value={fitting ?? fitted}
+        label={item.name}
+        value={fit.pending ?? fitted}
         disabled={disabled}
-        onChange={on => fit(on, () => roster.setFitted(robot.id, art.id, on))}
-        testID={`accessory-fitted-${art.id}`}
+        onChange={on => fit.run(item, on)}
+        testID={`accessory-fitted-${item.id}`}
       />
+      {!!list && (
+        <AppText kind="hint" testID={`accessory-elsewhere-${item.id}`}>
+          {t('style.fittedOn', { list })}
+        </AppText>
+      )}
     </Row>
   );
 }

@@ -11,7 +11,8 @@ import { CONTROL_RADIUS } from '../../theme/palette';
 import { paletteStyles } from '../../theme/usePalette';
 
 type Props = {
-  color?: BodyColor;
+  /** Null is a colour that the app does not know. */
+  color?: BodyColor | null;
   accessoryIds?: string[];
   saving?: boolean;
   disabled?: boolean;
@@ -32,7 +33,7 @@ export function ShellCard({
   return (
     <Card
       title={title}
-      description={t('style.shellLead')}
+      description={t(color === null ? 'choices.unknown' : 'style.shellLead')}
       badge={<SaveBadge id="color" subject={title} state={saving ? 'saving' : undefined} />}
     >
       <View role="radiogroup" aria-label={title} style={styles.swatches}>

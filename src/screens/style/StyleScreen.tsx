@@ -1,62 +1,47 @@
 /** Body colour and accessories. Both are account data: they record what is fitted. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ACCESSORIES, type AccessoryArt } from '../../../protocol/catalog/accessories';
-import type { BodyColor } from '../../../protocol/records';
 import { Card } from '../../components/Card';
 import { RobotPage } from '../../components/robot/RobotPage';
 import { useRobotPrompt } from '../../components/robot/RobotPrompt';
-import type { RobotSession } from '../../robot/RobotSession';
-import { useAccount } from '../../state/account';
-import { useErrand, useIsOffline } from '../../state/robot';
-import { useCell } from '../../state/useCell';
-import { CatalogRow, OwnedRow } from './AccessoryRows';
+import { useSetColor } from '../../state/actions';
+import { useCatalog, useOwnedAccessories } from '../../state/catalog';
+import { useBackendStatus } from '../../state/devices';
+import { useDevice, useIsOffline } from '../../state/robot';
+import { AddableRow, CatalogRow, OwnedRow } from './AccessoryRows';
 import { ShellCard } from './ShellCard';
 
-function AddableRow({ robot, art }: { robot: RobotSession; art: AccessoryArt }): ReactElement {
-  const { roster } = useAccount();
-  const [adding, run] = useErrand<true>(robot, `add-${art.id}`);
-  return (
-    <CatalogRow
-      art={art}
-      busy={adding}
-      disabled={useIsOffline(robot)}
-      onAdd={() => run(true, () => roster.setOwned(art.id, true))}
-    />
-  );
-}
-
-function OwnerContent({ robot }: { robot: RobotSession }): ReactElement {
+function OwnerContent({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
-  const { roster } = useAccount();
-  const { bodyColor, fittedAccessoryIds } = useCell(robot.device);
-  const [chosenColor, run] = useErrand<BodyColor>(robot, 'color');
-  const ownedIds = useCell(roster.belongings)?.accessories.map(({ id }) => id) ?? [];
-  const owned = ACCESSORIES.filter(({ id }) => ownedIds.includes(id));
-  const others = ACCESSORIES.filter(art => !owned.includes(art));
+  const { bodyColor, fittedAccessoryIds } = useDevice(deviceId);
+  const color = useSetColor(deviceId);
+  const owned = useOwnedAccessories();
+  const others = useCatalog('accessory').filter(item => !owned.some(({ id }) => id === item.id));
+  const backend = useBackendStatus();
+  const disabled = useIsOffline(deviceId) || backend === 'no_network' || backend === 'unreachable';
   return (
     <>
       <ShellCard
-        color={chosenColor ?? bodyColor}
+        color={color.pending ?? bodyColor}
         accessoryIds={fittedAccessoryIds}
-        saving={!!chosenColor}
-        disabled={useIsOffline(robot)}
-        onChange={color => run(color, () => roster.edit(robot.id, { bodyColor: color }))}
+        saving={!!color.pending}
+        disabled={disabled}
+        onChange={color.run}
       />
       <Card
         title={t('style.owned')}
         description={t(owned.length > 0 ? 'style.ownedLead' : 'style.noneOwned')}
       >
-        {owned.map(art => (
-          <OwnedRow key={art.id} robot={robot} art={art} />
+        {owned.map(item => (
+          <OwnedRow key={item.id} deviceId={deviceId} item={item} disabled={disabled} />
         ))}
       </Card>
       <Card
         title={t('style.catalog')}
         description={others.length > 0 ? undefined : t('style.allOwned')}
       >
-        {others.map(art => (
-          <AddableRow key={art.id} robot={robot} art={art} />
+        {others.map(item => (
+          <AddableRow key={item.id} deviceId={deviceId} item={item} disabled={disabled} />
         ))}
       </Card>
     </>
@@ -70,8 +55,8 @@ function BrowseContent(): ReactElement {
     <>
       <ShellCard onChange={ask} />
       <Card title={t('style.catalog')}>
-        {ACCESSORIES.map(art => (
-          <CatalogRow key={art.id} art={art} onAdd={ask} />
+        {useCatalog('accessory').map(item => (
+          <CatalogRow key={item.id} item={item} onAdd={ask} />
         ))}
       </Card>
       {prompt}
@@ -82,8 +67,8 @@ function BrowseContent(): ReactElement {
 export function StyleScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <RobotPage title={t('tile.Style')} browsing={<BrowseContent />}>
-      {robot => <OwnerContent robot={robot} />}
+    <RobotPage title={t('tile.Style')} needsBackend browsing={<BrowseContent />}>
+      {deviceId => <OwnerContent deviceId={deviceId} />}
     </RobotPage>
   );
 }

@@ -1,0 +1,118 @@
+/** A signed-in phone's requests and live socket, and what they show of the way to the backend. */
+import { backoffMs, type Cancel } from '../../protocol/clock';
+import { HEARTBEAT_MS } from '../../protocol/limits';
+import type { Dial, LiveEvent } from '../../protocol/sockets';
+import { cancelAll, Observable, subscribeAll } from '../utils/Observable';
+import { codeOf, isConnectivityProblem, type ProblemCode } from '../utils/problem';
+import { throwIfAborted, wait } from '../utils/waiting';
+import { createClient, type Client, type ClientPorts } from './client';
+import { LiveSocket } from './LiveSocket';
+
+export type BackendStatus = 'connecting' | 'up' | 'no_network' | 'unreachable';
+
+export type BackendPorts = ClientPorts & {
+  dial: Dial;
+  token: string;
+  foreground: Observable<boolean>;
+  onUnauthorized: () => void;
+};
+
+export class BackendConnection {
+  readonly status = new Observable<BackendStatus>('connecting');
+  private readonly lastEvent = new Observable<LiveEvent | null>(null);
+  private readonly lifetime = new AbortController();
+  private readonly client: Client;
+  private readonly socket: LiveSocket;
+  private leftAt = 0;
+  private unsubscribe?: Cancel;
+
+  constructor(private readonly ports: BackendPorts) {
+    this.client = createClient(ports);
+    this.socket = new LiveSocket({ ...ports, onEvent: event => this.lastEvent.set(event) });
+  }
+
+  /** Aborted when the sign-in ends. */
+  get signal(): AbortSignal {
+    return this.lifetime.signal;
+  }
+
+  /** A reply that comes after the sign-in has ended is dropped. */
+  readonly call: Client = async (method, path, reply, body) => {
+    try {
+      const result = await this.client(method, path, reply, body);
+      throwIfAborted(this.signal);
+      return result;
+    } catch (error) {
+      throwIfAborted(this.signal);
+      this.handleProblem(codeOf(error));
+      throw error;
+    }
+  };
+
+  start(): void {
+    const { foreground, hasNetwork } = this.ports;
+    this.unsubscribe = cancelAll([
+      subscribeAll([this.socket.state, hasNetwork], () => this.updateStatus()),
+      hasNetwork.subscribe(() => this.socket.reconnect()),
+      foreground.subscribe(inForeground => this.handleForegroundChange(inForeground)),
+    ]);
+    this.updateStatus();
+    this.socket.connect();
+  }
+
+  stop(): void {
+    this.lifetime.abort();
+    this.unsubscribe?.();
+    this.socket.close();
+  }
+
+  onEvent(listener: (event: LiveEvent) => void): Cancel {
+    return this.lastEvent.subscribe(event => {
+      if (event) {
+        listener(event);
+      }
+    });
+  }
+
+  /** Pauses longer after each failure, and ends early when the live socket comes back. */
+  waitToRetry(failures: number, signal: AbortSignal = this.signal): Promise<void> {
+    const { status } = this;
+    const isUp = (): boolean => status.value === 'up';
+    const wasUp = isUp();
+    return wait(this.ports.clock, {
+      signal,
+      ms: backoffMs(failures + 2, HEARTBEAT_MS),
+      watching: [status],
+      until: () => !wasUp && isUp(),
+    });
+  }
+
+  private handleProblem(code: ProblemCode): void {
+    if (code === 'unauthorized') {
+      this.ports.onUnauthorized();
+    } else if (isConnectivityProblem(code)) {
+      this.socket.probe();
+    }
+  }
+
+  private updateStatus(): void {
+    const state = this.socket.state.value;
+    if (state !== 'up' && !this.ports.hasNetwork.value) {
+      this.status.set('no_network');
+    } else {
+      this.status.set(state === 'down' ? 'unreachable' : state);
+    }
+  }
+
+  /** The system may have dropped the socket in the background without telling the app. */
+  private handleForegroundChange(inForeground: boolean): void {
+    // Wall time, since the monotonic clock can stop while the phone sleeps.
+    if (!inForeground) {
+      this.leftAt = Date.now();
+    } else if (this.status.value === 'up' && Date.now() - this.leftAt < HEARTBEAT_MS) {
+      this.socket.probe();
+    } else {
+      this.socket.connect();
+    }
+  }
+}

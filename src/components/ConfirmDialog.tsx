@@ -1,0 +1,40 @@
+/** Asks before an action that cannot be undone, and then shows how it goes. */
+import type { ReactElement } from 'react';
+import type { ActionState } from '../state/actions';
+import { ActionNotice, isUnderWay } from './ActionNotice';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+
+type Props = {
+  /** Begins the test ids, as in `unbind-confirm`. */
+  id: string;
+  title: string;
+  description: string;
+  confirmLabel: string;
+  state: ActionState | undefined;
+  onConfirm: () => void;
+  onClose: () => void;
+};
+
+export function ConfirmDialog({
+  id,
+  confirmLabel,
+  state,
+  onConfirm,
+  ...dialog
+}: Props): ReactElement {
+  const busy = isUnderWay(state) || state?.phase === 'waiting';
+  return (
+    <Dialog {...dialog} canCancel={!isUnderWay(state)} testID={`${id}-dialog`}>
+      <ActionNotice state={state} errorTestID={`${id}-error`} />
+      <Button
+        kind="danger"
+        label={confirmLabel}
+        busy={state?.phase === 'running'}
+        disabled={busy}
+        onPress={onConfirm}
+        testID={`${id}-confirm`}
+      />
+    </Dialog>
+  );
+}

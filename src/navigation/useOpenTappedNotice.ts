@@ -1,0 +1,22 @@
+import { CommonActions, type NavigationContainerRef } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useDevices, useSelectDevice } from '../state/devices';
+import { useTappedNotice } from '../state/phone';
+import type { StackScreens } from './routes';
+
+/** A notice tells how an update ended, so a tap on it opens that robot's Device page. */
+export function useOpenTappedNotice(navigation: NavigationContainerRef<StackScreens> | null): void {
+  const [deviceId, markHandled] = useTappedNotice();
+  const devices = useDevices();
+  const selectDevice = useSelectDevice();
+  useEffect(() => {
+    if (!deviceId || !devices || !navigation) {
+      return;
+    }
+    markHandled();
+    if (devices.some(({ id }) => id === deviceId)) {
+      selectDevice(deviceId);
+      navigation.dispatch(CommonActions.reset({ routes: [{ name: 'Tabs' }, { name: 'Device' }] }));
+    }
+  }, [deviceId, devices, markHandled, navigation, selectDevice]);
+}

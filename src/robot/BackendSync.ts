@@ -1,0 +1,95 @@
+/** Tells the backend what this phone learned over Bluetooth while the robot was off Wi-Fi. */
+import deepEqual from 'fast-deep-equal';
+import type { Ack, Command } from '../../protocol/commands';
+import type { RobotInfoBody } from '../../protocol/http';
+import type { Device } from '../../protocol/records';
+import type { Capabilities, Snapshot } from '../../protocol/settings';
+import type { Presence } from '../../protocol/sockets';
+import type { Observable } from '../utils/Observable';
+import { ignore } from '../utils/problem';
+import { requestId } from './requestId';
+import type { SettingsSync } from './settings/SettingsSync';
+import type { StatusTracker } from './StatusTracker';
+
+export type RobotRoutes = {
+  sendCommand: (command: Command) => Promise<Ack>;
+  uploadSettings: (snapshot: Snapshot) => Promise<unknown>;
+  uploadInfo: (info: RobotInfoBody) => Promise<unknown>;
+};
+
+type Sources = {
+  device: Observable<Device>;
+  presence: Observable<Presence | null>;
+  capabilities: Observable<Capabilities | null>;
+  settings: SettingsSync;
+  status: StatusTracker;
+  isNearby: () => boolean;
+};
+
+export class BackendSync {
+  private uploadedInfo?: unknown;
+
+  constructor(
+    private readonly sources: Sources,
+    private readonly routes: RobotRoutes,
+  ) {}
+
+  /** An online robot tells the backend itself. Calling this again retries a failed upload. */
+  upload(): void {
+    const presence = this.sources.presence.value;
+    const snapshot = this.sources.settings.confirmed.value;
+    if (!presence || presence.online) {
+      return;
+    }
+    if (snapshot && this.isAhead) {
+      this.routes.uploadSettings(snapshot).catch(ignore);
+    }
+    this.uploadInfo();
+  }
+
+  /** If the phone and the backend disagree about an online robot, the robot says who is right. */
+  resolveConflict(): void {
+    const { presence, settings } = this.sources;
+    const held = settings.confirmed.value;
+    const told = presence.value?.snapshot;
+    // One revision has one set of values, unless an upload was wrong or the firmware changed.
+    const contradicts = !!held && held.revision === told?.revision && !deepEqual(held, told);
+    if (presence.value?.online && (this.isAhead || contradicts)) {
+      this.routes
+        .sendCommand({ type: 'query', id: requestId() })
+        .then(ack => settings.addSnapshot(ack.snapshot, held), ignore);
+    }
+  }
+
+  private get isAhead(): boolean {
+    const { presence, settings } = this.sources;
+    return (settings.confirmed.value?.revision ?? -1) > (presence.value?.snapshot?.revision ?? -1);
+  }
+
+  /** The backend keeps it only if it has heard nothing newer. */
+  private uploadInfo(): void {
+    const { device, capabilities, status, isNearby } = this.sources;
+    const latest = status.latest.value;
+    if (!latest?.at) {
+      return;
+    }
+    const { firmwareVersion } = latest.status;
+    const lists = deepEqual(capabilities.value, device.value.capabilities)
+      ? null
+      : capabilities.value;
+    const differs = !!lists || firmwareVersion !== device.value.firmwareVersion || this.isAhead;
+    const info = { at: latest.at, firmwareVersion, lists };
+    if (!differs || deepEqual(info, this.uploadedInfo)) {
+      return;
+    }
+    this.uploadedInfo = info;
+    this.routes
+      .uploadInfo({
+        binding: device.value.binding,
+        ageMs: isNearby() ? 0 : Math.max(0, Date.now() - latest.at),
+        firmwareVersion,
+        capabilities: lists ?? undefined,
+      })
+      .catch(() => (this.uploadedInfo = undefined));
+  }
+}

@@ -1,0 +1,28 @@
+/** What the phone stores of one robot. */
+import * as v from 'valibot';
+import { Stamp } from '../../protocol/commands';
+import { Id, Millis, orAbsent, orNull } from '../../protocol/fields';
+import { RobotStatus } from '../../protocol/records';
+import { Capabilities, Snapshot } from '../../protocol/settings';
+
+/** What only this phone knows. */
+const Remembered = v.object({
+  peripheralId: orAbsent(v.string()),
+  /** While it is set, only a tap starts Bluetooth pairing again. */
+  pairingProblem: orAbsent(v.picklist(['pairing_refused', 'stale_pairing'])),
+  /** The voice last confirmed with each language. */
+  voiceByLanguage: orAbsent(v.record(Id, Id)),
+});
+export type Remembered = v.InferOutput<typeof Remembered>;
+
+export const RobotCache = v.object({
+  snapshot: orNull(v.nullable(Snapshot)),
+  status: orNull(v.nullable(RobotStatus)),
+  /** When the robot gave that status, on its own clock and on the phone's. */
+  statusStamp: orAbsent(Stamp),
+  statusAt: orAbsent(Millis),
+  capabilities: orNull(v.nullable(Capabilities)),
+  lastSeenAt: orNull(v.nullable(Millis)),
+  remembered: orAbsent(Remembered),
+});
+export type RobotCache = v.InferOutput<typeof RobotCache>;

@@ -1,0 +1,66 @@
+/** Everything that the screens show, as plain data. Only the bridge writes to these. */
+import { atom, atomFamily } from 'recoil';
+import type { Accessory, CatalogItem, Device, Link, RobotStatus } from '../../protocol/records';
+import type { Capabilities, Settings } from '../../protocol/settings';
+import type { ActionState } from '../account/actions/types';
+import type { SignedOut } from '../account/AppController';
+import type { LoadState } from '../account/DeviceList';
+import type { PreferenceValues } from '../account/Preferences';
+import { NO_NETWORK_SCAN } from '../account/setup/NetworkScan';
+import type { PairingState } from '../account/setup/Pairing';
+import type { Toast } from '../account/Toasts';
+import type { BackendStatus } from '../api/BackendConnection';
+import type { SettingsView } from '../robot/settings/SettingsSync';
+import type { WakeTestResult } from '../robot/WakeWordTest';
+import type { ProblemCode } from '../utils/problem';
+import type { TrafficLine } from '../utils/traffic';
+
+export type AuthState =
+  { kind: 'launching' } | SignedOut | { kind: 'signedIn'; userId: string; displayName: string };
+
+export type DeviceSummary = Pick<Device, 'id' | 'serial' | 'name' | 'fittedAccessoryIds'>;
+
+/** The record without the facts that have a newer source, and an atom of their own. */
+export type DeviceDetails = Omit<Device, 'settings' | 'capabilities' | 'lastSeenAt'>;
+
+/** `nearby` is true while Bluetooth is connected, whichever link is shown. */
+export type LinkState = { link: Link; nearby: boolean };
+
+export type LastSeen = { robotAt: number | null; statusAt: number | null };
+
+const single = <T>(key: string, initial: T) => atom<T>({ key, default: initial });
+const family = <T>(key: string, initial: T) => atomFamily<T, string>({ key, default: initial });
+
+// The phone
+export const authState = single<AuthState>('auth', { kind: 'launching' });
+export const foregroundState = single('foreground', true);
+export const preferencesState = single<PreferenceValues>('preferences', { notifications: false });
+export const drivingBannerState = single('drivingBanner', true);
+export const tappedNoticeState = single<string | null>('tappedNotice', null);
+export const trafficState = single<TrafficLine[]>('traffic', []);
+
+// The account
+export const backendStatusState = single<BackendStatus>('backendStatus', 'connecting');
+export const devicesState = single<DeviceSummary[] | null>('devices', null);
+export const deviceLoadState = single<LoadState>('deviceLoad', { loading: false, problem: null });
+export const activeDeviceIdState = single<string | null>('activeDeviceId', null);
+export const accessoriesState = single<Accessory[]>('accessories', []);
+export const catalogState = single<CatalogItem[] | null>('catalog', null);
+export const bluetoothProblemState = single<ProblemCode | null>('bluetoothProblem', null);
+export const toastsState = single<Toast[]>('toasts', []);
+export const pairingState = single<PairingState | null>('pairing', null);
+export const networkScanState = single('networkScan', NO_NETWORK_SCAN);
+export const supportRequestsSentState = single('supportRequestsSent', 0);
+/** By the action's key. */
+export const actionState = family<ActionState | undefined>('action', undefined);
+
+// Each robot, by device id
+export const deviceState = family<DeviceDetails | null>('device', null);
+export const linkState = family<LinkState>('link', { link: 'offline', nearby: false });
+export const statusState = family<RobotStatus | null>('status', null);
+export const lastSeenState = family<LastSeen>('lastSeen', { robotAt: null, statusAt: null });
+export const capabilitiesState = family<Capabilities | null>('capabilities', null);
+/** The confirmed values under the optimistic changes. */
+export const settingsState = family<SettingsView>('settings', { values: null, states: {} });
+export const retryableSettingsState = family<(keyof Settings)[]>('retryableSettings', []);
+export const wakeTestState = family<WakeTestResult | null>('wakeTest', null);

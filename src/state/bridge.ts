@@ -1,0 +1,144 @@
+/** Copies the logic's state into the atoms. Ending a copy resets its atom. */
+import deepEqual from 'fast-deep-equal';
+import type { CallbackInterface, RecoilState } from 'recoil';
+import type { Cancel } from '../../protocol/clock';
+import type { Account } from '../account/Account';
+import type { AppController } from '../account/AppController';
+import type { RobotSession } from '../robot/RobotSession';
+import { cancelAll, subscribeAll, type Observable, type Subscribable } from '../utils/Observable';
+import { traffic } from '../utils/traffic';
+import * as atoms from './atoms';
+
+type Writer = Pick<CallbackInterface, 'set' | 'reset'>;
+
+function copier({ set, reset }: Writer) {
+  function derive<T>(atom: RecoilState<T>, sources: Subscribable[], read: () => T): Cancel {
+    let last = read();
+    set(atom, last);
+    const unsubscribe = subscribeAll(sources, () => {
+      const next = read();
+      if (!deepEqual(next, last)) {
+        last = next;
+        set(atom, next);
+      }
+    });
+    return cancelAll([unsubscribe, () => reset(atom)]);
+  }
+  const copy = <T>(atom: RecoilState<T>, source: Observable<T>): Cancel =>
+    derive(atom, [source], () => source.value);
+  return { derive, copy };
+}
+
+/** Calls `connect` once for each item that ever appears. An unbound robot's page may still be open. */
+function connectEach<T>(
+  source: Subscribable,
+  list: () => T[],
+  connect: (item: T) => Cancel,
+): Cancel {
+  const connected = new Map<T, Cancel>();
+  const connectNew = (): void => {
+    for (const item of list().filter(listed => !connected.has(listed))) {
+      connected.set(item, connect(item));
+    }
+  };
+  connectNew();
+  return cancelAll([source.subscribe(connectNew), () => connected.forEach(cancel => cancel())]);
+}
+
+function connectRobot(writer: Writer, robot: RobotSession): Cancel {
+  const { derive, copy } = copier(writer);
+  const { id, device, presence, connection, status, settings, capabilities } = robot;
+  return cancelAll([
+    derive(atoms.deviceState(id), [device], () => {
+      const { settings: _, capabilities: __, lastSeenAt: ___, ...details } = device.value;
+      return details;
+    }),
+    derive(atoms.linkState(id), [presence, connection], () => ({
+      link: robot.link,
+      nearby: connection.value !== null,
+    })),
+    derive(atoms.statusState(id), [status.latest], () => status.latest.value?.status ?? null),
+    derive(atoms.lastSeenState(id), [status.latest, status.lastSeenAt], () => ({
+      robotAt: status.lastSeenAt.value,
+      statusAt: status.latest.value?.at ?? null,
+    })),
+    copy(atoms.capabilitiesState(id), capabilities.current),
+    copy(atoms.settingsState(id), settings.view),
+    derive(
+      atoms.retryableSettingsState(id),
+      [settings.failures, settings.view, capabilities.current, presence, connection],
+      () => robot.retryableSettings,
+    ),
+    copy(atoms.wakeTestState(id), robot.wakeWordTest.result),
+  ]);
+}
+
+function connectAccount(writer: Writer, account: Account): Cancel {
+  const { derive, copy } = copier(writer);
+  const { deviceList, sessions, actions, connector, keys, setup } = account;
+  const { data } = deviceList;
+  return cancelAll([
+    connectEach(
+      sessions.all,
+      () => sessions.all.value,
+      robot => connectRobot(writer, robot),
+    ),
+    connectEach(
+      actions.states,
+      () => Object.keys(actions.states.value),
+      key => derive(atoms.actionState(key), [actions.states], () => actions.states.value[key]),
+    ),
+    derive(
+      atoms.devicesState,
+      [data],
+      () =>
+        data.value?.devices.map(({ id, serial, name, fittedAccessoryIds }) => ({
+          id,
+          serial,
+          name,
+          fittedAccessoryIds,
+        })) ?? null,
+    ),
+    derive(atoms.accessoriesState, [data], () => data.value?.accessories ?? []),
+    derive(atoms.activeDeviceIdState, [sessions.active], () => sessions.active.value?.id ?? null),
+    derive(atoms.bluetoothProblemState, [connector.problem, keys.failed, sessions.active], () =>
+      keys.failed.value.includes(sessions.active.value?.id ?? '')
+        ? 'no_key'
+        : connector.problem.value,
+    ),
+    copy(atoms.backendStatusState, account.backend.status),
+    copy(atoms.deviceLoadState, deviceList.loadState),
+    copy(atoms.catalogState, account.catalog.items),
+    copy(atoms.toastsState, account.toasts.queue),
+    copy(atoms.supportRequestsSentState, account.accountActions.supportRequestsSent),
+    copy(atoms.pairingState, setup.pairingState),
+    copy(atoms.networkScanState, setup.networkScan.state),
+  ]);
+}
+
+export function connectController(writer: Writer, controller: AppController): Cancel {
+  const { derive, copy } = copier(writer);
+  const { auth } = controller;
+  let disconnectAccount: Cancel | undefined;
+  const followAccount = (): void => {
+    disconnectAccount?.();
+    disconnectAccount = controller.account && connectAccount(writer, controller.account);
+  };
+  followAccount();
+  return cancelAll([
+    auth.subscribe(followAccount),
+    () => disconnectAccount?.(),
+    derive(atoms.authState, [auth], (): atoms.AuthState => {
+      if (auth.value.kind !== 'signedIn') {
+        return auth.value;
+      }
+      const { id, displayName } = auth.value.account.user;
+      return { kind: 'signedIn', userId: id, displayName };
+    }),
+    copy(atoms.foregroundState, controller.foreground),
+    copy(atoms.preferencesState, controller.preferences.values),
+    copy(atoms.drivingBannerState, controller.drivingReminder.shown),
+    copy(atoms.tappedNoticeState, controller.tappedNotice),
+    copy(atoms.trafficState, traffic),
+  ]);
+}

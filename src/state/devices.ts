@@ -1,0 +1,30 @@
+/** The account's list of robots, and its way to the backend. */
+import { useRecoilValue } from 'recoil';
+import type { LoadState } from '../account/DeviceList';
+import type { BackendStatus } from '../api/BackendConnection';
+import {
+  activeDeviceIdState,
+  backendStatusState,
+  deviceLoadState,
+  devicesState,
+  type DeviceSummary,
+} from './atoms';
+import { useAccountCallback } from './useAccountCallback';
+
+export const useBackendStatus = (): BackendStatus => useRecoilValue(backendStatusState);
+
+/** Null until loaded from the cache or the backend. */
+export const useDevices = (): DeviceSummary[] | null => useRecoilValue(devicesState);
+
+export const useActiveDeviceId = (): string | null => useRecoilValue(activeDeviceIdState);
+
+export function useDeviceLoad(): LoadState & { reload: () => void } {
+  const reload = useAccountCallback(account => account.deviceList.refresh());
+  return { ...useRecoilValue(deviceLoadState), reload };
+}
+
+export const useSelectDevice = (): ((deviceId: string) => void) =>
+  useAccountCallback((account, deviceId: string) => account.sessions.select(deviceId));
+
+export const useSelectNeighbour = (): ((step: 1 | -1) => void) =>
+  useAccountCallback((account, step: 1 | -1) => account.sessions.selectNeighbour(step));
