@@ -60,6 +60,16 @@ test("an unbound robot's name and settings leave the file too", async () => {
   await goneFromFile(['Analytical', '"speechVolume":37']);
 });
 
+test('what a deletion leaves in the free space of the file is compacted away', async () => {
+  const { ada } = await servePuppet();
+  await ada.call('PATCH', ada.path, { name: 'Analytical' });
+  // SQLite leaves such a copy by itself for a few rows in a thousand, when it moves them.
+  new Sqlite(database).exec('pragma secure_delete = off; delete from devices').close();
+  expect(bytesOf(database).includes('Analytical')).toBe(true);
+  await goneFromFile(['Analytical']);
+  expect(outcome(await ada.call('PUT', '/accessories/top-hat'))).toBe('200');
+});
+
 test('sign-out ends every session of one account, and keeps its robots', async () => {
   const { backend, ada } = await servePuppet();
   const bob = await signIn(backend.url, issuer, 'bob');

@@ -4,7 +4,7 @@ import { Command } from 'commander';
 import { version } from '../../package.json';
 import { Refusal } from '../Refusal';
 import { accountsCommand, supportCommand } from './accounts';
-import { backupCommand } from './backup';
+import { backupCommand, compactCommand } from './database';
 import { firmwareCommand } from './firmware';
 import { closeOnSignal, wholeNumber } from './options';
 import { robotsCommand } from './robots';
@@ -36,7 +36,8 @@ program
   .addCommand(robotsCommand)
   .addCommand(firmwareCommand)
   .addCommand(supportCommand)
-  .addCommand(backupCommand);
+  .addCommand(backupCommand)
+  .addCommand(compactCommand);
 
 program.parseAsync().catch((error: Error) => {
   const cause = error instanceof Refusal && error.cause ? ` (${String(error.cause)})` : '';

@@ -1,6 +1,10 @@
+import { execFile } from 'node:child_process';
 import { isIP } from 'node:net';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { Command, InvalidArgumentError } from 'commander';
 import { DEFAULTS, type BackendConfig } from '../config';
+import { scheduleCompaction } from '../db/compaction';
 import { stdoutLogStream } from '../log';
 import { closeOnSignal, databaseOption, secureUrl, setting, wholeNumber } from './options';
 
@@ -21,6 +25,12 @@ function proxies(typed: string): string {
   return typed;
 }
 
+/** In a process of its own, since it blocks for as long as copying the database takes. */
+async function runCompact(database: string): Promise<void> {
+  const main = fileURLToPath(new URL('main.mjs', import.meta.url));
+  await promisify(execFile)(process.execPath, [main, 'compact', '--database', database]);
+}
+
 async function serve({ issuer, clientId, host, port, ...rest }: ServeOptions): Promise<void> {
   if (!issuer) {
     throw new Error(
@@ -35,8 +45,16 @@ async function serve({ issuer, clientId, host, port, ...rest }: ServeOptions): P
   // Loaded only here, so that the other commands start quickly.
   const { createBackend } = await import('../backend');
   const config = { ...DEFAULTS, ...rest, issuer, clientId, realm: issuer };
-  const { server } = await createBackend(config, stdoutLogStream());
-  closeOnSignal(() => server.close());
+  const { server, services } = await createBackend(config, stdoutLogStream());
+  const stopCompaction = scheduleCompaction(
+    services.db,
+    () => runCompact(config.database),
+    error => server.log.error({ err: error }, 'compaction failed'),
+  );
+  closeOnSignal(() => {
+    stopCompaction();
+    return server.close();
+  });
   // The default backlog would drop connections when every robot returns after a restart.
   await server.listen({ host, port, backlog: 4096 });
 }

@@ -119,6 +119,7 @@ const FORMAT_2 = `
     primary key (version, start)
   );
 
+  create table erasures (id integer primary key autoincrement);
   create table changes (
     id integer primary key autoincrement,
     kind text not null,
@@ -130,9 +131,11 @@ const FORMAT_2 = `
   end;
   create trigger account_deleted after delete on users begin
     insert into changes (kind, subject) values ('account_deleted', '');
+    insert into erasures values (null);
   end;
   create trigger device_removed after delete on devices begin
     insert into changes (kind, subject, owner_id) values ('device_removed', old.id, old.owner_id);
+    insert into erasures values (null);
   end;
   create trigger release_published after insert on firmware_releases begin
     insert into changes (kind, subject) values ('release_changed', new.version);

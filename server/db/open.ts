@@ -1,4 +1,4 @@
-/** Opening, locking and copying the database file. */
+/** Opening, locking, copying and compacting the database file. */
 import {
   closeSync,
   existsSync,
@@ -96,5 +96,21 @@ export function backUpDatabase(file: string, target: string): void {
     sqlite.close();
     rmSync(partial, { force: true });
     rmSync(`${partial}-journal`, { force: true });
+  }
+}
+
+/** Rewrites the file from its rows, which leaves no trace of deleted ones. */
+export function compactDatabase(file: string): void {
+  const sqlite = new Sqlite(file, { fileMustExist: true });
+  try {
+    sqlite.pragma('synchronous = FULL');
+    sqlite.exec('vacuum');
+    // A plain checkpoint does the copying without the write lock, which truncating needs.
+    sqlite.pragma('wal_checkpoint');
+    if (sqlite.pragma('wal_checkpoint(truncate)', { simple: true }) !== 0) {
+      throw new Error(`Another process is still reading ${file}. Try again later.`);
+    }
+  } finally {
+    sqlite.close();
   }
 }

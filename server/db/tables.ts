@@ -74,6 +74,8 @@ export type Tables = {
     contact: string | null;
     requestId: string | null;
   };
+  /** A row for each account or device deleted since the file was last compacted. */
+  erasures: { id: Generated<number> };
   /** Filled by triggers, so that the running backend hears of every writer's changes. */
   changes: {
     id: Generated<number>;

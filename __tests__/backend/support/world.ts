@@ -24,9 +24,9 @@ export async function skip(ms) {
 export const later = ms => jest.setSystemTime(Date.now() + ms);
 
 export async function everyRow(db) {
-  // These two hold rows only for a moment.
+  // These hold rows only for a moment.
   const tables = (await db.introspection.getTables()).filter(
-    ({ name }) => name !== 'changes' && name !== 'write_probe',
+    ({ name }) => !['changes', 'erasures', 'write_probe'].includes(name),
   );
   const read = async ({ name }) => [
     name,
