@@ -9,7 +9,7 @@ for (const file of existsSync('dist') ? readdirSync('dist') : []) {
 }
 
 buildSync({
-  entryPoints: ['server/cli/main.ts'],
+  entryPoints: { main: 'server/cli/main.ts', maintenance: 'server/db/maintenance.ts' },
   outdir: 'dist',
   outExtension: { '.js': '.mjs' },
   tsconfig: 'tsconfig.node.json',

@@ -45,7 +45,7 @@ function errorLogger(log: FastifyBaseLogger): (error: unknown) => void {
 
 function createServices(config: BackendConfig, db: Database, log: FastifyBaseLogger): Services {
   const onError = errorLogger(log);
-  const writeBuffer = new DeviceWriteBuffer(db.unsynced, onError);
+  const writeBuffer = new DeviceWriteBuffer(db, onError);
   const sessions = new Sessions(db, config, onError);
   const relay = createRelay({
     clock: systemClock,

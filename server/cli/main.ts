@@ -4,7 +4,7 @@ import { Command } from 'commander';
 import { version } from '../../package.json';
 import { Refusal } from '../Refusal';
 import { accountsCommand, supportCommand } from './accounts';
-import { backupCommand, compactCommand } from './database';
+import { backupCommand } from './backup';
 import { firmwareCommand } from './firmware';
 import { closeOnSignal, wholeNumber } from './options';
 import { robotsCommand } from './robots';
@@ -36,8 +36,7 @@ program
   .addCommand(robotsCommand)
   .addCommand(firmwareCommand)
   .addCommand(supportCommand)
-  .addCommand(backupCommand)
-  .addCommand(compactCommand);
+  .addCommand(backupCommand);
 
 program.parseAsync().catch((error: Error) => {
   const cause = error instanceof Refusal && error.cause ? ` (${String(error.cause)})` : '';

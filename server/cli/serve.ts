@@ -1,10 +1,8 @@
-import { execFile } from 'node:child_process';
 import { isIP } from 'node:net';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
+import { Worker } from 'node:worker_threads';
 import { Command, InvalidArgumentError } from 'commander';
+import type { FastifyBaseLogger } from 'fastify';
 import { DEFAULTS, type BackendConfig } from '../config';
-import { scheduleCompaction } from '../db/compaction';
 import { stdoutLogStream } from '../log';
 import { closeOnSignal, databaseOption, secureUrl, setting, wholeNumber } from './options';
 
@@ -25,10 +23,16 @@ function proxies(typed: string): string {
   return typed;
 }
 
-/** In a process of its own, since it blocks for as long as copying the database takes. */
-async function runCompact(database: string): Promise<void> {
-  const main = fileURLToPath(new URL('main.mjs', import.meta.url));
-  await promisify(execFile)(process.execPath, [main, 'compact', '--database', database]);
+/** Returns the function that stops it. */
+function startMaintenance(database: string, log: FastifyBaseLogger): () => Promise<unknown> {
+  const worker = new Worker(new URL('maintenance.mjs', import.meta.url), { workerData: database });
+  const logFailure = (error: unknown): void => log.error({ err: error }, 'maintenance failed');
+  worker.on('message', logFailure).on('error', logFailure);
+  const exited = new Promise(resolve => worker.on('exit', resolve));
+  return () => {
+    worker.postMessage('stop');
+    return exited;
+  };
 }
 
 async function serve({ issuer, clientId, host, port, ...rest }: ServeOptions): Promise<void> {
@@ -45,16 +49,11 @@ async function serve({ issuer, clientId, host, port, ...rest }: ServeOptions): P
   // Loaded only here, so that the other commands start quickly.
   const { createBackend } = await import('../backend');
   const config = { ...DEFAULTS, ...rest, issuer, clientId, realm: issuer };
-  const { server, services } = await createBackend(config, stdoutLogStream());
-  const stopCompaction = scheduleCompaction(
-    services.db,
-    () => runCompact(config.database),
-    error => server.log.error({ err: error }, 'compaction failed'),
-  );
-  closeOnSignal(() => {
-    stopCompaction();
-    return server.close();
-  });
+  const { server } = await createBackend(config, stdoutLogStream());
+  const stopMaintenance = startMaintenance(config.database, server.log);
+  // Before the database closes, so that the last connection to it removes the write-ahead log.
+  server.addHook('onClose', stopMaintenance);
+  closeOnSignal(() => server.close());
   // The default backlog would drop connections when every robot returns after a restart.
   await server.listen({ host, port, backlog: 4096 });
 }

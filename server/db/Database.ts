@@ -20,6 +20,7 @@ export class Database extends Kysely<Tables> {
   /** For writes that a power cut may lose, which then need not wait for the disk. */
   readonly unsynced: Db;
   private readonly shared: Connection;
+  private readonly inTransaction: (work: () => void) => void;
   private lastProbe = { at: -Infinity, diskFailures: 0 };
 
   constructor(sqlite: Sqlite.Database) {
@@ -27,6 +28,16 @@ export class Database extends Kysely<Tables> {
     super(configFor(connection, 'FULL'));
     this.unsynced = new Kysely<Tables>(configFor(connection, 'NORMAL'));
     this.shared = connection;
+    this.inTransaction = sqlite.transaction((work: () => void) => work()).immediate;
+  }
+
+  /** One unsynced transaction of plain statements, for writes too frequent to build each time. */
+  writeBatch(write: (prepare: (sql: string) => Sqlite.Statement) => void): Promise<void> {
+    const { shared } = this;
+    return shared.run(() => {
+      shared.setSynchronous('NORMAL');
+      this.inTransaction(() => write(sql => shared.prepare(sql)));
+    });
   }
 
   /** Rejects if the disk takes no more writes. Another process's lock is no failure. */
@@ -36,14 +47,14 @@ export class Database extends Kysely<Tables> {
     if (now - lastProbe.at < PROBE_EVERY_MS && shared.diskFailures === lastProbe.diskFailures) {
       return;
     }
-    const probe = shared.sqlite.transaction(() => {
+    const probe = (): void => {
       shared.prepare('insert into write_probe values (zeroblob(?))').run(PROBE_BYTES);
       shared.prepare('delete from write_probe').run();
-    });
+    };
     await shared.run(() => {
       try {
         shared.setSynchronous('NORMAL');
-        probe.immediate();
+        this.inTransaction(probe);
         this.lastProbe = { at: now, diskFailures: shared.diskFailures };
       } catch (error) {
         if (!isBusy(error)) {

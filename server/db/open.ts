@@ -1,4 +1,4 @@
-/** Opening, locking, copying and compacting the database file. */
+/** Opening, locking and copying the database file. */
 import {
   closeSync,
   existsSync,
@@ -33,6 +33,8 @@ export function openDatabase(file: string): Database {
     sqlite.pragma('foreign_keys = ON');
     // Overwrites what is deleted, so that a deleted account cannot be read out of the file.
     sqlite.pragma('secure_delete = ON');
+    // A checkpoint blocks for tens of milliseconds, so `serve` does them sooner, on another thread.
+    sqlite.pragma('wal_autocheckpoint = 8000');
     migrate(sqlite);
   } catch (error) {
     sqlite.close();
@@ -96,21 +98,5 @@ export function backUpDatabase(file: string, target: string): void {
     sqlite.close();
     rmSync(partial, { force: true });
     rmSync(`${partial}-journal`, { force: true });
-  }
-}
-
-/** Rewrites the file from its rows, which leaves no trace of deleted ones. */
-export function compactDatabase(file: string): void {
-  const sqlite = new Sqlite(file, { fileMustExist: true });
-  try {
-    sqlite.pragma('synchronous = FULL');
-    sqlite.exec('vacuum');
-    // A plain checkpoint does the copying without the write lock, which truncating needs.
-    sqlite.pragma('wal_checkpoint');
-    if (sqlite.pragma('wal_checkpoint(truncate)', { simple: true }) !== 0) {
-      throw new Error(`Another process is still reading ${file}. Try again later.`);
-    }
-  } finally {
-    sqlite.close();
   }
 }

@@ -1,13 +1,12 @@
 /**
  * Batches what robots report and writes it once a second, which keeps the disk out of the command
- * path. A crash loses at most that second, and the robot says it all again when it reconnects.
+ * path. A crash loses what is unwritten, and the robot says it all again when it reconnects.
  */
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { CompiledQuery } from 'kysely';
 import { every, systemClock, type Cancel } from '../../protocol/clock';
-import { oneAtATime } from '../../protocol/oneAtATime';
 import type { Snapshot } from '../../protocol/settings';
-import { fromJson, type Db, type Tables } from '../db/tables';
+import type { Database } from '../db/Database';
+import { fromJson, type Tables } from '../db/tables';
 import type { DeviceUpdate } from '../relay/ports';
 
 type PendingUpdate = DeviceUpdate & { settingsAt?: number };
@@ -21,17 +20,17 @@ export type CurrentDevice<Row> = Omit<Row, 'settings'> & { settings: Snapshot | 
 
 const FLUSH_MS = 1000;
 // A write blocks the process, so it is kept short and commands pass between two.
-const ROWS_PER_WRITE = 40;
+const ROWS_PER_WRITE = 10;
+// Past this, robots take turns, and all that one says while it waits costs a single write.
+const ROWS_PER_FLUSH = 1000;
 
-// Each takes a JSON array of rows, so that one prepared statement serves any number of them.
-const UPDATE_DEVICES = `
+const UPDATE_DEVICE = `
   update devices set
-    settings_updated_at = iif(
-      value ->> 1 is null or value ->> 1 = settings, settings_updated_at, value ->> 2),
-    settings = coalesce(value ->> 1, settings),
-    firmware_version = iif(value ->> 3, value ->> 4, firmware_version),
-    last_seen_at = coalesce(value ->> 5, last_seen_at)
-  from jsonb_each(?) where devices.id = value ->> 0`;
+    settings_updated_at = iif(@settings is null or @settings = settings, settings_updated_at, @at),
+    settings = coalesce(@settings, settings),
+    firmware_version = iif(@hasVersion, @version, firmware_version),
+    last_seen_at = coalesce(@lastSeenAt, last_seen_at)
+  where id = @id`;
 
 const UPSERT_CAPABILITIES = `
   insert into device_capabilities (device_id, capabilities_id, capabilities)
@@ -40,34 +39,33 @@ const UPSERT_CAPABILITIES = `
     set capabilities_id = excluded.capabilities_id, capabilities = excluded.capabilities
     where capabilities != excluded.capabilities`;
 
-const toRow = (id: string, update: PendingUpdate): unknown[] => [
+const toParameters = (id: string, update: PendingUpdate): object => ({
   id,
-  update.settings,
-  update.settingsAt && new Date(update.settingsAt).toISOString(),
-  update.firmwareVersion !== undefined,
-  update.firmwareVersion,
-  update.lastSeenAt,
-];
+  settings: update.settings ? JSON.stringify(update.settings) : null,
+  at: update.settingsAt ? new Date(update.settingsAt).toISOString() : null,
+  hasVersion: Number(update.firmwareVersion !== undefined),
+  version: update.firmwareVersion ?? null,
+  lastSeenAt: update.lastSeenAt ?? null,
+});
 
 export class DeviceWriteBuffer {
   private readonly pending = new Map<string, PendingUpdate>();
-  private readonly inTurn = oneAtATime();
   private flushing = false;
   readonly stop: Cancel;
 
   constructor(
-    private readonly db: Db,
+    private readonly db: Database,
     onError: (error: unknown) => void,
   ) {
     this.stop = every(systemClock, FLUSH_MS, () => {
       if (!this.flushing) {
-        this.flush().catch(onError);
+        this.flushOldest().catch(onError);
       }
     });
   }
 
   add(deviceId: string, update: DeviceUpdate): void {
-    const merged = { ...this.pending.get(deviceId), ...update };
+    const merged: PendingUpdate = { ...this.pending.get(deviceId), ...update };
     if (update.settings) {
       merged.settingsAt = Date.now();
     }
@@ -93,37 +91,49 @@ export class DeviceWriteBuffer {
     };
   }
 
-  /** Resolves once everything added so far is in the database. */
-  flush(): Promise<void> {
-    return this.inTurn(async () => {
-      this.flushing = true;
-      try {
-        const ids = [...this.pending.keys()];
-        for (let start = 0; start < ids.length; start += ROWS_PER_WRITE) {
-          await this.write(ids.slice(start, start + ROWS_PER_WRITE));
-          await nextTurn();
-        }
-      } finally {
-        this.flushing = false;
+  /** Writes everything at once, as at shutdown. */
+  async flush(): Promise<void> {
+    await this.write([...this.pending.keys()]);
+  }
+
+  private async flushOldest(): Promise<void> {
+    this.flushing = true;
+    try {
+      const ids = [...this.pending.keys()].slice(0, ROWS_PER_FLUSH);
+      for (let start = 0; start < ids.length; start += ROWS_PER_WRITE) {
+        await this.write(ids.slice(start, start + ROWS_PER_WRITE));
+        await nextTurn();
       }
-    });
+    } finally {
+      this.flushing = false;
+    }
   }
 
   private async write(ids: string[]): Promise<void> {
-    const batch = ids.map(id => ({ id, update: this.pending.get(id) ?? {} }));
-    await this.db.transaction().execute(async transaction => {
-      const rows = JSON.stringify(batch.map(({ id, update }) => toRow(id, update)));
-      await transaction.executeQuery(CompiledQuery.raw(UPDATE_DEVICES, [rows]));
-      for (const { id, update } of batch) {
+    if (!ids.some(id => this.pending.has(id))) {
+      return;
+    }
+    const written = new Map<string, PendingUpdate>();
+    await this.db.writeBatch(prepare => {
+      for (const id of ids) {
+        const update = this.pending.get(id);
+        if (!update) {
+          continue;
+        }
+        prepare(UPDATE_DEVICE).run(toParameters(id, update));
         const { capabilities } = update;
         if (capabilities) {
-          const values = [capabilities.id ?? null, JSON.stringify(capabilities), id];
-          await transaction.executeQuery(CompiledQuery.raw(UPSERT_CAPABILITIES, values));
+          prepare(UPSERT_CAPABILITIES).run(
+            capabilities.id ?? null,
+            JSON.stringify(capabilities),
+            id,
+          );
         }
+        written.set(id, update);
       }
     });
-    // An update that arrived during the write waits for the next one.
-    for (const { id, update } of batch) {
+    // An update that arrived since the write waits for the next one.
+    for (const [id, update] of written) {
       if (this.pending.get(id) === update) {
         this.pending.delete(id);
       }

@@ -10,53 +10,13 @@ import {
   type Peer,
   type PeerEvents,
 } from '../../protocol/sockets';
-import {
-  CLOSE_TOO_LONG,
-  MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS,
-  MAX_UNSENT_SOCKET_BYTES,
-} from '../config';
+import { MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS } from '../config';
 import { RateLimiter } from '../RateLimiter';
 import { Refusal } from '../Refusal';
 import type { Services } from '../services';
 import { addressOf, enforceLimit } from './hooks';
 import type { Api } from './schemas';
-
-/** The most that a close frame holds. Reasons are ASCII. */
-const MAX_REASON_BYTES = 123;
-
-function peerOf(socket: WebSocket): Peer {
-  return {
-    send: json => {
-      if (socket.bufferedAmount > MAX_UNSENT_SOCKET_BYTES) {
-        socket.terminate();
-      } else {
-        socket.send(json);
-      }
-    },
-    close: (code, reason) => {
-      // Without a code to deliver, a closing handshake would only keep a dead peer around.
-      if (code) {
-        socket.close(code, reason?.slice(0, MAX_REASON_BYTES));
-      } else {
-        socket.terminate();
-      }
-    },
-  };
-}
-
-function listen(socket: WebSocket, events: PeerEvents): void {
-  socket.on('message', data => {
-    if (socket.readyState === socket.OPEN) {
-      events.receive(data.toString());
-    }
-  });
-  socket.on('error', (error: NodeJS.ErrnoException) => {
-    if (error.code === 'WS_ERR_UNSUPPORTED_MESSAGE_LENGTH') {
-      events.closed(CLOSE_TOO_LONG);
-    }
-  });
-  socket.on('close', () => events.closed());
-}
+import { listen, peerOf } from './socketPeer';
 
 type SocketRoute = {
   /** Throws to refuse the upgrade. */

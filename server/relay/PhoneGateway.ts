@@ -86,6 +86,9 @@ export class PhoneGateway {
   }
 
   private async receive(phone: Phone, json: string): Promise<void> {
+    if (!this.phones.has(phone)) {
+      return;
+    }
     if (!phone.budget.spend()) {
       this.drop(phone, CLOSE_TOO_FAST, 'too many messages');
       return;

@@ -1,7 +1,7 @@
 /** One robot's socket: checks who is on it, then matches its replies to what was asked. */
-import { randomBytes } from 'node:crypto';
+import { randomBytes, timingSafeEqual } from 'node:crypto';
 import type { Cancel, Clock } from '../../protocol/clock';
-import { sameSecret, socketAnswer } from '../../protocol/keys';
+import { socketAnswer } from '../../protocol/keys';
 import { REQUEST_MS, SILENCE_MS } from '../../protocol/limits';
 import type { Peer, RobotDownstream, RobotHello, RobotUpstream } from '../../protocol/sockets';
 import { MessageBudget } from './MessageBudget';
@@ -34,7 +34,8 @@ export class RobotConnection {
   }
 
   authenticate({ serial, answer }: RobotHello, secret: string): boolean {
-    this.authenticated = sameSecret(answer, socketAnswer({ serial, secret }, this.challenge));
+    const expected = socketAnswer({ serial, secret }, this.challenge);
+    this.authenticated = timingSafeEqual(Buffer.from(answer), Buffer.from(expected));
     return this.authenticated;
   }
 

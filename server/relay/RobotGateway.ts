@@ -19,7 +19,7 @@ import { CLOSE_TOO_LONG, MAX_COMMANDS_IN_FLIGHT } from '../config';
 import { Refusal } from '../Refusal';
 import { OnlineDevice, type OnlineDevicePorts, type RobotState } from './OnlineDevice';
 import { ownedDevice } from './ownedDevice';
-import type { BoundDevice } from './ports';
+import type { BoundDevice, StoredRobot } from './ports';
 import { RobotConnection } from './RobotConnection';
 
 export type RobotGatewayPorts = OnlineDevicePorts & {
@@ -89,7 +89,10 @@ export class RobotGateway {
   /** Tells a connected robot that it was bound or unbound. Resolves true if it then reset. */
   async ownershipChanged(serial: string): Promise<boolean> {
     const robot = this.bySerial.get(serial);
-    return robot?.state ? this.syncOwnership(robot, robot.state) : false;
+    if (!robot?.state) {
+      return false;
+    }
+    return this.syncOwnership(robot, robot.state, await this.ports.devices.findRobot(serial));
   }
 
   private receive(robot: Robot, json: string): void {
@@ -173,7 +176,7 @@ export class RobotGateway {
     }
     connection.greeted = true;
     const reportedAt = clock.now();
-    const stored = await devices.findRobot(serial);
+    let stored = await devices.findRobot(serial);
     if (!stored || !connection.authenticate(hello, stored.secret)) {
       const [reason, field] = stored ? ['wrong', 'answer'] : ['unknown', 'serial'];
       this.refuseGreeting(robot, serial, reason, [field]);
@@ -184,6 +187,7 @@ export class RobotGateway {
     }
     if (ownership.ticketId || ownership.binding > stored.binding) {
       await devices.recordOwnership(serial, ownership);
+      stored = await devices.findRobot(serial);
     }
     if (!connection.open) {
       return;
@@ -195,12 +199,15 @@ export class RobotGateway {
     const { snapshot } = report;
     robot.state = { serial, report, reportedAt, snapshot, capabilities, capabilitiesId };
     this.bySerial.set(serial, robot);
-    await this.syncOwnership(robot, robot.state);
+    await this.syncOwnership(robot, robot.state, stored);
   }
 
-  private async syncOwnership(robot: Robot, state: RobotState): Promise<boolean> {
+  private async syncOwnership(
+    robot: Robot,
+    state: RobotState,
+    stored: StoredRobot | null,
+  ): Promise<boolean> {
     const { connection } = robot;
-    const stored = await this.ports.devices.findRobot(state.serial);
     if (!stored || !connection.open) {
       return false;
     }

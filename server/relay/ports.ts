@@ -26,6 +26,7 @@ export type DeviceUpdate = {
 };
 
 export type DeviceStore = {
+  /** Must resolve in the turn of the event loop in which it reads, or a bind could be missed. */
   findRobot: (serial: string) => Promise<StoredRobot | null>;
   /** Called for a connecting robot that holds a ticket, or a later binding than the stored one. */
   recordOwnership: (serial: string, ownership: Ownership) => Promise<void>;

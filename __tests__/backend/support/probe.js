@@ -3,6 +3,7 @@ const { Server } = require('node:net');
 const { promisify } = require('node:util');
 const { setFlagsFromString } = require('node:v8');
 const { runInNewContext } = require('node:vm');
+const { isMainThread } = require('node:worker_threads');
 
 let server;
 const { listen } = Server.prototype;
@@ -58,7 +59,10 @@ const commands = {
   longestTurnMs: () => longestTurnMs,
 };
 
-process.on('message', async ({ name, args }) => {
-  process.send({ result: await commands[name](...args) });
-});
-process.channel.unref();
+// Worker threads load this too.
+if (isMainThread) {
+  process.on('message', async ({ name, args }) => {
+    process.send({ result: await commands[name](...args) });
+  });
+  process.channel.unref();
+}
