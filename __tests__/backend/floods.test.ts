@@ -113,7 +113,7 @@ test('phones and robots behind one address do not share the limit of its strange
   expect(outcome(await download(downloadToken(ada.factory, id)))).toBe('200');
 });
 
-test('one account has caps on support requests, pairings and live sockets', async () => {
+test('one account has caps on support requests, pairings, uploads and live sockets', async () => {
   const { backend, ada } = await servePuppet();
   const [{ serial }] = await addRobots('1');
   const bob = await signIn(backend.url, issuer, 'bob');
@@ -130,6 +130,8 @@ test('one account has caps on support requests, pairings and live sockets', asyn
   expect(tally(await times(20, support(ada)))).toEqual({ 204: 20 });
   expect(tally(await times(25, support(ada)))).toEqual({ 204: 20, '429 support_limit': 5 });
   expect(tally(await times(105, pairing(ada)))).toEqual({ 200: 100, '429 pairing_limit': 5 });
+  const upload = () => ada.call('PUT', `${ada.path}/robot-info`, { binding: 1, ageMs: 0 });
+  expect(tally(await times(65, upload))).toEqual({ 200: 60, '429 rate_limited': 5 });
   const sockets = await times(50, () => watch(backend.url, ada));
   const extra = await openSocket(`${backend.url}/live`);
   extra.send({ type: 'auth', token: ada.token });

@@ -18,7 +18,7 @@ test.each([
   ['accessory', ACCESSORIES],
 ])('the catalogue lists each bundled %s', async (type, bundled) => {
   const { body } = await world.anonymous('GET', `/catalog?type=${type}`);
-  expect(body).toMatchObject(bundled.map(({ id, names }) => ({ id, type, name: names.en })));
+  expect(body).toMatchObject(bundled.map(({ id, name }) => ({ id, type, name })));
 });
 
 test('every catalogue item has its own id and a picture', async () => {

@@ -1,5 +1,6 @@
 /** Pairing, owning and controlling robots. */
 import * as v from 'valibot';
+import { systemClock } from '../../protocol/clock';
 import { Ack, Command } from '../../protocol/commands';
 import {
   BindBody,
@@ -13,13 +14,16 @@ import {
 } from '../../protocol/http';
 import { Device } from '../../protocol/records';
 import { Snapshot } from '../../protocol/settings';
-import { MAX_ROBOT_INFO_BYTES } from '../config';
+import { MAX_ROBOT_INFO_BYTES, MAX_ROBOT_INFO_PER_MINUTE } from '../config';
 import { bind, issueTicket, keyOf, unbind } from '../devices/ownership';
+import { RateLimiter } from '../RateLimiter';
 import type { Services } from '../services';
-import { userOf } from './hooks';
+import { enforceLimit, userOf } from './hooks';
 import { ById, type Api } from './schemas';
 
 export function deviceRoutes(api: Api, { db, devices, relay, changes }: Services): void {
+  const robotInfoLimiter = new RateLimiter(systemClock, MAX_ROBOT_INFO_PER_MINUTE);
+
   api.post('/pairings', {
     schema: {
       summary: 'Get a ticket to claim a robot with',
@@ -104,6 +108,8 @@ export function deviceRoutes(api: Api, { db, devices, relay, changes }: Services
 
   api.put('/devices/:id/robot-info', {
     bodyLimit: MAX_ROBOT_INFO_BYTES,
+    // Its body can be many times the size of any other.
+    onRequest: async (request, reply) => enforceLimit(robotInfoLimiter, userOf(request), reply),
     schema: {
       summary: 'Record the version and capabilities that were heard over Bluetooth',
       params: ById,

@@ -1,16 +1,14 @@
 /** Preloaded into a real process, so that a test can move its clocks and look inside it. */
-const { Server } = require('node:net');
+const { subscribe } = require('node:diagnostics_channel');
 const { promisify } = require('node:util');
 const { setFlagsFromString } = require('node:v8');
 const { runInNewContext } = require('node:vm');
 const { isMainThread } = require('node:worker_threads');
 
 let server;
-const { listen } = Server.prototype;
-Server.prototype.listen = function (...args) {
-  server = this;
-  return listen.apply(this, args);
-};
+subscribe('fastify.initialization', ({ fastify }) => {
+  ({ server } = fastify);
+});
 
 const cpuMs = () => {
   const { user, system } = process.cpuUsage();
