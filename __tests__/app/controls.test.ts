@@ -118,6 +118,7 @@ test('a name is counted as a person counts it, and stays text', async () => {
   robot.adjust({ wifiUp: false, bleInRange: false });
   for (const [name, cause] of [
     ['  ', 'Type a name'],
+    ['\u2800\u200d\ufe0f\u00ad', 'Type a name'],
     ['x'.repeat(25), '24 characters or fewer'],
   ]) {
     await type('device-name', name);

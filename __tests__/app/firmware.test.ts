@@ -1,5 +1,5 @@
-import { publishRelease } from '../../server/firmware/releases';
 import {
+  addRobot,
   expectChecked,
   expectShown,
   launch,
@@ -14,7 +14,7 @@ import {
 import { elapse, eventually } from './support/time';
 import { world } from './support/world';
 
-beforeEach(() => publishRelease(world.db, '1.1.0', 'Hears better.', Buffer.from('image')));
+beforeEach(() => world.publish('1.1.0'));
 
 test.each([
   ['an install that fails', { failUpdate: true }],
@@ -66,4 +66,19 @@ test('a result that came while the app was closed is announced at the next openi
   expect(world.phone.notifications.scheduled.value).toMatchObject([
     { body: 'Sunny has its new firmware.' },
   ]);
+});
+
+test("a tap on an update's notice opens that robot's Device page", async () => {
+  await startWithRobot();
+  await tap('tab-settings', 'notifications');
+  await expectChecked('notifications');
+  await tap('tab-home', 'tile-device', 'firmware-update');
+  await expectShown('firmware-progress', 'Done');
+  await tap('back');
+  await addRobot('Bolt');
+  await tap('tile-music');
+  const { notifications } = world.phone;
+  notifications.tap(notifications.scheduled.value[0]);
+  await expectShown('firmware-progress', 'Done');
+  expect(textIn('page-subtitle')).toBe('Sunny');
 });

@@ -31,12 +31,11 @@ const resultKey = (deviceId: string): string => `update-result/${deviceId}`;
 
 export class FirmwareUpdates {
   readonly stop: Cancel;
-  private readonly followed = new WeakSet<RobotSession>();
+  private readonly followed = new Set<RobotSession>();
 
   constructor(private readonly ports: Ports) {
-    const followAll = (): void => ports.sessions.all.value.forEach(robot => this.follow(robot));
-    followAll();
-    ports.sessions.all.subscribe(followAll);
+    this.matchSessions();
+    ports.sessions.all.subscribe(() => this.matchSessions());
     this.stop = every(ports.clock, POLL_MS, () => this.poll());
   }
 
@@ -56,10 +55,16 @@ export class FirmwareUpdates {
     });
   }
 
-  private follow(robot: RobotSession): void {
-    if (this.followed.has(robot)) {
-      return;
+  private matchSessions(): void {
+    const robots = this.ports.sessions.all.value;
+    for (const gone of [...this.followed].filter(robot => !robots.includes(robot))) {
+      this.followed.delete(gone);
+      this.ports.toasts.dismiss(resultKey(gone.id));
     }
+    robots.filter(robot => !this.followed.has(robot)).forEach(robot => this.follow(robot));
+  }
+
+  private follow(robot: RobotSession): void {
     this.followed.add(robot);
     // The cache counts too, so a job that ended while the app was closed is announced on opening.
     let before = robot.device.value.firmwareJob;

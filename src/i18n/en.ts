@@ -94,7 +94,7 @@ export const en = {
       'Colour and accessories are kept with your account, so they cannot be changed now.',
     readingsFrom: 'Readings last heard {{age}}',
     near: 'Near this phone',
-    afar: 'Reached from afar, over the internet',
+    afar: 'Reached from afar, not by Bluetooth',
     openBluetoothSettings: 'Open Bluetooth settings',
   },
   home: {
@@ -174,7 +174,7 @@ export const en = {
     inRange: 'Networks in range',
     scanning: 'Asking the robot…',
     noNetworks:
-      'The robot has found none. It needs 2.4 GHz. For a hotspot, switch it on, keep its settings page open, and choose 2.4 GHz or “Maximize Compatibility”. Then look again, or type a name below.',
+      'The robot has found none. It needs 2.4\u00a0GHz. For a hotspot, switch it on, keep its settings page open, and choose 2.4\u00a0GHz or “Maximize Compatibility”. Then look again, or type a name below.',
     refresh: 'Look again',
     secured: 'Needs a password',
     unsecured: 'Open',
@@ -370,7 +370,7 @@ export const en = {
     unknown: '{{action}} is not confirmed. {{reason}} The app is finding out.',
     reason: '{{action}}: {{reason}}',
     inDoubt: '{{action}}: {{reason}} It may not have happened.',
-    more: '{{message}} (+{{n}} more)',
+    more: '{{message}} (+{{n}}\u00a0more)',
     unboundResetUnknown:
       '{{name}} was unbound. If it has not reset yet, it does when it next connects or is set up.',
     takenOff: '{{item}} was removed, and is no longer fitted on {{name}} either.',
@@ -420,7 +420,7 @@ export const en = {
       "The robot no longer accepts this account's key. Unbind it under Device and add it again.",
     wrong_password: 'Wrong password. Check it and join again.',
     network_not_found:
-      'Network not found. The robot needs 2.4 GHz. For a hotspot, switch it on, keep its settings page open, and choose 2.4 GHz or “Maximize Compatibility”.',
+      'Network not found. The robot needs 2.4\u00a0GHz. For a hotspot, switch it on, keep its settings page open, and choose 2.4\u00a0GHz or “Maximize Compatibility”.',
     no_internet:
       'The robot joined, but that network has no internet. Networks with a sign-in page do not work. Try another one.',
     join_timeout:

@@ -53,7 +53,8 @@ export class CapabilitiesLoader {
     }
     if (backendIsUp && unlocked.report.status.wifi?.ssid) {
       // The backend is getting the lists over Wi-Fi, which is much quicker.
-      this.clock.after(RECORD_WAIT_MS, () => this.fetch(connection));
+      const cancel = this.clock.after(RECORD_WAIT_MS, () => this.fetch(connection));
+      connection.closeReason.subscribe(cancel);
     } else {
       this.fetch(connection);
     }

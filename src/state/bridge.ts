@@ -122,6 +122,8 @@ export function connectController(writer: Writer, controller: AppController): Ca
   let disconnectAccount: Cancel | undefined;
   const followAccount = (): void => {
     disconnectAccount?.();
+    // In development builds Recoil keeps every past state here.
+    Reflect.set(globalThis, '$recoilDebugStates', []);
     disconnectAccount = controller.account && connectAccount(writer, controller.account);
   };
   followAccount();

@@ -22,8 +22,6 @@ import {
 import { elapse, eventually } from '../support/time';
 import { world } from '../support/world';
 
-const devices = () => world.db.selectFrom('devices').selectAll().execute();
-
 test('B is refused until A unbinds out of reach, and then gets default settings', async () => {
   const robot = await startWithRobot('conversation');
   await tap('voice-atlas');
@@ -37,7 +35,7 @@ test('B is refused until A unbinds out of reach, and then gets default settings'
   await tap('add-device');
   await chooseRobot(robot);
   await expectShown('bind-error', 'owner must unbind it');
-  const [{ id }] = await devices();
+  const [{ id }] = await world.devices();
   expect(await asA('DELETE', `/devices/${id}`)).toEqual({ robotReset: false });
 
   await tap('retry');
@@ -55,14 +53,14 @@ test('a bind that times out although it worked is found out, and gives one devic
   const robot = await reachWifiStep();
   world.network.faults['POST /devices'] = 'lose-reply';
   await joinWifi();
-  await eventually(async () => expect(await devices()).toHaveLength(1));
+  await eventually(async () => expect(await world.devices()).toHaveLength(1));
   await elapse(13_000);
   await finishSetup();
   expect(world.network.count('POST /devices')).toBe(1);
   expect(robot.bluetoothRequests.entries.filter(request => request === 'wifi_join')).toHaveLength(
     1,
   );
-  expect(await devices()).toHaveLength(1);
+  expect(await world.devices()).toHaveLength(1);
 });
 
 test('with no network, setup waits in sight and goes on by itself', async () => {
@@ -194,21 +192,21 @@ test('an unbind waits for the network, and Cancel leaves nothing queued', async 
   await tap('dialog-cancel');
   world.network.setUp(true);
   await elapse(6000);
-  expect(await devices()).toHaveLength(1);
+  expect(await world.devices()).toHaveLength(1);
 
   world.network.setUp(false);
   await tap('unbind', 'unbind-confirm');
   await expectShown('waiting-for-network');
   world.network.setUp(true);
   await expectShown('home-empty');
-  expect(await devices()).toEqual([]);
+  expect(await world.devices()).toEqual([]);
 });
 
 test('a robot unbound on another phone closes its page, and the next tap cannot hit another', async () => {
   await startWithRobot();
   await addRobot('Bolt');
   await tap('tile-device', 'unbind');
-  const bolt = (await devices()).find(({ name }) => name === 'Bolt');
+  const bolt = (await world.devices()).find(({ name }) => name === 'Bolt');
   await otherPhone()('DELETE', `/devices/${bolt.id}`);
   await expectGone('unbind-confirm');
   await expectShown('home-name', 'Sunny');

@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import { connect } from 'node:net';
-import { buffer } from 'node:stream/consumers';
+import { buffer, json } from 'node:stream/consumers';
 import { current } from './handset';
 
 export async function startNetwork(port) {
@@ -11,8 +11,8 @@ export async function startNetwork(port) {
     up: true,
     log: [],
     /**
-     * By "METHOD /path": a status to answer with, `hang`, `lose-reply` for the next one, or a
-     * promise that holds the request until it resolves. `SOCKET /live` takes a promise too.
+     * By "METHOD /path": a status to answer with, `hang`, `lose-reply` for the next one, a
+     * function that rewrites the JSON reply, or a promise that holds the request until it resolves. `SOCKET /live` takes a promise too.
      */
     faults: {},
     liveSockets: new Set(),
@@ -57,10 +57,18 @@ export async function startNetwork(port) {
     if (fault === 'lose-reply') {
       delete network.faults[line];
     }
+    const answer = async reply => {
+      if (fault === 'lose-reply') {
+        reply.resume();
+      } else if (typeof fault === 'function') {
+        const rewritten = JSON.stringify(fault(await json(reply)));
+        outgoing.writeHead(reply.statusCode, { 'content-type': 'application/json' }).end(rewritten);
+      } else {
+        reply.pipe(outgoing.writeHead(reply.statusCode, reply.headers));
+      }
+    };
     if (fault !== 'hang') {
-      request({ host: '127.0.0.1', port, method, path, headers, agent: false }, reply =>
-        fault ? reply.resume() : reply.pipe(outgoing.writeHead(reply.statusCode, reply.headers)),
-      )
+      request({ host: '127.0.0.1', port, method, path, headers, agent: false }, answer)
         .on('error', () => outgoing.destroy())
         .end(body);
     }

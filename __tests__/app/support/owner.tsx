@@ -10,6 +10,9 @@ import {
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { App } from '../../../App';
+import { APP_REDIRECT_URL } from '../../../protocol/http';
+import { hashText, randomHex } from '../../../protocol/keys';
+import { providerLogin } from './providerLogin';
 import { elapse, eventually } from './time';
 import { world } from './world';
 
@@ -155,7 +158,23 @@ export async function startWithRobot(tile, controls) {
 
 /** Calls the backend as the current phone's account, as another of its phones would. */
 export function otherPhone() {
-  const { token } = JSON.parse([...world.phone.keychain.values()][0].password);
+  return callerWith(JSON.parse([...world.phone.keychain.values()][0].password).token);
+}
+
+/** Signs another account in without the app, and calls the backend as that account. */
+export async function signInElsewhere(account) {
+  const nonce = randomHex(16);
+  const { idToken } = await providerLogin(account, {
+    issuer: process.env.TEST_ISSUER,
+    redirectUrl: APP_REDIRECT_URL,
+    clientId: 'smart-companion',
+    scopes: ['openid'],
+    parameters: { nonce: hashText(nonce) },
+  });
+  return callerWith((await callerWith('')('POST', '/session', { idToken, nonce })).token);
+}
+
+function callerWith(token) {
   return async (method, path, payload) => {
     const reply = await world.backend.server.inject({
       method,
@@ -165,4 +184,36 @@ export function otherPhone() {
     });
     return reply.body ? reply.json() : reply.statusCode;
   };
+}
+
+export const expectDisabled = (testId, disabled = true) =>
+  eventually(() => expect(!!stateOf(testId).disabled).toBe(disabled));
+
+/** Reads every toast in the queue, newest first, dismissing each. */
+export async function readToasts() {
+  const texts = [];
+  while (shows('toast')) {
+    const text = textIn('toast');
+    // Without the icons, which are characters of a font.
+    texts.push(text.replace(/[\ue000-\uf8ff]/g, ''));
+    await tap('toast-dismiss');
+    await eventually(() => expect(shows('toast') && textIn('toast')).not.toBe(text));
+  }
+  return texts;
+}
+
+/** Sets a robot up with no Wi-Fi at all. */
+export async function addRobotWithoutWifi(name, controls) {
+  const robot = await reachWifiStep(controls);
+  await tap('wifi-skip');
+  await finishSetup(name);
+  await expectShown('home-link', 'Bluetooth');
+  return robot;
+}
+
+/** Quits the app, and signs the same account in on a new phone. */
+export async function switchToNewPhone() {
+  await quit();
+  world.newPhone().permission = 'granted';
+  await start();
 }

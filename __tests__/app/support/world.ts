@@ -7,6 +7,7 @@ import { AppState, Platform } from 'react-native';
 import { createBackend } from '../../../server/backend';
 import { DEFAULTS } from '../../../server/config';
 import { registerRobots } from '../../../server/devices/factory';
+import { publishRelease } from '../../../server/firmware/releases';
 import { localAir } from '../../../standin/radio/localAir';
 import { Workshop } from '../../../standin/Workshop';
 import { current, newHandset } from './handset';
@@ -17,10 +18,10 @@ let folder;
 let port;
 let appStateListeners;
 
-async function startBackend() {
+async function startBackend(settings = {}) {
   const config = { ...DEFAULTS, database: join(folder, 'test.db'), logLevel: 'silent' };
   const provider = { issuer: process.env.TEST_ISSUER, clientId: 'smart-companion', realm: 'test' };
-  world.backend = await createBackend({ ...config, ...provider });
+  world.backend = await createBackend({ ...config, ...provider, ...settings });
   await world.backend.server.listen({ host: '127.0.0.1', port });
   port = world.backend.server.server.address().port;
 }
@@ -39,6 +40,8 @@ export const world = {
   get db() {
     return world.backend.services.db;
   },
+  devices: () => world.db.selectFrom('devices').selectAll().execute(),
+  publish: version => publishRelease(world.db, version, 'Hears better.', Buffer.alloc(4096)),
   get phone() {
     return current.handset;
   },
@@ -58,9 +61,9 @@ export const world = {
     phone.radio.bonds.onPrompt = open => world.moveApp(open ? underPrompt : 'active');
     return phone;
   },
-  async restartBackend() {
+  async restartBackend(settings) {
     await stopBackend();
-    await startBackend();
+    await startBackend(settings);
   },
   moveApp(state) {
     AppState.currentState = state;

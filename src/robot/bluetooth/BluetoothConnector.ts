@@ -102,6 +102,8 @@ export class BluetoothConnector {
         this.problem.set(null);
         await this.use(robot, key, await this.connect(robot, finder, signal), signal);
         failures = 0;
+        // If Bluetooth was switched off, the owner is told before the pause.
+        await bluetooth.ensureReady('check', signal);
       } catch (error) {
         throwIfAborted(signal);
         const code = codeOf(error);

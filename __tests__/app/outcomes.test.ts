@@ -1,0 +1,240 @@
+/** Every action ends in a true outcome, told wherever the owner then is. */
+import {
+  addRobot,
+  addRobotWithoutWifi,
+  expectChecked,
+  expectGone,
+  expectShown,
+  joinWifi,
+  otherPhone,
+  reachWifiStep,
+  readToasts,
+  shows,
+  start,
+  startWithRobot,
+  stateOf,
+  tap,
+  textIn,
+  type,
+  typedIn,
+} from './support/owner';
+import { elapse, eventually } from './support/time';
+import { world } from './support/world';
+
+const HOTSPOT = { ssid: 'Hotspot', password: 'on-the-road' };
+const NETWORKS = [{ ssid: 'Garage', password: 'open-sesame' }, HOTSPOT];
+const sent = line => eventually(() => expect(world.network.count(line)).toBeGreaterThan(0));
+
+describe('Cancel is offered only while it cancels', () => {
+  test('in Unbind', async () => {
+    await startWithRobot('device');
+    const release = world.network.hold('DELETE /devices/:id');
+    await tap('unbind', 'unbind-confirm');
+    await expectGone('dialog-cancel');
+    await tap('dialog-close', 'back');
+    release();
+    await expectShown('toast', 'Sunny was unbound and reset');
+  });
+
+  test('at step 5 of Add device', async () => {
+    await start();
+    await reachWifiStep();
+    const release = world.network.hold('POST /devices');
+    await joinWifi();
+    await sent('POST /devices');
+    await expectGone('add-cancel');
+    await tap('back');
+    release();
+    await expectShown('toast', /Adding Companion \w+ went through/);
+    await expectShown('home-link', 'Wi-Fi');
+  });
+
+  test('and at step 5 with the service down, it leaves nothing to land', async () => {
+    await start();
+    await reachWifiStep();
+    world.network.setReachable(false);
+    await elapse(200);
+    await joinWifi();
+    await expectShown('waiting-for-network', 'service cannot be reached');
+    await tap('add-cancel');
+    world.network.setReachable(true);
+    await elapse(20_000);
+    expect(await world.devices()).toEqual([]);
+  });
+});
+
+describe('a lost reply', () => {
+  test('to an unbind still resets a robot that is on Bluetooth only, and says so', async () => {
+    await start();
+    const robot = await addRobotWithoutWifi('Sunny');
+    world.network.faults['DELETE /devices/:id'] = 'lose-reply';
+    await tap('tile-device', 'unbind', 'unbind-confirm');
+    await expectShown('toast', 'Sunny was unbound and reset');
+    expect(robot.memory.ownership.phase).toBe('free');
+    await elapse(11_000);
+    expect(await readToasts()).toHaveLength(1);
+  });
+
+  test('to an unbind out of reach claims no more than is known', async () => {
+    const robot = await startWithRobot('device');
+    robot.adjust({ bleInRange: false });
+    world.network.faults['DELETE /devices/:id'] = 'lose-reply';
+    await tap('unbind', 'unbind-confirm');
+    await expectShown('home-empty');
+    await elapse(10_500);
+    await expectShown('toast', 'If it has not reset yet');
+  });
+
+  test('to Update is no error', async () => {
+    await world.publish('1.1.0');
+    await startWithRobot('device');
+    world.network.faults['POST /devices/:id/firmware'] = 'lose-reply';
+    await tap('firmware-update');
+    await expectShown('firmware-progress', 'Done');
+    await elapse(9500);
+    expect(await readToasts()).toEqual([expect.stringMatching('has its new firmware')]);
+  });
+
+  test('to a support request is found out, and the request arrives once', async () => {
+    await start();
+    world.network.faults['POST /support'] = 'lose-reply';
+    await tap('tab-settings');
+    await type('support-message', 'It hums.');
+    await type('support-contact', ' me@example.org ');
+    await tap('support-send');
+    await sent('POST /support');
+    await elapse(10_500);
+    await expectShown('support-sent');
+    expect(
+      await world.db.selectFrom('supportRequests').select(['message', 'contact']).execute(),
+    ).toEqual([{ message: 'It hums.', contact: 'me@example.org' }]);
+    expect([world.network.count('POST /support'), typedIn('support-message')]).toEqual([2, '']);
+  });
+});
+
+test('a rename that lands after the app has called it failed is corrected', async () => {
+  await startWithRobot('device');
+  const release = world.network.hold('PATCH /devices/:id');
+  await type('device-name', 'Bolt');
+  await tap('device-name-save', 'back');
+  await elapse(10_500);
+  await expectShown('toast', 'Renaming Sunny did not go through');
+  release();
+  await expectShown('toast', 'Renaming Sunny went through');
+  expect(textIn('home-name')).toBe('Bolt');
+});
+
+test('a rename that fails after Back raises a toast', async () => {
+  await startWithRobot('device');
+  let fail;
+  world.network.faults['PATCH /devices/:id'] = new Promise(resolve => (fail = resolve));
+  await type('device-name', 'Bolt');
+  await tap('device-name-save', 'back');
+  fail(500);
+  await expectShown('toast', 'Renaming Sunny did not go through. The service had a problem');
+});
+
+describe('a Wi-Fi change', () => {
+  test('that fails after Back raises a toast', async () => {
+    const robot = await startWithRobot('device', { networks: NETWORKS });
+    robot.adjust({ joinFault: 'silent' });
+    await tap('wifi-change');
+    await joinWifi(HOTSPOT.password, HOTSPOT.ssid);
+    await expectShown('wifi-joining');
+    await tap('back');
+    await elapse(63_000);
+    await expectShown('toast', 'The Wi-Fi change for Sunny did not go through');
+  });
+
+  test("has its real result after 25 s in the phone's settings", async () => {
+    const robot = await startWithRobot('device', { networks: NETWORKS });
+    robot.adjust({ joinFault: 'drop-bluetooth' });
+    await tap('wifi-change');
+    await joinWifi(HOTSPOT.password, HOTSPOT.ssid);
+    world.moveApp('background');
+    await elapse(25_000);
+    expect([robot.wifi.joined, robot.sessions.size]).toEqual([HOTSPOT, 0]);
+    world.moveApp('active');
+    await expectShown('toast', 'joined the new network');
+  });
+
+  test('is unknown while the robot is away, and found out when it is back', async () => {
+    const robot = await startWithRobot('device', { networks: NETWORKS });
+    robot.tamper = message => {
+      if (message.type !== 'wifi_ok') {
+        return message;
+      }
+      robot.tamper = undefined;
+      setImmediate(() => robot.adjust({ bleInRange: false }));
+    };
+    await tap('wifi-change');
+    await joinWifi(HOTSPOT.password, HOTSPOT.ssid);
+    await eventually(() => expect(robot.sessions.size).toBe(0));
+    await elapse(21_000);
+    await expectShown('finding-out', 'out of Bluetooth reach');
+    robot.adjust({ bleInRange: true });
+    await expectShown('toast', 'joined the new network');
+  });
+});
+
+test('of two updates that end together, both are told', async () => {
+  await world.publish('1.1.0');
+  await startWithRobot(null, { failUpdate: true });
+  await addRobot('Bolt');
+  const devices = await world.devices();
+  await Promise.all(devices.map(({ id }) => otherPhone()('POST', `/devices/${id}/firmware`)));
+  await expectShown('toast', /\+1\smore/);
+  expect((await readToasts()).sort()).toEqual([
+    expect.stringMatching('Bolt has its new firmware'),
+    expect.stringMatching('The update of Sunny failed'),
+  ]);
+});
+
+test('Retry stays with the control while it can work, and the mark clears', async () => {
+  const robot = await startWithRobot('conversation');
+  robot.adjust({ acks: 'drop-command' });
+  await tap('voice-atlas');
+  await elapse(5200);
+  await expectShown('toast-retry');
+  robot.adjust({ wifiUp: false, bleInRange: false });
+  await expectGone('toast-retry');
+  expect([shows('retry-voice'), shows('failed-voice')]).toEqual([false, true]);
+
+  robot.adjust({ bleInRange: true });
+  await elapse(13_000);
+  await expectGone('toast');
+  await tap('retry-voice');
+  await expectShown('saving-voice');
+  await elapse(5200);
+  await expectShown('failed-voice');
+  await elapse(60_000);
+  await expectGone('failed-voice');
+});
+
+test('with the service hanging, three Style changes each end at the request limit, by name', async () => {
+  await startWithRobot('style');
+  await tap('accessory-add-top-hat');
+  await expectShown('accessory-fitted-top-hat');
+  for (const line of [
+    'GET /devices',
+    'PATCH /devices/:id',
+    'PUT /devices/:id/accessories/top-hat',
+    'PUT /accessories/sprout',
+  ]) {
+    world.network.faults[line] = 'hang';
+  }
+  await tap('color-c2', 'color-c3', 'accessory-fitted-top-hat', 'accessory-add-sprout');
+  await elapse(10_500);
+  await expectChecked('color-c1');
+  expect(stateOf('accessory-fitted-top-hat').checked).toBe(false);
+  await expectShown('toast', /\+2\smore/);
+  expect((await readToasts()).sort()).toEqual([
+    expect.stringMatching('The body colour of Sunny is not confirmed'),
+    expect.stringMatching('The change to Sprout is not confirmed'),
+    expect.stringMatching('The change to Top hat on Sunny is not confirmed'),
+  ]);
+
+  world.network.faults = {};
+  await elapse(12_000);
+  await expectShown('toast', 'did not go through. The service did not answer');
+});
