@@ -2,23 +2,25 @@
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { RecoilRoot } from 'recoil';
+import { DoubleTapGuard } from './src/components/DoubleTapGuard';
 import { ControllerProvider } from './src/context/ControllerContext';
 import './src/i18n';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import type { NotificationPort } from './src/platform/notifications/NotificationPort';
-import { StateBridge } from './src/state/StateBridge';
+import { StateProvider } from './src/state/StateProvider';
 
 export function App({ notifications }: { notifications: NotificationPort }): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <RecoilRoot>
+        {/* Outside the state, because a tap can replace that too, as Sign out does. */}
+        <DoubleTapGuard>
           <ControllerProvider notifications={notifications}>
-            <StateBridge />
-            <AppNavigation />
+            <StateProvider>
+              <AppNavigation />
+            </StateProvider>
           </ControllerProvider>
-        </RecoilRoot>
+        </DoubleTapGuard>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

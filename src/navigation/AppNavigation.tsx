@@ -1,4 +1,4 @@
-/** Chooses the screens for who is signed in. A change of account starts a fresh stack. */
+/** Chooses the screens for who is signed in. */
 import {
   DefaultTheme,
   NavigationContainer,
@@ -8,7 +8,6 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { StatusBar, View } from 'react-native';
-import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { usePageStyles } from '../components/Page';
 import { AddDeviceScreen } from '../screens/add/AddDeviceScreen';
 import { ConversationScreen } from '../screens/conversation/ConversationScreen';
@@ -108,18 +107,12 @@ function Navigation({
 export function AppNavigation(): ReactElement {
   const auth = useAuth();
   const { page } = usePageStyles();
-  // The guard is outermost because a tap can replace the whole stack, as Sign out does.
-  return (
-    <DoubleTapGuard>
-      {auth.kind === 'launching' ? (
-        <View style={page} />
-      ) : (
-        <Navigation
-          key={auth.kind === 'signedIn' ? auth.userId : 'visitor'}
-          signedIn={auth.kind === 'signedIn'}
-          atSignIn={auth.kind === 'signedOut' && !!auth.problem}
-        />
-      )}
-    </DoubleTapGuard>
+  return auth.kind === 'launching' ? (
+    <View style={page} />
+  ) : (
+    <Navigation
+      signedIn={auth.kind === 'signedIn'}
+      atSignIn={auth.kind === 'signedOut' && !!auth.problem}
+    />
   );
 }

@@ -16,7 +16,7 @@ import type { ProblemCode } from '../utils/problem';
 import type { TrafficLine } from '../utils/traffic';
 
 export type AuthState =
-  { kind: 'launching' } | SignedOut | { kind: 'signedIn'; userId: string; displayName: string };
+  { kind: 'launching' } | SignedOut | { kind: 'signedIn'; displayName: string };
 
 export type DeviceSummary = Pick<Device, 'id' | 'serial' | 'name' | 'fittedAccessoryIds'>;
 

@@ -1,4 +1,4 @@
-/** Copies the logic's state into the atoms. Ending a copy resets its atom. */
+/** Copies the logic's state into the atoms. */
 import deepEqual from 'fast-deep-equal';
 import type { CallbackInterface, RecoilState } from 'recoil';
 import type { Cancel } from '../../protocol/clock';
@@ -9,20 +9,19 @@ import { cancelAll, subscribeAll, type Observable, type Subscribable } from '../
 import { traffic } from '../utils/traffic';
 import * as atoms from './atoms';
 
-type Writer = Pick<CallbackInterface, 'set' | 'reset'>;
+type SetAtom = CallbackInterface['set'];
 
-function copier({ set, reset }: Writer) {
+function copier(set: SetAtom) {
   function derive<T>(atom: RecoilState<T>, sources: Subscribable[], read: () => T): Cancel {
     let last = read();
     set(atom, last);
-    const unsubscribe = subscribeAll(sources, () => {
+    return subscribeAll(sources, () => {
       const next = read();
       if (!deepEqual(next, last)) {
         last = next;
         set(atom, next);
       }
     });
-    return cancelAll([unsubscribe, () => reset(atom)]);
   }
   const copy = <T>(atom: RecoilState<T>, source: Observable<T>): Cancel =>
     derive(atom, [source], () => source.value);
@@ -45,8 +44,8 @@ function connectEach<T>(
   return cancelAll([source.subscribe(connectNew), () => connected.forEach(cancel => cancel())]);
 }
 
-function connectRobot(writer: Writer, robot: RobotSession): Cancel {
-  const { derive, copy } = copier(writer);
+function connectRobot(set: SetAtom, robot: RobotSession): Cancel {
+  const { derive, copy } = copier(set);
   const { id, device, presence, connection, status, settings, capabilities } = robot;
   return cancelAll([
     derive(atoms.deviceState(id), [device], () => {
@@ -73,15 +72,15 @@ function connectRobot(writer: Writer, robot: RobotSession): Cancel {
   ]);
 }
 
-function connectAccount(writer: Writer, account: Account): Cancel {
-  const { derive, copy } = copier(writer);
+function connectAccount(set: SetAtom, account: Account): Cancel {
+  const { derive, copy } = copier(set);
   const { deviceList, sessions, actions, connector, keys, setup } = account;
   const { data } = deviceList;
   return cancelAll([
     connectEach(
       sessions.all,
       () => sessions.all.value,
-      robot => connectRobot(writer, robot),
+      robot => connectRobot(set, robot),
     ),
     connectEach(
       actions.states,
@@ -116,26 +115,16 @@ function connectAccount(writer: Writer, account: Account): Cancel {
   ]);
 }
 
-export function connectController(writer: Writer, controller: AppController): Cancel {
-  const { derive, copy } = copier(writer);
-  const { auth } = controller;
-  let disconnectAccount: Cancel | undefined;
-  const followAccount = (): void => {
-    disconnectAccount?.();
-    // In development builds Recoil keeps every past state here.
-    Reflect.set(globalThis, '$recoilDebugStates', []);
-    disconnectAccount = controller.account && connectAccount(writer, controller.account);
-  };
-  followAccount();
+export function connectController(set: SetAtom, controller: AppController): Cancel {
+  const { derive, copy } = copier(set);
+  const { auth, account } = controller;
   return cancelAll([
-    auth.subscribe(followAccount),
-    () => disconnectAccount?.(),
+    ...(account ? [connectAccount(set, account)] : []),
     derive(atoms.authState, [auth], (): atoms.AuthState => {
       if (auth.value.kind !== 'signedIn') {
         return auth.value;
       }
-      const { id, displayName } = auth.value.account.user;
-      return { kind: 'signedIn', userId: id, displayName };
+      return { kind: 'signedIn', displayName: auth.value.account.user.displayName };
     }),
     copy(atoms.foregroundState, controller.foreground),
     copy(atoms.preferencesState, controller.preferences.values),
