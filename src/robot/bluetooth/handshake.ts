@@ -47,7 +47,7 @@ export async function connectAndIdentify(
   for (let drops = 1; ; drops += 1) {
     const connection = new Connection(await bluetooth.connect(peripheralId, signal), clock);
     // Android's passkey dialog shows only as the app leaving the foreground.
-    let prompted = false;
+    let prompted = !foreground.value;
     const cleanUp = cancelAll([
       onAbort(signal, () => connection.close()),
       foreground.subscribe(() => (prompted = true)),
