@@ -106,7 +106,7 @@ test("acceptance 10: after switching, the screens show the second robot's values
     ['Sunny', '80%', 'nova'],
     ['Bolt', '55%', 'atlas'],
   ]) {
-    await phone.get('robot-choice').filter({ hasText: name }).click();
+    await phone.switchTo(name);
     await phone.sees('home-battery', battery);
     await phone.tap('tile-conversation');
     await phone.seesChecked(`voice-${voice}`);

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import axe from 'axe-core';
 import { demo, newPhone } from './support/suite';
-import { tour } from './support/tour';
+import { takeTour, TOURS } from './tours';
 
 const SERIOUS = `axe.run().then(({ violations }) => violations
   .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -20,26 +20,37 @@ const MISFITS = `[...document.querySelectorAll('#app *')].flatMap(element => {
 })`;
 
 async function findings(page) {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate('!!window.axe'))) {
+    await page.evaluate(axe.source);
+  }
   return [...(await page.evaluate(SERIOUS)), ...(await page.evaluate(MISFITS))];
 }
 
-for (const [guise, options] of Object.entries({
+const VARIANTS = {
   light: {},
   'dark, in Chinese': { colorScheme: 'dark', locale: 'zh-CN' },
   'small, with text at 200%': {
     viewport: { width: 320, height: 568 },
     settings: { largeText: true },
   },
-})) {
-  test(`every screen is accessible: ${guise}`, async () => {
+};
+
+for (const [variant, options] of Object.entries(VARIANTS)) {
+  for (const tour of Object.keys(TOURS)) {
+    test(`the ${tour} tour is accessible: ${variant}`, async () => {
+      const phone = await newPhone({ ...options, reducedMotion: 'reduce' });
+      const found = [];
+      await takeTour(tour, phone, `${tour} ${variant}`, async state => {
+        found.push(...(await findings(phone.page)).map(finding => `${state}: ${finding}`));
+      });
+      assert.deepEqual(found, []);
+    });
+  }
+
+  test(`the demo's panel is accessible: ${variant}`, async () => {
     const phone = await newPhone({ ...options, reducedMotion: 'reduce' });
-    const found = [];
-    await tour(phone, guise, async screen =>
-      found.push(...(await findings(phone.page)).map(finding => `${screen}: ${finding}`)),
-    );
     await phone.page.goto(demo.url);
     await phone.sees('robot-caption');
-    assert.deepEqual([...found, ...(await findings(phone.page))], []);
+    assert.deepEqual(await findings(phone.page), []);
   });
 }

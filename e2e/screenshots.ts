@@ -1,13 +1,17 @@
-/** Makes the README's pictures from the real preview. With `--all`, every screen in every guise. */
+/**
+ * Makes the README's pictures from the real preview. With `--all`, it pictures every state of
+ * every tour in every variant, or only of the tours and variants that are named after it.
+ */
 import { mkdirSync } from 'node:fs';
+import type { Browser } from 'playwright-core';
 import { launchChromium } from './support/browser';
 import { Demo } from './support/demo';
 import { Phone, type PhoneOptions } from './support/Phone';
-import { tour } from './support/tour';
+import { takeTour, TOURS, type TourName } from './tours';
 
 const SMALL = { width: 320, height: 568 };
 
-const GUISES: Record<string, PhoneOptions> = {
+const VARIANTS = {
   light: {},
   dark: { colorScheme: 'dark' },
   'small-light': { viewport: SMALL },
@@ -15,48 +19,71 @@ const GUISES: Record<string, PhoneOptions> = {
   'chinese-light': { locale: 'zh-CN' },
   'chinese-dark': { locale: 'zh-CN', colorScheme: 'dark' },
   'large-text': { viewport: SMALL, settings: { largeText: true } },
-};
+} satisfies Record<string, PhoneOptions>;
 
-const IN_README = ['light/home', 'light/conversation', 'dark/rollback', 'dark/faces'];
+const IN_README = { light: ['home', 'conversation'], dark: ['rollback', 'faces'] };
 
-async function main(all: boolean): Promise<void> {
-  const browser = await launchChromium();
-  const guises = Object.entries(GUISES).slice(0, all ? undefined : 2);
-  const folder = all ? 'e2e/shots' : 'docs/pictures';
-  mkdirSync(folder, { recursive: true });
-
-  await Promise.all(
-    guises.map(async ([guise, options]) => {
-      const demo = await new Demo().start();
-      try {
-        const phone = await Phone.open(browser, demo, {
-          ...options,
-          reducedMotion: 'reduce',
-          deviceScaleFactor: all ? 1 : 2,
-        });
-        let count = 0;
-        await tour(phone, 'demo', async name => {
-          const file = all ? `${guise}-${String(++count).padStart(2, '0')}-${name}` : name;
-          if (all || IN_README.includes(`${guise}/${name}`)) {
-            await phone.page.screenshot({ path: `${folder}/${file}.png` });
-          }
-        });
-        await phone.page.setViewportSize({ width: 1200, height: 860 });
-        await phone.page.goto(demo.url);
-        await phone.page.frameLocator('iframe').getByTestId('robot-choice').first().click();
-        await phone.page
-          .frameLocator('iframe')
-          .getByTestId('home-link')
-          .getByText('Wi-Fi')
-          .waitFor();
-        if (all) {
-          await phone.page.screenshot({ path: `${folder}/${guise}-panel.png` });
-        }
-      } finally {
-        await demo.remove();
+/** `pathOf` names the file for a state, or gives null to leave it out. */
+async function pictureTour(
+  browser: Browser,
+  tour: TourName,
+  options: PhoneOptions,
+  pathOf: (state: string) => string | null,
+): Promise<void> {
+  const demo = await new Demo().start();
+  try {
+    const phone = await Phone.open(browser, demo, { ...options, reducedMotion: 'reduce' });
+    await takeTour(tour, phone, 'demo', async state => {
+      const path = pathOf(state);
+      if (path) {
+        // A result is scrolled into view a frame after it shows.
+        await phone.page.waitForTimeout(100);
+        await phone.page.screenshot({ path });
       }
-    }),
-  ).finally(() => browser.close());
+    });
+    await phone.page.context().close();
+  } finally {
+    await demo.remove();
+  }
 }
 
-main(process.argv.includes('--all'));
+function pictureReadme(browser: Browser): Promise<void>[] {
+  return (['light', 'dark'] as const).map(variant =>
+    pictureTour(browser, 'everyday', { ...VARIANTS[variant], deviceScaleFactor: 2 }, state =>
+      IN_README[variant].includes(state) ? `docs/pictures/${state}.png` : null,
+    ),
+  );
+}
+
+function pictureAll(browser: Browser, named: string[]): Promise<void>[] {
+  const chosen = <T extends object>(table: T): (keyof T & string)[] => {
+    const all = Object.keys(table) as (keyof T & string)[];
+    const some = all.filter(name => named.includes(name));
+    return some.length > 0 ? some : all;
+  };
+  mkdirSync('e2e/shots', { recursive: true });
+  return chosen(TOURS).map(async tour => {
+    for (const variant of chosen(VARIANTS)) {
+      let count = 0;
+      await pictureTour(browser, tour, VARIANTS[variant], state => {
+        count += 1;
+        return `e2e/shots/${variant}-${tour}-${String(count).padStart(2, '0')}-${state}.png`;
+      });
+    }
+  });
+}
+
+async function main(args: string[]): Promise<void> {
+  const browser = await launchChromium();
+  const tours = args.includes('--all') ? pictureAll(browser, args) : pictureReadme(browser);
+  // Each tour must end, and stop its demo, before a failure ends the process.
+  for (const result of await Promise.allSettled(tours)) {
+    if (result.status === 'rejected') {
+      console.error(result.reason);
+      process.exitCode = 1;
+    }
+  }
+  await browser.close();
+}
+
+main(process.argv.slice(2));

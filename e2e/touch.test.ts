@@ -32,15 +32,6 @@ async function doubleTap(phone, testId) {
   await phone.page.waitForTimeout(600);
 }
 
-/** Waits until the element is on top at both its upper and its lower edge. */
-async function inView(phone, testId) {
-  await phone.page
-    .waitForFunction(`[...document.querySelectorAll('[data-testid="${testId}"]')].some(element => {
-    const { x, y, width, height } = element.getBoundingClientRect();
-    return [y + 2, y + height - 2].every(at => element.contains(document.elementFromPoint(x + width / 2, at)));
-  })`);
-}
-
 const commandCount = async serial => (await demo.robot(serial)).commands.length;
 const topOf = async (phone, testId) => (await phone.get(testId).boundingBox()).y;
 
@@ -123,7 +114,7 @@ for (const [tile, control] of [
     };
     const online = await scrollToEnd();
     await demo.adjust(serial, OFFLINE);
-    await inView(phone, 'robot-offline');
+    await phone.seesInView('robot-offline');
     assert.equal(await topOf(phone, control), online);
 
     const offline = await scrollToEnd();
@@ -144,7 +135,7 @@ test('the password field, and Join with each error, come into view', async () =>
   await phone.tap('add-device');
   await phone.chooseRobot(serial);
   await phone.tap('wifi-show-all', 'network-A');
-  await inView(phone, 'wifi-password');
+  await phone.seesInView('wifi-password');
   for (const [password, error] of [
     ['short', 'at least 8'],
     ['not-the-one', 'Wrong password'],
@@ -152,8 +143,8 @@ test('the password field, and Join with each error, come into view', async () =>
     await phone.get('wifi-password').fill(password);
     await phone.tap('wifi-join');
     await phone.sees('wifi-error', error);
-    await inView(phone, 'wifi-error');
-    await inView(phone, 'wifi-join');
+    await phone.seesInView('wifi-error');
+    await phone.seesInView('wifi-join');
   }
 });
 
@@ -161,17 +152,17 @@ test('the wake-word test shows its prompt, or why it is disabled', async () => {
   const { phone, serial } = await ownerAt('conversation', SMALL);
   await phone.get('wake-test').evaluate(button => button.scrollIntoView({ block: 'end' }));
   await phone.tap('wake-test');
-  await inView(phone, 'wake-test-result');
+  await phone.seesInView('wake-test-result');
   await demo.adjust(serial, { micMuted: true });
-  await inView(phone, 'mic-muted');
+  await phone.seesInView('mic-muted');
 });
 
 test('low on Faces & Moves, a face shows "Saved" and a dance shows that it started', async () => {
   const { phone } = await ownerAt('faces', SMALL);
   await phone.tap('face-retro');
-  await inView(phone, 'saved-face');
+  await phone.seesInView('saved-face');
   await phone.tap('dance-play-slide');
-  await inView(phone, 'done-dance-play-slide');
+  await phone.seesInView('done-dance-play-slide');
 });
 
 test('at 200% text, buttons stay on their rows and a toast leaves most of the page', async () => {
@@ -184,21 +175,51 @@ test('at 200% text, buttons stay on their rows and a toast leaves most of the pa
   await phone.tap('back', 'tile-conversation');
   await demo.adjust(serial, { acks: 'drop-command' });
   await phone.slide('talkativeness', 1);
-  await inView(phone, 'toast-retry');
+  await phone.seesInView('toast-retry');
   assert.ok((await phone.get('page-body').last().boundingBox()).height > 568 / 2);
 });
 
 test('a choice at the end of a long list closes it, with "Saved" in view', async () => {
-  const { phone, serial } = await ownerAt('conversation', SMALL, { voiceCount: 50 });
+  const { phone, serial } = await ownerAt('conversation', SMALL, { voiceCount: 200 });
   const languages = phone.page.getByRole('radio').and(phone.get(/^language-/));
   await phone.seesChecked('language-en-US');
   assert.equal(await languages.count(), 1);
   await phone.tap('language-more');
-  await languages.nth(9).waitFor();
+  await languages.nth(39).waitFor();
   const last = await languages.last().getAttribute('data-testid');
   await phone.tap(last);
-  await inView(phone, 'saved-language');
-  await inView(phone, last);
+  await phone.seesInView('saved-language');
+  await phone.seesInView(last);
   assert.equal(await languages.count(), 1);
   assert.equal(`language-${(await demo.robot(serial)).settings.language}`, last);
+});
+
+test('a Bluetooth problem on Home is in view with its next step, and moves no tile', async () => {
+  const { phone } = await ownerAt(null, SMALL);
+  await phone.sees('home-near');
+  const before = await topOf(phone, 'tile-conversation');
+  await phone.changeSettings({ bluetoothOn: false });
+  await phone.seesInView('bluetooth-problem');
+  await phone.seesInView('retry');
+  assert.equal(await topOf(phone, 'tile-conversation'), before);
+});
+
+for (const [size, options] of Object.entries({ small: SMALL, '200% text': LARGE_TEXT })) {
+  test(`a dialog's buttons stay put and in view while it says why it waits: ${size}`, async () => {
+    const { phone } = await ownerAt('device', options);
+    await phone.changeSettings({ networkOn: false });
+    await phone.tap('unbind');
+    await phone.seesInView('dialog-cancel');
+    const before = await topOf(phone, 'dialog-cancel');
+    await phone.tap('unbind-confirm');
+    await phone.sees('waiting-for-network');
+    assert.equal(await topOf(phone, 'dialog-cancel'), before);
+  });
+}
+
+test('Home shows a robot that was just added, wherever it was scrolled to', async () => {
+  const { phone } = await ownerAt('device', SMALL);
+  await phone.tap('back');
+  await phone.addRobot('Bolt');
+  await phone.seesInView('home-name');
 });

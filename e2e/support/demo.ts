@@ -7,6 +7,8 @@ import { join } from 'node:path';
 import type { Controls } from '../../standin/robot/controls';
 import type { RobotView } from '../../standin/robot/view';
 
+export const HOTSPOT = { ssid: 'Hotspot', password: 'on-the-road' };
+
 export class Demo {
   url = '';
   readonly data = mkdtempSync(join(tmpdir(), 'smart-companion-'));
@@ -51,6 +53,10 @@ export class Demo {
 
   adjust(serial: string, controls: Partial<Controls>): Promise<RobotView> {
     return this.standIn('PATCH', `/${serial}`, controls);
+  }
+
+  sayWakeWord(serial: string): Promise<RobotView> {
+    return this.standIn('POST', `/${serial}/wake`, {});
   }
 
   async standIn<T = RobotView>(method: string, path: string, body?: object): Promise<T> {

@@ -25,8 +25,12 @@ export function ConfirmDialog({
 }: Props): ReactElement {
   const busy = isUnderWay(state) || state?.phase === 'waiting';
   return (
-    <Dialog {...dialog} canCancel={!isUnderWay(state)} testID={`${id}-dialog`}>
-      <ActionNotice state={state} errorTestID={`${id}-error`} />
+    <Dialog
+      {...dialog}
+      notice={state?.problem && <ActionNotice state={state} errorTestID={`${id}-error`} />}
+      canCancel={!isUnderWay(state)}
+      testID={`${id}-dialog`}
+    >
       <Button
         kind="danger"
         label={confirmLabel}

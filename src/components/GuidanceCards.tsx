@@ -1,5 +1,5 @@
 /** The safety guidance and the privacy statements, which several screens show. */
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from './AppText';
@@ -28,9 +28,11 @@ type Point = (typeof SAFETY | typeof PRIVACY)[number];
 function GuidanceCard({
   topic,
   points,
+  children,
 }: {
   topic: 'safety' | 'privacy';
   points: readonly Point[];
+  children?: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
   return (
@@ -43,6 +45,7 @@ function GuidanceCard({
           </AppText>
         </View>
       ))}
+      {children}
     </Card>
   );
 }
@@ -52,6 +55,16 @@ export function SafetyCard(): ReactElement {
 }
 
 /** `brief` keeps the three points about what the robot sees and hears. */
-export function PrivacyCard({ brief }: { brief?: boolean }): ReactElement {
-  return <GuidanceCard topic="privacy" points={brief ? PRIVACY.slice(0, 3) : PRIVACY} />;
+export function PrivacyCard({
+  brief,
+  children,
+}: {
+  brief?: boolean;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <GuidanceCard topic="privacy" points={brief ? PRIVACY.slice(0, 3) : PRIVACY}>
+      {children}
+    </GuidanceCard>
+  );
 }

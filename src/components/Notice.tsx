@@ -9,6 +9,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsNarrow } from './useIsNarrow';
 
 export type NoticeProps = {
   message: string;
@@ -59,10 +60,12 @@ export function NoticeText({
 export function Notice({ icon, onDismiss, children, testID, ...text }: NoticeProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // With large text the words need the width. A spinner stays, since it shows that the wait goes on.
+  const showsIcon = !useIsNarrow() || text.kind === 'busy';
   return (
     <View testID={testID} style={[styles.notice, text.kind === 'error' && styles.error]}>
       <View style={layout.row}>
-        <NoticeIcon kind={text.kind} icon={icon} />
+        {showsIcon && <NoticeIcon kind={text.kind} icon={icon} />}
         <NoticeText {...text} style={layout.fill} />
         {onDismiss && (
           <View style={styles.dismiss}>

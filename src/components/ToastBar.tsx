@@ -7,8 +7,8 @@ import { useIsInForeground } from '../state/phone';
 import { useRetrySetting } from '../state/settings';
 import { useDismissToast, useToasts, type Toast } from '../state/toasts';
 import { Banner } from './Banner';
+import { BannerButton } from './BannerButton';
 import { Button } from './Button';
-import { useIsNarrow } from './useIsNarrow';
 
 const SHOWN_MS = 12_000;
 
@@ -50,15 +50,9 @@ function isError(toast: Toast): boolean {
 
 function RetryButton({ toast }: { toast: Toast & { kind: 'setting' } }): ReactElement | null {
   const label = useTranslation().t('common.retry');
-  const narrow = useIsNarrow();
   const retry = useRetrySetting(toast.deviceId, toast.setting);
   return retry ? (
-    <Button
-      kind="secondary"
-      {...(narrow ? { icon: 'refresh', accessibilityLabel: label } : { label })}
-      onPress={retry}
-      testID="toast-retry"
-    />
+    <BannerButton label={label} icon="refresh" onPress={retry} testID="toast-retry" />
   ) : null;
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { paletteStyles } from '../theme/usePalette';
@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 
 type Props = {
   label: string;
+  /** Shown under the label. */
+  children?: ReactNode;
   /** Null is a value that the app does not understand. A tap then turns it on. */
   value: boolean | null;
   disabled?: boolean;
@@ -16,7 +18,7 @@ type Props = {
 };
 
 /** The whole row is the switch, so it is one large target and one stop for a screen reader. */
-export function ToggleRow({ label, value, onChange, ...rest }: Props): ReactElement {
+export function ToggleRow({ label, children, value, onChange, ...rest }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -30,6 +32,7 @@ export function ToggleRow({ label, value, onChange, ...rest }: Props): ReactElem
       <View style={layout.fill}>
         <AppText>{label}</AppText>
         {value === null && <AppText kind="hint">{t('common.unknown')}</AppText>}
+        {children}
       </View>
       <View style={[styles.track, value && styles.trackOn, value === null && styles.trackUnknown]}>
         <View style={styles.knob} />

@@ -43,7 +43,7 @@ export function LinkBanner({ deviceId, brief, needsBackend }: Props): ReactEleme
       return t('link.bluetoothOnly', { name });
     }
     if (problem) {
-      return brief && problem !== 'bluetooth_off' ? null : t(`problem.${problem}`);
+      return brief ? null : t(`problem.${problem}`);
     }
     if (backend === 'connecting') {
       return null;
@@ -60,7 +60,7 @@ export function LinkBanner({ deviceId, brief, needsBackend }: Props): ReactEleme
     <Banner
       testID={TEST_IDS[backend]}
       kind={backend === 'connecting' ? 'busy' : 'info'}
-      icon={offline ? 'cloud-offline-outline' : 'bluetooth'}
+      icon={offline || needsBackend ? 'cloud-offline-outline' : 'bluetooth'}
       message={offline && !brief && values ? `${reason} ${values}` : reason}
       // Without the age, which would have it spoken again every minute.
       announcement={reason}

@@ -65,7 +65,7 @@ function Steps({ pairing }: { pairing: PairingState }): ReactElement | null {
         percent={Math.round((number / STEPS.length) * 100)}
       />
       <CardHeading title={t(`add.${step}`)} description={lead} />
-      {serial && (
+      {serial && step !== 'name' && (
         <AppText kind="description" selectable testID="add-serial">
           {t('add.serial', { serial })}
         </AppText>

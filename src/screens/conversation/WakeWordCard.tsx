@@ -32,6 +32,7 @@ function WakeWordTest({ deviceId }: { deviceId: string }): ReactElement {
       {result && (
         <Notice
           kind={result === 'listening' ? 'busy' : 'info'}
+          icon={result === 'heard' ? 'checkmark-circle' : undefined}
           message={t(`wakeTest.${result}`, { word: word ?? t('setting.wakeWord') })}
           testID="wake-test-result"
         />

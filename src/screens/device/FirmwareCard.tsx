@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -13,6 +13,7 @@ import { Card } from '../../components/Card';
 import { LabeledValue } from '../../components/LabeledValue';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
+import { ScrollIntoView } from '../../components/PageScroll';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useStartUpdate } from '../../state/actions';
 import { useBackendStatus, useDeviceLoad } from '../../state/devices';
@@ -56,6 +57,7 @@ export function FirmwareCard({ deviceId }: { deviceId: string }): ReactElement {
   const link = useLink(deviceId);
   const blockers = updateBlockers(link, useLiveStatus(deviceId)?.batteryPct);
   const { pending, run } = useStartUpdate(deviceId);
+  const [startedHere, setStartedHere] = useState(false);
   const backendIsUp = useBackendStatus() === 'up';
   // "No update" is true only if the backend has just said so, about this version.
   const hasChecked = !useDeviceLoad().problem && backendIsUp && !!version && recorded === version;
@@ -88,20 +90,28 @@ export function FirmwareCard({ deviceId }: { deviceId: string }): ReactElement {
           {t(hasChecked ? 'firmware.current' : 'firmware.unchecked')}
         </AppText>
       )}
-      {job && <Progress job={job} onWifi={link === 'wifi'} />}
-      {update && !running && blockers.length > 0 && (
-        <Notice
-          message={blockers.map(blocker => t(`problem.${blocker}`)).join(' ')}
-          testID="firmware-blocked"
-        />
+      {job && (
+        <ScrollIntoView trigger={startedHere && job.id}>
+          <Progress job={job} onWifi={link === 'wifi'} />
+        </ScrollIntoView>
       )}
       {update && !running && (
         <Button
           label={t(job?.state === 'failed' ? 'common.retry' : 'firmware.update')}
           busy={pending}
           disabled={blockers.length > 0}
-          onPress={run}
+          onPress={() => {
+            setStartedHere(true);
+            run();
+          }}
           testID="firmware-update"
+        />
+      )}
+      {/* After the button, since it comes and goes with the link and the battery. */}
+      {update && !running && blockers.length > 0 && (
+        <Notice
+          message={blockers.map(blocker => t(`problem.${blocker}`)).join(' ')}
+          testID="firmware-blocked"
         />
       )}
     </Card>

@@ -8,14 +8,12 @@ import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { BluetoothNotice } from '../../components/robot/BluetoothNotice';
-import { LinkBanner } from '../../components/robot/LinkBanner';
 import { RobotFigure } from '../../components/robot/RobotFigure';
 import { useShouldAnimate } from '../../components/useShouldAnimate';
 import { useIsSignedIn } from '../../state/auth';
-import { useActiveDeviceId, useBackendStatus, useDeviceLoad } from '../../state/devices';
+import { useActiveDeviceId, useDeviceLoad, useDevices } from '../../state/devices';
 import { useDrivingBanner } from '../../state/phone';
-import { useBluetoothProblem } from '../../state/robot';
+import { HomeBanners } from './HomeBanners';
 import { RobotCard } from './RobotCard';
 import { RobotSwitcher } from './RobotSwitcher';
 import { Tiles } from './Tiles';
@@ -73,28 +71,13 @@ function LoadError(): ReactElement | null {
   );
 }
 
-function ActiveRobot({ deviceId }: { deviceId: string }): ReactElement {
-  const { problem, retry } = useBluetoothProblem();
-  // Otherwise the banner about the link already says that the backend is down.
-  const backendIsUp = useBackendStatus() === 'up';
-  return (
-    <>
-      <RobotSwitcher activeId={deviceId} />
-      <RobotCard deviceId={deviceId} />
-      {backendIsUp && <LoadError />}
-      {problem && (
-        <BluetoothNotice kind="info" problem={problem} onRetry={retry} testID="bluetooth-problem" />
-      )}
-    </>
-  );
-}
-
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const drivingBanner = useDrivingBanner();
   const deviceId = useActiveDeviceId();
   const loadFailed = !!useDeviceLoad().problem;
+  const robotCount = useDevices()?.length;
   const addAnother = (deviceId || loadFailed) && (
     <Button
       kind="plain"
@@ -106,10 +89,12 @@ export function HomeScreen(): ReactElement {
   );
   return (
     <Page
+      // After a robot is added or removed, the page starts at its top, where that shows.
+      key={robotCount}
       place="tab"
       title={t('home.title')}
       action={addAnother}
-      banners={deviceId && <LinkBanner deviceId={deviceId} brief />}
+      banners={deviceId && <HomeBanners deviceId={deviceId} />}
     >
       {drivingBanner.shown && (
         <Notice
@@ -119,7 +104,8 @@ export function HomeScreen(): ReactElement {
           testID="driving-banner"
         />
       )}
-      {deviceId && <ActiveRobot deviceId={deviceId} />}
+      {deviceId && <RobotSwitcher activeId={deviceId} />}
+      {deviceId && <RobotCard deviceId={deviceId} />}
       {/* An empty list in the cache may be out of date. */}
       {!deviceId && (loadFailed ? <LoadError /> : <EmptyCard />)}
       <Tiles />

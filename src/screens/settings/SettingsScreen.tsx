@@ -49,16 +49,17 @@ export function SettingsScreen(): ReactElement {
       <AccountCard />
       {signedIn && <NotificationsCard />}
       <SafetyCard />
-      <PrivacyCard />
-      {policyUrl && (
-        <Button
-          kind="secondary"
-          icon="open-outline"
-          label={t('privacy.policy')}
-          onPress={() => openWebPage(policyUrl)}
-          testID="privacy-policy"
-        />
-      )}
+      <PrivacyCard>
+        {policyUrl && (
+          <Button
+            kind="secondary"
+            icon="open-outline"
+            label={t('privacy.policy')}
+            onPress={() => openWebPage(policyUrl)}
+            testID="privacy-policy"
+          />
+        )}
+      </PrivacyCard>
       {signedIn && <SupportCard />}
       {signedIn && <DeleteAccountCard />}
       {__DEV__ && (

@@ -35,7 +35,7 @@ export function SupportCard(): ReactElement {
       title={t('support.title')}
       description={t('support.lead', { version: appVersion(), model: phoneModel() })}
     >
-      <ScrollIntoView trigger={submitted || (!sending && state?.phase)}>
+      <ScrollIntoView trigger={submitted}>
         <TextField
           multiline
           testID="support-message"
@@ -51,19 +51,21 @@ export function SupportCard(): ReactElement {
             clear();
           }}
         />
-        <TextField
-          testID="support-contact"
-          label={t('support.contact')}
-          hint={t('support.contactHint')}
-          error={contactIsTooLong ? t('support.contactTooLong') : undefined}
-          errorTestID="support-contact-error"
-          readOnly={sending}
-          value={contact}
-          onChangeText={setContact}
-          keyboardType="email-address"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+      </ScrollIntoView>
+      <TextField
+        testID="support-contact"
+        label={t('support.contact')}
+        hint={t('support.contactHint')}
+        error={contactIsTooLong ? t('support.contactTooLong') : undefined}
+        errorTestID="support-contact-error"
+        readOnly={sending}
+        value={contact}
+        onChangeText={setContact}
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <ScrollIntoView trigger={!sending && state?.phase}>
         <Button
           kind="secondary"
           label={t('support.send')}

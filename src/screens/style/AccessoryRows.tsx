@@ -91,12 +91,13 @@ export function OwnedRow({ deviceId, item, disabled }: Props): ReactElement {
         disabled={disabled}
         onChange={on => fit.run(item, on)}
         testID={`accessory-fitted-${item.id}`}
-      />
-      {!!list && (
-        <AppText kind="hint" testID={`accessory-elsewhere-${item.id}`}>
-          {t('style.fittedOn', { list })}
-        </AppText>
-      )}
+      >
+        {!!list && (
+          <AppText kind="hint" testID={`accessory-elsewhere-${item.id}`}>
+            {t('style.fittedOn', { list })}
+          </AppText>
+        )}
+      </ToggleRow>
     </Row>
   );
 }

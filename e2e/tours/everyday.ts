@@ -1,17 +1,8 @@
-/** Walks through every screen and its main states, stopping at each. */
-import type { Phone } from './Phone';
+/** Every screen, from a fresh install to an account with two robots. */
+import type { Tour } from './types';
 
-export async function tour(
-  phone: Phone,
-  account: string,
-  stop: (name: string) => Promise<void>,
-): Promise<void> {
+export const everyday: Tour = async (phone, account, at) => {
   const { demo } = phone;
-  const at = async (name: string, testId: string): Promise<void> => {
-    await phone.sees(testId);
-    await stop(name);
-  };
-
   await at('welcome', 'welcome-browse');
   await phone.tap('welcome-browse');
   await at('home-browsing', 'home-empty');
@@ -21,7 +12,7 @@ export async function tour(
   await at('sign-in', 'sign-in-provider');
   await phone.tap('sign-in-provider');
   await phone.page.waitForSelector('input[name=account]');
-  await stop('provider');
+  await at('provider');
   await phone.answerProvider(account);
   await at('home-empty', 'home-empty');
 
@@ -77,4 +68,4 @@ export async function tour(
   await phone.tap('support-send');
   await at('support', 'support-error');
   await demo.adjust(serial, { bleInRange: false });
-}
+};
