@@ -1,6 +1,7 @@
 /** The database's tables. Times are ISO 8601 text in UTC, which sorts as time does. */
 import type { Generated, Kysely } from 'kysely';
-import type { BodyColor, FirmwareJob } from '../../protocol/records';
+import type { BodyColor } from '../../protocol/records';
+import type { Release, StoredJob } from '../relay/ports';
 
 export type Tables = {
   users: {
@@ -41,29 +42,14 @@ export type Tables = {
   deviceCapabilities: { deviceId: string; capabilitiesId: string | null; capabilities: string };
   accessories: { ownedByUserId: string; id: string };
   fittedAccessories: { deviceId: string; ownedByUserId: string; accessoryId: string };
-  firmwareReleases: {
-    version: string;
-    notes: string;
-    sha256: string;
-    size: number;
+  firmwareReleases: Release & {
     /** Null for a release from format 1. */
     publishedAt: string | null;
     withdrawnAt: string | null;
   };
   /** `start` is the offset of `data` in the image. */
   firmwareChunks: { version: string; start: number; data: Buffer };
-  firmwareJobs: {
-    id: string;
-    deviceId: string;
-    targetVersion: string;
-    state: NonNullable<FirmwareJob['state']>;
-    progressPct: number;
-    error: string | null;
-    /** The robot's start-up count when the job began. */
-    boot: number;
-    createdAt: string;
-    updatedAt: string;
-  };
+  firmwareJobs: StoredJob & { updatedAt: string };
   supportRequests: {
     id: string;
     userId: string;

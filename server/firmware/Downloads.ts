@@ -54,11 +54,22 @@ export class Downloads {
       this.drop(job.id, oldest);
     }
     this.byJob.set(job.id, siblings.add(download));
-    response.once('close', () => this.remove(job.id, download));
-    return Readable.from(this.chunks(job.targetVersion, range, download), { objectMode: false });
+    const stream = Readable.from(this.chunks(job.targetVersion, range, download), {
+      objectMode: false,
+    });
+    response.once('close', () => {
+      this.remove(job.id, download);
+      // After a HEAD request, Fastify would read the rest for nothing.
+      stream.destroy();
+    });
+    return stream;
   }
 
-  private async *chunks(version: string, range: ByteRange, download: Download) {
+  private async *chunks(
+    version: string,
+    range: ByteRange,
+    download: Download,
+  ): AsyncGenerator<Buffer> {
     for (let offset = range.start; offset <= range.end;) {
       const rest = await readImageAt(this.db, version, offset);
       download.readAt = systemClock.now();
