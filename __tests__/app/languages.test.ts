@@ -1,3 +1,4 @@
+import { LANGUAGES } from '../../src/i18n';
 import { en } from '../../src/i18n/en';
 import { zh } from '../../src/i18n/zh';
 
@@ -9,9 +10,12 @@ const entries = language =>
 const blanks = language =>
   entries(language).map(([key, text]) => [key, (text.match(/{{\w+}}/g) ?? []).sort()]);
 
-test('English and Chinese have the same keys, with the same blanks to fill', () => {
-  expect(blanks(zh)).toEqual(blanks(en));
-});
+test.each(LANGUAGES.slice(1))(
+  '$code has the same keys as English, with the same blanks',
+  ({ text }) => {
+    expect(Object.fromEntries(blanks(text))).toEqual(Object.fromEntries(blanks(en)));
+  },
+);
 
 test('no Chinese text is left in English', () => {
   const untranslated = entries(zh).filter(([, text]) => !/[\u3000-\u9fff\uff00-\uffef]/.test(text));
