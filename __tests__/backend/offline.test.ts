@@ -97,3 +97,23 @@ test('a job that stalled is done once a phone hears the new version', async () =
   expect(body).toMatchObject({ update: null, firmwareJob: { state: 'done' } });
   expect((await live.take('firmware')).job).toEqual(body.firmwareJob);
 });
+
+test("the new version counts even if the robot's last report arrived after the phone heard it", async () => {
+  const ada = await world.ownerOfPuppet();
+  await ada.call('POST', `${ada.path}/firmware`);
+  await skip(5000);
+  ada.uplink.send(reportWith({}));
+  await ada.uplink.take('heartbeat');
+  await goOffline(ada);
+
+  const beforeTheJob = await tell(ada, { firmwareVersion: '1.1.0', ageMs: 6000 });
+  expect(beforeTheJob.body).toMatchObject({
+    firmwareVersion: '1.0.0',
+    firmwareJob: { state: 'pending' },
+  });
+  expect((await tell(ada, { firmwareVersion: '1.1.0', ageMs: 2000 })).body).toMatchObject({
+    firmwareVersion: '1.1.0',
+    firmwareJob: { state: 'done' },
+    lastSeenAt: new Date().toISOString(),
+  });
+});

@@ -109,6 +109,12 @@ export class FirmwareJobs {
     });
   }
 
+  /** Whether a job that began before `heardAt` is still waiting to hear of this version. */
+  async isAwaited(deviceId: string, version: string | null, heardAt: string): Promise<boolean> {
+    const job = await this.ports.jobs.findJob(deviceId);
+    return !!job && job.state !== 'done' && job.createdAt <= heardAt && hasTarget(version, job);
+  }
+
   /** Takes a version that a phone heard over Bluetooth. */
   async handleVersion(device: BoundDevice, version: string | null): Promise<void> {
     await this.queue.run(device.id, () => this.completeIfInstalled(device, version));

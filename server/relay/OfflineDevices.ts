@@ -5,18 +5,20 @@ import type { RobotInfoBody } from '../../protocol/http';
 import { supersedes, type Snapshot } from '../../protocol/settings';
 import type { Presence } from '../../protocol/sockets';
 import { Refusal } from '../Refusal';
+import type { FirmwareJobs } from './FirmwareJobs';
 import { KeyedQueue } from './KeyedQueue';
 import type { OnlineDevice } from './OnlineDevice';
 import { ownedDevice } from './ownedDevice';
 import type { PhoneGateway } from './PhoneGateway';
-import type { BoundDevice, DeviceStore, StoredDevice } from './ports';
+import type { DeviceStore, StoredDevice } from './ports';
 
 export type OfflineDevicesPorts = {
   clock: Clock;
   devices: DeviceStore;
   phones: Pick<PhoneGateway, 'publish'>;
   isOnline: (deviceId: string) => boolean;
-  onVersion: (device: BoundDevice, firmwareVersion: string | null) => Promise<void>;
+  firmware: Pick<FirmwareJobs, 'isAwaited' | 'handleVersion'>;
+  onError: (error: unknown) => void;
 };
 
 export class OfflineDevices {
@@ -60,20 +62,25 @@ export class OfflineDevices {
   /** Records the version and capabilities that a phone heard over Bluetooth. */
   uploadRobotInfo(ownerId: string, deviceId: string, info: RobotInfoBody): Promise<void> {
     const { binding, ageMs, firmwareVersion, capabilities } = info;
-    const lastSeenAt = new Date(Math.max(0, Date.now() - ageMs)).toISOString();
+    const { firmware, onError } = this.ports;
+    const version = firmwareVersion ?? null;
+    const heardAt = new Date(Math.max(0, Date.now() - ageMs)).toISOString();
     return this.whileOffline(ownerId, deviceId, binding, async device => {
       const stored = device.lastSeenAt ?? '';
       // A stored time in the future is from before the clock was set back, and proves nothing.
-      if (stored > lastSeenAt && stored <= new Date().toISOString()) {
+      const isOlder = stored > heardAt && stored <= new Date().toISOString();
+      // A slow socket can deliver the robot's last words after a phone has heard its new version.
+      if (isOlder && !(await firmware.isAwaited(deviceId, version, heardAt))) {
         return;
       }
+      const lastSeenAt = isOlder ? stored : heardAt;
       this.ports.devices.updateDevice(deviceId, {
         lastSeenAt,
         ...(capabilities && { capabilities }),
         ...(firmwareVersion !== undefined && { firmwareVersion }),
       });
       this.publishPresence({ ...device, lastSeenAt });
-      await this.ports.onVersion(device, firmwareVersion ?? null);
+      await firmware.handleVersion(device, version).catch(onError);
       this.ports.phones.publish(ownerId, { type: 'changed' });
     });
   }

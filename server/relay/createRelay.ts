@@ -36,7 +36,8 @@ export function createRelay(ports: RelayPorts): Relay {
     devices,
     phones,
     isOnline: deviceId => robots.findOnline(deviceId) !== undefined,
-    onVersion: (device, version) => firmware.handleVersion(device, version).catch(onError),
+    firmware,
+    onError,
   });
   const robots: RobotGateway = new RobotGateway({
     clock,
