@@ -9,7 +9,7 @@ type Flags = { schedules: number; from: number; threads: number; seed?: number }
 
 const LISTED_VIOLATIONS = 20;
 /** A shorter run can miss a rare case by chance. */
-const ENOUGH_FOR_EVERY_CASE = 500;
+const ENOUGH_FOR_EVERY_CASE = 1000;
 
 function positive(text: string): number {
   if (!/^[1-9]\d{0,8}$/.test(text)) {

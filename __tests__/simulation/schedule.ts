@@ -1,54 +1,87 @@
 /** One schedule: a busy spell of taps and faults, then calm, in which everything must agree. */
 import { checkAtRest } from './checks/atRest';
-import type { Case, Tally } from './checks/cases';
-import { forgeUpload, HAPPENINGS, type Stage } from './happenings';
+import type { Tally } from './checks/cases';
+import { changeColor, rename, startUpdate, unbind } from './happenings/actions';
+import { changeStatus, changeWeather, forgeUpload, mishap } from './happenings/mishaps';
+import { changeSetting, retrySetting } from './happenings/settings';
+import type { Ending, Happening, Stage } from './stage';
 import { Backend } from './world/Backend';
+import { bindGlobals } from './world/globals';
 import { CLEAR, WEATHERS } from './world/Path';
 import { Phone } from './world/Phone';
 import { Robot } from './world/Robot';
 import { World, type Violation } from './world/World';
 
 const WARM_UP_MS = 1500;
-const BUSY_MS = 25_000;
+const BUSY_MS = 30_000;
 /** Long enough for both ends to give up on a half-open socket, and for a heartbeat after that. */
 const CALM_MS = 65_000;
+/** Long enough for the backend to fail a job that has stalled. */
+const STALL_MS = 130_000;
+const BLUETOOTH_ONLY_SHARE = 0.12;
 const FORGED_SHARE = 0.1;
+const UNBIND_SHARE = 0.2;
 
-type Ending = { name: Case; wifi: boolean; internet: boolean; radios: [boolean, boolean] };
+const times = (count: number, happening: Happening): Happening[] => Array(count).fill(happening);
+
+const HAPPENINGS = [
+  ...times(8, changeSetting),
+  ...times(3, changeWeather),
+  ...times(2, changeStatus),
+  ...times(2, retrySetting),
+  ...[rename, changeColor, startUpdate, mishap],
+];
 
 const ENDINGS: Ending[] = [
   { name: 'agreed with every link up', wifi: true, internet: true, radios: [true, true] },
   { name: 'agreed over Wi-Fi alone', wifi: true, internet: true, radios: [false, false] },
   { name: 'agreed over Bluetooth alone', wifi: false, internet: false, radios: [true, true] },
   { name: 'agreed through one phone', wifi: false, internet: true, radios: [true, false] },
+  {
+    name: 'agreed with the robot out of reach',
+    wifi: false,
+    internet: true,
+    radios: [false, false],
+  },
 ];
 
 function plan(stage: Stage): void {
   const { world, robot, phones, paths, later } = stage;
   const { random } = world;
   // Commands prefer Bluetooth, so the other link is tried only where there is none.
-  phones.forEach(({ radio }) => radio.setUp(random.chance(0.6)));
-  robot.wifi.setUp(random.chance(0.85));
+  phones.forEach(({ radio }) => radio.setUp(random.chance(robot.bluetoothOnly ? 0.8 : 0.6)));
+  robot.wifi.setUp(random.chance(0.9));
   later(WARM_UP_MS, () => paths.forEach(path => (path.weather = random.pick(WEATHERS))));
-  const sometime = (): number => WARM_UP_MS + random.between(0, BUSY_MS);
-  for (let left = random.between(6, 24); left > 0; left -= 1) {
-    later(sometime(), () => random.pick(HAPPENINGS)(stage, random.pick(phones)));
+  const sometime = (happening: Happening): void =>
+    later(WARM_UP_MS + random.between(0, BUSY_MS), () => happening(stage, random.pick(phones)));
+  for (let left = random.between(8, 30); left > 0; left -= 1) {
+    sometime(random.pick(HAPPENINGS));
   }
-  if (random.chance(FORGED_SHARE)) {
-    later(sometime(), () => forgeUpload(stage));
+  if (robot.bluetoothOnly) {
+    world.count('robot on Bluetooth only');
+  } else if (random.chance(FORGED_SHARE)) {
+    sometime(forgeUpload);
+  }
+  if (random.chance(UNBIND_SHARE)) {
+    sometime(unbind);
   }
 }
 
 function calm({ world, backend, robot, phones, paths }: Stage): Ending {
   // Only the robot's own connection heals a backend that holds a false snapshot.
-  const ending = world.random.pick(ENDINGS.filter(({ wifi }) => wifi || !robot.ledger.forged));
+  const ending = world.random.pick(
+    ENDINGS.filter(({ wifi }) => (wifi ? !robot.bluetoothOnly : !robot.ledger.forged)),
+  );
   world.trace('calm', () => `must end ${ending.name}`);
   paths.forEach(path => (path.weather = CLEAR));
   robot.wifi.setUp(ending.wifi);
   backend.start();
   robot.start();
+  if (robot.standIn.controls.wifiUp !== ending.wifi) {
+    robot.adjust({ wifiUp: ending.wifi });
+  }
   phones.forEach((phone, index) => {
-    phone.internet.setUp(ending.internet);
+    phone.setNetwork(ending.internet);
     phone.radio.setUp(!!ending.radios[index]);
     phone.open();
   });
@@ -61,24 +94,32 @@ export async function runSchedule(
   trace?: string[],
 ): Promise<Violation | undefined> {
   const world = new World(seed, tally, trace);
+  bindGlobals(world);
   const backend = new Backend(world);
-  const robot = new Robot(world, backend);
+  const robot = new Robot(world, backend, world.random.chance(BLUETOOTH_ONLY_SHARE));
   const phones: Stage['phones'] = [
     new Phone('A', world, backend, robot),
     new Phone('B', world, backend, robot),
   ];
   const paths = [robot.wifi, ...phones.flatMap(({ internet, radio }) => [internet, radio])];
   let ending: Ending | undefined;
-  const later: Stage['later'] = (ms, run) => world.after(ms, () => ending ?? run());
+  const later: Stage['later'] = (ms, run) =>
+    world.after(ms, () => {
+      if (!ending) {
+        run();
+      }
+    });
   const stage = { world, backend, robot, phones, paths, later };
+  const check = (): void => phones.forEach(({ app }) => app?.audit.check());
 
   plan(stage);
   world.after(WARM_UP_MS + BUSY_MS, () => (ending = calm(stage)));
-  await world.runFor(WARM_UP_MS + BUSY_MS + CALM_MS, () =>
-    phones.forEach(({ app }) => app?.audit.check()),
-  );
+  await world.runFor(WARM_UP_MS + BUSY_MS + CALM_MS, check);
+  if (backend.store.isUpdating) {
+    await world.runFor(STALL_MS, check);
+  }
   if (ending && !world.violation) {
-    checkAtRest(world, robot.ledger, phones, ending.internet ? backend : null);
+    await checkAtRest(stage, ending);
     world.count(ending.name);
   }
   return world.violation;

@@ -8,6 +8,7 @@ import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { CASES, emptyTally } from './checks/cases';
 import type { Result, Share } from './worker';
+import type { PromiseName } from './world/World';
 
 /** `file` is relative to the repository, and must hold `find` exactly once. */
 export type Mutation = { file: string; find: string; replace: string };
@@ -18,6 +19,8 @@ export type Options = {
   threads?: number;
   traced?: boolean;
   mutation?: Mutation;
+  /** Ends each thread at the first violation of this promise. */
+  stopAt?: PromiseName;
 };
 
 const ROOT = join(__dirname, '..', '..');
@@ -59,7 +62,7 @@ const runShare = (code: string, workerData: Share): Promise<Result> =>
   });
 
 export async function simulate(options: Options): Promise<Result> {
-  const { schedules, firstSeed = 1, threads = 1, traced = false, mutation } = options;
+  const { schedules, firstSeed = 1, threads = 1, traced = false, mutation, stopAt } = options;
   const code = await bundle(mutation);
   const size = Math.ceil(schedules / threads);
   const results = await Promise.all(
@@ -68,6 +71,7 @@ export async function simulate(options: Options): Promise<Result> {
         firstSeed: firstSeed + index * size,
         schedules: Math.min(size, schedules - index * size),
         traced,
+        stopAt,
       }),
     ),
   );

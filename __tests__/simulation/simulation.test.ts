@@ -1,37 +1,19 @@
 import { CASES } from './checks/cases';
 import { simulate, type Mutation } from './simulate';
-import type { PromiseNumber } from './world/World';
+import type { PromiseName } from './world/World';
 
-const SCHEDULES = 600;
-const SCHEDULES_PER_MUTATION = 150;
+const SCHEDULES = 1200;
+/** A mutation's run ends at its first violation, which comes much sooner. */
+const MAX_SCHEDULES_PER_MUTATION = 1500;
 const MIN_OCCURRENCES = 5;
 
 const RUNNER = 'standin/robot/CommandRunner.ts';
 const SYNC = 'src/robot/settings/SettingsSync.ts';
+const CONNECTION = 'src/api/BackendConnection.ts';
+const STATUS = 'src/robot/StatusTracker.ts';
+const ACTIONS = 'src/account/actions/ActionRunner.ts';
 
-const BREAKAGES: (Mutation & { without: string; promise: PromiseNumber })[] = [
-  {
-    without: "the robot's deadline check",
-    promise: 4,
-    file: RUNNER,
-    find: 'uptime >= command.deadline',
-    replace: 'false',
-  },
-  {
-    without: "the robot's ordering check",
-    promise: 6,
-    file: RUNNER,
-    find: 'deadline < (this.lastDeadline.get(field) ?? 0)',
-    replace: 'false',
-  },
-  {
-    without: 'the revision rule',
-    promise: 6,
-    file: 'protocol/settings.ts',
-    find: 'offered.revision > held.revision',
-    replace: 'true',
-  },
-  // With these, each promise's check has been seen to fail.
+const BREAKAGES: (Mutation & { without: string; promise: PromiseName })[] = [
   {
     without: 'the overlay of changes in flight',
     promise: 1,
@@ -50,19 +32,110 @@ const BREAKAGES: (Mutation & { without: string; promise: PromiseNumber })[] = [
     without: 'the rollback timer',
     promise: 3,
     file: SYNC,
-    find: 'this.countDown(change, ROLLBACK_MS, () => this.timeUp(change));',
+    find: 'this.setTimer(change, ROLLBACK_MS, () => this.handleTimeout(change));',
     replace: '',
+  },
+  {
+    without: "the robot's deadline check",
+    promise: 4,
+    file: RUNNER,
+    find: 'uptime >= command.deadline',
+    replace: 'false',
   },
   {
     without: 'the withdrawal of a false error',
     promise: 5,
     file: SYNC,
-    find: "? undefined : 'failed'",
-    replace: "? 'failed' : 'failed'",
+    find: 'landed || (holds(confirmed, patch) && confirmed.revision > base.revision)',
+    replace: 'false',
+  },
+  {
+    without: 'the repeated question after a rollback',
+    promise: 5,
+    file: 'src/robot/settings/Delivery.ts',
+    find: 'backoffMs(2 + this.queries++, HEARTBEAT_MS)',
+    replace: '1e9',
+  },
+  {
+    without: "the robot's ordering check",
+    promise: 6,
+    file: RUNNER,
+    find: 'deadline < (this.lastDeadline.get(field) ?? 0)',
+    replace: 'false',
+  },
+  {
+    without: 'the revision rule',
+    promise: 6,
+    file: 'protocol/settings.ts',
+    find: 'offered.revision > held.revision',
+    replace: 'true',
+  },
+  {
+    without: 'the upload retry on pong',
+    promise: 6,
+    file: 'src/account/RobotSessions.ts',
+    find: 'robot => robot.backendSync.upload()',
+    replace: '() => {}',
+  },
+  {
+    without: 'the probe after a failed request',
+    promise: 'A',
+    file: CONNECTION,
+    find: 'isConnectivityProblem(code)',
+    replace: 'false',
+  },
+  {
+    without: 'the reconnect on resume',
+    promise: 'A',
+    file: CONNECTION,
+    find: '} else {\n      this.socket.connect();',
+    replace: '} else {',
+  },
+  {
+    without: 'the order of reports',
+    promise: 'A',
+    file: STATUS,
+    find: 'isAfter(held.stamp, stamp)',
+    replace: 'false',
+  },
+  {
+    without: "a report's own age",
+    promise: 'A',
+    file: STATUS,
+    find: 'Date.now() - ageMs',
+    replace: 'Date.now()',
+  },
+  {
+    without: 'finding out after a lost reply',
+    promise: 'B',
+    file: ACTIONS,
+    find: 'request.catch(error => this.findOut(run, error))',
+    replace: 'request',
+  },
+  {
+    without: 'the correction of a failure that lands late',
+    promise: 'B',
+    file: ACTIONS,
+    find: 'const run of [...this.runs.values()]',
+    replace: 'const run of []',
+  },
+  {
+    without: 'the end of a cancelled action',
+    promise: 'B',
+    file: ACTIONS,
+    find: 'this.runs.get(key)?.control.abort();',
+    replace: '',
+  },
+  {
+    without: 'the reset of an unbound robot',
+    promise: 'B',
+    file: 'src/account/actions/Unbinding.ts',
+    find: 'resetOverBluetooth(robot)',
+    replace: 'Promise.resolve(false)',
   },
 ];
 
-describe('the settings simulation', () => {
+describe('the simulation', () => {
   it(`keeps every promise through ${SCHEDULES} schedules that meet every hard case`, async () => {
     const { violations, tally } = await simulate({ schedules: SCHEDULES, threads: 2 });
 
@@ -70,18 +143,20 @@ describe('the settings simulation', () => {
     expect(CASES.filter(name => tally[name] < MIN_OCCURRENCES)).toEqual([]);
   });
 
-  it('replays a seed exactly', async () => {
-    const replay = () => simulate({ schedules: 5, firstSeed: 7, traced: true });
-    const [first, second] = await Promise.all([replay(), replay()]);
+  it('replays a seed exactly, whatever ran before it', async () => {
+    const replay = (firstSeed: number, schedules: number) =>
+      simulate({ schedules, firstSeed, traced: true });
+    const [together, ...apart] = await Promise.all([replay(7, 10), replay(7, 5), replay(12, 5)]);
 
-    expect(first.trace.length).toBeGreaterThan(100);
-    expect(second).toEqual(first);
+    expect(together.trace.length).toBeGreaterThan(100);
+    expect(apart.flatMap(({ trace }) => trace)).toEqual(together.trace);
   });
 
   it.each(BREAKAGES)('finds promise $promise broken without $without', async breakage => {
     const { violations } = await simulate({
-      schedules: SCHEDULES_PER_MUTATION,
+      schedules: MAX_SCHEDULES_PER_MUTATION,
       mutation: breakage,
+      stopAt: breakage.promise,
     });
 
     expect(violations.map(({ promise }) => promise)).toContain(breakage.promise);

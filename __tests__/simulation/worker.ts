@@ -2,14 +2,18 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { emptyTally, type Tally } from './checks/cases';
 import { runSchedule } from './schedule';
-import type { Violation } from './world/World';
+import type { PromiseName, Violation } from './world/World';
 
-export type Share = { firstSeed: number; schedules: number; traced: boolean };
+export type Share = { firstSeed: number; schedules: number; traced: boolean; stopAt?: PromiseName };
 export type Result = { tally: Tally; violations: Violation[]; trace: string[] };
 
-async function work({ firstSeed, schedules, traced }: Share): Promise<Result> {
+async function work({ firstSeed, schedules, traced, stopAt }: Share): Promise<Result> {
   const result: Result = { tally: emptyTally(), violations: [], trace: [] };
+  // Stack traces of expected failures are slow, so only a replay has them.
+  Error.stackTraceLimit = traced ? 20 : 0;
   for (let seed = firstSeed; seed < firstSeed + schedules; seed += 1) {
+    // Each schedule starts from the same kind of turn, and the last one's unhandled rejections show.
+    await new Promise(setImmediate);
     const violation = await runSchedule(
       seed,
       result.tally,
@@ -18,9 +22,11 @@ async function work({ firstSeed, schedules, traced }: Share): Promise<Result> {
     if (violation) {
       result.violations.push(violation);
     }
-    // A schedule never leaves the microtask queue, which hides rejections that nobody handled.
-    await new Promise(setImmediate);
+    if (stopAt && violation?.promise === stopAt) {
+      break;
+    }
   }
+  await new Promise(setImmediate);
   return result;
 }
 

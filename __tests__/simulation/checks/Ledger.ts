@@ -1,5 +1,6 @@
-/** The truth: what the robot wrote to its flash, on which command, and what it then claimed. */
-import type { Ack } from '../../../protocol/commands';
+/** The truth: what the robot wrote to its flash, on which command, and what it reported when. */
+import type { Ack, Report, Stamp } from '../../../protocol/commands';
+import type { RobotStatus } from '../../../protocol/records';
 import type { Settings } from '../../../protocol/settings';
 import type { Memory } from '../../../standin/robot/memory';
 import type { World } from '../world/World';
@@ -7,14 +8,27 @@ import { agree, laterTaps, valueOf, type Tap } from './Tap';
 
 type Message = { type: string; id?: string };
 
+/** Two reports of one millisecond share their stamp. */
+type Reported = { madeAt: number; statuses: RobotStatus[] };
+
+const keyOf = ({ boot, uptime }: Stamp): number => boot * 1e7 + uptime;
+
+/** Compares the parts of the status that schedules change. */
+export const sameStatus = (a: RobotStatus | undefined, b: RobotStatus): boolean =>
+  a?.batteryPct === b.batteryPct &&
+  a.micMuted === b.micMuted &&
+  a.firmwareVersion === b.firmwareVersion;
+
 export class Ledger {
   /** By revision. */
   readonly history: Settings[];
   readonly tapsById = new Map<string, Tap>();
-  boot = 0;
+  firmwareVersion = '';
+  wasReset = false;
   taps = 0;
   /** Once the backend has taken a false snapshot, a phone can hold what the robot never did. */
   forged = false;
+  private readonly reports = new Map<number, Reported>();
   private readonly arrived = new Set<string>();
   private readonly storedIds = new Set<string>();
   private cause?: string;
@@ -30,7 +44,17 @@ export class Ledger {
     return this.history.length - 1;
   }
 
-  /** Real ids are random, and a replay's trace must not be. */
+  reported(report: Report): Report {
+    const made = this.reports.get(keyOf(report)) ?? { madeAt: this.world.wallTime, statuses: [] };
+    made.statuses.push(report.status);
+    this.reports.set(keyOf(report), made);
+    return report;
+  }
+
+  reportAt(stamp: Stamp): Reported {
+    return this.reports.get(keyOf(stamp)) as Reported;
+  }
+
   nameOf(id: string): string {
     const tap = this.tapsById.get(id);
     return tap ? `${tap.name}${"'".repeat(tap.ids.indexOf(id))}` : 'a recheck';
@@ -57,15 +81,20 @@ export class Ledger {
     }
   }
 
-  saved({ boot, revision, settings }: Memory): void {
+  saved({ firmwareVersion, ownership, revision, settings }: Memory): void {
     const { world, cause = '' } = this;
-    this.boot = boot;
-    if (revision === this.revision && settings === this.history[revision]) {
+    this.firmwareVersion = firmwareVersion;
+    if (ownership.phase === 'free' && !this.wasReset) {
+      world.trace('robot', () => 'resets');
+      this.wasReset = true;
+    }
+    if (this.wasReset || (revision === this.revision && settings === this.history[revision])) {
       return;
     }
     const tap = this.tapsById.get(cause);
     if (!tap || revision !== this.revision + 1 || !agree(tap.control, tap.patch, settings)) {
-      return world.violate(6, `the robot stored a revision ${revision} that nobody asked for`);
+      world.violate(6, `the robot stored a revision ${revision} that nobody asked for`);
+      return;
     }
     const { name, control } = tap;
     world.trace('robot', () => `stores ${valueOf(control, settings)} as revision ${revision}`);
@@ -73,24 +102,25 @@ export class Ledger {
     // A rollback also takes back the changes that were in flight under it.
     if ([tap, ...later].some(({ ending }) => ending === 'rolledBack')) {
       world.violate(4, `the robot stored ${name} after the control was rolled back`);
-    } else if (later.some(({ storedInBoot }) => storedInBoot !== undefined)) {
+    } else if (later.some(({ stored }) => stored)) {
       world.violate(6, `the robot stored ${name} over a newer change from the same phone`);
     }
     this.history.push(settings);
     this.storedIds.add(cause);
-    tap.storedInBoot ??= boot;
+    tap.stored = true;
   }
 
   private countArrival(id: string): void {
     const tap = this.tapsById.get(id) as Tap;
     if (this.arrived.has(id)) {
-      return this.world.count('command reached the robot twice');
+      this.world.count('command reached the robot twice');
+      return;
     }
     this.arrived.add(id);
     if (tap.ending === 'rolledBack') {
       this.world.count('command reached the robot after its rollback');
     }
-    if (laterTaps(tap).some(({ storedInBoot }) => storedInBoot !== undefined)) {
+    if (laterTaps(tap).some(({ stored }) => stored)) {
       this.world.count('command reached the robot after a newer one');
     }
   }

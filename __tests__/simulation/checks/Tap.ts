@@ -1,7 +1,9 @@
 /** One change that an owner made, and what was seen to become of it. */
-import type { Patch, Settings } from '../../../protocol/settings';
+import type { Patch, ReportedSettings, Settings } from '../../../protocol/settings';
 
 export type Control = 'voice' | 'talkativeness';
+
+type Values = ReportedSettings | null;
 
 export const KEYS = {
   voice: ['language', 'voiceId'],
@@ -13,10 +15,10 @@ export const CONTROLS = Object.keys(KEYS) as Control[];
 export const controlOf = (patch: Patch): Control =>
   patch.talkativeness === undefined ? 'voice' : 'talkativeness';
 
-export const agree = (control: Control, a?: Patch | null, b?: Patch | null): boolean =>
+export const agree = (control: Control, a?: Values, b?: Values): boolean =>
   KEYS[control].every(key => a?.[key] === b?.[key]);
 
-export const valueOf = (control: Control, values?: Patch | null): string =>
+export const valueOf = (control: Control, values?: Values): string =>
   KEYS[control].map(key => values?.[key]).join('/');
 
 export type Tap = {
@@ -34,8 +36,11 @@ export type Tap = {
   /** The ids of its commands, oldest first. */
   ids: string[];
   links: Set<string>;
-  /** The robot's start-up in which it was first stored. */
-  storedInBoot?: number;
+  /** On the phone's clock: when the app last sent or asked about it, and when it rolled back. */
+  lastSentAt: number;
+  endedAt?: number;
+  /** The robot has written it to its flash. */
+  stored?: boolean;
   /** An `applied` for it has reached the phone. */
   acknowledged?: boolean;
   /** The answers other than `applied` that have reached the phone. */
@@ -43,6 +48,8 @@ export type Tap = {
   /** The phone has seen its value on the robot, though perhaps by another hand. */
   seenOnRobot?: boolean;
   errorShown?: boolean;
+  /** Its error has been shown for long enough. */
+  lapsed?: boolean;
   ending?: 'saved' | 'rolledBack';
 };
 

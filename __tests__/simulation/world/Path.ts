@@ -44,7 +44,8 @@ export class Path {
     const { world, weather, kind } = this;
     if (!this.up || world.random.chance(weather.loss)) {
       world.count(`${kind}: message lost`);
-      return lost?.();
+      lost?.();
+      return;
     }
     world.after(this.delay(), arrive);
     if (world.random.chance(weather.repeat)) {

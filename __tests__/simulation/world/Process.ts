@@ -1,11 +1,13 @@
 /** One run of an app, a backend or a robot: its own clock, and an end that takes its timers along. */
 import type { Cancel, Clock } from '../../../protocol/clock';
-import type { World } from './World';
+import type { Event, World } from './World';
 
 const MAX_DRIFT = 0.0002;
 
 export class Process implements Clock {
   alive = true;
+  /** Cleared by the checks, which skip an app that has done nothing since. */
+  hasRun = true;
   private offset: number;
   private readonly rate: number;
   private frozen?: { inbox: (() => void)[]; since: number };
@@ -26,14 +28,26 @@ export class Process implements Clock {
   after(ms: number, run: () => void): Cancel {
     const due = this.now() + ms;
     let cancelled = false;
-    const arm = (): void =>
+    const arm = (): Event =>
       this.world.after(Math.max(0, Math.ceil((due - this.now()) / this.rate)), () =>
         this.run(fire),
       );
-    // A clock that stood still in sleep has not reached the time yet.
-    const fire = (): unknown => cancelled || (this.now() < due ? arm() : run());
-    arm();
-    return () => (cancelled = true);
+    const fire = (): void => {
+      if (cancelled) {
+        return;
+      }
+      // A clock that stood still in sleep has not reached the time yet.
+      if (this.now() < due) {
+        event = arm();
+      } else {
+        run();
+      }
+    };
+    let event = arm();
+    return () => {
+      cancelled = true;
+      event.run = undefined;
+    };
   }
 
   /** Everything from outside comes in through here. */
@@ -41,6 +55,7 @@ export class Process implements Clock {
     if (this.frozen) {
       this.frozen.inbox.push(task);
     } else if (this.alive) {
+      this.hasRun = true;
       task();
     }
   }
@@ -49,13 +64,29 @@ export class Process implements Clock {
     this.frozen ??= { inbox: [], since: this.world.now };
   }
 
-  /** A phone's monotonic clock stops in deep sleep. `first` runs ahead of all that has waited. */
-  wake(clockStood: boolean, first?: () => void): void {
-    const { inbox = [], since = this.world.now } = this.frozen ?? {};
-    this.frozen = undefined;
-    this.offset -= clockStood ? (this.world.now - since) * this.rate : 0;
-    first?.();
-    inbox.forEach(task => this.run(task));
+  /** A phone's monotonic clock stops in deep sleep. What has waited runs in order, ahead of news. */
+  wake(clockStood: boolean): void {
+    const { frozen, world } = this;
+    if (!frozen) {
+      return;
+    }
+    this.offset -= clockStood ? (world.now - frozen.since) * this.rate : 0;
+    const runNext = (): void => {
+      const task = frozen.inbox.shift();
+      if (this.alive && task) {
+        this.hasRun = true;
+        task();
+        world.after(0, runNext);
+      } else {
+        this.frozen = undefined;
+      }
+    };
+    world.after(0, runNext);
+  }
+
+  /** Only while it is suspended: puts a task ahead of all that has waited. */
+  runFirst(task: () => void): void {
+    this.frozen?.inbox.unshift(task);
   }
 
   kill(): void {

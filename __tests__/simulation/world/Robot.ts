@@ -1,10 +1,13 @@
-/** The real stand-in, with the ledger watching its flash and both of its links. */
+/** The real stand-in, with the ledger watching its flash, its reports and both of its links. */
+import { isRunning } from '../../../protocol/records';
 import type { Dial } from '../../../protocol/sockets';
+import type { Controls } from '../../../standin/robot/controls';
 import { newMemory, type Memory } from '../../../standin/robot/memory';
 import { StandInRobot } from '../../../standin/robot/StandInRobot';
+import type { Download } from '../../../standin/robot/Updater';
 import { Ledger } from '../checks/Ledger';
 import type { Backend } from './Backend';
-import { DEVICE, FACTORY } from './household';
+import { DEVICE, FACTORY, IMAGE } from './household';
 import { Path } from './Path';
 import { Process } from './Process';
 import { openSocket } from './socket';
@@ -18,16 +21,19 @@ export class Robot {
   readonly wifi: Path;
   readonly ledger: Ledger;
   /** All that a restart keeps. */
-  private flash: Memory = {
-    ...newMemory(FACTORY, { networks: [HOME_NETWORK] }),
-    ownership: { binding: DEVICE.binding, phase: 'owned', ticketId: null },
-    knownNetworks: [HOME_NETWORK],
-  };
+  private flash: Memory;
 
   constructor(
     private readonly world: World,
     private readonly backend: Backend,
+    readonly bluetoothOnly: boolean,
   ) {
+    const downloadMs = world.random.between(200, 6000);
+    this.flash = {
+      ...newMemory(FACTORY, { networks: [HOME_NETWORK], downloadMs }),
+      ownership: { binding: DEVICE.binding, phase: 'owned', ticketId: null },
+      knownNetworks: bluetoothOnly ? [] : [HOME_NETWORK],
+    };
     this.wifi = new Path('wifi', 'internet', world);
     this.ledger = new Ledger(world, this.flash);
     this.start();
@@ -39,14 +45,24 @@ export class Robot {
     }
     this.world.trace('robot', () => 'starts');
     this.process = new Process(this.world);
-    this.standIn = new StandInRobot(this.flash, {
+    const standIn = new StandInRobot(this.flash, {
       clock: this.process,
       dial: this.dial,
-      download: () => Promise.reject(new Error('No schedule installs firmware')),
+      download: this.download,
       save: memory => {
         this.flash = memory;
         this.ledger.saved(memory);
       },
+    });
+    const report = standIn.report.bind(standIn);
+    standIn.report = () => this.ledger.reported(report());
+    this.standIn = standIn;
+  }
+
+  adjust(change: Partial<Controls>): void {
+    this.process.run(() => {
+      this.world.trace('robot', () => JSON.stringify(change));
+      this.standIn.adjust(change);
     });
   }
 
@@ -66,7 +82,7 @@ export class Robot {
     };
     const peer = openSocket(world, this.wifi, { process, events }, () => ({
       process: backend.process,
-      accept: socket => backend.relay.gateway.accept(socket),
+      accept: socket => backend.relay.robots.accept(socket),
     }));
     return {
       close: peer.close,
@@ -78,4 +94,17 @@ export class Robot {
       },
     };
   };
+
+  private readonly download: Download = (jobId, _token, offset) =>
+    new Promise((resolve, reject) => {
+      const { backend, wifi } = this;
+      this.process.after(wifi.delay(), () => {
+        const { job } = backend.store;
+        if (wifi.up && backend.process.alive && job?.id === jobId && isRunning(job)) {
+          resolve(IMAGE.subarray(offset));
+        } else {
+          reject(new Error('The download failed'));
+        }
+      });
+    });
 }

@@ -2,10 +2,13 @@
 import type { Case, Tally } from '../checks/cases';
 import { Random } from './Random';
 
-export type PromiseNumber = 1 | 2 | 3 | 4 | 5 | 6;
-export type Violation = { seed: number; at: number; promise: PromiseNumber; what: string };
+export type PromiseName = 1 | 2 | 3 | 4 | 5 | 6 | 'A' | 'B';
+export type Violation = { seed: number; at: number; promise: PromiseName; what: string };
 
-type Event = { at: number; run: () => void };
+/** Taking `run` away cancels it. */
+export type Event = { at: number; run?: () => void };
+
+const EPOCH = Date.UTC(2027, 0, 1);
 
 /** Resolves once every promise that can make progress has done so. */
 const settled = (): Promise<void> => new Promise(resolve => process.nextTick(resolve));
@@ -31,8 +34,12 @@ export class World {
     return !!this.lines;
   }
 
+  get wallTime(): number {
+    return EPOCH + this.now;
+  }
+
   /** Events of the same millisecond run in the order in which they were set. */
-  after(ms: number, run: () => void): void {
+  after(ms: number, run: () => void): Event {
     const { events } = this;
     const event = { at: this.now + ms, run };
     let index = events.length;
@@ -40,16 +47,19 @@ export class World {
       events[index] = events[index - 1] as Event;
     }
     events[index] = event;
+    return event;
   }
 
   async runFor(ms: number, afterEach: () => void): Promise<void> {
     const end = this.now + ms;
     while (!this.violation && (this.events.at(-1)?.at ?? Infinity) <= end) {
-      const event = this.events.pop() as Event;
-      this.now = event.at;
-      event.run();
-      await settled();
-      afterEach();
+      const { at, run } = this.events.pop() as Event;
+      if (run) {
+        this.now = at;
+        run();
+        await settled();
+        afterEach();
+      }
     }
     this.now = end;
   }
@@ -62,7 +72,7 @@ export class World {
     this.lines?.push(`${(this.now / 1000).toFixed(3).padStart(8)}  ${who.padEnd(8)} ${what()}`);
   }
 
-  violate(promise: PromiseNumber, what: string): void {
+  violate(promise: PromiseName, what: string): void {
     this.trace('BROKEN', () => `promise ${promise}: ${what}`);
     this.violation ??= { seed: this.seed, at: this.now, promise, what };
   }

@@ -1,68 +1,94 @@
-/** An HTTP call, which fails with the same problems as the app's real client. */
+/** The phone's HTTP transport: requests and replies are lost, repeated, late or turned away. */
 import { REQUEST_MS } from '../../../protocol/limits';
 import { Refusal } from '../../../server/Refusal';
-import { knownCode, Problem, type ProblemCode } from '../../../src/utils/problem';
-import type { Path } from './Path';
+import type { Transport } from '../../../src/api/client';
+import type { Backend } from './Backend';
+import type { Phone } from './Phone';
 import type { Process } from './Process';
+import type { World } from './World';
 
-export type Call<T> = {
-  path: Path;
-  caller: Process;
-  server: () => Process;
-  /** Runs on the backend, once for each copy of the request that gets there. */
-  handle: () => Promise<T>;
-  /** These run on the phone, just before the app learns the same. */
-  onReply: (reply: T) => void;
-  onProblem: (code: ProblemCode) => void;
+/** A status of 0 means that no reply came. */
+export type Reply = { status: number; data?: any };
+
+/** Lets the checks follow one request. */
+export type Witness = {
+  /** The backend has carried out a copy of it. */
+  landed?: () => void;
+  /** Called just before the app learns the same. */
+  ended: (reply: Reply) => void;
 };
 
-export function request<T>(call: Call<T>): Promise<T> {
-  const { path, caller } = call;
-  return new Promise((resolve, reject) => {
-    let open = true;
-    const end = (tell: () => void): void =>
-      caller.run(() => {
-        if (open) {
-          open = false;
-          cancelTimeout();
-          tell();
-        }
-      });
-    const fail = (code: ProblemCode): void =>
-      end(() => {
-        call.onProblem(code);
-        reject(new Problem(code));
-      });
-    const succeed = (json: string): void =>
-      end(() => {
-        const reply = JSON.parse(json);
-        call.onReply(reply);
-        resolve(reply);
-      });
-    const cancelTimeout = caller.after(REQUEST_MS, () => fail('timeout'));
+type Ends = {
+  phone: Phone;
+  caller: Process;
+  backend: Backend;
+  witness: (route: string, body: any) => Witness;
+};
 
-    if (!path.up) {
-      caller.after(1, () => fail('no_network'));
-      return;
-    }
-    path.carry(() => {
-      const server = call.server();
-      const answer = (arrive: () => void): void => server.run(() => path.carry(arrive));
-      if (!server.alive) {
-        return path.carry(() => fail('no_network'));
+const NO_REPLY = { status: 0 };
+const MAX_HELD_MS = 2 * REQUEST_MS;
+
+const refusal = ({ statusCode, code }: Refusal): Reply => ({ status: statusCode, data: { code } });
+
+export function httpTransport(world: World, { phone, caller, backend, witness }: Ends): Transport {
+  const { random } = world;
+  const { internet } = phone;
+  return ({ method, path, body, signal }) =>
+    new Promise((resolve, reject) => {
+      const route = `${method} ${path}`;
+      const { landed, ended } = witness(route, body);
+      let open = true;
+      world.trace(phone.name, () => `→ ${route} ${method === 'PATCH' ? JSON.stringify(body) : ''}`);
+
+      const end = (reply: Reply): void => {
+        if (!open) {
+          return;
+        }
+        open = false;
+        world.trace(phone.name, () => `← ${route} ${reply.data?.code ?? reply.status}`);
+        ended(reply);
+        if (reply === NO_REPLY) {
+          reject(reply);
+        } else {
+          resolve(reply);
+        }
+      };
+      const answer = (reply: Reply): void => internet.carry(() => caller.run(() => end(reply)));
+      // The rate limit treats every copy of a request alike.
+      const limited = method !== 'GET' && random.chance(internet.weather.loss / 3);
+
+      const arrive = (): void => {
+        const server = backend.process;
+        if (!server.alive) {
+          // Refused outright, or by a proxy.
+          answer(random.pick([NO_REPLY, { status: 502 }]));
+        } else if (limited) {
+          answer(refusal(new Refusal('rate_limited')));
+        } else {
+          world.trace('backend', () => `takes ${phone.name}'s ${route}`);
+          backend.handle(route, body).then(
+            data => {
+              landed?.();
+              answer({ status: 200, data });
+            },
+            error => {
+              if (!(error instanceof Refusal)) {
+                throw error;
+              }
+              answer(refusal(error));
+            },
+          );
+        }
+      };
+
+      signal.addEventListener('abort', () => end(NO_REPLY));
+      if (!phone.hasNetwork) {
+        caller.after(1, () => end(NO_REPLY));
+      } else if (method !== 'GET' && random.chance(internet.weather.slow / 4)) {
+        // A proxy's queue holds it, perhaps past the app's time-out.
+        internet.carry(() => world.after(random.between(0, MAX_HELD_MS), arrive));
+      } else {
+        internet.carry(arrive);
       }
-      call.handle().then(
-        reply => {
-          const json = JSON.stringify(reply ?? null);
-          answer(() => succeed(json));
-        },
-        error => {
-          if (!(error instanceof Refusal)) {
-            throw error;
-          }
-          answer(() => fail(knownCode(error.code, 'server_error')));
-        },
-      );
     });
-  });
 }

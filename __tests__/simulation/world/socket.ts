@@ -30,6 +30,13 @@ export function openSocket(
       }
     });
 
+  const tellReceived = (end: End, json: string): void =>
+    end.process?.run(() => {
+      if (!end.closed) {
+        end.events?.receive(json);
+      }
+    });
+
   const sever = (): void => {
     broken = true;
     path.onDown.delete(sever);
@@ -51,15 +58,23 @@ export function openSocket(
     }
     to.busyUntil = Math.max(to.busyUntil, world.now + path.delay());
     world.after(to.busyUntil - world.now, () => {
-      if (!broken) {
-        return to.process?.alive === false ? sever() : arrive();
+      if (broken) {
+        return;
+      }
+      if (to.process?.alive === false) {
+        sever();
+      } else {
+        arrive();
       }
     });
   };
 
   const peerOf = (from: End, to: End): Peer => ({
-    send: json =>
-      from.closed || travel(to, () => to.process?.run(() => to.closed || to.events?.receive(json))),
+    send: json => {
+      if (!from.closed) {
+        travel(to, () => tellReceived(to, json));
+      }
+    },
     close: code => {
       if (!from.closed) {
         from.closed = true;
@@ -77,7 +92,8 @@ export function openSocket(
     const { process, accept } = listener();
     if (!process.alive) {
       broken = true;
-      return world.after(path.delay(), () => tellClosed(client));
+      world.after(path.delay(), () => tellClosed(client));
+      return;
     }
     server.process = process;
     server.events = accept(peerOf(server, client));

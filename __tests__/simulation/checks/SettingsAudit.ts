@@ -1,35 +1,38 @@
-/**
- * Holds one app's screen to the promises after every event. It reads only what a screen reads,
- * and judges that by the ledger and by the messages that it saw enter and leave the app.
- */
+/** Promises 1 to 6, for voice, language and talkativeness. */
 import type { Ack, Command } from '../../../protocol/commands';
 import type { Patch, Snapshot } from '../../../protocol/settings';
+import type { RobotSession } from '../../../src/robot/RobotSession';
 import type { App } from '../world/App';
-import type { PromiseNumber, World } from '../world/World';
+import type { PromiseName, World } from '../world/World';
 import type { Ledger } from './Ledger';
 import { agree, controlOf, CONTROLS, valueOf, type Control, type Tap } from './Tap';
-import { readControl, type Shown } from './screen';
+import { readControl, type Shown } from './readControl';
 
 // Written out, so that changing the product's constants cannot move the promises.
 const ROLLBACK_MS = 5000;
 const GRACE_MS = 3000;
+const ERROR_SHOWN_MS = 60_000;
+const ASK_EVERY_MS = 15_000;
 /** Timers fire on whole milliseconds of true time. */
 const SLACK_MS = 3;
 
 /** No copy of the command can succeed after these. The others may be tried again, or awaited. */
 const FINAL_REFUSALS = ['superseded', 'invalid'];
-const REFUSALS = [...FINAL_REFUSALS, 'expired', 'wrong_boot', 'rate_limited'] as const;
+const REFUSALS = [...FINAL_REFUSALS, 'expired', 'wrong_boot', 'rate_limited', 'not_found'];
 
-export class ScreenAudit {
+export class SettingsAudit {
   readonly newest: Partial<Record<Control, Tap>> = {};
-  private heardRevision = -1;
-  private graceUntil = 0;
+  heardRevision = -1;
+  /** On the phone's clock. */
+  private resumedAt = 0;
+  private offlineAt = 0;
+  private isOffline = true;
   private readonly traced: Partial<Record<Control, string>> = {};
 
   constructor(
     private readonly world: World,
-    private readonly ledger: Ledger,
     private readonly app: App,
+    private readonly ledger: Ledger,
   ) {}
 
   /** `press` is what the screen does on the tap. Nothing else runs before the checks. */
@@ -45,6 +48,7 @@ export class ScreenAudit {
       at: app.process.now(),
       baseRevision: this.heardRevision,
       alone: !overtakes && !agree(control, this.ledger.history[this.heardRevision], patch),
+      lastSentAt: app.process.now(),
       ids: [],
       links: new Set(),
       answers: new Set(),
@@ -59,14 +63,12 @@ export class ScreenAudit {
     const { state, values } = readControl(app, control);
     if (state !== 'saving' || !agree(control, values, patch)) {
       this.broken(1, tap, 'did not show in the frame of its tap');
-    } else if (app.session.link.value !== 'offline' && tap.ids.length === 0) {
-      this.broken(1, tap, 'was not sent at once');
     }
     this.lookAgainIn(ROLLBACK_MS);
   }
 
   resumed(): void {
-    this.graceUntil = this.app.process.now() + GRACE_MS;
+    this.resumedAt = this.app.process.now();
     if (Object.values(this.newest).some(tap => !tap.ending)) {
       this.world.count('resumed with a change in flight');
       this.lookAgainIn(GRACE_MS);
@@ -79,7 +81,8 @@ export class ScreenAudit {
       const control = controlOf(command.patch);
       const tap = this.newest[control];
       if (!tap || !agree(control, tap.patch, command.patch)) {
-        return world.violate(6, `${this.app.name} sent a ${control} that is not its newest tap`);
+        world.violate(6, `${this.app.name} sent a ${control} that is not its newest tap`);
+        return;
       }
       if (!tap.ids.includes(command.id)) {
         ledger.tapsById.set(command.id, tap);
@@ -91,6 +94,10 @@ export class ScreenAudit {
         world.count('command sent over both links');
       }
       world.count(`${link}: command sent`);
+    }
+    const asked = ledger.tapsById.get(command.id);
+    if (asked) {
+      asked.lastSentAt = this.app.process.now();
     }
     world.trace(this.app.name, () => `sends ${command.type} ${ledger.nameOf(command.id)}, ${link}`);
   }
@@ -115,14 +122,18 @@ export class ScreenAudit {
     this.heardSnapshot(snapshot);
   }
 
-  turnedAway({ id, type }: Command): void {
+  turnedAway({ id, type }: Command, code: string): void {
     if (type === 'set') {
-      this.heardAnswer(id, 'rate_limited');
+      this.heardAnswer(id, code);
     }
   }
 
-  check(): void {
-    for (const control of this.app.process.suspended ? [] : CONTROLS) {
+  check({ link }: RobotSession): void {
+    if (this.isOffline) {
+      this.offlineAt = this.app.process.now();
+    }
+    this.isOffline = link === 'offline';
+    for (const control of CONTROLS) {
       const shown = readControl(this.app, control);
       const tap = this.newest[control];
       this.traceChange(control, shown);
@@ -132,6 +143,7 @@ export class ScreenAudit {
       }
       if (tap) {
         this.checkEnding(tap, shown);
+        this.checkErrorAge(tap, shown);
         this.checkVerdict(tap, shown);
       } else if (shown.state || shown.toast) {
         this.world.violate(2, `${this.app.name} shows a state for a ${control} it never changed`);
@@ -148,12 +160,14 @@ export class ScreenAudit {
   }
 
   private checkInFlight(tap: Tap, { values, toast }: Shown): void {
-    const { inFront, process } = this.app;
+    const { isUsable, process } = this.app;
     if (tap.ending || toast || !agree(tap.control, values, tap.patch)) {
       this.broken(1, tap, 'is not what the control shows as saving');
+    } else if (tap.ids.length === 0) {
+      this.broken(1, tap, 'was not sent at once');
     } else if (tap.acknowledged) {
       this.broken(2, tap, 'is still saving after its acknowledgement');
-    } else if (inFront && process.now() > this.rollbackAt(tap) + SLACK_MS) {
+    } else if (isUsable && process.now() > this.rollbackAt(tap) + SLACK_MS) {
       this.broken(3, tap, 'is still saving after its time');
     } else if (FINAL_REFUSALS.some(refusal => tap.answers.has(refusal))) {
       this.broken(3, tap, 'is still saving after a refusal');
@@ -167,14 +181,14 @@ export class ScreenAudit {
     }
     tap.ending = tap.acknowledged ? 'saved' : 'rolledBack';
     if (tap.acknowledged) {
-      return this.world.count('saved');
+      this.world.count('saved');
+      return;
     }
     const refused = REFUSALS.some(refusal => tap.answers.has(refusal));
     const now = this.app.process.now();
+    tap.endedAt = now;
     const timeUp = this.app.inFront && now >= this.rollbackAt(tap);
-    // Otherwise it takes knowledge: the robot's word, or that nothing was ever sent.
-    const known = tap.answers.has('unknown') || tap.ids.length === 0;
-    if (!refused && !timeUp && !known) {
+    if (!refused && !timeUp && !tap.answers.has('unknown')) {
       this.broken(3, tap, 'was rolled back on a silence that proved nothing');
     }
     const reason = FINAL_REFUSALS.find(refusal => tap.answers.has(refusal));
@@ -182,6 +196,25 @@ export class ScreenAudit {
       this.broken(3, tap, `was refused as ${reason}, but the toast says ${toast.reason}`);
     }
     this.world.count(refused ? 'rolled back on a refusal' : 'rolled back on silence');
+  }
+
+  /** An error shows for a minute in the foreground, and the app keeps asking while it is in doubt. */
+  private checkErrorAge(tap: Tap, { toast }: Shown): void {
+    const now = this.app.process.now();
+    const shownFor = now - Math.max(tap.endedAt ?? now, this.resumedAt);
+    const unaskedFor = now - Math.max(tap.lastSentAt, this.offlineAt);
+    if (tap.errorShown && !toast && this.app.inFront && shownFor >= ERROR_SHOWN_MS) {
+      this.world.count('error cleared after a minute');
+      tap.lapsed = true;
+    }
+    if (!toast || !this.app.isUsable) {
+      return;
+    }
+    if (shownFor > ERROR_SHOWN_MS + SLACK_MS) {
+      this.broken('B', tap, 'still shows its error after a minute');
+    } else if (tap.answers.size === 0 && unaskedFor > ASK_EVERY_MS + SLACK_MS) {
+      this.broken(5, tap, 'is in doubt, and the app has stopped asking');
+    }
   }
 
   private checkVerdict(tap: Tap, { state, values, toast }: Shown): void {
@@ -193,10 +226,10 @@ export class ScreenAudit {
       this.broken(3, tap, 'has a toast and a control that disagree on whether it failed');
     } else if (toast && (tap.acknowledged || (landed && !forged))) {
       this.broken(5, tap, 'shows an error though the phone knows that the robot took it');
-    } else if (!toast && !tap.acknowledged && !tap.seenOnRobot && !forged) {
+    } else if (!toast && !tap.acknowledged && !tap.seenOnRobot && !tap.lapsed && !forged) {
       this.broken(3, tap, 'was rolled back with no toast');
     }
-    if (tap.errorShown && !toast) {
+    if (tap.errorShown && !toast && !tap.lapsed) {
       this.world.count('error withdrawn');
     }
     tap.errorShown = !!toast;
@@ -221,7 +254,7 @@ export class ScreenAudit {
   }
 
   private rollbackAt(tap: Tap): number {
-    return Math.max(tap.at + ROLLBACK_MS, this.graceUntil);
+    return Math.max(tap.at + ROLLBACK_MS, this.resumedAt + GRACE_MS);
   }
 
   /** Checks follow events, and a rollback that never comes is not one. */
@@ -239,7 +272,7 @@ export class ScreenAudit {
     }
   }
 
-  private broken(promise: PromiseNumber, tap: Tap, what: string): void {
+  private broken(promise: PromiseName, tap: Tap, what: string): void {
     this.world.violate(promise, `${tap.name} ${what}`);
   }
 }

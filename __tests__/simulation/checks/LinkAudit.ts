@@ -1,0 +1,68 @@
+/** Promise A for the live socket: once there is cause to doubt it, its last word stops counting. */
+import type { LiveEvent } from '../../../protocol/sockets';
+import type { App } from '../world/App';
+import type { World } from '../world/World';
+
+const DOUBT_MS = 5000;
+const LONG_ABSENCE_MS = 15_000;
+const SLACK_MS = 3;
+
+export class LinkAudit {
+  /** On the phone's clock: by then the socket must have answered, or be given up. */
+  private doubt?: { until: number; cause: string };
+  /** After a long absence, only a new socket's word is current. */
+  private outdated = false;
+  private leftAt = 0;
+
+  constructor(
+    private readonly world: World,
+    private readonly app: App,
+  ) {}
+
+  left(): void {
+    this.leftAt = this.world.now;
+  }
+
+  resumed(): void {
+    if (this.world.now - this.leftAt < LONG_ABSENCE_MS) {
+      this.beginDoubt('coming back to the front');
+    } else {
+      this.world.count('resumed after a long absence');
+      this.outdated = true;
+    }
+  }
+
+  requestFailed(): void {
+    this.beginDoubt('a failed request');
+  }
+
+  heard({ type }: LiveEvent): void {
+    if (type === 'ready' || type === 'pong') {
+      this.doubt = undefined;
+    }
+    this.outdated &&= type !== 'ready';
+  }
+
+  check(): void {
+    const { app, doubt, world } = this;
+    const isUp = app.account.backend.status.value === 'up';
+    if (!isUp && app.robot?.link === 'wifi') {
+      world.violate('A', `${app.name} shows Wi-Fi with no word from the backend`);
+    } else if (!isUp && doubt) {
+      world.count('doubted socket given up');
+      this.doubt = undefined;
+    } else if (isUp && this.outdated) {
+      world.violate('A', `${app.name} still trusts a socket from before a long absence`);
+    } else if (doubt && app.isUsable && app.process.now() > doubt.until + SLACK_MS) {
+      world.violate('A', `${app.name} still trusts a socket that is silent since ${doubt.cause}`);
+    }
+  }
+
+  private beginDoubt(cause: string): void {
+    const { account, process } = this.app;
+    if (!this.doubt && account.backend.status.value === 'up') {
+      this.doubt = { until: process.now() + DOUBT_MS, cause };
+      process.after(DOUBT_MS + 2 * SLACK_MS, () => undefined);
+    }
+  }
+}

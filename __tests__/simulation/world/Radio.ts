@@ -1,0 +1,148 @@
+/** The phone's Bluetooth adapter, for one run of the app. */
+import type { PhoneMessage, RobotMessage } from '../../../protocol/bluetooth';
+import { Reassembler } from '../../../protocol/framing';
+import type {
+  BluetoothAdapter,
+  BluetoothChannel,
+  ChannelListener,
+  ScanOptions,
+} from '../../../src/platform/bluetooth/BluetoothAdapter';
+import { Observable } from '../../../src/utils/Observable';
+import { Problem } from '../../../src/utils/problem';
+import { wait } from '../../../src/utils/waiting';
+import { FACTORY } from './household';
+import type { Path } from './Path';
+import type { Process } from './Process';
+import type { Robot } from './Robot';
+import type { World } from './World';
+
+type Ends = {
+  path: Path;
+  process: Process;
+  robot: Robot;
+  /** For the checks: each message that the app writes, and each that it gets once unlocked. */
+  sent: (message: PhoneMessage) => void;
+  heard: (message: RobotMessage) => void;
+};
+
+const PERIPHERAL_ID = 'peripheral';
+const MTUS = [23, 185, 185, 185, 517, 517];
+const CONNECT_MS = 8000;
+const ADVERTISING_MS = 1500;
+
+/** Gathers packets into whole messages, which are what a path loses, repeats and reorders. */
+function gather<T>(onMessage: (message: T, packets: Buffer[]) => void): (packet: Buffer) => void {
+  const reassembler = new Reassembler();
+  const packets: Buffer[] = [];
+  return packet => {
+    packets.push(packet);
+    const json = reassembler.push(packet);
+    if (json !== null) {
+      onMessage(JSON.parse(json), packets.splice(0));
+    }
+  };
+}
+
+export class Radio implements BluetoothAdapter {
+  readonly state = new Observable('on');
+  private channel?: BluetoothChannel;
+
+  constructor(
+    private readonly world: World,
+    private readonly ends: Ends,
+  ) {}
+
+  async ensureReady(): Promise<void> {}
+
+  async scan({ ms, signal, onResult }: ScanOptions): Promise<void> {
+    if (await this.waitForRobot(ms, signal)) {
+      onResult({ peripheralId: PERIPHERAL_ID, name: FACTORY.serial, rssi: -50 });
+    }
+  }
+
+  async connect(_peripheralId: string, signal: AbortSignal): Promise<BluetoothChannel> {
+    if (!(await this.waitForRobot(CONNECT_MS, signal))) {
+      throw new Problem('out_of_reach');
+    }
+    this.channel = this.open();
+    return this.channel;
+  }
+
+  /** The system ends a dead app's connection. */
+  release(): void {
+    this.channel?.close();
+  }
+
+  private async waitForRobot(ms: number, signal: AbortSignal): Promise<boolean> {
+    const { path, process, robot } = this.ends;
+    for (let left = ms, pause = this.world.random.between(50, ADVERTISING_MS); left > 0;) {
+      await wait(process, { signal, ms: pause });
+      if (path.up && robot.process.alive) {
+        return true;
+      }
+      left -= pause;
+      pause = Math.min(left, 2 * ADVERTISING_MS);
+    }
+    return false;
+  }
+
+  private open(): BluetoothChannel {
+    const { world } = this;
+    const { path, process, robot, sent, heard } = this.ends;
+    const { ledger, process: robotProcess } = robot;
+    const mtu = world.random.pick(MTUS);
+    let listener: ChannelListener | undefined;
+    let unlocked = false;
+
+    const dropped = (): void => {
+      path.onDown.delete(dropped);
+      world.after(world.random.between(1, 4000), () =>
+        process.run(() => listener?.onClosed(new Problem('disconnected'))),
+      );
+    };
+    const receive = (message: RobotMessage, packets: Buffer[]): void => {
+      if (listener && unlocked !== (message.type === 'unlocked')) {
+        unlocked = true;
+        heard(message);
+      }
+      packets.forEach(packet => listener?.onPacket(packet));
+    };
+    const robotEnd = robot.standIn.acceptBluetooth({
+      mtu: () => mtu,
+      dropped,
+      notify: gather<RobotMessage>((message, packets) => {
+        ledger.sending(message);
+        path.carry(() => process.run(() => receive(message, packets)));
+      }),
+    });
+    const write = gather<PhoneMessage>((message, packets) => {
+      const deliver = (arrived: Buffer[]): void =>
+        robotProcess.run(() =>
+          ledger.receiving(message, () => arrived.forEach(packet => robotEnd.write(packet))),
+        );
+      sent(message);
+      // A lost message is one that breaks off, which leaves the robot with its beginning.
+      path.carry(
+        () => deliver(packets),
+        () => deliver(packets.slice(0, -1)),
+      );
+    });
+    path.onDown.add(dropped);
+
+    return {
+      peripheralId: PERIPHERAL_ID,
+      mtu,
+      listen: given => (listener = given),
+      write: async packet => write(packet),
+      close: () => {
+        world.trace(path.name, () => 'is closed');
+        if (listener && robotEnd.silent) {
+          world.count('silent Bluetooth closed');
+        }
+        listener = undefined;
+        // What is already in the air can still reach the robot.
+        world.after(world.random.between(1, 4000), () => robotEnd.close());
+      },
+    };
+  }
+}
