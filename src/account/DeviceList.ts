@@ -1,4 +1,5 @@
 /** The account's devices and accessories, as the backend last gave them. */
+import deepEqual from 'fast-deep-equal';
 import { FirmwareState, type Device, type FirmwareJob } from '../../protocol/records';
 import type { BackendConnection } from '../api/BackendConnection';
 import { getAccessories, getDevices } from '../api/routes';
@@ -7,6 +8,8 @@ import { codeOf, ignore, type ProblemCode } from '../utils/problem';
 import type { AccountData } from './AccountCache';
 
 export type LoadState = { loading: boolean; problem: ProblemCode | null };
+
+export type EditableField = 'name' | 'bodyColor' | 'fittedAccessoryIds';
 
 /** A job that stalled can still turn out to be done, so `done` ranks last. */
 function progressOf({ state, progressPct }: FirmwareJob): number {
@@ -35,6 +38,8 @@ export class DeviceList {
   private failures = 0;
   private retryPending = false;
   private edits = 0;
+  private fetchesBegun = 0;
+  private shownFetch = 0;
 
   constructor(
     private readonly backend: BackendConnection,
@@ -71,34 +76,42 @@ export class DeviceList {
     return this.next;
   }
 
-  /** Sends an edit and shows its reply. Of two replies that cross, either may be the older. */
-  async edit<T>(request: Promise<T>, show: (reply: T) => void): Promise<void> {
-    const { edits } = this;
-    const reply = await request;
-    if (edits === this.edits || (await this.refresh()) !== null) {
-      show(reply);
-    }
+  /** Makes a test of the list false until one has come that was asked for after now. */
+  onNewerList(test: () => boolean): () => boolean {
+    const { fetchesBegun } = this;
+    return () => this.shownFetch > fetchesBegun && test();
   }
 
-  /** Replaces a device's record, unless it has been unbound meanwhile. */
-  update(device: Device): void {
-    this.applyEdit({ devices: this.devices.map(held => (held.id === device.id ? device : held)) });
+  /** Shows the reply to an edit of one field. A device that has been unbound meanwhile stays gone. */
+  editDevice(deviceId: string, field: EditableField, request: Promise<Device>): Promise<void> {
+    return this.edit(
+      request.then(device => device[field]),
+      () => this.find(deviceId)?.[field],
+      value => ({
+        devices: this.devices.map(held =>
+          held.id === deviceId ? { ...held, [field]: value } : held,
+        ),
+      }),
+    );
+  }
+
+  editAccessories(request: Promise<AccountData['accessories']>): Promise<void> {
+    return this.edit(
+      request,
+      () => this.data.value?.accessories,
+      accessories => ({ accessories }),
+    );
   }
 
   add(device: Device): void {
-    if (this.find(device.id)) {
-      this.update(device);
-    } else {
-      this.applyEdit({ devices: [...this.devices, device] });
-    }
+    const devices = this.find(device.id)
+      ? this.devices.map(held => (held.id === device.id ? device : held))
+      : [...this.devices, device];
+    this.applyEdit({ devices });
   }
 
   remove(deviceId: string): void {
     this.applyEdit({ devices: this.devices.filter(({ id }) => id !== deviceId) });
-  }
-
-  setAccessories(accessories: AccountData['accessories']): void {
-    this.applyEdit({ accessories });
   }
 
   putJob(firmwareJob: FirmwareJob): void {
@@ -127,9 +140,11 @@ export class DeviceList {
     const { call } = this.backend;
     for (;;) {
       const { edits } = this;
+      this.fetchesBegun += 1;
       const [devices, accessories] = await Promise.all([getDevices(call), getAccessories(call)]);
       // A list from before an edit would undo it.
       if (edits === this.edits) {
+        this.shownFetch = this.fetchesBegun;
         this.publish({ devices, accessories });
         return;
       }
@@ -144,6 +159,21 @@ export class DeviceList {
       if (this.loadState.value.problem && !this.running) {
         this.refresh();
       }
+    }
+  }
+
+  /** If another value has come while the reply was on its way, only a new list can say which is later. */
+  private async edit<T>(
+    request: Promise<T>,
+    read: () => T | undefined,
+    toChange: (reply: T) => Partial<AccountData>,
+  ): Promise<void> {
+    const before = read();
+    const reply = await request;
+    if (deepEqual(read(), before)) {
+      this.applyEdit(toChange(reply));
+    } else if (!deepEqual(read(), reply)) {
+      await this.refresh();
     }
   }
 

@@ -68,7 +68,7 @@ export class FirmwareUpdates {
     this.followed.add(robot);
     // The cache counts too, so a job that ended while the app was closed is announced on opening.
     let before = robot.device.value.firmwareJob;
-    subscribeAll([robot.device, robot.status.latest], () => {
+    const review = (): void => {
       const job = robot.device.value.firmwareJob;
       const earlier = before;
       before = job;
@@ -78,7 +78,9 @@ export class FirmwareUpdates {
       } else if (job && (job.id !== earlier?.id || job.state !== earlier.state)) {
         this.announce(robot, job);
       }
-    });
+    };
+    review();
+    subscribeAll([robot.device, robot.status.latest], review);
   }
 
   /** The robot's own word settles it, even if only Bluetooth has carried that word. */

@@ -1,6 +1,6 @@
 /** Tells the backend what this phone learned over Bluetooth while the robot was off Wi-Fi. */
 import deepEqual from 'fast-deep-equal';
-import type { Ack, Command } from '../../protocol/commands';
+import { isAfter, type Ack, type Command } from '../../protocol/commands';
 import type { RobotInfoBody } from '../../protocol/http';
 import type { Device } from '../../protocol/records';
 import type { Capabilities, Snapshot } from '../../protocol/settings';
@@ -23,7 +23,6 @@ type Sources = {
   capabilities: Observable<Capabilities | null>;
   settings: SettingsSync;
   status: StatusTracker;
-  isNearby: () => boolean;
 };
 
 export class BackendSync {
@@ -68,9 +67,11 @@ export class BackendSync {
 
   /** The backend keeps it only if it has heard nothing newer. */
   private uploadInfo(): void {
-    const { device, capabilities, status, isNearby } = this.sources;
+    const { device, presence, capabilities, status } = this.sources;
     const latest = status.latest.value;
-    if (!latest?.at) {
+    const kept = presence.value?.lastReport?.report;
+    // The backend's own report would come back to it looking newer than it is.
+    if (!latest?.at || (kept && latest.stamp && !isAfter(latest.stamp, kept))) {
       return;
     }
     const { firmwareVersion } = latest.status;
@@ -86,7 +87,7 @@ export class BackendSync {
     this.routes
       .uploadInfo({
         binding: device.value.binding,
-        ageMs: isNearby() ? 0 : Math.max(0, Date.now() - latest.at),
+        ageMs: Math.max(0, Date.now() - latest.at),
         firmwareVersion,
         capabilities: lists ?? undefined,
       })

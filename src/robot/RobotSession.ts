@@ -62,9 +62,8 @@ export class RobotSession {
     this.wakeWordTest = new WakeWordTest(ports.clock, this.status, this.settings);
     const { presence, settings, status } = this;
     const capabilities = this.capabilities.current;
-    const isNearby = (): boolean => this.connection.value !== null;
     this.backendSync = new BackendSync(
-      { device: this.device, presence, capabilities, settings, status, isNearby },
+      { device: this.device, presence, capabilities, settings, status },
       ports,
     );
 
@@ -130,11 +129,9 @@ export class RobotSession {
   /** Null when the phone has lost the backend. */
   handlePresence(presence: Presence | null): void {
     const routeChanged = !this.presence.value?.online !== !presence?.online;
-    const { online, lastReport } = presence ?? {};
-    if (online) {
-      this.handleReport(online.report, online.ageMs);
-    } else if (lastReport && this.status.isNewer(lastReport.report)) {
-      this.handleReport(lastReport.report, lastReport.ageMs);
+    const aged = presence?.online ?? presence?.lastReport;
+    if (aged) {
+      this.handleReport(aged.report, aged.ageMs);
     }
     this.status.markSeen(presence?.lastSeenAt);
     this.addSnapshot(presence?.snapshot);

@@ -28,15 +28,15 @@ export class StatusTracker {
       return;
     }
     const at = Math.round(Date.now() - ageMs);
-    // Time in transit makes a second copy of a report look newer than it is.
-    const copyAt = this.isNewer(stamp) ? null : held?.at;
-    this.latest.set({ status, stamp, at: Math.min(at, copyAt ?? at) });
+    const copy = held?.stamp && !isAfter(stamp, held.stamp) ? held : null;
+    this.latest.set({
+      // The backend's copy of an offline robot's report lacks the network's name.
+      status: { ...copy?.status, ...status },
+      stamp,
+      // Time in transit makes a copy look newer than it is, so the oldest reading is the truest.
+      at: Math.min(at, copy?.at ?? at),
+    });
     this.markSeen(at);
-  }
-
-  isNewer(stamp: Stamp): boolean {
-    const held = this.latest.value?.stamp;
-    return !held || isAfter(stamp, held);
   }
 
   markSeen(time: number | string | null | undefined): void {

@@ -38,7 +38,7 @@ export class ActionRunner {
     // A request can land long after its time-out, even after the app has called it failed.
     ports.deviceList.data.subscribe(() => {
       for (const run of [...this.runs.values()]) {
-        if (run.replyLost && run.spec.isDone?.()) {
+        if ((run.replyLost || this.showsProblem(run)) && run.spec.isDone?.()) {
           this.succeed(run);
         }
       }
@@ -124,7 +124,7 @@ export class ActionRunner {
         return await spec.perform(control.signal);
       } catch (error) {
         const wasNotSent = isConnectivityProblem(codeOf(error)) && !isUncertain(error);
-        if (!wasNotSent || !this.isWaitingInForm(spec)) {
+        if (!wasNotSent || !this.isWaitingInForm(spec) || spec.isDone?.()) {
           throw error;
         }
         this.setPhase(run, 'waiting', codeOf(error));
@@ -149,14 +149,14 @@ export class ActionRunner {
   private async findOut(run: Run, error: unknown): Promise<void> {
     const { spec, control } = run;
     const { backend, deviceList } = this.ports;
+    if (spec.isDone?.()) {
+      return;
+    }
     if (!isUncertain(error) || !(spec.isDone ?? spec.askAgain)) {
       throw error;
     }
     throwIfAborted(control.signal);
     run.replyLost = true;
-    if (spec.isDone?.()) {
-      return;
-    }
     this.tell(run, 'unknown', codeOf(error));
     for (let failures = 0; ; failures += 1) {
       const ask = this.isWaitingInForm(spec) ? spec.perform : spec.askAgain;
@@ -170,7 +170,9 @@ export class ActionRunner {
           }
         }
       } else if ((await deviceList.refresh()) === null) {
-        // If the list had shown it done, the subscription would have ended this run.
+        if (spec.isDone?.()) {
+          return;
+        }
         throw new Problem(codeOf(error));
       }
       await backend.waitToRetry(failures, control.signal);
@@ -179,6 +181,10 @@ export class ActionRunner {
 
   private isWaitingInForm({ key, route }: ActionSpec): boolean {
     return route === 'backend-wait' && this.openForms.has(key);
+  }
+
+  private showsProblem({ spec: { key } }: Run): boolean {
+    return !!this.states.value[key]?.problem || this.ports.toasts.has(key);
   }
 
   private isCurrent(run: Run): boolean {
@@ -215,7 +221,7 @@ export class ActionRunner {
       if (reason === 'cancelled' || outcome === 'unknown' || !this.openForms.has(key)) {
         this.setState(key, undefined);
       }
-      if (!run.replyLost) {
+      if (!run.replyLost && !run.spec.isDone) {
         this.runs.delete(key);
       }
     } else if (label.name === 'command' && reason !== 'cancelled') {

@@ -1,6 +1,6 @@
 /** Renaming, styling and commanding a robot. */
 import type { Action } from '../../../protocol/commands';
-import type { BodyColor, Device } from '../../../protocol/records';
+import type { BodyColor } from '../../../protocol/records';
 import type { BackendConnection } from '../../api/BackendConnection';
 import { patchDevice, putFitted, putOwned } from '../../api/routes';
 import type { RobotSession } from '../../robot/RobotSession';
@@ -20,25 +20,28 @@ export class DeviceActions {
   constructor(private readonly ports: Ports) {}
 
   rename({ id, device }: RobotSession, typed: string): void {
+    const { actions, backend, deviceList } = this.ports;
     const name = typed.trim();
-    this.ports.actions.run({
+    actions.run({
       key: actionKey('rename', id),
       label: { name: 'rename', robotName: device.value.name },
       route: 'backend',
-      perform: () => this.edit(patchDevice(this.ports.backend.call, id, { name })),
-      isDone: () => this.ports.deviceList.find(id)?.name === name,
+      perform: () => deviceList.editDevice(id, 'name', patchDevice(backend.call, id, { name })),
+      isDone: deviceList.onNewerList(() => deviceList.find(id)?.name === name),
     });
   }
 
   setColor({ id, device }: RobotSession, bodyColor: BodyColor): void {
-    this.ports.actions.run({
+    const { actions, backend, deviceList } = this.ports;
+    actions.run({
       key: actionKey('color', id),
       label: { name: 'color', robotName: device.value.name },
       value: bodyColor,
       route: 'backend',
       quiet: true,
-      perform: () => this.edit(patchDevice(this.ports.backend.call, id, { bodyColor })),
-      isDone: () => this.ports.deviceList.find(id)?.bodyColor === bodyColor,
+      perform: () =>
+        deviceList.editDevice(id, 'bodyColor', patchDevice(backend.call, id, { bodyColor })),
+      isDone: deviceList.onNewerList(() => deviceList.find(id)?.bodyColor === bodyColor),
     });
   }
 
@@ -50,8 +53,15 @@ export class DeviceActions {
       value: fitted,
       route: 'backend',
       quiet: true,
-      perform: () => this.edit(putFitted(backend.call, id, accessory.id, fitted)),
-      isDone: () => deviceList.find(id)?.fittedAccessoryIds.includes(accessory.id) === fitted,
+      perform: () =>
+        deviceList.editDevice(
+          id,
+          'fittedAccessoryIds',
+          putFitted(backend.call, id, accessory.id, fitted),
+        ),
+      isDone: deviceList.onNewerList(
+        () => deviceList.find(id)?.fittedAccessoryIds.includes(accessory.id) === fitted,
+      ),
     });
   }
 
@@ -72,12 +82,10 @@ export class DeviceActions {
       route: 'backend',
       quiet: true,
       announce: robotName && !owned ? announce : undefined,
-      perform: () =>
-        deviceList.edit(putOwned(backend.call, accessory.id, owned), accessories =>
-          deviceList.setAccessories(accessories),
-        ),
-      isDone: () =>
-        deviceList.data.value?.accessories.some(({ id }) => id === accessory.id) === owned,
+      perform: () => deviceList.editAccessories(putOwned(backend.call, accessory.id, owned)),
+      isDone: deviceList.onNewerList(
+        () => deviceList.data.value?.accessories.some(({ id }) => id === accessory.id) === owned,
+      ),
     });
   }
 
@@ -90,10 +98,5 @@ export class DeviceActions {
       quiet: true,
       perform: () => robot.perform(action),
     });
-  }
-
-  private edit(request: Promise<Device>): Promise<void> {
-    const { deviceList } = this.ports;
-    return deviceList.edit(request, device => deviceList.update(device));
   }
 }

@@ -30,6 +30,7 @@ export async function resetOverBluetooth({ connection }: RobotSession): Promise<
 export class Unbinding {
   /** The robots for which a request has gone out. It may land at any time after a lost reply. */
   private readonly requested = new WeakSet<RobotSession>();
+  private readonly hadLink = new WeakSet<RobotSession>();
   private readonly resets = new WeakMap<RobotSession, Promise<boolean>>();
 
   constructor(private readonly ports: Ports) {
@@ -69,6 +70,9 @@ export class Unbinding {
       toasts.showNews(key, name, 'removed');
       return;
     }
+    if (robot.link !== 'offline') {
+      this.hadLink.add(robot);
+    }
     const willBeAnnounced = actions.mayHaveWorked(key);
     const reset = resetOverBluetooth(robot);
     this.resets.set(robot, reset);
@@ -82,7 +86,9 @@ export class Unbinding {
   /** `resetOverWifi` is undefined if the backend's reply was lost. */
   private async announce(robot: RobotSession, resetOverWifi: boolean | undefined): Promise<void> {
     const wasReset = resetOverWifi || (await this.resets.get(robot));
-    const notReset = resetOverWifi === false ? 'unboundOutOfReach' : 'unboundResetUnknown';
+    // A robot that had a link may have reset, with only its answer lost.
+    const wasOutOfReach = resetOverWifi === false && !this.hadLink.has(robot);
+    const notReset = wasOutOfReach ? 'unboundOutOfReach' : 'unboundResetUnknown';
     const key = actionKey('unbind', robot.id);
     this.ports.toasts.showNews(key, robot.device.value.name, wasReset ? 'unbound' : notReset);
   }

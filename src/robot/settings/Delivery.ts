@@ -31,9 +31,6 @@ type DeliveryPorts = {
   onOutcome: (ack?: Ack) => void;
 };
 
-/** Refusals that the backend gives before it passes anything to the robot. */
-export const NEVER_RELAYED: Outcome[] = ['not_found', 'rate_limited'];
-
 const ROBOT_REFUSALS: ProblemCode[] = ['expired', 'wrong_boot', 'superseded', 'invalid', 'muted'];
 
 export class Delivery {
@@ -137,7 +134,7 @@ export class Delivery {
       this.obstacle ??= reason;
     }
     // The backend's refusal is final only if no other copy of the command is on its way.
-    if (NEVER_RELAYED.includes(reason) && command === this.command && this.sends === 1) {
+    if (reason === 'rate_limited' && command === this.command && this.sends === 1) {
       this.finish(reason);
     }
   }

@@ -17,7 +17,7 @@ import {
 } from '../../../protocol/settings';
 import { observableData } from '../../utils/Observable';
 import type { ProblemCode } from '../../utils/problem';
-import { Delivery, NEVER_RELAYED, type CommandPorts, type Outcome } from './Delivery';
+import { Delivery, type CommandPorts, type Outcome } from './Delivery';
 
 export type SaveState = 'saving' | 'saved' | 'failed';
 
@@ -178,7 +178,7 @@ export class SettingsSync {
   private settle(field: Field, change: Change): void {
     const outcome = change.delivery.outcome as Outcome;
     // The robot never saw what the backend turned away, so it would still take the earlier change.
-    const waits = outcome === 'no_answer' || (change.overtakes && NEVER_RELAYED.includes(outcome));
+    const waits = outcome === 'no_answer' || (change.overtakes && outcome === 'rate_limited');
     if (outcome === 'applied') {
       change.phase = 'saved';
       this.setTimer(change, SAVED_SHOWN_MS, () => {
