@@ -2,7 +2,7 @@
 import { checkAtRest } from './checks/atRest';
 import type { Tally } from './checks/cases';
 import { changeColor, rename, startUpdate, unbind } from './happenings/actions';
-import { changeStatus, changeWeather, forgeUpload, mishap } from './happenings/mishaps';
+import { changeStatus, changeWeather, forgeUpload, limitRate, mishap } from './happenings/mishaps';
 import { changeSetting, retrySetting } from './happenings/settings';
 import type { Ending, Happening, Stage } from './stage';
 import { Backend } from './world/Backend';
@@ -59,6 +59,8 @@ function plan(stage: Stage): void {
   }
   if (robot.bluetoothOnly) {
     world.count('robot on Bluetooth only');
+    // Here the backend depends on the phones' uploads, so those must fail often.
+    phones.forEach(phone => later(random.between(0, BUSY_MS), () => limitRate(stage, phone)));
   } else if (random.chance(FORGED_SHARE)) {
     sometime(forgeUpload);
   }
@@ -81,6 +83,7 @@ function calm({ world, backend, robot, phones, paths }: Stage): Ending {
     robot.adjust({ wifiUp: ending.wifi });
   }
   phones.forEach((phone, index) => {
+    phone.isRateLimited = false;
     phone.setNetwork(ending.internet);
     phone.radio.setUp(!!ending.radios[index]);
     phone.open();

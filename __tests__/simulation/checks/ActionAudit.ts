@@ -38,6 +38,7 @@ export class ActionAudit {
   private readonly openForms = new Map<Kind, () => void>();
   private unbindWasSent = false;
   private resetWasSent = false;
+  private lastReplyAt = -1;
   /** The robot's links when it was last in the list. */
   private before?: { nearby: boolean; reachable: boolean };
   private unbindNews?: string;
@@ -108,6 +109,7 @@ export class ActionAudit {
       ended: ({ status }) => {
         run.confirmed ||= status === 200;
         givenUp = status === 0;
+        this.lastReplyAt = this.world.now;
         if (givenUp && hasLanded) {
           this.world.count('reply to an action lost');
         }
@@ -119,7 +121,9 @@ export class ActionAudit {
     for (const [kind, field] of Object.entries(FIELDS)) {
       const run = this.runs.get(kind as Kind);
       if (run && before?.[field] !== after?.[field]) {
-        run.listed = run.listAsked && after?.[field] === run.value;
+        // The reply to an earlier tap changes the record too, and says nothing of this one.
+        const isList = this.lastReplyAt !== this.world.now;
+        run.listed = isList && run.listAsked && after?.[field] === run.value;
       }
     }
   }

@@ -86,13 +86,18 @@ export class Audit {
 
   sentOverBluetooth(message: PhoneMessage): void {
     if (message.type === 'set' || message.type === 'query') {
+      this.link.sentOverBluetooth();
       this.settings.sent(message, 'bluetooth');
     } else if (message.type === 'factory_reset') {
       this.actions.sentReset();
     }
   }
 
-  heardOverBluetooth(message: RobotMessage): void {
+  heardOverBluetooth(message: RobotMessage, isTaken: boolean): void {
+    this.link.heardOverBluetooth();
+    if (!isTaken) {
+      return;
+    }
     if (message.type === 'unlocked') {
       this.world.trace(this.app.name, () => 'Bluetooth is up');
       this.heardReport(message.report, 0);
@@ -131,8 +136,8 @@ export class Audit {
         this.link.requestFailed();
       } else if (route === ROUTES.command && status === 200) {
         this.heardAck(data);
-      } else if (route === ROUTES.command && (status === 429 || status === 404)) {
-        this.settings.turnedAway(body, data.code);
+      } else if (route === ROUTES.command && status === 429) {
+        this.settings.turnedAway(body);
       } else if (route.includes('/firmware') && status === 200) {
         this.record.heardJob(data);
       }

@@ -1,9 +1,10 @@
-/** Promise A for the live socket: once there is cause to doubt it, its last word stops counting. */
+/** Promise A for the links: once there is cause to doubt one, it must answer or be given up. */
 import type { LiveEvent } from '../../../protocol/sockets';
 import type { App } from '../world/App';
 import type { World } from '../world/World';
 
 const DOUBT_MS = 5000;
+const BLUETOOTH_DOUBT_MS = 2500;
 const LONG_ABSENCE_MS = 15_000;
 const SLACK_MS = 3;
 
@@ -13,6 +14,8 @@ export class LinkAudit {
   /** After a long absence, only a new socket's word is current. */
   private outdated = false;
   private leftAt = 0;
+  /** On the phone's clock: the first command that Bluetooth has carried nothing since. */
+  private unansweredSince?: number;
 
   constructor(
     private readonly world: World,
@@ -24,6 +27,7 @@ export class LinkAudit {
   }
 
   resumed(): void {
+    this.unansweredSince &&= this.app.process.now();
     if (this.world.now - this.leftAt < LONG_ABSENCE_MS) {
       this.beginDoubt('coming back to the front');
     } else {
@@ -43,7 +47,28 @@ export class LinkAudit {
     this.outdated &&= type !== 'ready';
   }
 
+  sentOverBluetooth(): void {
+    this.unansweredSince ??= this.app.process.now();
+  }
+
+  heardOverBluetooth(): void {
+    this.unansweredSince = undefined;
+  }
+
   check(): void {
+    this.checkSocket();
+    this.checkBluetooth();
+  }
+
+  private checkBluetooth(): void {
+    const { name, process, robot, isUsable } = this.app;
+    const silentFor = process.now() - (this.unansweredSince ?? Infinity);
+    if (isUsable && robot?.connection.value && silentFor > BLUETOOTH_DOUBT_MS + SLACK_MS) {
+      this.world.violate('A', `${name} still trusts Bluetooth that is silent since a command`);
+    }
+  }
+
+  private checkSocket(): void {
     const { app, doubt, world } = this;
     const isUp = app.account.backend.status.value === 'up';
     if (!isUp && app.robot?.link === 'wifi') {

@@ -18,7 +18,7 @@ const SLACK_MS = 3;
 
 /** No copy of the command can succeed after these. The others may be tried again, or awaited. */
 const FINAL_REFUSALS = ['superseded', 'invalid'];
-const REFUSALS = [...FINAL_REFUSALS, 'expired', 'wrong_boot', 'rate_limited', 'not_found'];
+const REFUSALS = [...FINAL_REFUSALS, 'expired', 'wrong_boot', 'rate_limited'];
 
 export class SettingsAudit {
   readonly newest: Partial<Record<Control, Tap>> = {};
@@ -122,9 +122,9 @@ export class SettingsAudit {
     this.heardSnapshot(snapshot);
   }
 
-  turnedAway({ id, type }: Command, code: string): void {
+  turnedAway({ id, type }: Command): void {
     if (type === 'set') {
-      this.heardAnswer(id, code);
+      this.heardAnswer(id, 'rate_limited');
     }
   }
 

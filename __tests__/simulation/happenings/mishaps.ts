@@ -43,6 +43,11 @@ export const loseWifi: Happening = ({ world, backend, robot, later }) => {
 
 const silenceBluetooth: Happening = ({ robot }) => robot.adjust({ bleSilent: true });
 
+export const limitRate: Happening = ({ world: { random }, later }, phone) => {
+  phone.isRateLimited = true;
+  later(random.between(100, 4 * OUTAGE_MS), () => (phone.isRateLimited = false));
+};
+
 const leaveApp: Happening = ({ world: { random }, later }, phone) => {
   if (phone.app?.isUsable) {
     phone.app.leave();
@@ -71,7 +76,7 @@ const restartBackend: Happening = ({ world, backend, later }) => {
 
 const MISHAPS = [
   ...[losePath, losePath, losePath, loseNetwork, loseWifi, silenceBluetooth],
-  ...[leaveApp, leaveApp, restartApp, restartRobot, restartBackend],
+  ...[limitRate, leaveApp, leaveApp, restartApp, restartRobot, restartBackend],
 ];
 
 export const mishap: Happening = (stage, phone) => stage.world.random.pick(MISHAPS)(stage, phone);

@@ -42,7 +42,7 @@ export class App {
       process,
       robot,
       sent: message => audit.sentOverBluetooth(message),
-      heard: message => audit.heardOverBluetooth(message),
+      heard: (message, isTaken) => audit.heardOverBluetooth(message, isTaken),
     });
     const dial: Dial = ({ receive, closed }) => {
       const hear = (json: string): void => {

@@ -16,6 +16,8 @@ export class Phone {
   secrets: Secrets;
   /** What the system says. A network that it believes in can still carry nothing. */
   hasNetwork = true;
+  /** The backend turns away all but its reads, while its live socket stays up. */
+  isRateLimited = false;
   app?: App;
   private readonly stored = new Map<string, unknown>();
 

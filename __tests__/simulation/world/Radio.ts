@@ -20,9 +20,9 @@ type Ends = {
   path: Path;
   process: Process;
   robot: Robot;
-  /** For the checks: each message that the app writes, and each that it gets once unlocked. */
+  /** For the checks: each message that the app writes, and each that it gets. */
   sent: (message: PhoneMessage) => void;
-  heard: (message: RobotMessage) => void;
+  heard: (message: RobotMessage, isTaken: boolean) => void;
 };
 
 const PERIPHERAL_ID = 'peripheral';
@@ -101,9 +101,11 @@ export class Radio implements BluetoothAdapter {
       );
     };
     const receive = (message: RobotMessage, packets: Buffer[]): void => {
-      if (listener && unlocked !== (message.type === 'unlocked')) {
-        unlocked = true;
-        heard(message);
+      // The app takes the first `unlocked`, and what follows it.
+      const isTaken = message.type === 'unlocked' ? !unlocked : unlocked;
+      if (listener) {
+        unlocked ||= isTaken;
+        heard(message, isTaken);
       }
       packets.forEach(packet => listener?.onPacket(packet));
     };

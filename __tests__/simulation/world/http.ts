@@ -55,7 +55,8 @@ export function httpTransport(world: World, { phone, caller, backend, witness }:
       };
       const answer = (reply: Reply): void => internet.carry(() => caller.run(() => end(reply)));
       // The rate limit treats every copy of a request alike.
-      const limited = method !== 'GET' && random.chance(internet.weather.loss / 3);
+      const limited =
+        method !== 'GET' && (phone.isRateLimited || random.chance(internet.weather.loss / 3));
 
       const arrive = (): void => {
         const server = backend.process;
