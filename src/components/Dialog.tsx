@@ -12,7 +12,7 @@ import { layout } from './layout';
 type Props = {
   title: string;
   description: string;
-  /** Says how the answer is going, in place of the description. */
+  /** Progress or an error, shown in place of the description. */
   notice?: ReactNode;
   /** False once closing would no longer stop anything. The button then says Close. */
   canCancel?: boolean;

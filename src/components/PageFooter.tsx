@@ -9,8 +9,8 @@ type Props = { banners: ReactNode; /** The body. */ children: ReactNode };
 
 export function PageFooter({ banners, children }: Props): ReactElement {
   const maxHeight = useWindowDimensions().height * MAX_SHARE_OF_WINDOW;
-  // A body that is scrolled to its end would slide down into the room that a banner leaves. So the
-  // footer gives that room up only in the render that adds as much to the end of the body.
+  // When a banner goes, a body that is scrolled to its end would slide down. To prevent that, the
+  // footer shrinks in the same render that adds the same height as padding under the body.
   const [{ height, tallest }, setSize] = useState({ height: 0, tallest: 0 });
   const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     setSize(size =>

@@ -25,7 +25,7 @@ type Props = {
   onDraft: (draft: WifiDraft) => void;
   /** The next step after an error. */
   errorAction?: ReactNode;
-  /** Another way on, after Join. */
+  /** Shown after Join, such as a button that skips Wi-Fi. */
   children?: ReactNode;
 };
 
@@ -45,7 +45,7 @@ export function WifiForm({ setup, draft, onDraft, errorAction, children }: Props
   const joining = joinState?.phase === 'running';
   const [invalid, setInvalid] = useState<DraftProblem | null>(null);
   const [revealed, setRevealed] = useState(false);
-  // Each counts the times that its field has needed the owner, and brings it into view.
+  // Raising one of these counters scrolls its field into view.
   const [ssidPrompts, promptForSsid] = useReducer(increment, 0);
   const [passwordPrompts, promptForPassword] = useReducer(increment, 0);
   const suggestion = nearMatch(draft.ssid, networks);

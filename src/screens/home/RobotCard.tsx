@@ -29,7 +29,7 @@ const LINK_ICONS = {
 const MINUTE_MS = 60_000;
 
 /** How the robot is reached, or how old the card is. It always has a line, so the tiles stay put. */
-function Whereabouts({ deviceId }: { deviceId: string }): ReactElement {
+function LinkCaption({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
   const offline = useLink(deviceId) === 'offline';
   const nearby = useIsNearby(deviceId);
@@ -112,7 +112,7 @@ export function RobotCard({ deviceId }: { deviceId: string }): ReactElement {
                 animated={useShouldAnimate() && !stale}
               />
             </View>
-            <Whereabouts deviceId={deviceId} />
+            <LinkCaption deviceId={deviceId} />
             {fitted.length > 0 && (
               <AppText kind="description" testID="home-fitted" style={layout.centredText}>
                 {t('home.fitted', { list: fitted.join(t('common.separator')) })}
