@@ -91,6 +91,15 @@ export class Phone {
     return this.get('back').last().click();
   }
 
+  /** Presses from inside the page, since a toast may also go by itself at any moment. */
+  async dismissToasts(): Promise<void> {
+    await this.page.waitForFunction(`(() => {
+      const button = document.querySelector('[data-testid=toast-dismiss]');
+      button?.click();
+      return !button;
+    })()`);
+  }
+
   switchTo(name: string): Promise<void> {
     return this.get('robot-choice').filter({ hasText: name }).click();
   }

@@ -29,7 +29,7 @@ export const conversation: Tour = async (phone, account, at) => {
   await phone.changeSettings({ networkOn: false });
   await phone.sees('mic-muted');
   await at('three-banners', 'phone-offline');
-  await phone.tap('toast-dismiss', 'toast-dismiss');
+  await phone.dismissToasts();
   await at('retry-beside-control', 'retry-talkativeness');
 
   // The new lists are held up on their way, as on a slow radio.
