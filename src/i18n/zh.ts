@@ -92,7 +92,7 @@ export const zh: typeof en = {
     allowBluetooth: '允许使用蓝牙',
     controlsReturn: '它在附近或重新连上 Wi-Fi 后即可控制。',
     moveNear: '靠近 {{name}} 即可通过蓝牙控制。',
-    needsBackend: '颜色和配饰保存在你的账号中，因此现在无法更改。',
+    needsBackend: '颜色和配件保存在你的账号中，因此现在无法更改。',
     readingsFrom: '读数的最后更新时间：{{age}}',
     near: '就在这部手机附近',
     afar: '远程连接中，未通过蓝牙',
