@@ -14,16 +14,16 @@ export const sameSecret = (given: string, expected: string): boolean =>
 const sign = (key: string, ...parts: (string | number)[]): string =>
   bytesToHex(hmac(sha256, hexToBytes(key), utf8ToBytes(parts.join('|'))));
 
-export type Factory = { serial: string; secret: string };
+export type RobotCredentials = { serial: string; secret: string };
 type TicketTerms = { id: string; binding: number };
 
-export const ticketMac = (robot: Factory, nonce: string, ticket: TicketTerms): string =>
+export const ticketMac = (robot: RobotCredentials, nonce: string, ticket: TicketTerms): string =>
   sign(robot.secret, 'ticket', robot.serial, nonce, ticket.binding, ticket.id);
 
-export const claimProof = (robot: Factory, ticket: TicketTerms): string =>
+export const claimProof = (robot: RobotCredentials, ticket: TicketTerms): string =>
   sign(robot.secret, 'proof', robot.serial, ticket.binding, ticket.id);
 
-export const ownerKey = (robot: Factory, binding: number): string =>
+export const ownerKey = (robot: RobotCredentials, binding: number): string =>
   sign(robot.secret, 'owner', robot.serial, binding);
 
 export const phoneAnswer = (key: string, robotChallenge: string): string =>
@@ -32,8 +32,8 @@ export const phoneAnswer = (key: string, robotChallenge: string): string =>
 export const robotAnswer = (key: string, phoneChallenge: string): string =>
   sign(key, 'robot', phoneChallenge);
 
-export const socketAnswer = (robot: Factory, challenge: string): string =>
+export const socketAnswer = (robot: RobotCredentials, challenge: string): string =>
   sign(robot.secret, 'socket', robot.serial, challenge);
 
-export const downloadToken = (robot: Factory, jobId: string): string =>
+export const downloadToken = (robot: RobotCredentials, jobId: string): string =>
   sign(robot.secret, 'download', robot.serial, jobId);

@@ -7,12 +7,12 @@ import serveStatic from '@fastify/static';
 import { createBackend } from '../server/backend';
 import { DEFAULTS } from '../server/config';
 import type { Db } from '../server/db/tables';
-import { registerRobots } from '../server/devices/factory';
+import { registerRobots } from '../server/devices/registerRobots';
 import { latestRelease, publishRelease } from '../server/firmware/releases';
 import type { Api } from '../server/http/schemas';
 import { LOCAL_CLIENT_ID, localProvider } from './provider/localProvider';
 import { standInRoutes } from './routes';
-import { Workshop } from './Workshop';
+import { StandInRobots } from './StandInRobots';
 
 export type DemoOptions = { port: number; data: string; previewFolder: string };
 export type Demo = { url: string; close: () => Promise<void> };
@@ -31,10 +31,10 @@ async function freePort(wanted: number): Promise<number> {
   return port;
 }
 
-async function seedDemoData(db: Db, workshop: Workshop): Promise<void> {
-  if (workshop.robots.size === 0) {
+async function seedDemoData(db: Db, standIns: StandInRobots): Promise<void> {
+  if (standIns.robots.size === 0) {
     const robots = await registerRobots(db, 2);
-    robots.forEach((factory, index) => workshop.add(factory, { rssi: -50 - 20 * index }));
+    robots.forEach((credentials, index) => standIns.add(credentials, { rssi: -50 - 20 * index }));
   }
   if (!(await latestRelease(db))) {
     const notes = 'Hears the wake word better at motorway speed, and charges sooner in weak sun.';
@@ -56,8 +56,8 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
     prefix: '/api',
     logLevel: 'error',
   });
-  const workshop = new Workshop(join(options.data, 'robots'), `${url}/api`);
-  await seedDemoData(services.db, workshop);
+  const standIns = new StandInRobots(join(options.data, 'robots'), `${url}/api`);
+  await seedDemoData(services.db, standIns);
   const provider = localProvider(issuer, [`${url}/app`]);
 
   server.addHook('onRequest', async (request, reply) => {
@@ -70,7 +70,7 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
       provider(request.raw, reply.raw);
     }
   });
-  await server.register(async api => standInRoutes(api as Api, workshop, services.db), {
+  await server.register(async api => standInRoutes(api as Api, standIns, services.db), {
     prefix: '/standin',
   });
   await server.register(serveStatic, { root: options.previewFolder, index: false });
@@ -88,7 +88,7 @@ export async function startDemo(options: DemoOptions): Promise<Demo> {
   return {
     url,
     close: async () => {
-      workshop.stop();
+      standIns.stop();
       await server.close();
     },
   };

@@ -1,7 +1,7 @@
 /** The stand-in's controls and its radio, over HTTP. Only the demo has these. */
 import * as v from 'valibot';
 import type { Db } from '../server/db/tables';
-import { registerRobots } from '../server/devices/factory';
+import { registerRobots } from '../server/devices/registerRobots';
 import type { Api } from '../server/http/schemas';
 import { Refusal } from '../server/Refusal';
 import { RAISE_MTU } from './radio/air';
@@ -9,15 +9,15 @@ import { localAir } from './radio/localAir';
 import { Controls } from './robot/controls';
 import type { StandInRobot } from './robot/StandInRobot';
 import { viewOf } from './robot/view';
-import type { Workshop } from './Workshop';
+import type { StandInRobots } from './StandInRobots';
 
 const params = v.object({ serial: v.string() });
 const body = v.nullish(v.partial(Controls), {});
 
-export function standInRoutes(api: Api, workshop: Workshop, db: Db): void {
-  const air = localAir(workshop.robots);
+export function standInRoutes(api: Api, standIns: StandInRobots, db: Db): void {
+  const air = localAir(standIns.robots);
   const viewAfter = (serial: string, change?: (robot: StandInRobot) => void) => {
-    const robot = workshop.robots.get(serial);
+    const robot = standIns.robots.get(serial);
     if (!robot) {
       throw new Refusal('unknown_serial');
     }
@@ -25,10 +25,10 @@ export function standInRoutes(api: Api, workshop: Workshop, db: Db): void {
     return viewOf(robot);
   };
 
-  api.get('/robots', async () => [...workshop.robots.values()].map(viewOf));
+  api.get('/robots', async () => [...standIns.robots.values()].map(viewOf));
   api.post('/robots', { schema: { body } }, async request => {
-    const [robot] = (await registerRobots(db, 1)).map(factory =>
-      workshop.add(factory, request.body),
+    const [robot] = (await registerRobots(db, 1)).map(credentials =>
+      standIns.add(credentials, request.body),
     );
     return robot && viewOf(robot);
   });

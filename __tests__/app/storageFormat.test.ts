@@ -33,7 +33,7 @@ test('phone storage of format 1 opens with no network, and its key still opens t
   await expectChecked('notifications');
 
   const { serial, secret, ownership } = sample.robot;
-  world.workshop.add({ serial, secret }).remember({ ownership });
+  world.standIns.add({ serial, secret }).remember({ ownership });
   await tap('tab-home');
   await expectShown('home-link', 'Bluetooth');
 });

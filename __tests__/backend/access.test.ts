@@ -78,7 +78,7 @@ describe('routes', () => {
       await ada.call('GET', '/devices/%ff'),
       await world.anonymous('GET', '/devices'),
       await world.anonymous('POST', '/session', await world.issuer.signInBody({ sub: 'ada' })),
-      await caller(world.url, downloadToken(ada.factory, job.id))(
+      await caller(world.url, downloadToken(ada.credentials, job.id))(
         'GET',
         `/firmware/${job.id}/image`,
       ),
@@ -118,11 +118,11 @@ describe('routes', () => {
     for (const token of [
       ada.token,
       downloadToken(other, job.id),
-      downloadToken(ada.factory, 'x'),
+      downloadToken(ada.credentials, 'x'),
     ]) {
       expect(outcome(await download(token))).toBe('401 unauthorized');
     }
-    expect((await download(downloadToken(ada.factory, job.id))).body).toBe('image');
+    expect((await download(downloadToken(ada.credentials, job.id))).body).toBe('image');
   });
 });
 
@@ -159,13 +159,13 @@ describe('the live socket', () => {
 
 describe("the robots' socket", () => {
   test.each([
-    ['a wrong secret', () => [{ ...ada.factory, secret: randomHex(32) }]],
-    ['an unknown serial', () => [{ ...ada.factory, serial: 'SC-UNKNOWN' }]],
+    ['a wrong secret', () => [{ ...ada.credentials, secret: randomHex(32) }]],
+    ['an unknown serial', () => [{ ...ada.credentials, serial: 'SC-UNKNOWN' }]],
     [
       "another robot's secret",
-      async () => [...(await world.register(1)), { serial: ada.factory.serial }],
+      async () => [...(await world.register(1)), { serial: ada.credentials.serial }],
     ],
-    ['an earlier answer', () => [ada.factory, ada.uplink.hello]],
+    ['an earlier answer', () => [ada.credentials, ada.uplink.hello]],
   ])('closes on %s, and the real robot stays', async (_, make) => {
     const impostor = await asRobot(world.url, ...(await make()));
     expect(await impostor.closed).toBe(4401);

@@ -139,14 +139,14 @@ test('SIGTERM answers what is in flight, writes what is pending, and waits for n
 
 test('kill -9 during binds loses none that was answered, and the rest can be repeated', async () => {
   const backend = await cli.serve(issuer, database);
-  const factories = await addRobots('80');
+  const batch = await addRobots('80');
   const accounts = await Promise.all(
     [...'abcdefgh'].map(name => signIn(backend.url, issuer, name)),
   );
   const binds = await Promise.all(
-    factories.map(async (factory, n) => [
+    batch.map(async (credentials, n) => [
       accounts[n % 8],
-      await bindBody(accounts[n % 8], factory),
+      await bindBody(accounts[n % 8], credentials),
     ]),
   );
   const answered = [];

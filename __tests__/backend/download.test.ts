@@ -13,7 +13,7 @@ beforeEach(async () => {
   await publishRelease(world.services.db, '1.1.0', 'Notes', IMAGE);
   const ada = await world.ownerOfPuppet();
   const { id } = (await ada.call('POST', `${ada.path}/firmware`)).body;
-  const authorization = `Bearer ${downloadToken(ada.factory, id)}`;
+  const authorization = `Bearer ${downloadToken(ada.credentials, id)}`;
   download = async headers => {
     const reply = await fetch(`${world.url}/firmware/${id}/image`, {
       headers: { authorization, ...headers },

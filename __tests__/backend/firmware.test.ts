@@ -122,7 +122,7 @@ describe("in the robot's place", () => {
   /** Gives the orders that the robot gets as it connects. */
   async function reconnect(boot, firmwareVersion, batteryPct = 80) {
     const report = reportWith({ firmwareVersion, batteryPct }, { boot });
-    ada.uplink = await asRobot(world.url, ada.factory, { report });
+    ada.uplink = await asRobot(world.url, ada.credentials, { report });
     await ada.uplink.take('ownership');
     ada.uplink.send(report);
     await ada.uplink.take('heartbeat');

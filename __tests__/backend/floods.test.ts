@@ -62,7 +62,7 @@ test('an upgrade that is refused is freed, and its address is not logged', async
 
 test('robots that stop reading an image hold little memory, and are dropped', async () => {
   const backend = await serve();
-  const factories = await addRobots('20');
+  const batch = await addRobots('20');
   const accounts = [
     await signIn(backend.url, issuer, 'ada'),
     await signIn(backend.url, issuer, 'bob'),
@@ -70,10 +70,10 @@ test('robots that stop reading an image hold little memory, and are dropped', as
   const downloads = [];
   for (const [half, version] of ['1.1.0', '1.2.0'].entries()) {
     await publish(version, 64 * MIB);
-    for (const factory of factories.slice(half * 10, half * 10 + 10)) {
-      const { call, path } = await bindPuppet(backend.url, accounts[half], factory);
+    for (const credentials of batch.slice(half * 10, half * 10 + 10)) {
+      const { call, path } = await bindPuppet(backend.url, accounts[half], credentials);
       const { id } = (await call('POST', `${path}/firmware`)).body;
-      const authorization = `authorization: Bearer ${downloadToken(factory, id)}`;
+      const authorization = `authorization: Bearer ${downloadToken(credentials, id)}`;
       downloads.push(() => rawGet(backend, `/firmware/${id}/image`, [authorization]));
     }
   }
@@ -110,7 +110,7 @@ test('phones and robots behind one address do not share the limit of its strange
   expect(new Set(await times(20, guess))).toEqual(new Set([4401, 4429]));
   expect(outcome(await download('guess'))).toBe('429 rate_limited');
   expect((await watch(backend.url, bob)).robots).toEqual([]);
-  expect(outcome(await download(downloadToken(ada.factory, id)))).toBe('200');
+  expect(outcome(await download(downloadToken(ada.credentials, id)))).toBe('200');
 });
 
 test('one account has caps on support requests, pairings, uploads and live sockets', async () => {

@@ -80,7 +80,7 @@ test("the backend's robot socket stores only valid records, and keeps nothing of
   await fc.assert(
     fc.asyncProperty(traffic(samples), async texts => {
       await sendAndLeave(await openSocket(`${world.url}/robot`), texts);
-      const uplink = await asRobot(world.url, ada.factory);
+      const uplink = await asRobot(world.url, ada.credentials);
       await uplink.take('ownership');
       texts.forEach(text => uplink.socket.send(text));
       const reply = ada.call('POST', `${ada.path}/commands`, { type: 'query', id: 'still-there' });

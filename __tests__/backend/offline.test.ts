@@ -37,8 +37,12 @@ test('its last report is kept with its age, in memory only and without its netwo
 test('one that was set up over Bluetooth alone gets a presence, its lists and an update', async () => {
   const account = await world.signIn('ada');
   const live = await world.watch(account);
-  const [factory] = await world.register(1);
-  const { body: device } = await account.call('POST', '/devices', await bindBody(account, factory));
+  const [credentials] = await world.register(1);
+  const { body: device } = await account.call(
+    'POST',
+    '/devices',
+    await bindBody(account, credentials),
+  );
   expect(device.update).toBeNull();
   expect((await live.take('presence')).presence).toMatchObject({
     deviceId: device.id,

@@ -75,7 +75,7 @@ test('sign-out ends every session of one account, and keeps its robots', async (
   const bob = await signIn(backend.url, issuer, 'bob');
   const live = await watch(backend.url, await signIn(backend.url, issuer, 'ada'));
   const [listed] = await records('accounts', 'list');
-  expect(listed).toMatchObject({ id: ada.user.id, serials: [ada.factory.serial] });
+  expect(listed).toMatchObject({ id: ada.user.id, serials: [ada.credentials.serial] });
 
   expect(await records('accounts', 'sign-out', listed.id)).toMatchObject([{ sessionsEnded: 2 }]);
 
@@ -153,7 +153,7 @@ test('a release published by mistake can be withdrawn, and an earlier version fo
     update: null,
     firmwareJob: { state: 'failed', error: 'withdrawn' },
   });
-  const download = caller(backend.url, downloadToken(ada.factory, job.id));
+  const download = caller(backend.url, downloadToken(ada.credentials, job.id));
   expect(outcome(await download('GET', `/firmware/${job.id}/image`))).toBe('410 job_ended');
 
   await records(...publishing('1.2.0'));
@@ -164,7 +164,7 @@ test('a release published by mistake can be withdrawn, and an earlier version fo
   expect((await device()).update.version).toBe('1.2.0');
   // Even a robot that had installed the mistake is offered what replaces it.
   const report = reportWith({ firmwareVersion: '12.0.0' }, { boot: 2 });
-  await (await asRobot(backend.url, ada.factory, { report })).take('ownership');
+  await (await asRobot(backend.url, ada.credentials, { report })).take('ownership');
   expect(await device()).toMatchObject({ firmwareVersion: '12.0.0', update: { version: '1.2.0' } });
 });
 
@@ -172,7 +172,7 @@ test('a support request names the account, its robots and how to answer', async 
   const { ada } = await servePuppet();
   await ada.call('POST', '/support', { ...SUPPORT, contact: ' ada@example.com ' });
   await ada.call('POST', '/support', { ...SUPPORT, contact: '' });
-  const account = { userId: ada.user.id, serials: [ada.factory.serial] };
+  const account = { userId: ada.user.id, serials: [ada.credentials.serial] };
   expect(await records('support', 'list')).toMatchObject([
     { ...SUPPORT, ...account, contact: 'ada@example.com' },
     { ...account, contact: null },

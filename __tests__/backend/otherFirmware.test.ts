@@ -34,7 +34,7 @@ describe('a value that is not understood', () => {
     });
     expect(outcome(await roundTrip(ada))).toBe('200');
 
-    const { serial } = ada.factory;
+    const { serial } = ada.credentials;
     expect(world.log).toMatchObject([
       {
         msg: 'robot message trimmed',
@@ -92,7 +92,7 @@ test('a refused message is logged, and keeps its robot online', async () => {
     await skip(15_000);
   }
   expect(outcome(await roundTrip(ada))).toBe('200');
-  const refused = { msg: 'robot message refused', serial: ada.factory.serial };
+  const refused = { msg: 'robot message refused', serial: ada.credentials.serial };
   expect(world.log).toMatchObject([
     { ...refused, fields: ['type'] },
     { ...refused, type: 'report', fields: ['boot'] },
@@ -101,10 +101,10 @@ test('a refused message is logged, and keeps its robot online', async () => {
 });
 
 test('a message that is too long is logged as its robot is dropped', async () => {
-  const { uplink, factory } = await world.ownerOfPuppet();
+  const { uplink, credentials } = await world.ownerOfPuppet();
   uplink.socket.send('x'.repeat(8193));
   expect(await uplink.closed).toBe(1009);
-  expect(world.log).toMatchObject([{ serial: factory.serial, reason: 'message too long' }]);
+  expect(world.log).toMatchObject([{ serial: credentials.serial, reason: 'message too long' }]);
 });
 
 test.each([
@@ -115,8 +115,8 @@ test.each([
     { ownership: { binding: 'one' }, report: { ...FIRST_REPORT, boot: null } },
   ],
 ])('a greeting is closed at once with the reason "%s"', async (reason, change) => {
-  const [factory] = await world.register(1);
-  const uplink = await asRobot(world.url, factory, change);
+  const [credentials] = await world.register(1);
+  const uplink = await asRobot(world.url, credentials, change);
   expect([await uplink.closed, await uplink.closeReason]).toEqual([4401, reason]);
   const { serial, answer } = uplink.hello;
   expect(world.log).toMatchObject([{ msg: 'robot greeting refused', serial, reason }]);
@@ -128,8 +128,8 @@ test('a robot that sends only the messages of the first release is served', asyn
   const [hello, ...later] = JSON.parse(readFileSync(sample, 'utf8')).socket;
   const ada = await world.ownerOfPuppet();
   const uplink = await openSocket(`${world.url}/robot`);
-  const answer = socketAnswer(ada.factory, (await uplink.take('challenge')).challenge);
-  uplink.send({ ...hello, serial: ada.factory.serial, answer });
+  const answer = socketAnswer(ada.credentials, (await uplink.take('challenge')).challenge);
+  uplink.send({ ...hello, serial: ada.credentials.serial, answer });
   expect(await uplink.take('ownership')).toMatchObject({ bound: true });
 
   const ack = later.find(({ type }) => type === 'ack');
@@ -181,13 +181,13 @@ describe('paged capabilities', () => {
 
     for (const flush of [() => undefined, world.stored]) {
       await flush();
-      const same = await asRobot(world.url, ada.factory, paged('a'));
+      const same = await asRobot(world.url, ada.credentials, paged('a'));
       await same.take('ownership');
       await report({ uplink: same }, FIRST_REPORT);
       expect(same.inbox).toEqual([]);
     }
 
-    const other = await asRobot(world.url, ada.factory, paged('b'));
+    const other = await asRobot(world.url, ada.credentials, paged('b'));
     other.send(pageFor(await other.take('capabilities'), 'b'));
     await until(async () => (await deviceOf(ada)).capabilities.id === 'b');
   });
@@ -205,10 +205,10 @@ describe('paged capabilities', () => {
 
 test('a robot with a phase that is not understood can still be bound', async () => {
   const ada = await world.signIn('ada');
-  const [factory] = await world.register(1);
-  const body = await bindBody(ada, factory);
-  const ownership = { ...helloOf(factory, '').ownership, phase: 'pairing' };
-  const uplink = await asRobot(world.url, factory, { ownership });
+  const [credentials] = await world.register(1);
+  const body = await bindBody(ada, credentials);
+  const ownership = { ...helloOf(credentials, '').ownership, phase: 'pairing' };
+  const uplink = await asRobot(world.url, credentials, { ownership });
   await uplink.take('ownership');
   expect(outcome(await ada.call('POST', '/devices', body))).toBe('201');
   expect(await uplink.take('ownership')).toMatchObject({ binding: 1, bound: true });

@@ -148,7 +148,7 @@ describe("in the robot's place", () => {
   test('a new socket replaces the old, whose waiting command is let go', async () => {
     const waiting = send(ada, { type: 'query', id: 'old' });
     await ada.uplink.take('query');
-    const second = await asRobot(world.url, ada.factory);
+    const second = await asRobot(world.url, ada.credentials);
     await ada.uplink.closed;
     expect(outcome(await waiting)).toBe('504 robot_timeout');
 
@@ -167,7 +167,7 @@ describe("in the robot's place", () => {
   test('a robot that is ahead of a restored database is not handed to the old owner', async () => {
     const ownership = { binding: 2, phase: 'owned', ticketId: null };
     const report = { ...FIRST_REPORT, snapshot: { ...FIRST_REPORT.snapshot, binding: 2 } };
-    const resold = await asRobot(world.url, ada.factory, { ownership, report });
+    const resold = await asRobot(world.url, ada.credentials, { ownership, report });
     expect(await resold.take('ownership')).toMatchObject({ binding: 2, bound: false });
     expect((await ada.call('GET', '/devices')).body).toEqual([]);
   });

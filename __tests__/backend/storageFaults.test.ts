@@ -50,7 +50,7 @@ test("with the database's disk full, reads and commands work and health fails", 
   expect(outcome(refused)).toBe('503 storage_unavailable');
   expect(outcome(await ada.call('GET', '/health'))).toBe('503 storage_unavailable');
 
-  const uplink = await asRobot(backend.url, ada.factory, { report: changedReport });
+  const uplink = await asRobot(backend.url, ada.credentials, { report: changedReport });
   await uplink.take('ownership');
   await until(() => backend.log().includes('background task failed'));
   expect(outcome(await roundTrip({ ...ada, uplink }))).toBe('200');
@@ -67,7 +67,7 @@ test("another process's write lock holds up only writes, and those not for ever"
   const other = new Sqlite(database);
   afterTest(() => other.close());
   other.exec('begin immediate');
-  const uplink = await asRobot(backend.url, ada.factory, { report: changedReport });
+  const uplink = await asRobot(backend.url, ada.credentials, { report: changedReport });
   await uplink.take('ownership');
 
   let rename;

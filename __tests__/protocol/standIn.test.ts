@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { newMemory } from '../../standin/robot/memory';
-import { Workshop } from '../../standin/Workshop';
+import { StandInRobots } from '../../standin/StandInRobots';
 import { INSTALL, ownedRobot } from './support/ownedRobot';
 
 const elapse = ms => jest.advanceTimersByTimeAsync(ms);
@@ -55,7 +55,7 @@ test('a robot saved before a control existed loads with its default', () => {
   const memory = newMemory({ serial: 'SC-SAVED', secret: '1'.repeat(64) }, { batteryPct: 55 });
   const { voiceCount, lacksSettings, rawStatus, ...controls } = memory.controls;
   writeFileSync(join(folder, '00000.json'), JSON.stringify({ ...memory, controls }));
-  const robot = new Workshop(folder, 'http://127.0.0.1').robots.get('SC-SAVED');
+  const robot = new StandInRobots(folder, 'http://127.0.0.1').robots.get('SC-SAVED');
   rmSync(folder, { recursive: true });
   expect(robot.report().status.batteryPct).toBe(55);
   expect(robot.library.lists.voices).toHaveLength(5);

@@ -1,7 +1,7 @@
 /** The operator's commands for robots. */
 import { Command } from 'commander';
 import type { Db } from '../db/tables';
-import { registerRobots, unregisterRobots } from '../devices/factory';
+import { registerRobots, unregisterRobots } from '../devices/registerRobots';
 import { describeRobot, releaseRobot } from '../devices/robots';
 import { subcommand, wholeNumber, withDatabase, type DatabaseOptions } from './options';
 import { printRecords } from './output';

@@ -1,6 +1,6 @@
 /** What a stand-in robot keeps across restarts. */
 import type { WifiCredentials } from '../../protocol/input';
-import { randomHex, type Factory } from '../../protocol/keys';
+import { randomHex, type RobotCredentials } from '../../protocol/keys';
 import type { Settings } from '../../protocol/settings';
 import type { Ownership } from '../../protocol/sockets';
 import { DEFAULT_CONTROLS, type Controls } from './controls';
@@ -20,7 +20,7 @@ export type OwnerData = {
   knownNetworks: WifiCredentials[];
 };
 
-export type Memory = Factory &
+export type Memory = RobotCredentials &
   OwnerData & {
     boot: number;
     firmwareVersion: string;
@@ -42,8 +42,11 @@ export const blankOwnerData = (): OwnerData => ({
   knownNetworks: [],
 });
 
-export const newMemory = (factory: Factory, controls: Partial<Controls> = {}): Memory => ({
-  ...factory,
+export const newMemory = (
+  credentials: RobotCredentials,
+  controls: Partial<Controls> = {},
+): Memory => ({
+  ...credentials,
   ...blankOwnerData(),
   boot: 0,
   firmwareVersion: FACTORY_VERSION,

@@ -1,4 +1,4 @@
-/** For each test: the real backend, a workshop of stand-in robots, a network, and a new phone. */
+/** For each test: the real backend, stand-in robots, a network, and a new phone. */
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -6,10 +6,10 @@ import { cleanup } from '@testing-library/react-native/pure';
 import { AppState, Platform } from 'react-native';
 import { createBackend } from '../../../server/backend';
 import { DEFAULTS } from '../../../server/config';
-import { registerRobots } from '../../../server/devices/factory';
+import { registerRobots } from '../../../server/devices/registerRobots';
 import { publishRelease } from '../../../server/firmware/releases';
 import { localAir } from '../../../standin/radio/localAir';
-import { Workshop } from '../../../standin/Workshop';
+import { StandInRobots } from '../../../standin/StandInRobots';
 import { current, newHandset } from './handset';
 import { startNetwork } from './network';
 import { elapse, startClock } from './time';
@@ -34,7 +34,7 @@ async function stopBackend() {
 
 export const world = {
   backend: null,
-  workshop: null,
+  standIns: null,
   network: null,
 
   get db() {
@@ -50,12 +50,12 @@ export const world = {
   },
 
   async newRobot(controls) {
-    const [factory] = await registerRobots(world.db, 1);
-    return world.workshop.add(factory, controls);
+    const [credentials] = await registerRobots(world.db, 1);
+    return world.standIns.add(credentials, controls);
   },
   /** Puts down the current phone and picks up a new one. */
   newPhone() {
-    const phone = newHandset(localAir(world.workshop.robots));
+    const phone = newHandset(localAir(world.standIns.robots));
     // Android's passkey dialog pauses the app's activity. Under iOS's, the app is only inactive.
     const underPrompt = Platform.OS === 'android' ? 'background' : 'inactive';
     phone.radio.bonds.onPrompt = open => world.moveApp(open ? underPrompt : 'active');
@@ -76,7 +76,7 @@ beforeEach(async () => {
   folder = mkdtempSync(join(tmpdir(), 'smart-companion-'));
   port = 0;
   await startBackend();
-  world.workshop = new Workshop(join(folder, 'robots'), world.backendUrl);
+  world.standIns = new StandInRobots(join(folder, 'robots'), world.backendUrl);
   world.network = await startNetwork(port);
   process.env.SMART_COMPANION_URL = world.network.url;
   world.newPhone();
@@ -92,7 +92,7 @@ beforeEach(async () => {
 afterEach(async () => {
   cleanup();
   await elapse(100);
-  world.workshop.stop();
+  world.standIns.stop();
   world.network.close();
   await stopBackend();
   jest.clearAllTimers();

@@ -51,10 +51,10 @@ export async function signIn(url, issuer, sub) {
 }
 
 /** The body of `POST /devices`, with the proof worked out as the robot would. */
-export async function bindBody(account, factory) {
-  const { serial } = factory;
+export async function bindBody(account, credentials) {
+  const { serial } = credentials;
   const { body } = await account.call('POST', '/pairings', { serial, nonce: randomHex(16) });
-  return { serial, name: 'Robot', proof: claimProof(factory, body.ticket) };
+  return { serial, name: 'Robot', proof: claimProof(credentials, body.ticket) };
 }
 
 export async function openSocket(url, options?) {

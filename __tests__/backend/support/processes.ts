@@ -1,7 +1,7 @@
 /** For tests of real processes: the built command line, an issuer, and a new folder for each. */
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { Workshop } from '../../../standin/Workshop';
+import { StandInRobots } from '../../../standin/StandInRobots';
 import { buildCli, jsonLines } from './cli';
 import { signIn } from './client';
 import { startIssuer } from './issuer';
@@ -40,10 +40,10 @@ export function beforeEachWithCli(receive) {
     /** A backend, and an account whose stand-in robot is bound and online. */
     async function serveOwner(settings?) {
       const backend = await serve(settings);
-      const workshop = new Workshop(join(folder, 'robots'), backend.url);
-      afterTest(() => workshop.stop());
+      const standIns = new StandInRobots(join(folder, 'robots'), backend.url);
+      afterTest(() => standIns.stop());
       const account = await signIn(backend.url, issuer, 'ada');
-      const robot = workshop.add((await addRobots('1'))[0]);
+      const robot = standIns.add((await addRobots('1'))[0]);
       return { backend, ada: { ...account, ...(await pair(account, robot)) }, robot };
     }
 

@@ -81,30 +81,30 @@ export const FIRST_REPORT = {
   snapshot: { binding: 1, revision: 0, ...DEFAULT_SETTINGS },
 };
 
-export const helloOf = (factory, challenge) => ({
+export const helloOf = (credentials, challenge) => ({
   type: 'robot_hello',
   protocol: 1,
-  serial: factory.serial,
-  answer: socketAnswer(factory, challenge),
+  serial: credentials.serial,
+  answer: socketAnswer(credentials, challenge),
   ownership: { binding: 1, phase: 'owned', ticketId: null },
   capabilities: CAPABILITIES,
   report: FIRST_REPORT,
 });
 
 /** A robot's socket in the test's own hands, for what the stand-in would never send. */
-export async function asRobot(url, factory, change = {}) {
+export async function asRobot(url, credentials, change = {}) {
   const uplink = await openSocket(`${url}/robot`);
-  const hello = { ...helloOf(factory, (await uplink.take('challenge')).challenge), ...change };
+  const hello = { ...helloOf(credentials, (await uplink.take('challenge')).challenge), ...change };
   uplink.send(hello);
   return { ...uplink, hello };
 }
 
 /** Binds a registered robot, and connects in its place. */
-export async function bindPuppet(url, account, factory, greeting = {}) {
-  const { body } = await account.call('POST', '/devices', await bindBody(account, factory));
-  const uplink = await asRobot(url, factory, greeting);
+export async function bindPuppet(url, account, credentials, greeting = {}) {
+  const { body } = await account.call('POST', '/devices', await bindBody(account, credentials));
+  const uplink = await asRobot(url, credentials, greeting);
   await uplink.take('ownership');
-  return { ...account, factory, uplink, device: body, path: `/devices/${body.id}` };
+  return { ...account, credentials, uplink, device: body, path: `/devices/${body.id}` };
 }
 
 export const ackOf = id => ({

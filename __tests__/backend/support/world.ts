@@ -6,8 +6,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { createBackend } from '../../../server/backend';
 import { DEFAULTS } from '../../../server/config';
-import { registerRobots } from '../../../server/devices/factory';
-import { Workshop } from '../../../standin/Workshop';
+import { registerRobots } from '../../../server/devices/registerRobots';
+import { StandInRobots } from '../../../standin/StandInRobots';
 import { caller, signIn, watch } from './client';
 import { CLIENT_ID, startIssuer } from './issuer';
 import { bindPuppet, pair } from './robots';
@@ -70,9 +70,9 @@ export async function startWorld(settings = {}) {
     write: line => log.push(JSON.parse(line)),
   });
   const url = (await server.listen({ host: '127.0.0.1', port: 0 })) + config.prefix;
-  const workshop = new Workshop(join(folder, 'robots'), url);
+  const standIns = new StandInRobots(join(folder, 'robots'), url);
   afterTest(async () => {
-    workshop.stop();
+    standIns.stop();
     issuer.close();
     server.server.closeAllConnections();
     await server.close();
@@ -89,7 +89,7 @@ export async function startWorld(settings = {}) {
     signIn: name => signIn(url, issuer, name),
     watch: account => watch(url, account),
     register: count => registerRobots(services.db, count),
-    newRobot: async (controls?) => workshop.add((await world.register(1))[0], controls),
+    newRobot: async (controls?) => standIns.add((await world.register(1))[0], controls),
     /** An account with a stand-in robot that is bound and online. */
     async owner(name = 'ada', controls?) {
       const account = await world.signIn(name);
@@ -98,8 +98,8 @@ export async function startWorld(settings = {}) {
     /** The same, with the test in the robot's place. */
     async ownerOfPuppet(name = 'ada', greeting = {}) {
       const account = await world.signIn(name);
-      const [factory] = await world.register(1);
-      return bindPuppet(url, account, factory, greeting);
+      const [credentials] = await world.register(1);
+      return bindPuppet(url, account, credentials, greeting);
     },
     async stored() {
       await services.writeBuffer.flush();

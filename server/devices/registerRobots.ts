@@ -1,7 +1,7 @@
 /** Registers robots before they ship. */
 import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
-import { randomHex, type Factory } from '../../protocol/keys';
+import { randomHex, type RobotCredentials } from '../../protocol/keys';
 import type { Db } from '../db/tables';
 
 // No I, L, O or U: owners read serials off a label.
@@ -11,7 +11,7 @@ const group = (): string =>
   Array.from({ length: 4 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
 
 /** One statement, so that the batch is whole and holds the write lock only briefly. */
-export async function registerRobots(db: Db, count: number): Promise<Factory[]> {
+export async function registerRobots(db: Db, count: number): Promise<RobotCredentials[]> {
   const robots = Array.from({ length: count }, () => ({
     serial: `SC-${group()}-${group()}-${group()}`,
     secret: randomHex(32),
@@ -24,7 +24,7 @@ export async function registerRobots(db: Db, count: number): Promise<Factory[]> 
 }
 
 /** Takes back a batch whose secrets never reached the factory. */
-export async function unregisterRobots(db: Db, robots: Factory[]): Promise<void> {
+export async function unregisterRobots(db: Db, robots: RobotCredentials[]): Promise<void> {
   const serials = JSON.stringify(robots.map(({ serial }) => serial));
   await sql`delete from robots where serial in (select value from json_each(${serials}))`.execute(
     db,

@@ -3,14 +3,14 @@ import { mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 
 import { join } from 'node:path';
 import { WebSocket } from 'ws';
 import { systemClock } from '../protocol/clock';
-import type { Factory } from '../protocol/keys';
+import type { RobotCredentials } from '../protocol/keys';
 import { ROBOT_SOCKET_PATH, type Dial } from '../protocol/sockets';
 import { DEFAULT_CONTROLS, type Controls } from './robot/controls';
 import { newMemory, type Memory } from './robot/memory';
 import { StandInRobot } from './robot/StandInRobot';
 import type { Download } from './robot/Updater';
 
-export class Workshop {
+export class StandInRobots {
   readonly robots = new Map<string, StandInRobot>();
 
   constructor(
@@ -27,8 +27,8 @@ export class Workshop {
     }
   }
 
-  add(factory: Factory, controls?: Partial<Controls>): StandInRobot {
-    return this.start(newMemory(factory, controls));
+  add(credentials: RobotCredentials, controls?: Partial<Controls>): StandInRobot {
+    return this.start(newMemory(credentials, controls));
   }
 
   stop(): void {
