@@ -37,13 +37,13 @@ export const everyday: Tour = async (phone, account, at) => {
   await at('home', 'home-fitted');
   await phone.tap('tile-conversation', 'voice-pip');
   await at('conversation', 'saved-voice');
+  await demo.adjust(serial, { acks: 'drop-command' });
+  await phone.tap('voice-atlas');
+  await at('rollback', 'toast');
+  await demo.adjust(serial, { acks: 'normal', batteryPct: 20 });
   await phone.tap('language-es-ES');
   await at('forced-voice', 'forced-voice');
-  await demo.adjust(serial, { acks: 'drop-command', micMuted: true });
-  await phone.slide('talkativeness', 1);
-  await at('rollback', 'toast');
-  await demo.adjust(serial, { acks: 'normal', micMuted: false, batteryPct: 20 });
-  await phone.tap('toast-retry', 'back', 'tile-music', 'music-play', 'speaker-mode');
+  await phone.tap('back', 'tile-music', 'music-play', 'speaker-mode');
   await at('music', 'saved-speaker-mode');
   await phone.tap('back', 'tile-faces', 'face-starry');
   await at('faces', 'saved-face');
@@ -55,7 +55,7 @@ export const everyday: Tour = async (phone, account, at) => {
   await at('unbind', 'unbind-confirm');
   await phone.tap('dialog-cancel', 'wifi-change');
   await at('wifi-change', 'network-Garage');
-  await phone.get('back').last().click();
+  await phone.goBack();
   await phone.tap('back', 'driving-banner-dismiss');
 
   const second = await phone.addRobot('A robot with a long name');
