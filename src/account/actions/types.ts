@@ -47,7 +47,7 @@ export type ActionSpec = {
    */
   route: 'robot' | 'backend' | 'backend-wait';
   perform: (signal: AbortSignal) => Promise<unknown>;
-  /** After a lost reply: whether the device list shows that it worked. */
+  /** Whether the device list shows that it worked. That overrules a lost reply or a failure. */
   isDone?: () => boolean;
   /** After a lost reply: a request that is safe to repeat, and ends as the first one did. */
   askAgain?: (signal: AbortSignal) => Promise<unknown>;

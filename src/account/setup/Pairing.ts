@@ -166,7 +166,7 @@ export class Pairing {
         route: 'backend-wait',
         perform: async () =>
           deviceList.add(await postDevice(backend.call, { serial, name, proof: claimed.proof })),
-        isDone: () => !!bound(),
+        isDone: deviceList.onNewerList(() => !!bound()),
         announce: () => {
           const device = bound();
           if (device && !signal.aborted) {
