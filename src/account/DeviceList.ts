@@ -162,18 +162,22 @@ export class DeviceList {
     }
   }
 
-  /** If another value has come while the reply was on its way, only a new list can say which is later. */
+  /** A list or another reply that crosses this reply may be the later, and only a new list can say. */
   private async edit<T>(
     request: Promise<T>,
     read: () => T | undefined,
     toChange: (reply: T) => Partial<AccountData>,
   ): Promise<void> {
+    const { shownFetch } = this;
     const before = read();
     const reply = await request;
-    if (deepEqual(read(), before)) {
+    const isUnchanged = (): boolean => deepEqual(read(), before);
+    const wasCrossed = shownFetch !== this.shownFetch || !isUnchanged();
+    if (wasCrossed && (deepEqual(read(), reply) || (await this.refresh()) === null)) {
+      return;
+    }
+    if (isUnchanged()) {
       this.applyEdit(toChange(reply));
-    } else if (!deepEqual(read(), reply)) {
-      await this.refresh();
     }
   }
 
