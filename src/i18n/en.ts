@@ -445,5 +445,7 @@ export const en = {
     no_key:
       "Bluetooth needs this robot's key, which the service has not given yet. The app keeps asking.",
     robot_offline: 'The robot went offline.',
+    unreadable:
+      "The robot's answer could not be read. Restart the robot; if that does not help, tell support from Settings.",
   },
 };

@@ -420,6 +420,7 @@ export const zh: typeof en = {
     battery_unknown: '更新需要电量不低于 30%，而机器人的电量未知。',
     no_key: '蓝牙连接需要这台机器人的密钥，服务尚未提供。应用会继续获取。',
     robot_offline: '机器人已离线。',
+    unreadable: '无法读取机器人的回复。请重启机器人；如果仍然无效，请在“设置”中联系客服。',
   },
 };
 

@@ -35,6 +35,7 @@ export const PROBLEM_CODES = [
   'stale_pairing',
   'disconnected',
   'robot_silent',
+  'unreadable',
   'not_genuine',
   'bad_ticket',
   'bad_key',

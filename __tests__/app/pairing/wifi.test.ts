@@ -117,7 +117,7 @@ test('at MTU 23, long multi-byte text with edge spaces arrives intact, and is ke
 test('not found gives hotspot advice and keeps the input, and works once the hotspot is on', async () => {
   const robot = await atWifiStep();
   await joinWifi(HOTSPOT.password, HOTSPOT.ssid);
-  await expectShown('wifi-error', /2\.4 GHz.*hotspot/);
+  await expectShown('wifi-error', /2\.4\sGHz.*hotspot/);
   robot.adjust({ networks: [HOTSPOT] });
   await tap('wifi-join');
   await finishSetup();

@@ -18,6 +18,7 @@ const RETRIED_ON_RETURN: ProblemCode[] = [
   'permission_blocked',
   'bluetooth_unsupported',
   'not_genuine',
+  'unreadable',
   'bad_key',
 ];
 const MAX_PAUSE_MS = 5000;

@@ -16,6 +16,8 @@ import { requestId } from '../requestId';
 const PING_AFTER_MS = 1000;
 const PING_TIMEOUT_MS = 1500;
 
+const GREETINGS: (string | null)[] = ['identity', 'claimed', 'unlocked'];
+
 const REFUSALS = new Map<string | null, ProblemCode>([
   ['bad_key', 'bad_key'],
   ['bad_ticket', 'bad_ticket'],
@@ -33,6 +35,8 @@ export class Connection {
   private readonly reassembler = new Reassembler();
   // Overlapping writes are unsafe on iOS, and would mix the packets of two messages.
   private readonly writeQueue = oneAtATime();
+  private readonly loggedFaults = new Set<string>();
+  private serial = '';
   private expectingReply = false;
   private cancelWatchdog?: Cancel;
 
@@ -152,12 +156,25 @@ export class Connection {
       return;
     }
     const { message, type, faults } = parseMessage(RobotMessage, json);
+    if (message?.type === 'identity') {
+      this.serial = message.serial;
+    }
     if (faults.length > 0) {
-      recordTraffic(`← Bluetooth: ${message ? 'trimmed' : 'refused'} ${type ?? ''}`, faults);
+      this.logOnce(`${message ? 'trimmed' : 'refused'} ${type ?? ''}: ${faults.join(', ')}`);
+    }
+    if (!message && GREETINGS.includes(type)) {
+      this.close(new Problem('unreadable'));
     }
     if (message) {
       recordTraffic('← Bluetooth', message);
       [...this.listeners].forEach(listener => listener(message));
+    }
+  }
+
+  private logOnce(fault: string): void {
+    if (__DEV__ && !this.loggedFaults.has(fault)) {
+      this.loggedFaults.add(fault);
+      recordTraffic(`← Bluetooth ${this.serial} ${fault}`);
     }
   }
 }
