@@ -10,7 +10,6 @@ import {
   startWithRobot,
   switchToNewPhone,
   tap,
-  textIn,
 } from './support/owner';
 import { elapse } from './support/time';
 import { world } from './support/world';
@@ -27,6 +26,10 @@ test('200 voices cross Bluetooth once, and a second phone gets them from the bac
   await expectShown('saved-language');
   expect([languages.length, voices.length, robot.memory.settings.language]).toEqual([40, 200, tag]);
 
+  // The backend would take a second upload of the same report for an old one.
+  const [upload] = world.network.log.filter(({ line }) => line === 'PUT /devices/:id/robot-info');
+  expect(JSON.parse(upload.body).capabilities?.voices).toHaveLength(200);
+
   const pages = pageRequests(robot).length;
   await relaunch();
   await expectShown('home-link', 'Bluetooth');
@@ -34,7 +37,7 @@ test('200 voices cross Bluetooth once, and a second phone gets them from the bac
   await expectShown('home-link', 'Bluetooth');
   await tap('tile-conversation');
   await expectChecked(`language-${tag}`);
-  expect(textIn('language-more')).toMatch('40');
+  await expectShown('language-more', '40');
   expect(pageRequests(robot)).toHaveLength(pages);
 });
 

@@ -3,10 +3,11 @@ import deepEqual from 'fast-deep-equal';
 import { isAfter, type Ack, type Command } from '../../protocol/commands';
 import type { RobotInfoBody } from '../../protocol/http';
 import type { Device } from '../../protocol/records';
-import type { Capabilities, Snapshot } from '../../protocol/settings';
+import type { Snapshot } from '../../protocol/settings';
 import type { Presence } from '../../protocol/sockets';
 import type { Observable } from '../utils/Observable';
 import { ignore } from '../utils/problem';
+import type { CapabilitiesLoader } from './CapabilitiesLoader';
 import { requestId } from './requestId';
 import type { SettingsSync } from './settings/SettingsSync';
 import type { StatusTracker } from './StatusTracker';
@@ -20,7 +21,7 @@ export type RobotRoutes = {
 type Sources = {
   device: Observable<Device>;
   presence: Observable<Presence | null>;
-  capabilities: Observable<Capabilities | null>;
+  capabilities: CapabilitiesLoader;
   settings: SettingsSync;
   status: StatusTracker;
 };
@@ -74,10 +75,13 @@ export class BackendSync {
     if (!latest?.at || (kept && latest.stamp && !isAfter(latest.stamp, kept))) {
       return;
     }
+    // The lists go with the version, since the backend takes each report only once.
+    if (capabilities.isLoading) {
+      return;
+    }
     const { firmwareVersion } = latest.status;
-    const lists = deepEqual(capabilities.value, device.value.capabilities)
-      ? null
-      : capabilities.value;
+    const held = capabilities.current.value;
+    const lists = deepEqual(held, device.value.capabilities) ? null : held;
     const differs = !!lists || firmwareVersion !== device.value.firmwareVersion || this.isAhead;
     const info = { at: latest.at, firmwareVersion, lists };
     if (!differs || deepEqual(info, this.uploadedInfo)) {

@@ -16,7 +16,7 @@ export class CapabilitiesLoader {
   /** Null until known, and while lists that are known to have changed are being fetched. */
   readonly current: Observable<Capabilities | null>;
   /** What the robot said on the open Bluetooth connection, which no record overrules. */
-  private greeting?: { connection: Connection; id?: string };
+  private greeting?: { connection: Connection; id?: string; fetchEnded?: boolean };
 
   constructor(
     private readonly clock: Clock,
@@ -24,6 +24,11 @@ export class CapabilitiesLoader {
     private recorded: Capabilities | null,
   ) {
     this.current = observableData(cached ?? recorded);
+  }
+
+  get isLoading(): boolean {
+    const { greeting } = this;
+    return !this.current.value && !!greeting?.connection.isOpen && !greeting.fetchEnded;
   }
 
   /** A record that has not changed may be older than what Bluetooth has told since. */
@@ -76,6 +81,7 @@ export class CapabilitiesLoader {
     }
     // The backend's copy is better than no list at all.
     if (!this.current.value && this.greeting?.connection === connection) {
+      this.greeting.fetchEnded = true;
       this.current.set(this.recorded);
     }
   }

@@ -60,8 +60,7 @@ export class RobotSession {
       device.capabilities,
     );
     this.wakeWordTest = new WakeWordTest(ports.clock, this.status, this.settings);
-    const { presence, settings, status } = this;
-    const capabilities = this.capabilities.current;
+    const { presence, settings, status, capabilities } = this;
     this.backendSync = new BackendSync(
       { device: this.device, presence, capabilities, settings, status },
       ports,
@@ -69,7 +68,7 @@ export class RobotSession {
 
     settings.confirmed.subscribe(snapshot => this.rememberVoice(snapshot));
     this.addSnapshot(cache?.snapshot);
-    subscribeAll([settings.confirmed, status.latest, capabilities, this.remembered], () =>
+    subscribeAll([settings.confirmed, status.latest, capabilities.current, this.remembered], () =>
       this.saveSoon(),
     );
     this.handleRecord(device);
