@@ -364,7 +364,7 @@ export const en = {
       '{{name}} was unbound. It is out of reach, so it resets when it next connects or is set up.',
     removed: '{{name}} is no longer on this account.',
     updateDone: '{{name}} has its new firmware.',
-    updateFailed: 'The update of {{name}} failed. You can retry it under Device.',
+    updateFailed: 'The update of {{name}} failed. Device has the details.',
     done: '{{action}} went through.',
     failed: '{{action}} did not go through. {{reason}}',
     unknown: '{{action}} is not confirmed. {{reason}} The app is finding out.',

@@ -353,7 +353,7 @@ export const zh: typeof en = {
     unboundOutOfReach: '{{name}} 已解除绑定。目前无法联系到它，它会在下次联网或被设置时重置。',
     removed: '{{name}} 已不在此账号中。',
     updateDone: '{{name}} 的固件已更新。',
-    updateFailed: '{{name}} 更新失败。可在“设备”中重试。',
+    updateFailed: '{{name}} 更新失败。详情见“设备”。',
     done: '{{action}}：已完成。',
     failed: '{{action}}：未能完成。{{reason}}',
     unknown: '{{action}}：尚未确认。{{reason}}应用正在确认结果。',
