@@ -18,7 +18,7 @@ import { cancelAll, Observable } from '../utils/Observable';
 import { ignore, Problem, type ProblemCode } from '../utils/problem';
 import { traffic } from '../utils/traffic';
 import { Account } from './Account';
-import { AccountCache } from './AccountCache';
+import { AccountCache, type CachedAccount } from './AccountCache';
 import type { SignInEnd } from './actions/AccountActions';
 import { DrivingReminder } from './DrivingReminder';
 import type { UpdateNews } from './FirmwareUpdates';
@@ -68,7 +68,8 @@ export class AppController {
     }
     const secrets = await readSecrets();
     if (secrets) {
-      await this.openAccount(secrets);
+      const cache = new AccountCache(phoneStorage, secrets.user.id);
+      this.openAccount(secrets, cache, await cache.read());
     } else {
       await this.finishSignIn(providerAnswerAtLaunch());
     }
@@ -122,11 +123,12 @@ export class AppController {
       const secrets = { token, user, ownerKeys: {} };
       const cache = new AccountCache(phoneStorage, user.id);
       await Promise.all([writeSecrets(secrets), cache.eraseOtherAccounts()]);
+      const cached = await cache.read();
       // Only an account whose session expired is still cached, and only it keeps its toggle.
-      if (!(await cache.read()).data) {
+      if (!cached.data) {
         this.preferences.update({ notifications: false });
       }
-      await this.openAccount(secrets);
+      this.openAccount(secrets, cache, cached);
     } catch (error) {
       // The provider's library has no error of its own for a sign-in that the owner cancels.
       const problem = error instanceof Problem ? error.code : 'sign_in_failed';
@@ -134,10 +136,9 @@ export class AppController {
     }
   }
 
-  private async openAccount(secrets: Secrets): Promise<void> {
+  private openAccount(secrets: Secrets, cache: AccountCache, cached: CachedAccount): void {
     const { serverUrl } = this.preferences;
-    const cache = new AccountCache(phoneStorage, secrets.user.id);
-    const account: Account = new Account(secrets, await cache.read(), {
+    const account: Account = new Account(secrets, cached, {
       clock: systemClock,
       transport: axiosTransport(serverUrl, secrets.token),
       dial: dialLive(serverUrl),

@@ -13,6 +13,12 @@ import { useAccountCallback } from './useAccountCallback';
 
 export const useBackendStatus = (): BackendStatus => useRecoilValue(backendStatusState);
 
+/** Why the backend is out of reach. Null while it is up, or still being tried. */
+export function useBackendProblem(): 'no_network' | 'unreachable' | null {
+  const status = useBackendStatus();
+  return status === 'no_network' || status === 'unreachable' ? status : null;
+}
+
 /** Null until loaded from the cache or the backend. */
 export const useDevices = (): DeviceSummary[] | null => useRecoilValue(devicesState);
 

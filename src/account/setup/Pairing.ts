@@ -151,6 +151,7 @@ export class Pairing {
     }
     const { serial } = claimed.identified.identity;
     const key = actionKey('bind', serial);
+    const label = { name: 'bind', robotName: name } as const;
     const bound = (): Device | undefined => deviceList.devices.find(one => one.serial === serial);
     actions.cancel(SETUP_JOIN_KEY);
     actions.clearOutcome(key);
@@ -162,7 +163,7 @@ export class Pairing {
       throwIfAborted(signal);
       actions.run({
         key,
-        label: { name: 'bind', robotName: name },
+        label,
         route: 'backend-wait',
         perform: async () =>
           deviceList.add(await postDevice(backend.call, { serial, name, proof: claimed.proof })),
@@ -172,7 +173,6 @@ export class Pairing {
           if (device && !signal.aborted) {
             this.handOver('name', device, claimed.identified);
           } else {
-            const label = { name: 'bind', robotName: name } as const;
             this.ports.toasts.show({ key, kind: 'action', label, outcome: 'done' });
           }
         },
@@ -205,8 +205,9 @@ export class Pairing {
   /** Goes on by itself if the owner has put Bluetooth right in the system's settings. */
   private resumeIfFixed(): void {
     const { step, problem } = this.state.value;
-    const isBlocked = step === 'permission' ? !!problem : problem === 'bluetooth_off';
-    if (isBlocked && (step === 'permission' || step === 'scan') && this.ports.foreground.value) {
+    const isBlocked =
+      (step === 'permission' && !!problem) || (step === 'scan' && problem === 'bluetooth_off');
+    if (isBlocked && this.ports.foreground.value) {
       this.search('check');
     }
   }

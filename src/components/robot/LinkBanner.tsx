@@ -1,9 +1,9 @@
 /** Says why a robot cannot be controlled: what stops Wi-Fi, and what stops Bluetooth. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBackendStatus } from '../../state/devices';
+import { useBackendProblem, useBackendStatus } from '../../state/devices';
 import { useBluetoothProblem, useDevice, useIsOffline, useLastSeen } from '../../state/robot';
-import { useSetting } from '../../state/settings';
+import { useHasSettings } from '../../state/settings';
 import { Banner } from '../Banner';
 import { useTimeAgo } from '../useTimeAgo';
 
@@ -29,14 +29,14 @@ export function LinkBanner({ deviceId, brief, needsBackend }: Props): ReactEleme
   const { name } = useDevice(deviceId);
   const { problem } = useBluetoothProblem();
   const age = useTimeAgo(useLastSeen(deviceId).robotAt);
-  const { value, lacking } = useSetting(deviceId, 'talkativeness');
-  const backendIsDown = backend === 'no_network' || backend === 'unreachable';
-  if (!offline && !backendIsDown) {
+  const hasValues = useHasSettings(deviceId);
+  const backendProblem = useBackendProblem();
+  if (!offline && !backendProblem) {
     return null;
   }
 
   const advice = (): string | null => {
-    if (needsBackend && backendIsDown) {
+    if (needsBackend && backendProblem) {
       return t('link.needsBackend');
     }
     if (!offline) {
@@ -48,13 +48,12 @@ export function LinkBanner({ deviceId, brief, needsBackend }: Props): ReactEleme
     if (backend === 'connecting') {
       return null;
     }
-    return t(backendIsDown ? 'link.moveNear' : 'link.controlsReturn', { name });
+    return t(backendProblem ? 'link.moveNear' : 'link.controlsReturn', { name });
   };
-  const cause = backendIsDown
-    ? t(`problem.${backend}`)
+  const cause = backendProblem
+    ? t(`problem.${backendProblem}`)
     : t(backend === 'up' ? 'link.robotOffline' : 'link.looking', { name });
   const reason = [cause, advice()].filter(Boolean).join(' ');
-  const hasValues = value !== undefined || lacking;
   const values = hasValues ? age && t('link.lastValues', { age }) : t('link.noValues');
   return (
     <Banner

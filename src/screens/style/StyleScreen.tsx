@@ -6,7 +6,7 @@ import { RobotPage } from '../../components/robot/RobotPage';
 import { useRobotPrompt } from '../../components/robot/RobotPrompt';
 import { useSetColor } from '../../state/actions';
 import { useCatalog, useOwnedAccessories } from '../../state/catalog';
-import { useBackendStatus } from '../../state/devices';
+import { useBackendProblem } from '../../state/devices';
 import { useDevice, useIsOffline } from '../../state/robot';
 import { AddableRow, CatalogRow, OwnedRow } from './AccessoryRows';
 import { ShellCard } from './ShellCard';
@@ -17,8 +17,8 @@ function OwnerContent({ deviceId }: { deviceId: string }): ReactElement {
   const color = useSetColor(deviceId);
   const owned = useOwnedAccessories();
   const others = useCatalog('accessory').filter(item => !owned.some(({ id }) => id === item.id));
-  const backend = useBackendStatus();
-  const disabled = useIsOffline(deviceId) || backend === 'no_network' || backend === 'unreachable';
+  const backendProblem = useBackendProblem();
+  const disabled = useIsOffline(deviceId) || backendProblem !== null;
   return (
     <>
       <ShellCard
