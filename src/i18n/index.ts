@@ -2,7 +2,8 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
-import { zh, zhCatalog } from './zh';
+import { zh } from './zh';
+import { zhCatalog } from './zh/catalog';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -22,7 +23,7 @@ type Language = {
 
 const DEFAULT_LANGUAGE: Language = { code: 'en', text: en };
 
-/** A new interface language is one text file and one row here. */
+/** A new interface language is one folder of text and one row here. */
 export const LANGUAGES: Language[] = [
   DEFAULT_LANGUAGE,
   { code: 'zh', text: zh, catalog: zhCatalog },
