@@ -13,6 +13,8 @@ import type { StandInRobots } from './StandInRobots';
 
 const params = v.object({ serial: v.string() });
 const body = v.nullish(v.partial(Controls), {});
+/** Room for lists well past the protocol's limits. */
+const bodyLimit = 4 * 1024 * 1024;
 
 export function standInRoutes(api: Api, standIns: StandInRobots, db: Db): void {
   const air = localAir(standIns.robots);
@@ -26,7 +28,7 @@ export function standInRoutes(api: Api, standIns: StandInRobots, db: Db): void {
   };
 
   api.get('/robots', async () => [...standIns.robots.values()].map(viewOf));
-  api.post('/robots', { schema: { body } }, async request => {
+  api.post('/robots', { schema: { body }, bodyLimit }, async request => {
     const [robot] = (await registerRobots(db, 1)).map(credentials =>
       standIns.add(credentials, request.body),
     );
@@ -35,11 +37,14 @@ export function standInRoutes(api: Api, standIns: StandInRobots, db: Db): void {
   api.get('/robots/:serial', { schema: { params } }, async request =>
     viewAfter(request.params.serial),
   );
-  api.patch('/robots/:serial', { schema: { params, body } }, async request =>
+  api.patch('/robots/:serial', { schema: { params, body }, bodyLimit }, async request =>
     viewAfter(request.params.serial, robot => robot.adjust(request.body)),
   );
   api.post('/robots/:serial/restart', { schema: { params } }, async request =>
     viewAfter(request.params.serial, robot => robot.restart()),
+  );
+  api.post('/robots/:serial/reset', { schema: { params } }, async request =>
+    viewAfter(request.params.serial, robot => robot.factoryReset()),
   );
   api.post('/robots/:serial/wake', { schema: { params } }, async request =>
     viewAfter(request.params.serial, robot => robot.behaviour.hearWakeWord()),

@@ -80,7 +80,7 @@ describe('speech', () => {
     expect(robot.behaviour.saying).toBeNull();
     robot.adjust({ micMuted: false });
     robot.behaviour.hearWakeWord();
-    expect(robot.behaviour.saying).toEqual({ voice: 'Atlas', line: 'Hallo!' });
+    expect(robot.behaviour.saying).toMatchObject({ voice: 'Atlas', line: 'Hallo!' });
   });
 });
 
@@ -147,5 +147,36 @@ describe('an update', () => {
       state: 'failed',
       error: 'download_failed',
     });
+  });
+});
+
+describe('lists', () => {
+  test.each([10, 200, 1000, 1600])(
+    "%i generated voices have a speech service's habits",
+    voiceCount => {
+      const { voices, languages } = ownedRobot({ voiceCount }).robot.library.lists;
+      const tags = languages.map(({ tag }) => tag);
+      expect(new Set(voices.map(({ id }) => id)).size).toBe(voiceCount);
+      expect(new Set(tags).size).toBe(Math.max(4, voiceCount / 5));
+      expect(tags).toEqual([...tags].sort());
+      expect(new Set(voices.flatMap(voice => voice.languages))).toEqual(new Set(tags));
+    },
+  );
+
+  test('given lists are offered unchecked, and the robot starts with a voice of theirs', () => {
+    const capabilities = {
+      wakeWords: ['Hello Car'],
+      languages: [null, { tag: 'en-US' }],
+      voices: [7, { id: 'neural:amy/v2', languages: ['en-us'] }],
+    };
+    const { connect, set } = ownedRobot({ capabilities });
+    const link = connect.ble();
+    expect(link.ask({ type: 'capabilities', page: 0 })).toMatchObject(capabilities);
+    expect(link.greeting.report.snapshot).toMatchObject({
+      wakeWord: 'Hello Car',
+      voiceId: 'neural:amy/v2',
+      language: 'en-US',
+    });
+    expect(link.ask(set({ voiceId: 'neural:amy/v2', language: 'EN-us' })).result).toBe('invalid');
   });
 });

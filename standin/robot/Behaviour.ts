@@ -16,15 +16,19 @@ type Host = {
   broadcast: () => void;
 };
 
+/** `count` tells a line that is said again from one that is still being said. */
+type Saying = { voice: string; language: string; line: string; count: number };
+
 const PERFORMANCE_MS = 5000;
 const MS_PER_CHARACTER = 70;
 
 export class Behaviour {
-  saying: { voice: string; line: string } | null = null;
+  saying: Saying | null = null;
   danceId: string | null = null;
   wakeTest: RobotStatus['wakeTest'];
   private state: RobotStatus['playback']['state'] = 'stopped';
   private track = 0;
+  private linesSaid = 0;
   private readonly endings = new Map<Action['name'], Cancel>();
 
   constructor(private readonly robot: Host) {}
@@ -64,7 +68,7 @@ export class Behaviour {
         const talkativeness = controls.pagedCapabilities
           ? (action.talkativeness ?? settings.talkativeness)
           : DEFAULT_SETTINGS.talkativeness;
-        this.speak(voice.name, action.language, talkativeness);
+        this.speak(voice.name ?? voice.id, action.language, talkativeness);
         return 'applied';
       }
       case 'wake_test':
@@ -90,7 +94,7 @@ export class Behaviour {
 
   private speak(voice: string, language: string, talkativeness: number): void {
     const line = spokenLine(voice, language, talkativeness);
-    this.saying = { voice, line };
+    this.saying = { voice, language, line, count: ++this.linesSaid };
     this.endAfter('say', Math.max(PERFORMANCE_MS, line.length * MS_PER_CHARACTER), () => {
       this.saying = null;
     });

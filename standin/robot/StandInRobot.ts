@@ -72,7 +72,7 @@ export class StandInRobot {
   }
 
   get library(): VoiceLibrary {
-    return VoiceLibrary.ofSize(this.controls.voiceCount);
+    return VoiceLibrary.of(this.controls);
   }
 
   get inBluetoothRange(): boolean {
@@ -98,16 +98,12 @@ export class StandInRobot {
   }
 
   /** Completes `unlocked` or `robot_hello`. */
-  greeting<T extends object>(head: T, paged = false): Greeting<T> {
-    const { library } = this;
+  greeting<T extends object>(head: T): Greeting<T> {
     const greeting = { ...head, report: this.report() };
-    if (paged && this.controls.pagedCapabilities) {
-      return { ...greeting, capabilitiesId: library.id };
-    }
-    const fitted = library.fittedBeside(greeting, this.memory.settings.voiceId);
-    const { id, features, ...firstFirmware } = fitted;
-    const capabilities = this.controls.pagedCapabilities ? fitted : (firstFirmware as Capabilities);
-    return { ...greeting, capabilities };
+    const { features, ...lists } = this.library.lists;
+    return this.controls.pagedCapabilities
+      ? { ...greeting, capabilitiesId: this.library.id }
+      : { ...greeting, capabilities: lists as Capabilities };
   }
 
   sendCapabilities(request: CapabilitiesRequest, link: RobotLink): void {
@@ -140,7 +136,7 @@ export class StandInRobot {
     }
     // Only a greeting says that the lists have changed.
     const listsChanged =
-      controls.voiceCount !== before.voiceCount ||
+      VoiceLibrary.of(controls).id !== VoiceLibrary.of(before).id ||
       controls.pagedCapabilities !== before.pagedCapabilities;
     if (!controls.powered) {
       this.timers.cancelAll();
@@ -203,14 +199,15 @@ export class StandInRobot {
   /** Wipes the last owner for the next, and keeps only the connection that brought the ticket. */
   resetFor(ticket: Ticket, claimant: BluetoothSession): void {
     const ownership = { binding: ticket.binding, phase: 'claimed', ticketId: ticket.id } as const;
-    this.remember({ ...blankOwnerData(), ownership, ticketMac: ticket.mac });
+    this.remember({ ...blankOwnerData(this.controls), ownership, ticketMac: ticket.mac });
     this.restart(claimant);
   }
 
+  /** What the reset button does, and an unbind. The binding number outlives it. */
   factoryReset(): void {
     const { ownership, bondEpoch } = this.memory;
     this.remember({
-      ...blankOwnerData(),
+      ...blankOwnerData(this.controls),
       ownership: { binding: ownership.binding, phase: 'free', ticketId: null },
       bondEpoch: bondEpoch + 1,
     });

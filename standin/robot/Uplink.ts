@@ -112,7 +112,7 @@ export class Uplink implements RobotLink {
     }
   }
 
-  private greet({ challenge, paged }: Message<'challenge'>): void {
+  private greet({ challenge }: Message<'challenge'>): void {
     const { memory } = this.robot;
     const hello = {
       type: 'robot_hello',
@@ -122,7 +122,7 @@ export class Uplink implements RobotLink {
       ownership: memory.ownership,
     } as const;
     this.greeted = true;
-    this.send(this.robot.greeting(hello, paged));
+    this.send(this.robot.greeting(hello));
   }
 
   private receiveOwnership(message: Message<'ownership'>): void {

@@ -1,63 +1,35 @@
-/** The stand-in's capabilities at any size, and the ways in which it sends them. */
+/** The lists that a stand-in offers: what it accepts from them, and their pages. */
 import { Buffer } from 'buffer';
+import * as v from 'valibot';
 import type { CapabilitiesPage, CapabilitiesRequest } from '../../protocol/capabilities';
 import { hashText } from '../../protocol/keys';
-import { MAX_MESSAGE_BYTES } from '../../protocol/limits';
-import type { Capabilities, Voice } from '../../protocol/settings';
-import { EXTRA_LANGUAGES } from './extraLanguages';
-import { CAPABILITIES } from './firmwareData';
+import type { Capabilities, Settings } from '../../protocol/settings';
+import type { Controls } from './controls';
+import { CAPABILITIES, DEFAULT_SETTINGS } from './firmwareData';
+import { generatedLists } from './generatedLists';
 
-type Lists = Omit<Capabilities, 'id'>;
+type Lists = Pick<Capabilities, 'wakeWords' | 'languages' | 'voices' | 'features'>;
 
-const VOICES_PER_LANGUAGE = 5;
+/** The least that the robot needs to speak in a voice. The app's limits do not bind it. */
+const UsableVoice = v.object({
+  id: v.string(),
+  name: v.fallback(v.optional(v.string()), undefined),
+  languages: v.array(v.unknown()),
+});
+type UsableVoice = v.InferOutput<typeof UsableVoice>;
+
 /** Leaves room in 1 KB for the rest of a page. */
 const PAGE_ENTRY_BYTES = 820;
 
-// 25 and 24 share no factor, so counting through both gives 600 different names.
-const NAME_STARTS =
-  'Al Bel Cor Dar El Fen Gal Hal Il Jor Kal Lor Mar Nor Or Per Ros Sel Tal Val Wil Yar Zan Am Cal'.split(
-    ' ',
-  );
-const NAME_ENDS =
-  'a o ia en is ina on ie ette us ara io ena an ix ora y et ika as elle in ita eo'.split(' ');
-const DESCRIPTIONS = [
-  { en: 'Calm and even', zh: '平稳沉着' },
-  { en: 'Crisp and precise', zh: '干脆利落' },
-  { en: 'Gentle and low', zh: '温和低柔' },
-  { en: 'Playful and light', zh: '俏皮轻盈' },
-  { en: 'Dry and witty', zh: '机智幽默' },
-  { en: 'Rich and slow', zh: '醇厚舒缓' },
-  { en: 'Young and eager', zh: '年轻热切' },
-];
-
-const cycle = <T>(list: T[], index: number): T => list[index % list.length] as T;
 const byteLength = (value: unknown): number => Buffer.byteLength(JSON.stringify(value));
 const emptyLists = (): Lists => ({ wakeWords: [], languages: [], voices: [], features: [] });
+const plainTag = (tag: unknown): string => `${String(tag).toLowerCase().replaceAll('_', '-')}-`;
 
-function listsOf(voiceCount: number): Lists {
-  const extra = Object.entries(EXTRA_LANGUAGES).map(([tag, name]) => ({ tag, name }));
-  const languages = [...CAPABILITIES.languages, ...extra].slice(
-    0,
-    Math.max(CAPABILITIES.languages.length, Math.floor(voiceCount / VOICES_PER_LANGUAGE)),
-  );
-  const generated = (index: number): Voice => {
-    const name = cycle(NAME_STARTS, index) + cycle(NAME_ENDS, index);
-    const { tag } = cycle(languages, Math.floor(index / VOICES_PER_LANGUAGE));
-    // Every fourth also speaks English, so that one language has a long list.
-    const spoken = new Set(index % 4 === 0 ? [tag, 'en-US'] : [tag]);
-    return {
-      id: name.toLowerCase(),
-      name,
-      about: cycle(DESCRIPTIONS, index),
-      languages: [...spoken],
-    };
-  };
-  const voices = Array.from(
-    { length: voiceCount },
-    (_, index) => CAPABILITIES.voices[index] ?? generated(index),
-  );
-  return { ...CAPABILITIES, languages, voices };
-}
+/** A voice that says `en` or `en-us` speaks the list's `en-US`. */
+const speaks = ({ languages }: UsableVoice, tag: string): boolean =>
+  languages
+    .map(plainTag)
+    .some(spoken => plainTag(tag).startsWith(spoken) || spoken.startsWith(plainTag(tag)));
 
 function cutIntoPages(lists: Lists): Lists[] {
   let page = emptyLists();
@@ -80,24 +52,54 @@ function cutIntoPages(lists: Lists): Lists[] {
 
 export class VoiceLibrary {
   private static readonly bySize = new Map<number, VoiceLibrary>();
+  private static readonly byLists = new WeakMap<object, VoiceLibrary>();
 
   readonly id: string;
   private readonly pages: Lists[];
+  private readonly voices: UsableVoice[];
 
   private constructor(readonly lists: Lists) {
     this.id = hashText(JSON.stringify(lists)).slice(0, 8);
     this.pages = cutIntoPages(lists);
+    this.voices = lists.voices.flatMap(voice =>
+      v.is(UsableVoice, voice) ? [v.parse(UsableVoice, voice)] : [],
+    );
   }
 
-  static ofSize(voiceCount: number): VoiceLibrary {
-    const library = VoiceLibrary.bySize.get(voiceCount) ?? new VoiceLibrary(listsOf(voiceCount));
-    VoiceLibrary.bySize.set(voiceCount, library);
-    return library;
+  static of({ capabilities, voiceCount }: Controls): VoiceLibrary {
+    const { byLists, bySize } = VoiceLibrary;
+    if (capabilities) {
+      const lists = { ...CAPABILITIES, ...capabilities } as Lists;
+      byLists.set(capabilities, byLists.get(capabilities) ?? new VoiceLibrary(lists));
+      return byLists.get(capabilities) as VoiceLibrary;
+    }
+    bySize.set(voiceCount, bySize.get(voiceCount) ?? new VoiceLibrary(generatedLists(voiceCount)));
+    return bySize.get(voiceCount) as VoiceLibrary;
   }
 
-  findVoice(voiceId: string, language: string): Voice | undefined {
-    return this.lists.voices.find(
-      ({ id, languages }) => id === voiceId && languages.includes(language),
+  /** The usual defaults, or the nearest that these lists have. */
+  get factorySettings(): Settings {
+    const { wakeWord, voiceId, language } = DEFAULT_SETTINGS;
+    const { wakeWords } = this.lists;
+    const english =
+      this.findVoice(voiceId, language) ??
+      this.voices.find(({ id }) => this.findVoice(id, language));
+    const voice = english ?? this.voices[0];
+    return {
+      ...DEFAULT_SETTINGS,
+      wakeWord: wakeWords.includes(wakeWord) ? wakeWord : (wakeWords[0] ?? wakeWord),
+      voiceId: voice?.id ?? voiceId,
+      language: english ? language : String(voice?.languages[0] ?? language),
+    };
+  }
+
+  /** Like firmware, it knows a tag only as its own lists spell it. */
+  findVoice(voiceId: string, language: string): UsableVoice | undefined {
+    const listed = this.lists.languages.some(entry => entry?.tag === language);
+    return this.voices.find(
+      voice =>
+        voice.id === voiceId &&
+        (voice.languages.includes(language) || (listed && speaks(voice, language))),
     );
   }
 
@@ -111,23 +113,5 @@ export class VoiceLibrary {
       pages: this.pages.length,
       ...lists,
     };
-  }
-
-  /** As much as fits in one message beside `greeting`, always with the voice in use. */
-  fittedBeside(greeting: object, currentVoiceId: string): Capabilities {
-    const fits = (capabilities: Capabilities): boolean =>
-      byteLength({ ...greeting, capabilities }) <= MAX_MESSAGE_BYTES;
-    let capabilities: Capabilities = { id: this.id, ...this.lists };
-    let count = this.lists.voices.length;
-    while (count > 0 && !fits(capabilities)) {
-      count = Math.floor(count * 0.95);
-      const voices = this.lists.voices.filter(
-        ({ id }, index) => index < count || id === currentVoiceId,
-      );
-      const spoken = new Set(voices.flatMap(voice => voice.languages));
-      const languages = this.lists.languages.filter(({ tag }) => spoken.has(tag));
-      capabilities = { ...this.lists, voices, languages };
-    }
-    return capabilities;
   }
 }

@@ -5,6 +5,7 @@ import { Charging } from '../../protocol/records';
 import { Settings } from '../../protocol/settings';
 
 const Delay = integer(0, 600_000);
+const Unchecked = v.optional(v.array(v.unknown()), []);
 
 export const Controls = v.strictObject({
   batteryPct: Percent,
@@ -40,8 +41,12 @@ export const Controls = v.strictObject({
   downloadMs: Delay,
   /** Laid over the status in every report, unchecked, as other firmware might send it. */
   rawStatus: v.record(v.string(), v.unknown()),
-  voiceCount: integer(5, 600),
-  /** False is the first firmware: no pages, no `features` and no `status.wifi`. */
+  voiceCount: integer(5, 2000),
+  /** Offered in place of the robot's own lists, whatever the entries hold. */
+  capabilities: v.nullable(
+    v.object({ wakeWords: Unchecked, languages: Unchecked, voices: Unchecked }),
+  ),
+  /** False is the first firmware, which has none of the protocol's optional additions. */
   pagedCapabilities: v.boolean(),
   lacksSettings: v.array(v.keyof(Settings)),
 });
@@ -68,6 +73,7 @@ export const DEFAULT_CONTROLS: Controls = {
   downloadMs: 1000,
   rawStatus: {},
   voiceCount: 5,
+  capabilities: null,
   pagedCapabilities: true,
   lacksSettings: [],
 };

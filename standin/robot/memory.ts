@@ -4,7 +4,8 @@ import { randomHex, type RobotCredentials } from '../../protocol/keys';
 import type { Settings } from '../../protocol/settings';
 import type { Ownership } from '../../protocol/sockets';
 import { DEFAULT_CONTROLS, type Controls } from './controls';
-import { DEFAULT_SETTINGS, FACTORY_VERSION } from './firmwareData';
+import { FACTORY_VERSION } from './firmwareData';
+import { VoiceLibrary } from './VoiceLibrary';
 
 /** The last firmware job that the robot ended. Without an `error` it was installed. */
 export type EndedJob = { jobId: string; progressPct: number; error?: string };
@@ -34,23 +35,23 @@ export type Memory = RobotCredentials &
 /** Lets a part of the robot read its memory and store changes. */
 export type MemoryHost = { readonly memory: Memory; remember: (change: Partial<Memory>) => void };
 
-export const blankOwnerData = (): OwnerData => ({
+export const blankOwnerData = (controls: Controls): OwnerData => ({
   nonce: randomHex(16),
   ticketMac: '',
   revision: 0,
-  settings: DEFAULT_SETTINGS,
+  settings: VoiceLibrary.of(controls).factorySettings,
   knownNetworks: [],
 });
 
-export const newMemory = (
-  credentials: RobotCredentials,
-  controls: Partial<Controls> = {},
-): Memory => ({
-  ...credentials,
-  ...blankOwnerData(),
-  boot: 0,
-  firmwareVersion: FACTORY_VERSION,
-  ownership: { binding: 0, phase: 'free', ticketId: null },
-  bondEpoch: 0,
-  controls: { ...DEFAULT_CONTROLS, ...controls },
-});
+export function newMemory(credentials: RobotCredentials, given: Partial<Controls> = {}): Memory {
+  const controls = { ...DEFAULT_CONTROLS, ...given };
+  return {
+    ...credentials,
+    ...blankOwnerData(controls),
+    boot: 0,
+    firmwareVersion: FACTORY_VERSION,
+    ownership: { binding: 0, phase: 'free', ticketId: null },
+    bondEpoch: 0,
+    controls,
+  };
+}

@@ -1,5 +1,5 @@
 /** What the stand-in says at each talkativeness. Text in other languages is model-translated. */
-import { GREETINGS } from './extraLanguages';
+import { EXTRA_LANGUAGES } from './extraLanguages';
 
 type Script = { curt: string; hello: string; more: [string, string, string] };
 
@@ -45,8 +45,8 @@ const SCRIPTS: Record<string, Script> = {
 };
 
 function scriptFor(language: string): Script {
-  const [primary = ''] = language.split('-');
-  const greeting = GREETINGS[primary];
+  const [primary = ''] = language.toLowerCase().split(/[-_]/);
+  const greeting = EXTRA_LANGUAGES[primary]?.greeting;
   return greeting
     ? { curt: `${greeting}.`, hello: `${greeting}!`, more: ENGLISH.more }
     : (SCRIPTS[primary] ?? ENGLISH);

@@ -51,7 +51,7 @@ export function ownedRobot(controls = {}) {
     },
   );
 
-  function ble(paged?) {
+  function ble() {
     const inbox = [];
     const packets = [];
     const reassembler = new Reassembler();
@@ -69,13 +69,13 @@ export function ownedRobot(controls = {}) {
     const link = linkOver(json => toPackets(json, 23).forEach(one => session.write(one)), inbox);
     const { challenge } = link.ask({ type: 'hello', protocol: 1 });
     const answer = phoneAnswer(ownerKey(IDENTITY, 1), challenge);
-    const greeting = link.ask({ type: 'unlock', answer, challenge, paged });
+    const greeting = link.ask({ type: 'unlock', answer, challenge, paged: true });
     return { ...link, greeting, packets };
   }
 
-  function wifi(paged?) {
+  function wifi() {
     const link = linkOver(socket.events.receive, socket.inbox);
-    link.ask({ type: 'challenge', challenge: randomHex(16), paged });
+    link.ask({ type: 'challenge', challenge: randomHex(16), paged: true });
     link.ask({ type: 'ownership', binding: 1, bound: true });
     return { ...link, greeting: link.last('robot_hello') };
   }
