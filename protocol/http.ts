@@ -4,7 +4,7 @@ import { Ticket } from './bluetooth';
 import { Counter, Digest, Id, Millis, Nonce, Serial, text, Timestamp } from './fields';
 import { contactProblem, MAX_CONTACT_LENGTH, nameProblem, supportProblem } from './input';
 import { MAX_DEVICES, MAX_NAME_LENGTH, MAX_SUPPORT_LENGTH, MIN_UPDATE_BATTERY_PCT } from './limits';
-import { BodyColor, Device, User } from './records';
+import { AccountState, BodyColor, Device, User } from './records';
 import { Capabilities, Snapshot } from './settings';
 
 /** Each refusal's stable code, with its status and message. */
@@ -22,6 +22,7 @@ export const REFUSALS = {
   not_on_wifi: [409, 'An update needs the robot to be on Wi-Fi.'],
   up_to_date: [409, 'The robot already has the latest firmware.'],
   wrong_binding: [409, 'The snapshot belongs to another binding of this robot.'],
+  overtaken: [409, 'This session has already made a write with this number or a higher one.'],
   job_ended: [410, 'This firmware job has ended, so its image is no longer served.'],
   body_too_large: [413, 'The request body is too large.'],
   unsupported_media_type: [415, 'Send the body as application/json.'],
@@ -38,7 +39,30 @@ export const REFUSALS = {
 } as const;
 export type RefusalCode = keyof typeof REFUSALS;
 
-export const RefusalBody = v.object({ code: v.string(), message: v.string() });
+export const RefusalBody = v.object({
+  code: v.string(),
+  message: v.string(),
+  /** With `unauthorized`, if the session ended because its account was deleted. */
+  accountDeleted: v.optional(v.boolean()),
+  /** With `overtaken`: the number of the session's last write. */
+  lastNumber: v.optional(Millis),
+});
+export type RefusalBody = v.InferOutput<typeof RefusalBody>;
+
+export const REQUEST_ID_HEADER = 'Request-Id';
+export const REQUEST_NUMBER_HEADER = 'Request-Number';
+
+/** Sent in those two headers, it makes a write safe to repeat and keeps it in order. */
+export const WriteNumber = v.object({ id: Id, number: Millis });
+export type WriteNumber = v.InferOutput<typeof WriteNumber>;
+
+export type NumberedReply<Result> = { result: Result; account: AccountState | null };
+
+/** The answer to a numbered write. `account` is null once the account has been deleted. */
+export const numberedReply = <Result>(
+  result: v.GenericSchema<unknown, Result>,
+): v.GenericSchema<unknown, NumberedReply<Result>> =>
+  v.object({ result, account: v.nullable(AccountState) });
 
 const Name = v.pipe(
   v.string(),
@@ -66,7 +90,12 @@ export type SignInBody = v.InferOutput<typeof SignInBody>;
 export const SignInReply = v.object({ token: v.string(), expiresAt: Timestamp, user: User });
 export type SignInReply = v.InferOutput<typeof SignInReply>;
 
-export const PairingBody = v.object({ serial: Serial, nonce: Nonce });
+export const PairingBody = v.object({
+  serial: Serial,
+  nonce: Nonce,
+  /** Asks for a ticket even if the robot is already the account's, to set it up again. */
+  again: v.optional(v.boolean()),
+});
 export type PairingBody = v.InferOutput<typeof PairingBody>;
 
 export const PairingReply = v.variant('status', [
@@ -75,10 +104,25 @@ export const PairingReply = v.variant('status', [
 ]);
 export type PairingReply = v.InferOutput<typeof PairingReply>;
 
-export const BindBody = v.object({ serial: Serial, name: Name, proof: Digest });
+export const BindBody = v.object({
+  serial: Serial,
+  /** A robot that is set up again keeps the name that it has. */
+  name: Name,
+  proof: Digest,
+  /** For setting up again: the phone's last confirmed settings, in case the backend's are older. */
+  settings: v.optional(Snapshot),
+});
 export type BindBody = v.InferOutput<typeof BindBody>;
 
+export const BindResult = v.object({ deviceId: Id, created: v.boolean() });
+export type BindResult = v.InferOutput<typeof BindResult>;
+
 export const UnbindReply = v.object({ robotReset: v.boolean() });
+export type UnbindReply = v.InferOutput<typeof UnbindReply>;
+
+/** The robots that have reset over Wi-Fi. The others do so at their next contact. */
+export const DeletionResult = v.object({ resetDeviceIds: v.array(Id) });
+export type DeletionResult = v.InferOutput<typeof DeletionResult>;
 
 export const DeviceEdit = v.pipe(
   v.object({ name: v.optional(Name), bodyColor: v.optional(BodyColor) }),
@@ -86,7 +130,8 @@ export const DeviceEdit = v.pipe(
 );
 export type DeviceEdit = v.InferOutput<typeof DeviceEdit>;
 
-export const KeyReply = v.object({ key: Digest });
+export const KeyReply = v.object({ key: Digest, binding: Counter });
+export type KeyReply = v.InferOutput<typeof KeyReply>;
 
 export const SettingsReply = v.object({
   deviceId: Id,
@@ -104,6 +149,9 @@ export const RobotInfoBody = v.object({
   capabilities: v.optional(Capabilities),
 });
 export type RobotInfoBody = v.InferOutput<typeof RobotInfoBody>;
+
+export const MAX_SUPPORT_ERRORS = 10;
+export const MAX_SUPPORT_ERROR_LENGTH = 500;
 
 export const SupportBody = v.object({
   message: v.pipe(
@@ -125,6 +173,10 @@ export const SupportBody = v.object({
       ),
       v.trim(),
     ),
+  ),
+  /** The app's last unexpected errors, free of secrets and of owners' text. */
+  errors: v.optional(
+    v.pipe(v.array(text(MAX_SUPPORT_ERROR_LENGTH)), v.maxLength(MAX_SUPPORT_ERRORS)),
   ),
   /** Chosen by the sender. Repeating it stores one request. */
   requestId: v.optional(Id),

@@ -3,10 +3,12 @@ import parseVersion from 'semver/functions/parse.js';
 import * as v from 'valibot';
 import {
   Counter,
+  Digest,
   displayText,
   Id,
   lenient,
   listOf,
+  Millis,
   namedById,
   orAbsent,
   orNull,
@@ -16,7 +18,7 @@ import {
   Timestamp,
 } from './fields';
 import { MIN_UPDATE_BATTERY_PCT } from './limits';
-import { Capabilities, Snapshot } from './settings';
+import { Snapshot } from './settings';
 
 export const User = v.object({
   id: Id,
@@ -115,14 +117,19 @@ export const Device = v.pipe(
     ownerId: orNull(Id),
     name: orNull(v.string()),
     bodyColor: orNull(BodyColor),
-    /** Null, like `lastSeenAt` and `capabilities`, until the backend first hears of the robot. */
+    /** Null, like `lastSeenAt` and `capabilitiesHash`, until the backend first hears of the robot. */
     firmwareVersion: orNull(v.nullable(VersionText)),
     lastSeenAt: orNull(v.nullable(Timestamp)),
     boundAt: orNull(Timestamp),
     binding: Counter,
     fittedAccessoryIds: listOf(Id),
     settings: orNull(v.nullable(Snapshot)),
-    capabilities: orNull(v.nullable(Capabilities)),
+    /** The last confirmed settings from before the robot was set up again, until they are back. */
+    settingsToRestore: orNull(v.nullable(Snapshot)),
+    /** Names the robot's lists at `GET /capabilities/{hash}`. The backend works it out. */
+    capabilitiesHash: orNull(v.nullable(Digest)),
+    /** What this robot calls those lists. It means nothing for any other robot. */
+    capabilitiesId: orNull(v.nullable(Id)),
     update: orNull(v.nullable(Update)),
     firmwareJob: orNull(v.nullable(FirmwareJob)),
   }),
@@ -144,6 +151,20 @@ export const Accessory = v.pipe(
   v.transform(namedById),
 );
 export type Accessory = v.InferOutput<typeof Accessory>;
+
+/** Orders the states of one account. It is close to the time in milliseconds, so it is large. */
+export const Revision = Millis;
+
+/**
+ * Of two states, the one with the higher revision is the later. A device's `settings` and
+ * `lastSeenAt` have their own order, and change without it.
+ */
+export const AccountState = v.object({
+  revision: Revision,
+  devices: v.array(Device),
+  accessories: listOf(Accessory),
+});
+export type AccountState = v.InferOutput<typeof AccountState>;
 
 export const CatalogType = v.picklist(['face', 'dance', 'accessory']);
 export type CatalogType = v.InferOutput<typeof CatalogType>;

@@ -17,7 +17,7 @@ import {
   Timestamp,
   Version,
 } from './fields';
-import { FirmwareJob } from './records';
+import { AccountState, Revision } from './records';
 import { Snapshot } from './settings';
 
 export const ROBOT_SOCKET_PATH = '/robot';
@@ -25,13 +25,18 @@ export const LIVE_SOCKET_PATH = '/live';
 
 export const CLOSE_UNAUTHORIZED = 4401;
 export const CLOSE_TOO_FAST = 4429;
+/** The reason that goes with `CLOSE_UNAUTHORIZED` when the account no longer exists. */
+export const ACCOUNT_DELETED = 'account_deleted';
 
 /** One end of a socket, as the logic behind it sees it. */
 export type Peer = {
   send: (json: string) => void;
   close: (code?: number, reason?: string) => void;
 };
-export type PeerEvents = { receive: (json: string) => void; closed: (code?: number) => void };
+export type PeerEvents = {
+  receive: (json: string) => void;
+  closed: (code?: number, reason?: string) => void;
+};
 export type Dial = (events: PeerEvents) => Peer;
 
 export const Ownership = v.object({
@@ -86,6 +91,8 @@ export const RobotDownstream = v.variant('type', [
   v.object({ type: v.literal('ownership'), id: Id, binding: Counter, bound: v.boolean() }),
   v.object({ type: v.literal('heartbeat') }),
   Install,
+  // Optional for firmware: the release has been withdrawn, so stop if that is still possible.
+  v.object({ type: v.literal('cancel_install'), jobId: Id }),
   CapabilitiesRequest,
   Command,
 ]);
@@ -107,17 +114,17 @@ export const Presence = v.object({
 export type Presence = v.InferOutput<typeof Presence>;
 
 export const LiveUpstream = v.variant('type', [
-  v.object({ type: v.literal('auth'), token: text(256) }),
+  // `revision` is that of the account state that the phone holds.
+  v.object({ type: v.literal('auth'), token: text(256), revision: orAbsent(Revision) }),
   v.object({ type: v.literal('ping') }),
 ]);
 export type LiveUpstream = v.InferOutput<typeof LiveUpstream>;
 
 export const LiveEvent = v.variant('type', [
-  v.object({ type: v.literal('ready'), robots: listOf(Presence) }),
+  // `account` is left out if the phone already holds that revision.
+  v.object({ type: v.literal('ready'), robots: listOf(Presence), account: orAbsent(AccountState) }),
   v.object({ type: v.literal('presence'), presence: Presence }),
-  v.object({ type: v.literal('firmware'), job: FirmwareJob }),
-  // The account's devices or accessories changed: fetch them again.
-  v.object({ type: v.literal('changed') }),
+  v.object({ type: v.literal('changed'), account: AccountState }),
   v.object({ type: v.literal('pong') }),
 ]);
 export type LiveEvent = v.InferOutput<typeof LiveEvent>;
