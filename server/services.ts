@@ -43,7 +43,11 @@ function errorLogger(log: FastifyBaseLogger): (error: unknown) => void {
   };
 }
 
-function createServices(config: BackendConfig, db: Database, log: FastifyBaseLogger): Services {
+export function createServices(
+  config: BackendConfig,
+  db: Database,
+  log: FastifyBaseLogger,
+): Services {
   const onError = errorLogger(log);
   const writeBuffer = new DeviceWriteBuffer(db, onError);
   const sessions = new Sessions(db, config, onError);
