@@ -1,9 +1,16 @@
 /** A robot's settings: the confirmed values under the optimistic changes, and how to change them. */
+import { useMemo } from 'react';
 import { useRecoilValue } from 'recoil';
-import type { Capabilities, Patch, ReportedSettings, Settings } from '../../protocol/settings';
+import type { Patch, ReportedSettings, Settings } from '../../protocol/settings';
 import { phoneLocale } from '../i18n';
+import { languageName } from '../i18n/languageNames';
+import {
+  findLanguage,
+  isVoiceWithdrawn,
+  suggestedLanguage,
+} from '../robot/settings/offeredLanguages';
 import type { SaveState } from '../robot/settings/SettingsSync';
-import { languagePatch, suggestedLanguage, voicePatch } from '../robot/settings/voiceChoice';
+import { languagePatch, voicePatch } from '../robot/settings/voiceChoice';
 import { retryableSettingsState, settingsState } from './atoms';
 import { useCapabilities, useIsOffline } from './robot';
 import { useRobotCallback } from './useAccountCallback';
@@ -56,8 +63,32 @@ export const useChooseVoice = (
     return patch;
   });
 
-/** The phone's language, if the robot offers it and speaks another. */
-export function useSuggestedLanguage(deviceId: string): Capabilities['languages'][number] | null {
+/** The robot's best language for the phone's, unless it already speaks one as close. */
+export function useSuggestedLanguage(deviceId: string): { tag: string; name: string } | null {
+  const capabilities = useCapabilities(deviceId);
+  const current = useSetting(deviceId, 'language').value;
+  return useMemo(() => {
+    const best = suggestedLanguage({ capabilities, values: { language: current } }, phoneLocale);
+    return best ? { tag: best.tag, name: languageName(best.tag, best.name) } : null;
+  }, [capabilities, current]);
+}
+
+export type CurrentVoice = {
+  /** Undefined while no list names the voice. Its id is not for owners to read. */
+  voiceName: string | undefined;
+  /** In the interface language. It needs no list. */
+  languageName: string | undefined;
+  /** The robot's firmware no longer offers the voice. */
+  withdrawn: boolean;
+};
+
+export function useCurrentVoice(deviceId: string): CurrentVoice {
+  const capabilities = useCapabilities(deviceId);
   const { values } = useRecoilValue(settingsState(deviceId));
-  return suggestedLanguage({ capabilities: useCapabilities(deviceId), values }, phoneLocale);
+  const tag = values?.language;
+  return {
+    voiceName: capabilities?.voices.find(({ id }) => id === values?.voiceId)?.name,
+    languageName: tag ? languageName(tag, findLanguage(capabilities, tag)?.name) : undefined,
+    withdrawn: isVoiceWithdrawn({ capabilities, values }),
+  };
 }

@@ -7,6 +7,8 @@ export const conversation = {
     retry: 'Retry: {{setting}}',
   },
   choices: {
+    detailed: '{{name}} ({{details}})',
+    separator: ', ',
     showAll: 'Show all {{n}}',
     showFewer: 'Show fewer',
     search: 'Search',

@@ -8,6 +8,8 @@ export const conversation: typeof english = {
     retry: '重试：{{setting}}',
   },
   choices: {
+    detailed: '{{name}}（{{details}}）',
+    separator: '，',
     showAll: '显示全部 {{n}} 个',
     showFewer: '收起',
     search: '搜索',

@@ -46,26 +46,3 @@ export function retryPatch(context: VoiceContext, { setting, patch }: Failure): 
   }
   return languagePatch(context, language);
 }
-
-const primaryLanguage = (tag: string): string => tag.toLowerCase().replace(/[-_].*/, '');
-
-/** The robot's closest language to the phone's, unless it already speaks one as close. */
-export function suggestedLanguage(
-  { capabilities, values }: VoiceContext,
-  phoneLocale: string,
-): Capabilities['languages'][number] | null {
-  const phoneParts = phoneLocale.toLowerCase().split(/[-_]/);
-  const closeness = (tag: string): number =>
-    primaryLanguage(tag) === phoneParts[0]
-      ? tag
-          .toLowerCase()
-          .split('-')
-          .filter(part => phoneParts.includes(part)).length
-      : 0;
-  const [best] = [...(capabilities?.languages ?? [])].sort(
-    (a, b) => closeness(b.tag) - closeness(a.tag),
-  );
-  const current = values?.language;
-  const isCloser = !!best && closeness(best.tag) > closeness(current ?? '');
-  return isCloser && current !== undefined ? best : null;
-}
