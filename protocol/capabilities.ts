@@ -2,8 +2,9 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import * as v from 'valibot';
 import { Counter, Id, orAbsent, orNull } from './fields';
+import { hashText } from './keys';
 import { MAX_CAPABILITIES_BYTES, MAX_CAPABILITY_PAGES } from './limits';
-import { Capabilities, capabilityLists } from './settings';
+import { Capabilities, capabilityLists, LIST_LIMITS } from './settings';
 
 /** A greeting has the id if it was asked for pages and the robot knows them, or else the lists. */
 export const greetingCapabilities = {
@@ -24,7 +25,8 @@ export const CapabilitiesPage = v.object({
   capabilitiesId: orNull(Id),
   page: orNull(Counter),
   pages: orNull(Counter),
-  ...capabilityLists,
+  // The limits apply to the pages together, where a cut can be told.
+  ...capabilityLists(),
 });
 export type CapabilitiesPage = v.InferOutput<typeof CapabilitiesPage>;
 
@@ -73,14 +75,22 @@ export async function fetchCapabilities(
     const joined = (list: (typeof LISTS)[number]) =>
       read.pages.flatMap<unknown>(page => page[list]);
     const lists = Object.fromEntries(LISTS.map(list => [list, joined(list)]));
-    const capabilities = v.parse(Capabilities, read.id ? { id: read.id, ...lists } : lists);
-    if (!read.whole) {
-      onCut?.('pages');
-    }
-    LISTS.filter(list => capabilities[list].length < joined(list).length).forEach(list =>
-      onCut?.(list),
-    );
-    return capabilities;
+    const cuts = Object.entries(LIST_LIMITS)
+      .filter(([list, limit]) => (lists[list]?.length ?? 0) > limit)
+      .map(([list]) => list)
+      .concat(read.whole ? [] : ['pages']);
+    cuts.forEach(what => onCut?.(what));
+    return v.parse(Capabilities, {
+      ...(read.id && { id: read.id }),
+      ...lists,
+      ...(cuts.length > 0 && { incomplete: true }),
+    });
   }
   throw new Error("The robot's capabilities kept changing while they were read");
+}
+
+/** Names parsed lists by their content alone, so that robots with the same lists share one copy. */
+export function hashCapabilities(capabilities: Capabilities): string {
+  const { wakeWords, languages, voices, features, incomplete } = capabilities;
+  return hashText(JSON.stringify([wakeWords, languages, voices, features, !!incomplete]));
 }

@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import { Counter, Id, lenient, Millis, orNull } from './fields';
 import { RobotStatus } from './records';
-import { Patch, Settings, Snapshot } from './settings';
+import { Patch, Settings, Snapshot, VoiceId } from './settings';
 
 /** A moment on the robot's clock: which start-up, and milliseconds since. */
 export const Stamp = v.object({ boot: Counter, uptime: Millis });
@@ -16,7 +16,7 @@ export const Action = v.variant('name', [
   v.object({ name: v.literal('dance'), danceId: Id }),
   v.object({
     name: v.literal('say'),
-    voiceId: Id,
+    voiceId: VoiceId,
     language: Id,
     // Only for a robot with the feature `say_talkativeness`.
     talkativeness: v.optional(Settings.entries.talkativeness),

@@ -9,12 +9,14 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 63;
 export const MAX_SUPPORT_LENGTH = 2000;
 export const MAX_MESSAGE_BYTES = 8192;
-export const MAX_VOICES = 500;
-export const MAX_LANGUAGES = 100;
+export const MAX_VOICES = 1000;
+export const MAX_VOICE_ID_LENGTH = 128;
+export const MAX_LANGUAGES = 300;
 export const MAX_WAKE_WORDS = 50;
-export const MAX_CAPABILITY_PAGES = 600;
+/** Enough for a page to each entry. */
+export const MAX_CAPABILITY_PAGES = 1400;
 /** All the pages together, as JSON. */
-export const MAX_CAPABILITIES_BYTES = 256 * 1024;
+export const MAX_CAPABILITIES_BYTES = 1024 * 1024;
 export const MIN_UPDATE_BATTERY_PCT = 30;
 
 export const SCAN_MS = 20_000;

@@ -13,11 +13,14 @@ import {
   Percent,
   text,
 } from './fields';
-import { MAX_LANGUAGES, MAX_VOICES, MAX_WAKE_WORDS } from './limits';
+import { MAX_LANGUAGES, MAX_VOICE_ID_LENGTH, MAX_VOICES, MAX_WAKE_WORDS } from './limits';
+
+/** The speech service's own name for a voice, such as `neural:amy/v2`. */
+export const VoiceId = v.pipe(text(MAX_VOICE_ID_LENGTH), v.minLength(1));
 
 export const Settings = v.object({
   wakeWord: text(64),
-  voiceId: Id,
+  voiceId: VoiceId,
   language: Id,
   talkativeness: integer(1, 5),
   speechVolume: Percent,
@@ -78,7 +81,7 @@ const About = lenient(
 
 export const Voice = v.pipe(
   v.object({
-    id: Id,
+    id: VoiceId,
     name: displayText(64, null),
     /** A short description for each interface language, such as `en`. */
     about: About,
@@ -98,22 +101,33 @@ const distinct = <T>(list: v.GenericSchema<unknown, T[]>, keyOf: (entry: T) => s
   v.pipe(
     list,
     v.transform(entries => {
-      const keys = entries.map(keyOf);
-      return entries.filter((entry, at) => keys.indexOf(keyOf(entry)) === at);
+      const seen = new Set<string>();
+      return entries.filter(entry => !seen.has(keyOf(entry)) && seen.add(keyOf(entry)));
     }),
   );
 
-export const capabilityLists = {
-  // A wake word is sent back as it is, so one that is too long is dropped and not cut.
-  wakeWords: distinct(listOf(Settings.entries.wakeWord, MAX_WAKE_WORDS), word => word),
-  languages: distinct(listOf(Language, MAX_LANGUAGES), ({ tag }) => tag),
-  voices: distinct(listOf(Voice, MAX_VOICES), ({ id }) => id),
-  /** The optional parts of the protocol that the robot has, such as `say_talkativeness`. */
-  features: v.optional(listOf(Id), []),
+export const LIST_LIMITS = {
+  wakeWords: MAX_WAKE_WORDS,
+  languages: MAX_LANGUAGES,
+  voices: MAX_VOICES,
 };
 
-/** `id` changes whenever the lists do. Without one they may be incomplete. */
-export const Capabilities = v.object({ id: orAbsent(Id), ...capabilityLists });
+export const capabilityLists = (limits: Partial<typeof LIST_LIMITS> = {}) => ({
+  // A wake word is sent back as it is, so one that is too long is dropped and not cut.
+  wakeWords: distinct(listOf(Settings.entries.wakeWord, limits.wakeWords), word => word),
+  languages: distinct(listOf(Language, limits.languages), ({ tag }) => tag),
+  voices: distinct(listOf(Voice, limits.voices), ({ id }) => id),
+  /** The optional parts of the protocol that the robot has, such as `say_talkativeness`. */
+  features: v.optional(listOf(Id), []),
+});
+
+export const Capabilities = v.object({
+  /** The robot's own name for its lists, which changes whenever they do. */
+  id: orAbsent(Id),
+  ...capabilityLists(LIST_LIMITS),
+  /** The robot offers more than the limits allow. */
+  incomplete: orAbsent(v.boolean()),
+});
 export type Capabilities = v.InferOutput<typeof Capabilities>;
 
 export function voicesFor(capabilities: Capabilities, language: string): Voice[] {

@@ -4,7 +4,7 @@ import type { RobotReply } from '../../protocol/bluetooth';
 import { fetchCapabilities } from '../../protocol/capabilities';
 import type { Clock } from '../../protocol/clock';
 import type { Capabilities } from '../../protocol/settings';
-import { observableData, type Observable } from '../utils/Observable';
+import { Observable, observableData } from '../utils/Observable';
 import { ignore } from '../utils/problem';
 import type { Connection } from './bluetooth/Connection';
 import { requestId } from './requestId';
@@ -15,6 +15,8 @@ const RECORD_WAIT_MS = 1500;
 export class CapabilitiesLoader {
   /** Null until known, and while lists that are known to have changed are being fetched. */
   readonly current: Observable<Capabilities | null>;
+  /** From 0 to 1 while lists are on their way, and otherwise null. */
+  readonly progress = new Observable<number | null>(null);
   /** What the robot said on the open Bluetooth connection, which no record overrules. */
   private greeting?: { connection: Connection; id?: string; fetchEnded?: boolean };
 
@@ -71,7 +73,11 @@ export class CapabilitiesLoader {
       if (!isWanted()) {
         throw new Error('The pages are no longer needed');
       }
-      return connection.request({ type: 'capabilities', id: requestId(), page }, ['capabilities']);
+      const reply = await connection.request({ type: 'capabilities', id: requestId(), page }, [
+        'capabilities',
+      ]);
+      this.progress.set(reply.pages ? (page + 1) / reply.pages : 0);
+      return reply;
     };
     for (let tries = 0; tries < FETCH_TRIES && isWanted(); tries += 1) {
       const fetched = await fetchCapabilities(askPage).catch(ignore);
@@ -79,6 +85,7 @@ export class CapabilitiesLoader {
         this.current.set(fetched);
       }
     }
+    this.progress.set(null);
     // The backend's copy is better than no list at all.
     if (!this.current.value && this.greeting?.connection === connection) {
       this.greeting.fetchEnded = true;

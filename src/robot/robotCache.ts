@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { Stamp } from '../../protocol/commands';
 import { Id, Millis, orAbsent, orNull } from '../../protocol/fields';
 import { RobotStatus } from '../../protocol/records';
-import { Capabilities, Snapshot } from '../../protocol/settings';
+import { Capabilities, Snapshot, VoiceId } from '../../protocol/settings';
 
 /** What only this phone knows. */
 const Remembered = v.object({
@@ -11,7 +11,7 @@ const Remembered = v.object({
   /** While it is set, only a tap starts Bluetooth pairing again. */
   pairingProblem: orAbsent(v.picklist(['pairing_refused', 'stale_pairing'])),
   /** The voice last confirmed with each language. */
-  voiceByLanguage: orAbsent(v.record(Id, Id)),
+  voiceByLanguage: orAbsent(v.record(Id, VoiceId)),
 });
 export type Remembered = v.InferOutput<typeof Remembered>;
 

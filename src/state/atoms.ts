@@ -60,6 +60,7 @@ export const linkState = family<LinkState>('link', { link: 'offline', nearby: fa
 export const statusState = family<RobotStatus | null>('status', null);
 export const lastSeenState = family<LastSeen>('lastSeen', { robotAt: null, statusAt: null });
 export const capabilitiesState = family<Capabilities | null>('capabilities', null);
+export const capabilitiesProgressState = family<number | null>('capabilitiesProgress', null);
 /** The confirmed values under the optimistic changes. */
 export const settingsState = family<SettingsView>('settings', { values: null, states: {} });
 export const retryableSettingsState = family<(keyof Settings)[]>('retryableSettings', []);

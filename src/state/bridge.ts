@@ -62,6 +62,7 @@ function connectRobot(set: SetAtom, robot: RobotSession): Cancel {
       statusAt: status.latest.value?.at ?? null,
     })),
     copy(atoms.capabilitiesState(id), capabilities.current),
+    copy(atoms.capabilitiesProgressState(id), capabilities.progress),
     copy(atoms.settingsState(id), settings.view),
     derive(
       atoms.retryableSettingsState(id),

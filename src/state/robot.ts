@@ -6,6 +6,7 @@ import type { WakeTestResult } from '../robot/WakeWordTest';
 import type { ProblemCode } from '../utils/problem';
 import {
   bluetoothProblemState,
+  capabilitiesProgressState,
   capabilitiesState,
   deviceState,
   lastSeenState,
@@ -47,6 +48,10 @@ export const useLastSeen = (deviceId: string): LastSeen => useRecoilValue(lastSe
 
 export const useCapabilities = (deviceId: string): Capabilities | null =>
   useRecoilValue(capabilitiesState(deviceId));
+
+/** From 0 to 1 while the robot's lists are on their way, and otherwise null. */
+export const useCapabilitiesProgress = (deviceId: string): number | null =>
+  useRecoilValue(capabilitiesProgressState(deviceId));
 
 export const useWakeTestResult = (deviceId: string): WakeTestResult | null =>
   useRecoilValue(wakeTestState(deviceId));
