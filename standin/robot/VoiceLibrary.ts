@@ -18,8 +18,8 @@ const UsableVoice = v.object({
 });
 type UsableVoice = v.InferOutput<typeof UsableVoice>;
 
-/** Leaves room in 1 KB for the rest of a page. */
-const PAGE_ENTRY_BYTES = 820;
+/** Leaves room in 2 KB for the rest of a page. */
+const PAGE_ENTRY_BYTES = 1850;
 
 const byteLength = (value: unknown): number => Buffer.byteLength(JSON.stringify(value));
 const emptyLists = (): Lists => ({ wakeWords: [], languages: [], voices: [], features: [] });
