@@ -55,9 +55,9 @@ function indexOf(capabilities: Capabilities): Index {
   return index;
 }
 
-/** Those that have a voice, in the robot's order. The same lists give the same array. */
-export const offeredLanguages = (capabilities: Capabilities): OfferedLanguage[] =>
-  indexOf(capabilities).languages;
+/** Those that have a voice, in the robot's order. */
+export const offeredLanguages = (capabilities: Capabilities | null): OfferedLanguage[] =>
+  capabilities ? indexOf(capabilities).languages : [];
 
 /** The offered language that a tag means, however it is spelled. */
 export function findLanguage(
@@ -88,7 +88,7 @@ export function suggestedLanguage(
   phoneLocale: string,
 ): OfferedLanguage | undefined {
   const current = values?.language;
-  const best = capabilities && closestLanguage(offeredLanguages(capabilities), phoneLocale);
+  const best = closestLanguage(offeredLanguages(capabilities), phoneLocale);
   const distance = (tag: string | null): number =>
     (tag ? bestMatch(phoneLocale, [tag])?.distance : undefined) ?? Infinity;
   return best && current !== undefined && distance(best.tag) < distance(current) ? best : undefined;
@@ -96,11 +96,7 @@ export function suggestedLanguage(
 
 /** True only if the robot's whole list is known, and lacks the voice in the language in use. */
 export function isVoiceWithdrawn({ capabilities, values }: ListsAndValues): boolean {
-  if (
-    !capabilities ||
-    !values?.voiceId ||
-    ('incomplete' in capabilities && capabilities.incomplete)
-  ) {
+  if (!capabilities || !values?.voiceId || capabilities.incomplete) {
     return false;
   }
   const voices = values.language

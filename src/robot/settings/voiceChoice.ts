@@ -1,38 +1,56 @@
 /** Voice and language are sent together, so choosing one also settles the other. */
-import {
-  voicesFor,
-  type Capabilities,
-  type Patch,
-  type ReportedSettings,
-} from '../../../protocol/settings';
+import type { Patch } from '../../../protocol/settings';
+import { findLanguage, offeredLanguages, type ListsAndValues } from './offeredLanguages';
 import type { Failure } from './SettingsSync';
 
-export type VoiceContext = {
-  capabilities: Capabilities | null;
-  values: ReportedSettings | null;
+export type VoiceContext = ListsAndValues & {
+  /** The voice that the owner last picked, on any phone. */
+  pickedVoice?: string;
+  /** The voice last used with each language. */
   voiceByLanguage?: Record<string, string>;
 };
 
-/** Takes the voice last used with the language, else the current one, else the first that speaks it. */
-export function languagePatch(
-  { capabilities, values, voiceByLanguage }: VoiceContext,
-  language: string,
-): Patch | null {
+export type VoicePatch = { voiceId: string; language: string };
+
+const speakersOf = ({ capabilities }: VoiceContext, language: string): string[] =>
+  findLanguage(capabilities, language)?.voices.map(({ id }) => id) ?? [];
+
+/** The app notes its own choice of voice before it sends it, so any other is the owner's. */
+export const isOwnersPick = (
+  { voiceByLanguage }: VoiceContext,
+  { voiceId, language }: VoicePatch,
+): boolean => voiceByLanguage?.[language] !== voiceId;
+
+/** It counts a pick that is still on its way to the robot. */
+export function lastPick(context: VoiceContext): string | undefined {
+  const { voiceId, language } = context.values ?? {};
+  return voiceId && language && isOwnersPick(context, { voiceId, language })
+    ? voiceId
+    : context.pickedVoice;
+}
+
+/** Takes the first of these that speaks it: the last pick, its last voice, the current one, any. */
+export function languagePatch(context: VoiceContext, language: string): VoicePatch | null {
+  const { values, voiceByLanguage } = context;
   if (language === values?.language && values.voiceId) {
     return { language, voiceId: values.voiceId };
   }
-  const speakers = capabilities ? voicesFor(capabilities, language).map(({ id }) => id) : [];
-  const preferred = [voiceByLanguage?.[language], values?.voiceId];
-  const voiceId =
-    preferred.find(id => !!id && speakers.includes(id)) ?? speakers[0] ?? values?.voiceId;
+  const speakers = speakersOf(context, language);
+  const preferred = [lastPick(context), voiceByLanguage?.[language], values?.voiceId];
+  const voiceId = preferred.find(id => !!id && speakers.includes(id)) ?? speakers[0];
   return voiceId ? { language, voiceId } : null;
 }
 
-/** Keeps the language, so it is null for a voice that does not speak it. */
-export function voicePatch({ capabilities, values }: VoiceContext, voiceId: string): Patch | null {
-  const spoken = capabilities?.voices.find(({ id }) => id === voiceId)?.languages ?? [];
-  const language = values?.language ?? spoken[0];
-  return language && spoken.includes(language) ? { voiceId, language } : null;
+/** Keeps the language if the voice speaks it, and else takes the first one that it does speak. */
+export function voicePatch(context: VoiceContext, voiceId: string): VoicePatch | null {
+  const { capabilities, values } = context;
+  if (values?.language && speakersOf(context, values.language).includes(voiceId)) {
+    return { voiceId, language: values.language };
+  }
+  const spoken = offeredLanguages(capabilities).find(({ voices }) =>
+    voices.some(({ id }) => id === voiceId),
+  );
+  return spoken ? { voiceId, language: spoken.tag } : null;
 }
 
 /** What Retry sends: the owner's own choice again, on top of what other phones have set since. */
@@ -42,7 +60,11 @@ export function retryPatch(context: VoiceContext, { setting, patch }: Failure): 
     return patch;
   }
   if (setting !== 'language') {
-    return voicePatch(context, voiceId);
+    const current = context.values?.language ?? language;
+    return speakersOf(context, current).includes(voiceId) ? { voiceId, language: current } : null;
   }
-  return languagePatch(context, language);
+  const picked = isOwnersPick(context, { voiceId, language }) ? voiceId : context.pickedVoice;
+  const speakers = speakersOf(context, language);
+  const kept = [picked, voiceId].find(id => !!id && speakers.includes(id));
+  return kept ? { voiceId: kept, language } : languagePatch(context, language);
 }
