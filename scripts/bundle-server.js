@@ -9,7 +9,7 @@ for (const file of existsSync('dist') ? readdirSync('dist') : []) {
 }
 
 buildSync({
-  entryPoints: { main: 'server/cli/main.ts', maintenance: 'server/db/maintenance.ts' },
+  entryPoints: { main: 'server/cli/main.ts' },
   outdir: 'dist',
   outExtension: { '.js': '.mjs' },
   tsconfig: 'tsconfig.node.json',

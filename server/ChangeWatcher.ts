@@ -2,6 +2,7 @@
  * Brings what the backend holds in memory in line with the database. Triggers fill the `changes`
  * table, so this works the same whether a route, an operator's command or plain SQL made the change.
  */
+import { sql } from 'kysely';
 import { every, systemClock, type Cancel } from '../protocol/clock';
 import type { Sessions } from './accounts/Sessions';
 import type { Database } from './db/Database';
@@ -13,8 +14,6 @@ const POLL_MS = 250;
 export class ChangeWatcher {
   private appliedId = 0;
   private deletedId = 0;
-  // True at the start too, in case the last run ended between a deletion and its clean-up.
-  private logHasDeletedData = true;
   private cleaning?: Promise<void>;
   readonly stop: Cancel;
 
@@ -57,7 +56,6 @@ export class ChangeWatcher {
         phones.publish(ownerId, { type: 'changed' });
       }
     }
-    this.logHasDeletedData ||= removedDevices.length + ofKind('account_deleted').length > 0;
     this.cleanUp();
     await Promise.all(resets);
   }
@@ -74,11 +72,17 @@ export class ChangeWatcher {
   private async deleteApplied(): Promise<void> {
     const { appliedId } = this;
     if (appliedId > this.deletedId) {
-      await this.db.unsynced.deleteFrom('changes').where('id', '<=', appliedId).execute();
+      const { unsynced } = this.db;
+      const deleted = await unsynced
+        .deleteFrom('changes')
+        .where('id', '<=', appliedId)
+        .returning('kind')
+        .execute();
       this.deletedId = appliedId;
-    }
-    if (this.logHasDeletedData && this.appliedId === this.deletedId) {
-      this.logHasDeletedData = !(await this.db.truncateLog());
+      // Until a checkpoint, the file and its log still hold what was deleted.
+      if (deleted.some(({ kind }) => kind === 'account_deleted' || kind === 'device_removed')) {
+        await sql`pragma wal_checkpoint(truncate)`.execute(unsynced);
+      }
     }
   }
 }

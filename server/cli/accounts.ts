@@ -9,13 +9,13 @@ import {
   listAccounts,
   signOutEverywhere,
 } from '../accounts/accounts';
-import { moveAccounts } from '../accounts/issuers';
+import { moveAccounts, type Move } from '../accounts/issuers';
 import { listSupportRequests } from '../accounts/support';
 import { lockDatabase } from '../db/open';
 import { secureUrl, subcommand, withDatabase, type DatabaseOptions } from './options';
 import { printRecords } from './output';
 
-type MoveOptions = DatabaseOptions & { from: string; to: string; subjects?: string };
+type MoveOptions = DatabaseOptions & Omit<Move, 'subjects'> & { subjects?: string };
 
 const Subjects = v.record(v.string(), v.pipe(v.string(), v.nonEmpty()));
 
@@ -48,14 +48,18 @@ subcommand(accountsCommand, 'delete <id>', 'delete an account, and reset its rob
     withDatabase(options, async db => {
       const account = await describeAccount(db, id.trim());
       await deleteAccount(db, account.id);
-      await db.truncateLog();
       await printRecords([{ ...account, deleted: true }]);
     }),
 );
 
-subcommand(accountsCommand, 'move', 'carry the accounts over to another issuer, while serve is off')
+subcommand(
+  accountsCommand,
+  'move',
+  'carry accounts to another issuer or client, while serve is off',
+)
   .requiredOption('--from <url>', 'the issuer that the accounts have now')
   .requiredOption('--to <url>', 'the new issuer', secureUrl)
+  .option('--client-id <id>', 'the new client id, if it changes')
   .option('--subjects <file>', 'a JSON object of old subject to new, if the subjects change')
   .action((options: MoveOptions) =>
     withDatabase(options, async db => {
@@ -63,7 +67,7 @@ subcommand(accountsCommand, 'move', 'carry the accounts over to another issuer, 
       const subjects = options.subjects ? readSubjects(options.subjects) : undefined;
       // A running backend would give the moved owners new, empty accounts.
       const unlock = lockDatabase(options.database);
-      const moved = await moveAccounts(db, from, to, subjects).finally(unlock);
+      const moved = await moveAccounts(db, { ...options, subjects }).finally(unlock);
       await printRecords([{ from, to, moved }]);
     }),
   );

@@ -2,9 +2,8 @@
 import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import { version } from '../../package.json';
-import { Refusal } from '../Refusal';
 import { accountsCommand, supportCommand } from './accounts';
-import { backupCommand } from './backup';
+import { backupCommand, compactCommand, initCommand } from './database';
 import { firmwareCommand } from './firmware';
 import { closeOnSignal, wholeNumber } from './options';
 import { robotsCommand } from './robots';
@@ -31,14 +30,13 @@ program
   });
 
 program
+  .addCommand(initCommand)
   .addCommand(serveCommand)
   .addCommand(accountsCommand)
   .addCommand(robotsCommand)
   .addCommand(firmwareCommand)
   .addCommand(supportCommand)
-  .addCommand(backupCommand);
+  .addCommand(backupCommand)
+  .addCommand(compactCommand);
 
-program.parseAsync().catch((error: Error) => {
-  const cause = error instanceof Refusal && error.cause ? ` (${String(error.cause)})` : '';
-  program.error(`error: ${error.message}${cause}`);
-});
+program.parseAsync().catch((error: Error) => program.error(`error: ${error.message}`));

@@ -2,7 +2,7 @@
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import { DEFAULTS } from '../config';
 import type { Database } from '../db/Database';
-import { openDatabase, requireDatabase } from '../db/open';
+import { openCurrentDatabase } from '../db/open';
 
 export type DatabaseOptions = { database: string };
 
@@ -45,8 +45,7 @@ export async function withDatabase(
   { database }: DatabaseOptions,
   work: (db: Database) => Promise<void>,
 ): Promise<void> {
-  requireDatabase(database);
-  const db = openDatabase(database);
+  const db = openCurrentDatabase(database);
   await work(db).finally(() => db.destroy());
 }
 

@@ -44,7 +44,6 @@ subcommand(robotsCommand, 'release <serial>', 'unbind and reset a robot for its 
     withDatabase(options, async db => {
       const { serial, ownerId } = await describeRobot(db, toSerial(typed));
       await releaseRobot(db, serial);
-      await db.truncateLog();
       await printRecords([{ ...(await describeRobot(db, serial)), releasedFrom: ownerId }]);
     }),
 );

@@ -1,8 +1,8 @@
-import { isIP } from 'node:net';
-import { Worker } from 'node:worker_threads';
+import { once } from 'node:events';
+import { createServer, isIP } from 'node:net';
 import { Command, InvalidArgumentError } from 'commander';
-import type { FastifyBaseLogger } from 'fastify';
 import { DEFAULTS, type BackendConfig } from '../config';
+import { requireDatabase } from '../db/open';
 import { stdoutLogStream } from '../log';
 import { closeOnSignal, databaseOption, secureUrl, setting, wholeNumber } from './options';
 
@@ -23,16 +23,11 @@ function proxies(typed: string): string {
   return typed;
 }
 
-/** Returns the function that stops it. */
-function startMaintenance(database: string, log: FastifyBaseLogger): () => Promise<unknown> {
-  const worker = new Worker(new URL('maintenance.mjs', import.meta.url), { workerData: database });
-  const logFailure = (error: unknown): void => log.error({ err: error }, 'maintenance failed');
-  worker.on('message', logFailure).on('error', logFailure);
-  const exited = new Promise(resolve => worker.on('exit', resolve));
-  return () => {
-    worker.postMessage('stop');
-    return exited;
-  };
+/** The backend opens the database before it listens, and a start that fails must not migrate. */
+async function checkAddress(host: string, port: number): Promise<void> {
+  const probe = createServer(socket => socket.destroy()).listen(port, host);
+  await once(probe, 'listening');
+  await once(probe.close(), 'close');
 }
 
 async function serve({ issuer, clientId, host, port, ...rest }: ServeOptions): Promise<void> {
@@ -46,13 +41,12 @@ async function serve({ issuer, clientId, host, port, ...rest }: ServeOptions): P
       "Set SMART_COMPANION_CLIENT_ID (or --client-id) to the app's id at that provider.",
     );
   }
+  requireDatabase(rest.database);
+  await checkAddress(host, port);
   // Loaded only here, so that the other commands start quickly.
   const { createBackend } = await import('../backend');
   const config = { ...DEFAULTS, ...rest, issuer, clientId, realm: issuer };
   const { server } = await createBackend(config, stdoutLogStream());
-  const stopMaintenance = startMaintenance(config.database, server.log);
-  // Before the database closes, so that the last connection to it removes the write-ahead log.
-  server.addHook('onClose', stopMaintenance);
   closeOnSignal(() => server.close());
   // The default backlog would drop connections when every robot returns after a restart.
   await server.listen({ host, port, backlog: 4096 });

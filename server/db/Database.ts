@@ -1,79 +1,91 @@
-/** The open database: its query builders, and the upkeep that takes more than a query. */
-import type Sqlite from 'better-sqlite3';
+/** The open database. */
+import Sqlite from 'better-sqlite3';
 import { CamelCasePlugin, Kysely, type KyselyConfig } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { systemClock } from '../../protocol/clock';
-import { Connection, isBusy, type Synchronous } from './Connection';
-import { dialectFor } from './dialect';
+import { SharedFileDialect } from './dialect';
+import { isBusy } from './errors';
 import type { Db, Tables } from './tables';
 
 const PROBE_EVERY_MS = 1000;
 // More than an ordinary transaction writes.
 const PROBE_BYTES = 64 * 1024;
 
-const configFor = (connection: Connection, synchronous: Synchronous): KyselyConfig => ({
-  dialect: dialectFor(connection, synchronous),
-  plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-});
+/** `FULL` syncs each commit to disk. `NORMAL` outlives a crash, but maybe not a power cut. */
+export function connect(file: string, synchronous: 'FULL' | 'NORMAL'): Sqlite.Database {
+  const sqlite = new Sqlite(file, { fileMustExist: true });
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma(`synchronous = ${synchronous}`);
+  // Overwrites what is deleted, so that a deleted account cannot be read out of the file.
+  sqlite.pragma('secure_delete = ON');
+  return sqlite;
+}
+
+/** When the disk last took the health check's write. A failed statement makes that out of date. */
+type Probe = { passedAt: number };
+
+function configFor(sqlite: Sqlite.Database, probe: Probe): KyselyConfig {
+  // The dialect waits for locks instead.
+  sqlite.pragma('busy_timeout = 0');
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 200,
+    memoMethod: sql => sqlite.prepare(sql),
+  });
+  return {
+    dialect: new SharedFileDialect({
+      database: { prepare: sql => statements.memo(sql), close: () => sqlite.close() },
+      onFailure: () => {
+        probe.passedAt = -Infinity;
+      },
+    }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  };
+}
 
 /** A write is on disk when it resolves, so that a bind that was answered outlives a power cut. */
 export class Database extends Kysely<Tables> {
   /** For writes that a power cut may lose, which then need not wait for the disk. */
   readonly unsynced: Db;
-  private readonly shared: Connection;
-  private readonly inTransaction: (work: () => void) => void;
-  private lastProbe = { at: -Infinity, diskFailures: 0 };
+  private readonly connections: [unsynced: Sqlite.Database, synced: Sqlite.Database];
+  private readonly probe: Probe;
 
-  constructor(sqlite: Sqlite.Database) {
-    const connection = new Connection(sqlite);
-    super(configFor(connection, 'FULL'));
-    this.unsynced = new Kysely<Tables>(configFor(connection, 'NORMAL'));
-    this.shared = connection;
-    this.inTransaction = sqlite.transaction((work: () => void) => work()).immediate;
+  constructor(
+    file: string,
+    private readonly onClosed?: () => void,
+  ) {
+    const [unsynced, synced] = [connect(file, 'NORMAL'), connect(file, 'FULL')];
+    const probe = { passedAt: -Infinity };
+    super(configFor(synced, probe));
+    this.unsynced = new Kysely<Tables>(configFor(unsynced, probe));
+    this.probe = probe;
+    this.connections = [unsynced, synced];
   }
 
-  /** One unsynced transaction of plain statements, for writes too frequent to build each time. */
-  writeBatch(write: (prepare: (sql: string) => Sqlite.Statement) => void): Promise<void> {
-    const { shared } = this;
-    return shared.run(() => {
-      shared.setSynchronous('NORMAL');
-      this.inTransaction(() => write(sql => shared.prepare(sql)));
-    });
+  async writeBatch(write: (prepare: (sql: string) => Sqlite.Statement) => void): Promise<void> {
+    const [sqlite] = this.connections;
+    sqlite.transaction(() => write(sql => sqlite.prepare(sql))).immediate();
   }
 
   /** Rejects if the disk takes no more writes. Another process's lock is no failure. */
   async checkWritable(): Promise<void> {
-    const { shared, lastProbe } = this;
+    const [sqlite] = this.connections;
     const now = systemClock.now();
-    if (now - lastProbe.at < PROBE_EVERY_MS && shared.diskFailures === lastProbe.diskFailures) {
+    if (now - this.probe.passedAt < PROBE_EVERY_MS) {
       return;
     }
-    const probe = (): void => {
-      shared.prepare('insert into write_probe values (zeroblob(?))').run(PROBE_BYTES);
-      shared.prepare('delete from write_probe').run();
-    };
-    await shared.run(() => {
-      try {
-        shared.setSynchronous('NORMAL');
-        this.inTransaction(probe);
-        this.lastProbe = { at: now, diskFailures: shared.diskFailures };
-      } catch (error) {
-        if (!isBusy(error)) {
-          throw error;
-        }
+    const fill = `insert into write_probe values (zeroblob(${PROBE_BYTES})); delete from write_probe`;
+    try {
+      sqlite.transaction(() => sqlite.exec(fill)).immediate();
+      this.probe.passedAt = now;
+    } catch (error) {
+      if (!isBusy(error)) {
+        throw error;
       }
-    });
-  }
-
-  /**
-   * Empties the write-ahead log, which still holds old copies of deleted rows. Resolves false if
-   * another process is using the log, such as a backup.
-   */
-  truncateLog(): Promise<boolean> {
-    const { sqlite } = this.shared;
-    return this.shared.run(() => sqlite.pragma('wal_checkpoint(truncate)', { simple: true }) === 0);
+    }
   }
 
   override async destroy(): Promise<void> {
-    await this.shared.run(() => this.shared.sqlite.close());
+    this.connections.forEach(sqlite => sqlite.close());
+    this.onClosed?.();
   }
 }

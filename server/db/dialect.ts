@@ -1,76 +1,63 @@
-/** Kysely over a `Connection`. Its own SQLite driver would hold up reads behind a waiting write. */
+/** Kysely's SQLite dialect, for a database that other processes write to as well. */
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
-  SqliteAdapter,
-  SqliteIntrospector,
-  SqliteQueryCompiler,
-  type CompiledQuery,
+  CompiledQuery,
+  SqliteDialect,
+  SqliteDriver,
   type DatabaseConnection,
-  type Dialect,
   type Driver,
-  type QueryResult,
+  type SqliteDialectConfig,
 } from 'kysely';
-import type { Connection, Synchronous } from './Connection';
+import { isBusy } from './errors';
 
-/** One caller's use of the connection: a single statement, or a transaction. */
-class Lease implements DatabaseConnection {
-  private endTransaction?: () => void;
+const RETRY_MS = 10;
+const LOCK_WAIT_MS = 5000;
 
-  constructor(
-    private readonly connection: Connection,
-    private readonly synchronous: Synchronous,
-  ) {}
+type Config = SqliteDialectConfig & { onFailure: () => void };
 
-  async executeQuery<R>(query: CompiledQuery): Promise<QueryResult<R>> {
-    const execute = (): QueryResult<R> => this.execute(query);
-    return this.endTransaction ? this.connection.attempt(execute) : this.connection.run(execute);
+class SharedFileDriver extends SqliteDriver {
+  constructor(private readonly config: Config) {
+    super(config);
   }
 
-  streamQuery(): never {
-    throw new Error('Streaming is not supported');
+  /** A plain `begin` fails at its first write if another process has written since it read. */
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
 
-  async begin(): Promise<void> {
-    this.endTransaction = await this.connection.begin(this.synchronous);
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    const connection = await super.acquireConnection();
+    return {
+      executeQuery: query => this.whenUnlocked(() => connection.executeQuery(query)),
+      streamQuery: connection.streamQuery.bind(connection),
+    };
   }
 
-  async end(how: 'commit' | 'rollback'): Promise<void> {
-    const { connection } = this;
-    // SQLite rolls back by itself when the disk is full.
-    if (how === 'commit' || connection.sqlite.inTransaction) {
-      connection.attempt(() => connection.prepare(how).run());
+  /** SQLite's own wait blocks the process, and so every owner's commands. */
+  private async whenUnlocked<T>(execute: () => Promise<T>): Promise<T> {
+    for (let waitedMs = 0; ; waitedMs += RETRY_MS) {
+      try {
+        return await execute();
+      } catch (error) {
+        if (!isBusy(error) || waitedMs >= LOCK_WAIT_MS) {
+          this.config.onFailure();
+          throw error;
+        }
+      }
+      // No transaction is open, so reads can have the connection meanwhile.
+      await this.releaseConnection();
+      await sleep(RETRY_MS);
+      await super.acquireConnection();
     }
-  }
-
-  async release(): Promise<void> {
-    this.endTransaction?.();
-  }
-
-  private execute<R>({ sql, parameters }: CompiledQuery): QueryResult<R> {
-    const statement = this.connection.prepare(sql);
-    if (!statement.readonly && !this.endTransaction) {
-      this.connection.setSynchronous(this.synchronous);
-    }
-    if (statement.reader) {
-      return { rows: statement.all(parameters) as R[] };
-    }
-    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
   }
 }
 
-export function dialectFor(connection: Connection, synchronous: Synchronous): Dialect {
-  const driver: Driver = {
-    init: async () => undefined,
-    acquireConnection: async () => new Lease(connection, synchronous),
-    beginTransaction: (lease: Lease) => lease.begin(),
-    commitTransaction: (lease: Lease) => lease.end('commit'),
-    rollbackTransaction: (lease: Lease) => lease.end('rollback'),
-    releaseConnection: (lease: Lease) => lease.release(),
-    destroy: async () => undefined,
-  };
-  return {
-    createDriver: () => driver,
-    createAdapter: () => new SqliteAdapter(),
-    createIntrospector: db => new SqliteIntrospector(db),
-    createQueryCompiler: () => new SqliteQueryCompiler(),
-  };
+export class SharedFileDialect extends SqliteDialect {
+  constructor(private readonly config: Config) {
+    super(config);
+  }
+
+  override createDriver(): Driver {
+    return new SharedFileDriver(this.config);
+  }
 }

@@ -1,33 +1,49 @@
 /** Brings a database to the current format. */
 import type Sqlite from 'better-sqlite3';
+import { connect } from './Database';
 import { MIGRATIONS } from './migrations';
 
-function pendingMigrations(sqlite: Sqlite.Database): string[] {
-  const applied = sqlite.prepare<[], string>('select name from kysely_migration').pluck().all();
+export const CURRENT_FORMAT = Object.keys(MIGRATIONS).length;
+
+/** The number of migrations that the file has had, which is 0 unless it is a backend's. */
+export function formatOf(sqlite: Sqlite.Database): number {
+  const isOurs = sqlite
+    .prepare("select 1 from sqlite_schema where name = 'kysely_migration'")
+    .get();
+  const applied = isOurs
+    ? sqlite.prepare<[], string>('select name from kysely_migration').pluck().all()
+    : [];
   const unknown = applied.find(name => !(name in MIGRATIONS));
   if (unknown) {
     throw new Error(`a later release may have written it, since it has the migration ${unknown}.`);
   }
-  return Object.keys(MIGRATIONS).filter(name => !applied.includes(name));
+  return applied.length;
 }
 
-/** A current database is only read, so it opens on a full disk and beside a long write. */
-export function migrate(sqlite: Sqlite.Database): void {
-  sqlite.exec(
-    'create table if not exists kysely_migration (name text primary key, timestamp text not null)',
-  );
-  if (pendingMigrations(sqlite).length === 0) {
-    return;
-  }
-  // Format 1 left deleted rows readable in the file's free space.
-  sqlite.exec('vacuum');
-  const record = sqlite.prepare('insert into kysely_migration values (?, ?)');
-  const applyAll = sqlite.transaction(() => {
-    // Read again under the lock, since another process may have migrated meanwhile.
-    for (const name of pendingMigrations(sqlite)) {
-      MIGRATIONS[name]?.(sqlite);
-      record.run(name, new Date().toISOString());
+/** One transaction, so that a failure leaves a file that the earlier release still opens. */
+export function migrate(file: string): void {
+  const sqlite = connect(file, 'FULL');
+  try {
+    const format = formatOf(sqlite);
+    // Format 1 left deleted rows readable in the file's free space.
+    if (format === 1) {
+      sqlite.exec('vacuum');
     }
-  });
-  applyAll.immediate();
+    const applyAll = sqlite.transaction(() => {
+      sqlite.exec(
+        'create table if not exists kysely_migration (name text primary key, timestamp text not null)',
+      );
+      const record = sqlite.prepare('insert into kysely_migration values (?, ?)');
+      for (const [name, apply] of Object.entries(MIGRATIONS).slice(format)) {
+        apply(sqlite);
+        record.run(name, new Date().toISOString());
+      }
+    });
+    // A current database is only read, so it opens on a full disk and beside a long write.
+    if (format < CURRENT_FORMAT) {
+      applyAll.immediate();
+    }
+  } finally {
+    sqlite.close();
+  }
 }

@@ -1,4 +1,5 @@
 /** Numbered migrations. Never edit a released one. */
+import { hash } from 'node:crypto';
 import type Sqlite from 'better-sqlite3';
 
 const FORMAT_1 = `
@@ -144,6 +145,50 @@ const FORMAT_2 = `
     insert into changes (kind, subject) values ('release_changed', new.version);
   end`;
 
+const FORMAT_3 = `
+  drop trigger account_deleted;
+  drop trigger device_removed;
+  drop trigger release_withdrawn;
+  drop table erasures;
+
+  create table client_ids (realm text primary key, client_id text not null);
+  alter table firmware_releases add column offered_to text;
+  alter table sessions add column receipt text;
+  create table deleted_sessions (token_hash text primary key, expires_at text not null);
+  create index deleted_sessions_by_expiry on deleted_sessions (expires_at);
+  alter table support_requests add column errors text;
+  alter table devices add column settings_to_restore text;
+  alter table devices add column proof_hash text;
+
+  create table capability_lists (hash text primary key, content text not null);
+  alter table devices add column capabilities_hash text references capability_lists (hash);
+  -- Left null, so that each robot is asked once more for lists that format 2 may have cut.
+  alter table devices add column capabilities_id text;
+  create index devices_by_list on devices (capabilities_hash);
+  update device_capabilities set capabilities = json_remove(capabilities, '$.id');
+  insert or ignore into capability_lists
+    select sha256(capabilities), capabilities from device_capabilities;
+  update devices set capabilities_hash = sha256(capabilities)
+    from device_capabilities where device_id = id;
+
+  create trigger list_replaced after update of capabilities_hash on devices begin
+    delete from capability_lists where hash = old.capabilities_hash
+      and not exists (select 1 from devices where capabilities_hash = old.capabilities_hash);
+  end;
+  create trigger list_unbound after delete on devices begin
+    delete from capability_lists where hash = old.capabilities_hash
+      and not exists (select 1 from devices where capabilities_hash = old.capabilities_hash);
+  end;
+  create trigger account_deleted after delete on users begin
+    insert into changes (kind, subject) values ('account_deleted', '');
+  end;
+  create trigger device_removed after delete on devices begin
+    insert into changes (kind, subject, owner_id) values ('device_removed', old.id, old.owner_id);
+  end;
+  create trigger release_changed after update on firmware_releases begin
+    insert into changes (kind, subject) values ('release_changed', new.version);
+  end`;
+
 /** SQLite reads a blob whole, so a download could not be streamed from one. */
 function splitImages(sqlite: Sqlite.Database): void {
   const chunkBytes = 64 * 1024;
@@ -166,5 +211,9 @@ export const MIGRATIONS: Record<string, (sqlite: Sqlite.Database) => void> = {
   '0002_operator_commands': sqlite => {
     sqlite.exec(FORMAT_2);
     splitImages(sqlite);
+  },
+  '0003_account_state': sqlite => {
+    sqlite.function('sha256', (text: string) => hash('sha256', text));
+    sqlite.exec(FORMAT_3);
   },
 };

@@ -1,21 +1,15 @@
-/** Opening, locking and copying the database file. */
-import {
-  closeSync,
-  existsSync,
-  mkdirSync,
-  openSync,
-  realpathSync,
-  renameSync,
-  rmSync,
-} from 'node:fs';
-import { dirname } from 'node:path';
+/** Making, opening and locking the database file. */
+import { closeSync, existsSync, mkdirSync, openSync, realpathSync } from 'node:fs';
+import { dirname, resolve } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { isBusy } from './Connection';
+import { checkClientId, checkIssuer } from '../accounts/issuers';
+import type { BackendConfig } from '../config';
 import { Database } from './Database';
-import { migrate } from './migrate';
+import { isBusy } from './errors';
+import { CURRENT_FORMAT, formatOf, migrate } from './migrate';
 
 /** The database holds the robots' secrets, so only its owner may read it. */
-function createPrivateFile(file: string): void {
+export function createPrivateFile(file: string): void {
   mkdirSync(dirname(file), { recursive: true });
   // Closing any descriptor of a file drops the locks that this process holds on it.
   if (!existsSync(file)) {
@@ -23,80 +17,88 @@ function createPrivateFile(file: string): void {
   }
 }
 
-/** Opens the database, creating it if need be, and brings it to the current format. */
-export function openDatabase(file: string): Database {
-  createPrivateFile(file);
-  const sqlite = new Sqlite(file);
-  try {
-    sqlite.pragma('journal_mode = WAL');
-    sqlite.pragma('synchronous = FULL');
-    sqlite.pragma('foreign_keys = ON');
-    // Overwrites what is deleted, so that a deleted account cannot be read out of the file.
-    sqlite.pragma('secure_delete = ON');
-    // A checkpoint blocks for tens of milliseconds, so `serve` does them sooner, on another thread.
-    sqlite.pragma('wal_autocheckpoint = 8000');
-    migrate(sqlite);
-  } catch (error) {
-    sqlite.close();
-    throw new Error(`Cannot open ${file}: ${(error as Error).message}`, { cause: error });
-  }
-  return new Database(sqlite);
-}
-
-function hasMigrations(file: string): boolean {
+/** Gives `work` a plain connection, which leaves the file as it finds it. */
+export function withSqlite<T>(file: string, work: (sqlite: Sqlite.Database) => T): T {
   const sqlite = new Sqlite(file, { fileMustExist: true });
   try {
-    return !!sqlite.prepare("select 1 from sqlite_schema where name = 'kysely_migration'").get();
+    return work(sqlite);
   } finally {
     sqlite.close();
   }
 }
 
-/** A mistyped path would otherwise become a new, empty database. */
-export function requireDatabase(file: string): void {
-  if (!existsSync(file) || !hasMigrations(file)) {
-    throw new Error(
-      `There is no database at ${file}. Name it with --database, or run "serve" once to create it.`,
-    );
+export function createDatabase(file: string): void {
+  if (existsSync(file)) {
+    throw new Error(`${resolve(file)} already exists, and was left as it is.`);
   }
+  createPrivateFile(file);
+  migrate(file);
 }
 
-/**
- * Takes the lock that only one backend of a database can hold, and returns its release. The
- * operating system holds it on a file beside the database, so a crash releases it too.
- */
-export function lockDatabase(file: string): () => void {
+/** Returns the format. A mistyped path would otherwise become a backend with no accounts. */
+export function requireDatabase(file: string): number {
+  let format: number;
+  try {
+    format = existsSync(file) ? withSqlite(file, formatOf) : 0;
+  } catch (error) {
+    throw new Error(`Cannot open ${resolve(file)}: ${(error as Error).message}`, { cause: error });
+  }
+  if (format === 0) {
+    throw new Error(
+      `There is no database at ${resolve(file)}. ` +
+        'Name yours with --database, or make a new, empty one with "smart-companion init".',
+    );
+  }
+  return format;
+}
+
+/** For the operator's commands. They never migrate: the file may be an older backend's. */
+export function openCurrentDatabase(file: string): Database {
+  const format = requireDatabase(file);
+  if (format < CURRENT_FORMAT) {
+    throw new Error(
+      `${resolve(file)} has format ${format}, and was left as it is. Use the release that wrote ` +
+        `it, or back it up and run "serve", which migrates it to format ${CURRENT_FORMAT}.`,
+    );
+  }
+  return new Database(file);
+}
+
+/** Returns the lock's release. The operating system holds it, so a crash releases it too. */
+export function lockFile(file: string, refusal: string): () => void {
   createPrivateFile(file);
-  const lockFile = `${realpathSync(file)}.lock`;
-  createPrivateFile(lockFile);
-  const lock = new Sqlite(lockFile, { timeout: 0 });
+  const lock = new Sqlite(file, { timeout: 0 });
   try {
     lock.pragma('journal_mode = MEMORY');
     lock.exec('begin exclusive');
   } catch (error) {
     lock.close();
-    throw isBusy(error)
-      ? new Error(`A backend is already running on ${file}. Stop it first.`)
-      : error;
+    throw isBusy(error) ? new Error(refusal) : error;
   }
   return () => lock.close();
 }
 
-/** Copies the database in the format that it has. `target` appears only once it is whole. */
-export function backUpDatabase(file: string, target: string): void {
-  if (existsSync(target)) {
-    throw new Error(`${target} already exists. Name a new file.`);
+/** Sockets and sessions are held in memory, so a second backend would not see the first's. */
+export const lockDatabase = (file: string): (() => void) =>
+  lockFile(
+    `${realpathSync(file)}.lock`,
+    `A backend is already running on ${resolve(file)}. Stop it first.`,
+  );
+
+/** Makes or migrates the database once the checks pass, and holds its lock until `destroy`. */
+export function openBackendDatabase({ database, realm, clientId }: BackendConfig): Database {
+  if (!existsSync(database)) {
+    createDatabase(database);
   }
-  const partial = `${target}.${process.pid}.partial`;
-  const sqlite = new Sqlite(file, { fileMustExist: true });
+  const unlock = lockDatabase(database);
   try {
-    createPrivateFile(partial);
-    sqlite.pragma('synchronous = FULL');
-    sqlite.prepare('vacuum into ?').run(partial);
-    renameSync(partial, target);
-  } finally {
-    sqlite.close();
-    rmSync(partial, { force: true });
-    rmSync(`${partial}-journal`, { force: true });
+    withSqlite(database, sqlite => checkIssuer(sqlite, realm));
+    migrate(database);
+    // Older formats name no client id, so this refuses no file that was just migrated.
+    withSqlite(database, sqlite => checkClientId(sqlite, realm, clientId));
+    return new Database(database, unlock);
+  } catch (error) {
+    unlock();
+    throw error;
   }
 }

@@ -11,7 +11,12 @@ export type Tables = {
     displayName: string;
     createdAt: string;
   };
-  sessions: { tokenHash: string; userId: string; expiresAt: string };
+  /** The client id that a realm's subjects were given to. */
+  clientIds: { realm: string; clientId: string };
+  /** `receipt` is the session's last numbered write and its answer, as JSON. */
+  sessions: { tokenHash: string; userId: string; expiresAt: string; receipt: string | null };
+  /** The sessions of deleted accounts, so that their phones can be told why they ended. */
+  deletedSessions: { tokenHash: string; expiresAt: string };
   /** The nonces of ID tokens that have opened a session. `expiresAt` is in Unix seconds. */
   usedNonces: { nonceHash: string; expiresAt: number };
   robots: { serial: string; secret: string; binding: number; ticketsIssued: number };
@@ -37,7 +42,16 @@ export type Tables = {
     /** A snapshot, as JSON. */
     settings: string | null;
     settingsUpdatedAt: string | null;
+    /** The last snapshot from before the robot was set up again, as JSON. */
+    settingsToRestore: string | null;
+    /** Of the bind's proof, to know a repeat. */
+    proofHash: string | null;
+    capabilitiesHash: string | null;
+    /** The robot's own name for its lists. */
+    capabilitiesId: string | null;
   };
+  /** Robots with the same wake words, languages and voices share a row. `content` is JSON. */
+  capabilityLists: { hash: string; content: string };
   /** Apart from `devices`, so that storing a snapshot does not rewrite a long list of voices. */
   deviceCapabilities: { deviceId: string; capabilitiesId: string | null; capabilities: string };
   accessories: { ownedByUserId: string; id: string };
@@ -46,6 +60,8 @@ export type Tables = {
     /** Null for a release from format 1. */
     publishedAt: string | null;
     withdrawnAt: string | null;
+    /** A JSON array of serials, or null for every robot. */
+    offeredTo: string | null;
   };
   /** `start` is the offset of `data` in the image. */
   firmwareChunks: { version: string; start: number; data: Buffer };
@@ -59,9 +75,9 @@ export type Tables = {
     createdAt: string;
     contact: string | null;
     requestId: string | null;
+    /** A JSON array of strings. */
+    errors: string | null;
   };
-  /** A row for each account or device deleted since the file was last compacted. */
-  erasures: { id: Generated<number> };
   /** Filled by triggers, so that the running backend hears of every writer's changes. */
   changes: {
     id: Generated<number>;

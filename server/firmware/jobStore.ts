@@ -42,7 +42,8 @@ export function createJobStore(db: Database): JobStore {
         .where('state', 'not in', ['done', 'failed'])
         .execute(),
 
-    findUpdate: async installed => updateFor(installed, await listReleases(db)),
+    findUpdate: async (firmwareVersion, serial) =>
+      updateFor({ serial, firmwareVersion }, await listReleases(db)),
 
     findRelease: async version =>
       (await listReleases(db)).find(one => one.version === version && !one.withdrawnAt) ?? null,

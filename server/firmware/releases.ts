@@ -1,7 +1,7 @@
 /** Published firmware. Images live in the database, so that one backup holds everything. */
 import { hash } from 'node:crypto';
 import { isLaterVersion, needsUpdate } from '../../protocol/records';
-import { isoTime, type Db, type Tables } from '../db/tables';
+import { fromJson, isoTime, type Db, type Tables } from '../db/tables';
 import type { Release } from '../relay/ports';
 
 export type StoredRelease = Tables['firmwareReleases'];
@@ -22,8 +22,13 @@ export async function latestRelease(db: Db): Promise<Release | null> {
 }
 
 /** A robot that runs a withdrawn version also takes an earlier one that was published since. */
-export function updateFor(installed: string | null, releases: StoredRelease[]): Release | null {
-  const latest = latestOf(releases);
+export function updateFor(
+  { serial, firmwareVersion: installed }: { serial: string; firmwareVersion: string | null },
+  releases: StoredRelease[],
+): Release | null {
+  const latest = latestOf(
+    releases.filter(({ offeredTo }) => fromJson<string[]>(offeredTo)?.includes(serial) ?? true),
+  );
   if (!latest) {
     return null;
   }
@@ -48,7 +53,7 @@ export function publishRelease(
           'If that one was a mistake, withdraw it first.',
       );
     }
-    const row = { ...release, publishedAt: isoTime(), withdrawnAt: null };
+    const row = { ...release, publishedAt: isoTime(), withdrawnAt: null, offeredTo: null };
     await transaction
       .insertInto('firmwareReleases')
       .values(row)

@@ -138,12 +138,12 @@ export class FirmwareJobs {
 
   private async create(device: BoundDevice): Promise<StoredJob> {
     const { jobs, phones, findOnline } = this.ports;
-    const report = findOnline(device.id)?.state.report;
+    const { report, serial = '' } = findOnline(device.id)?.state ?? {};
     const [blocker] = updateBlockers(report ? 'wifi' : 'offline', report?.status.batteryPct);
     if (blocker || !report) {
       throw new Refusal(blocker ?? 'not_on_wifi');
     }
-    const release = await jobs.findUpdate(report.status.firmwareVersion);
+    const release = await jobs.findUpdate(report.status.firmwareVersion, serial);
     if (!release) {
       throw new Refusal('up_to_date');
     }

@@ -1,10 +1,19 @@
 /** The built command line as a real process, away from the checkout's own `dist/`. */
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { closeSync, mkdtempSync, openSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  closeSync,
+  existsSync,
+  mkdtempSync,
+  openSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
+import { createDatabase } from '../../../server/db/open';
 import { until } from './client';
 import { CLIENT_ID } from './issuer';
 
@@ -59,6 +68,9 @@ export function buildCli() {
     async serve(issuer, database, settings = {}, options = {}) {
       const { logFile = join(mkdtempSync(join(folder, 'log-')), 'serve.log'), nodeArgs = [] } =
         options;
+      if (!existsSync(database)) {
+        createDatabase(database);
+      }
       const output = openSync(logFile, 'a');
       const all = { ISSUER: issuer.url, CLIENT_ID, DATABASE: database, PORT: 0, ...settings };
       const child = start(['serve'], {
