@@ -5,15 +5,15 @@ import { usePalette } from '../theme/usePalette';
 
 export type Tone = Extract<keyof Palette, 'text' | 'quiet' | 'error' | 'success' | 'onPrimary'>;
 
-type Props = TextProps & { kind?: keyof typeof styles; tone?: Tone };
+type Props = TextProps & { kind?: keyof typeof textStyles; tone?: Tone };
 
 export function AppText({ kind = 'label', tone, style, ...rest }: Props): ReactElement {
   const quiet = kind === 'description' || kind === 'hint';
   const color = usePalette()[tone ?? (quiet ? 'quiet' : 'text')];
-  return <Text {...rest} style={[styles[kind], { color }, style]} />;
+  return <Text {...rest} style={[textStyles[kind], { color }, style]} />;
 }
 
-const styles = StyleSheet.create({
+export const textStyles = StyleSheet.create({
   display: { fontSize: 26, lineHeight: 32, fontWeight: '700' },
   header: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   title: { fontSize: 16, lineHeight: 22, fontWeight: '700' },

@@ -6,25 +6,18 @@ import { paletteStyles } from '../theme/usePalette';
 import { NoticeIcon, NoticeText, type NoticeProps } from './Notice';
 import { useIsNarrow } from './useIsNarrow';
 
-type Props = Omit<NoticeProps, 'onDismiss'> & {
-  /** For buttons too wide to sit beside the text. As icons, they still do. */
-  buttonsBelow?: boolean;
-};
+type Props = Omit<NoticeProps, 'onDismiss'> & { numberOfLines?: number };
 
-export function Banner({ icon, buttonsBelow, children, testID, ...text }: Props): ReactElement {
+export function Banner({ icon, children, testID, ...text }: Props): ReactElement {
   const styles = useStyles();
-  const narrow = useIsNarrow();
-  const below = buttonsBelow && !narrow;
+  const showsIcon = !useIsNarrow(children ? 375 : undefined);
   return (
     <View testID={testID} style={[styles.banner, text.kind === 'error' && styles.error]}>
-      <View style={styles.row}>
-        {!narrow && <NoticeIcon kind={text.kind} icon={icon} />}
-        <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.text}>
-          <NoticeText {...text} maxFontSizeMultiplier={1.4} />
-        </ScrollView>
-        <View style={[styles.buttons, buttonsBelow && styles.column]}>{!below && children}</View>
-      </View>
-      {below && <View style={[styles.buttons, styles.buttonsBelow]}>{children}</View>}
+      {showsIcon && <NoticeIcon kind={text.kind} icon={icon} />}
+      <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.text}>
+        <NoticeText {...text} maxFontSizeMultiplier={1.4} />
+      </ScrollView>
+      <View style={styles.buttons}>{children}</View>
     </View>
   );
 }
@@ -32,31 +25,21 @@ export function Banner({ icon, buttonsBelow, children, testID, ...text }: Props)
 const useStyles = paletteStyles(palette =>
   StyleSheet.create({
     banner: {
+      flexDirection: 'row',
+      alignItems: 'center',
       flexShrink: 1,
+      gap: 8,
       minHeight: TOUCH_SIZE,
       paddingLeft: GUTTER,
-      paddingRight: 6,
+      paddingRight: 8,
       borderTopWidth: StyleSheet.hairlineWidth,
       borderColor: palette.border,
       backgroundColor: palette.well,
     },
-    row: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      flexShrink: 1,
-      minHeight: TOUCH_SIZE,
-      gap: 8,
-    },
     error: { backgroundColor: palette.errorWell },
     scroller: { flex: 1, alignSelf: 'stretch' },
-    text: { flexGrow: 1, justifyContent: 'center', paddingVertical: 10 },
-    buttons: { flexDirection: 'row', paddingVertical: 4 },
-    buttonsBelow: {
-      justifyContent: 'flex-end',
-      gap: 6,
-      paddingTop: 0,
-      paddingBottom: 8,
-    },
-    column: { flexDirection: 'column', gap: 4 },
+    text: { flexGrow: 1, justifyContent: 'center', paddingVertical: 8 },
+    // The footer grows upwards, so buttons at its foot stay put when the text changes.
+    buttons: { flexDirection: 'row', alignSelf: 'flex-end', paddingVertical: 6 },
   }),
 );

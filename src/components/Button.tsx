@@ -20,6 +20,8 @@ type Props = {
   done?: boolean;
   disabled?: boolean;
   repeatable?: boolean;
+  /** For a passenger in a moving car. */
+  large?: boolean;
   'aria-expanded'?: boolean;
   onPress: () => void;
   testID?: string;
@@ -39,6 +41,7 @@ export function Button({
   kind = 'primary',
   busy,
   done,
+  large,
   ...rest
 }: Props): ReactElement {
   const styles = useStyles();
@@ -50,7 +53,7 @@ export function Button({
       {...rest}
       aria-label={accessibilityLabel}
       aria-busy={busy}
-      style={[styles.button, styles[kind], !!label && styles.withLabel]}
+      style={[styles.button, styles[kind], !!label && styles.withLabel, large && styles.large]}
     >
       {icon && !covered && <Icon name={icon} tone={tone} size={label ? 18 : 24} />}
       {label && (
@@ -82,6 +85,7 @@ const useStyles = paletteStyles(palette =>
       borderRadius: CONTROL_RADIUS,
     },
     withLabel: { paddingHorizontal: 14, paddingVertical: 10 },
+    large: { minWidth: 64, minHeight: 64 },
     // The label stays under the spinner or tick, so that the button keeps its size.
     invisible: { opacity: 0 },
     primary: { backgroundColor: palette.primary },

@@ -1,4 +1,4 @@
-/** The frame of every screen: a header, a scrolling body, and a footer for banners and the toast. */
+/** The frame of every screen: a header, a scrolling body, and a footer for one message and the toast. */
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import { KeyboardAvoider } from './KeyboardAvoider';
 import { layout } from './layout';
 import { PageFooter } from './PageFooter';
 import { PageScroll } from './PageScroll';
+import { ObstacleBanner } from './robot/ObstacleBanner';
 import { ToastBar } from './ToastBar';
 
 export type PageProps = {
@@ -21,8 +22,8 @@ export type PageProps = {
   place?: 'pushed' | 'tab' | 'first';
   /** Sits at the right of the header. */
   action?: ReactNode;
-  /** Banners, shown under the body. */
-  banners?: ReactNode;
+  /** The one message under the body. A tab shows the active robot's. */
+  banner?: ReactNode;
   /** For a body that is a list of its own. */
   scrollsItself?: boolean;
   children: ReactNode;
@@ -33,7 +34,7 @@ export function Page({
   subtitle,
   place = 'pushed',
   action,
-  banners,
+  banner = place === 'tab' && <ObstacleBanner />,
   scrollsItself,
   children,
 }: PageProps): ReactElement {
@@ -79,8 +80,8 @@ export function Page({
           banners={
             focused && (
               <>
-                {banners}
                 <ToastBar />
+                {banner}
               </>
             )
           }

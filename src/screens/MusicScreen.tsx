@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { serialSuffix } from '../../protocol/bluetooth';
 import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
 import { Card } from '../components/Card';
+import { FixedHeightText, useLineHeight } from '../components/FixedHeightText';
 import { layout } from '../components/layout';
-import { Notice } from '../components/Notice';
+import { ScrollIntoView } from '../components/PageScroll';
 import { ActionButton } from '../components/robot/ActionButton';
 import { RobotPage } from '../components/robot/RobotPage';
 import { SliderCard, ToggleCard } from '../components/robot/SettingCards';
+import { openBluetoothSettings } from '../platform/systemLinks';
 import { useDevice, useIsOffline, useStatus } from '../state/robot';
+import { useSetting } from '../state/settings';
 
 const ICONS = {
   previous: 'play-skip-back',
@@ -24,24 +28,32 @@ function Player({ deviceId }: { deviceId: string }): ReactElement {
   const { state = 'stopped', title, artist } = status?.playback ?? {};
   const live = !useIsOffline(deviceId) && !!status;
   const buttons = ['previous', state === 'playing' ? 'pause' : 'play', 'next'] as const;
+  // One height for every track, so that the buttons stay under the finger.
+  const height = 2 * useLineHeight('header') + useLineHeight('label');
   return (
-    <Card title={t(live ? `music.${state ?? 'unknown'}` : 'music.last')}>
-      {state === 'stopped' ? (
-        <AppText kind="description">{live ? t('music.empty') : '–'}</AppText>
-      ) : (
-        <View aria-live="polite">
-          <AppText kind="header" testID="music-title">
-            {title || t('music.untitled')}
-          </AppText>
-          <AppText tone="quiet" testID="music-artist">
-            {artist}
-          </AppText>
-        </View>
-      )}
+    <Card>
+      <FixedHeightText kind="title" role="heading" aria-level={2}>
+        {t(live ? `music.${state ?? 'unknown'}` : 'music.last')}
+      </FixedHeightText>
+      <View aria-live="polite" style={[styles.track, { height }]}>
+        {state === 'stopped' ? (
+          <AppText kind="description">{live ? t('music.empty') : '–'}</AppText>
+        ) : (
+          <>
+            <AppText kind="header" numberOfLines={2} testID="music-title">
+              {title || t('music.untitled')}
+            </AppText>
+            <AppText tone="quiet" numberOfLines={1} testID="music-artist">
+              {artist}
+            </AppText>
+          </>
+        )}
+      </View>
       <View style={layout.row}>
         {buttons.map((name, place) => (
           <View key={place} style={layout.fill}>
             <ActionButton
+              large
               deviceId={deviceId}
               action={{ name }}
               kind={place === 1 ? 'primary' : 'secondary'}
@@ -57,11 +69,24 @@ function Player({ deviceId }: { deviceId: string }): ReactElement {
   );
 }
 
+/** It is there while the mode is off too, so that the page has one length. */
 function SpeakerHelp({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
   const suffix = serialSuffix(useDevice(deviceId).serial);
+  const { value, state } = useSetting(deviceId, 'speakerMode');
   return (
-    <Notice icon="bluetooth" message={t('music.speakerHow', { suffix })} testID="speaker-help" />
+    <ScrollIntoView trigger={value && state === 'saving'}>
+      <View testID="speaker-help" style={layout.stack}>
+        <AppText kind="description">{t('music.speakerHow', { suffix })}</AppText>
+        <Button
+          kind="secondary"
+          label={t('link.openBluetoothSettings')}
+          disabled={!value}
+          onPress={openBluetoothSettings}
+          testID="speaker-settings"
+        />
+      </View>
+    </ScrollIntoView>
   );
 }
 
@@ -86,3 +111,7 @@ export function MusicScreen(): ReactElement {
     </RobotPage>
   );
 }
+
+const styles = StyleSheet.create({
+  track: { justifyContent: 'center', marginVertical: -4 },
+});

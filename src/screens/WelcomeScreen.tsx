@@ -22,7 +22,7 @@ export function WelcomeScreen(): ReactElement {
     />
   );
   return (
-    <Page banners={deleted} place="first">
+    <Page banner={deleted} place="first">
       <IllustratedMessage>
         <AppText kind="display" role="heading" style={layout.centredText}>
           {t('app.name')}

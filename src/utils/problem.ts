@@ -33,6 +33,7 @@ export const PROBLEM_CODES = [
   'out_of_reach',
   'pairing_refused',
   'stale_pairing',
+  'keeps_dropping',
   'disconnected',
   'robot_silent',
   'unreadable',

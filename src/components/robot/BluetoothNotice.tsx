@@ -1,70 +1,46 @@
-/** A failure on the way to the robot, with its next steps. */
-import type { TFunction } from 'i18next';
+/** A failure of what the owner has just asked for on the way to the robot, with its next steps. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { openAppSettings, openBluetoothSettings } from '../../platform/systemLinks';
 import type { ProblemCode } from '../../utils/problem';
-import { Banner } from '../Banner';
-import { BannerButton } from '../BannerButton';
 import { Button } from '../Button';
-import { layout } from '../layout';
 import { ProblemNotice } from '../Notice';
 
 type Props = { problem: ProblemCode; retryLabel?: string; onRetry: () => void; testID: string };
 
-type NextStep = { label: string; icon: string; onPress: () => void; testID: string };
+const APP_SETTINGS = { label: 'common.openSettings', open: openAppSettings } as const;
+const BLUETOOTH_SETTINGS = {
+  label: 'link.openBluetoothSettings',
+  open: openBluetoothSettings,
+} as const;
 
-function nextSteps({ problem, retryLabel, onRetry }: Props, t: TFunction): NextStep[] {
-  const settings = { icon: 'settings-outline', testID: 'open-settings' };
-  const appSettings = { ...settings, label: t('common.openSettings'), onPress: openAppSettings };
-  const label = retryLabel ?? t('common.retry');
-  const retry = { label, icon: 'refresh', onPress: onRetry, testID: 'retry' };
-  switch (problem) {
-    case 'permission_denied':
-      return [appSettings, { ...retry, label: t('link.allowBluetooth'), icon: 'bluetooth' }];
-    case 'permission_blocked':
-      return [appSettings, retry];
-    case 'stale_pairing':
-      return [
-        { ...settings, label: t('link.openBluetoothSettings'), onPress: openBluetoothSettings },
-        retry,
-      ];
-    case 'no_key':
-      return [];
-    default:
-      return [retry];
-  }
-}
+const SETTINGS: Partial<Record<ProblemCode, typeof APP_SETTINGS | typeof BLUETOOTH_SETTINGS>> = {
+  permission_denied: APP_SETTINGS,
+  permission_blocked: APP_SETTINGS,
+  bluetooth_off: BLUETOOTH_SETTINGS,
+  stale_pairing: BLUETOOTH_SETTINGS,
+};
 
-/** For a failure of what the owner has just asked for. */
-export function BluetoothNotice(props: Props): ReactElement {
+export function BluetoothNotice({ problem, retryLabel, onRetry, testID }: Props): ReactElement {
   const { t } = useTranslation();
+  const settings = SETTINGS[problem];
+  const label = problem === 'permission_denied' ? t('link.allowBluetooth') : retryLabel;
   return (
-    <ProblemNotice problem={props.problem} testID={props.testID}>
-      {nextSteps(props, t).map(({ label, onPress, testID }) => (
-        <Button key={testID} kind="secondary" label={label} onPress={onPress} testID={testID} />
-      ))}
+    <ProblemNotice problem={problem} testID={testID}>
+      {settings && (
+        <Button
+          kind="secondary"
+          label={t(settings.label)}
+          onPress={settings.open}
+          testID="open-settings"
+        />
+      )}
+      <Button
+        kind="secondary"
+        label={label ?? t('common.retry')}
+        onPress={onRetry}
+        testID="retry"
+      />
     </ProblemNotice>
-  );
-}
-
-/** For a failure that comes unasked, and so must move no control. */
-export function BluetoothBanner(props: Props): ReactElement {
-  const { t } = useTranslation();
-  const steps = nextSteps(props, t);
-  return (
-    <Banner
-      icon="bluetooth"
-      message={t(`problem.${props.problem}`)}
-      buttonsBelow={steps.length > 1}
-      testID={props.testID}
-    >
-      {steps.map(step => (
-        <View key={step.testID} style={layout.shrink}>
-          <BannerButton {...step} />
-        </View>
-      ))}
-    </Banner>
   );
 }

@@ -21,11 +21,7 @@ export function Face({
       style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: SCREEN_COLOR }}
     >
       {art.layers.map(({ shapes, motion }, index) => (
-        <AnimatedLayer
-          key={`${art.id}/${index}`}
-          motion={animated ? motion : undefined}
-          size={size}
-        >
+        <AnimatedLayer key={`${art.id}/${index}`} motion={motion} playing={animated} size={size}>
           <Shapes shapes={shapes} />
         </AnimatedLayer>
       ))}

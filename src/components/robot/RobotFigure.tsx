@@ -61,7 +61,7 @@ export function RobotFigure({
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Shapes shapes={base(shell)} lineWidth={0.4} />
-      <AnimatedLayer motion={animated ? dance : undefined} size={size}>
+      <AnimatedLayer motion={dance} playing={animated} size={size}>
         <Shapes shapes={head(shell)} />
         <View style={styles.screen}>
           <Face art={face} size={size * SCREEN_SHARE} animated={animated} />

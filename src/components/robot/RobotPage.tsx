@@ -1,39 +1,39 @@
 /** A page about the active robot. */
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useActiveDeviceId } from '../../state/devices';
+import { useTranslation } from 'react-i18next';
+import { useActiveDeviceId, useBackendStatus } from '../../state/devices';
 import { useDevice } from '../../state/robot';
+import type { Need } from '../../utils/obstacle';
 import { Page, type PageProps } from '../Page';
-import { LinkBanner } from './LinkBanner';
+import { ObstacleBanner } from './ObstacleBanner';
 import { RobotPrompt } from './RobotPrompt';
+import { useLastSeenText } from './useLastSeenText';
 
-type Props = Pick<PageProps, 'title' | 'scrollsItself'> & {
+type Props = Omit<PageProps, 'children' | 'subtitle'> & {
   /** What to show with no robot. The default asks for one. */
   browsing?: ReactNode;
-  /** Its controls need the backend as well as the robot. */
-  needsBackend?: boolean;
-  /** Banners to show after the one about the link. */
-  renderBanners?: (deviceId: string) => ReactNode;
+  /** What its controls need, where any link to the robot is not enough. */
+  needs?: Need;
   children: (deviceId: string) => ReactNode;
 };
 
 function ActiveRobotPage({
   deviceId,
-  needsBackend,
-  renderBanners,
+  needs,
   children,
   ...page
 }: Omit<Props, 'browsing'> & { deviceId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { name } = useDevice(deviceId);
+  const lastSeen = useLastSeenText(deviceId);
+  const connecting = useBackendStatus() === 'connecting';
+  const state = lastSeen && (connecting ? t('link.connecting') : lastSeen);
   return (
     <Page
       {...page}
-      subtitle={useDevice(deviceId).name}
-      banners={
-        <>
-          <LinkBanner deviceId={deviceId} needsBackend={needsBackend} />
-          {renderBanners?.(deviceId)}
-        </>
-      }
+      subtitle={state ? `${name} · ${state}` : name}
+      banner={<ObstacleBanner needs={needs} />}
     >
       {children(deviceId)}
     </Page>

@@ -1,76 +1,117 @@
 /** Text for what can go wrong. */
 export const problems = {
-  problem: {
+  // The one message under a page. An ending such as `_offline` is the variant for that link.
+  obstacle: {
+    bad_key: '{{name}} seems to have been reset. Set it up again to get its settings back.',
+    bluetooth_off: 'Turn on Bluetooth to connect to {{name}}.',
+    bluetooth_off_wifi: 'Turn on Bluetooth to reach {{name}} away from Wi-Fi.',
+    permission_denied: 'Allow Bluetooth to connect to {{name}}.',
+    permission_denied_wifi: 'Allow Bluetooth to reach {{name}} away from Wi-Fi.',
+    permission_blocked: 'Allow Bluetooth to connect to {{name}}.',
+    permission_blocked_wifi: 'Allow Bluetooth to reach {{name}} away from Wi-Fi.',
+    pairing_refused: 'Pairing did not finish. Try again with the code on {{name}}’s face.',
+    stale_pairing: '{{name}} seems to have been reset. Forget its old Bluetooth pairing.',
+    keeps_dropping:
+      '{{name}} keeps disconnecting. Move closer, or forget its pairing if it was reset.',
+    no_key: 'Go online once to finish setting up this phone.',
+    key_on_its_way: 'This phone is still being set up for {{name}}. Stay online.',
+    not_genuine: 'A nearby device could not prove that it is {{name}}.',
+    unreadable: '{{name}}’s answer could not be read. Restart the robot.',
+    bluetooth_unsupported: 'This phone has no Bluetooth. Use another to change Wi-Fi.',
     no_network: 'This phone has no network.',
-    timeout: 'The service did not answer within 10 seconds.',
-    server_error: 'The service had a problem. Try again in a moment.',
-    unauthorized: 'Your sign-in has ended. Sign in again.',
-    rate_limited: 'Too many requests. Wait a minute and try again.',
-    not_found: 'This is no longer on your account.',
-    sign_in_failed: 'Sign-in was cancelled or did not finish.',
-    invalid_id_token: "The account provider's answer was not accepted. Try again.",
-    provider_unreachable: 'The account provider cannot be reached. Try again in a moment.',
-    already_bound:
-      'This robot is bound to another account. Its owner must unbind it in their app, under Device; they need not be near it. If you cannot reach them, send the serial number to support from Settings.',
-    device_limit:
-      'Your account already has 10 robots, the most it can hold. Unbind one under Device, then try again.',
-    unknown_serial:
-      'The service does not know this serial number. Send it to support from Settings.',
-    invalid_proof:
-      'This setup took over ten minutes, or another phone began one. Retry to start it again.',
-    battery_low: 'An update needs a battery of 30% or more. Let the robot charge first.',
+    no_network_ble: 'This phone has no network. {{name}} still works over Bluetooth.',
+    no_network_offline: 'This phone has no network. Go online, or move near {{name}}.',
+    no_network_service: 'This phone has no network. Go online to change {{name}}’s style.',
+    unreachable: 'The service cannot be reached.',
+    unreachable_ble: 'The service cannot be reached. {{name}} still works over Bluetooth.',
+    unreachable_offline: 'The service cannot be reached. Move near {{name}} to control it.',
+    unreachable_service: 'The service cannot be reached. Change {{name}}’s style later.',
+    battery_flat: '{{name}} is offline, and its battery may be flat. Put its base in the sun.',
+    offline: '{{name}} is offline. Move near it, and check that it is on.',
+    muted: '{{name}}’s microphone is off. Press its mute key to turn it on.',
+    battery_low: '{{name}}’s battery is at {{percent}}%. Keep its base in the sun.',
+    no_internet: '{{name}} has not reached the internet on “{{network}}”.',
+    voice_gone: '{{name}}’s voice is no longer offered. Choose another.',
+    load_failed: 'Your robots could not be loaded.',
+  },
+  remedy: {
+    setUpAgain: 'Set up again',
+    turnOnBluetooth: 'Turn on',
+    allowBluetooth: 'Allow',
+    appSettings: 'Allow',
+    networkSettings: 'Go online',
+    forgetRobot: 'Open settings',
+    pair: 'Pair',
+    support: 'Get help',
+    changeWifi: 'Change Wi-Fi',
+    chooseVoice: 'Choose',
+    reload: 'Retry',
+  },
+  problem: {
+    // Each of these is one sentence, since it may follow another that says what failed.
+    no_network: 'This phone has no network.',
+    unreachable: 'The service cannot be reached.',
+    timeout: 'The service did not answer in time.',
+    server_error: 'The service had a problem.',
+    storage_unavailable: 'The service cannot save anything just now.',
+    rate_limited: 'Wait a minute before you try again.',
+    not_found: 'It is no longer on your account.',
+    support_limit: 'You have sent too many requests today.',
+    battery_low: 'Charge the robot to 30% to update it.',
+    battery_unknown: 'The battery level is unknown, and an update needs 30%.',
     not_on_wifi: 'An update needs the robot on Wi-Fi and this phone online.',
-    up_to_date: 'It already has the latest firmware.',
-    permission_denied:
-      'The app needs Bluetooth permission to find the robot and talk to it. It does not use it to locate you.',
-    permission_blocked:
-      "Bluetooth permission is turned off for this app, so it cannot find the robot. Allow it in the phone's settings.",
-    bluetooth_off: 'Bluetooth is off. Turn it on, and the app goes on by itself.',
-    bluetooth_unsupported:
-      'This phone has no Bluetooth Low Energy. Set the robot up with another phone.',
-    scan_failed: 'The phone could not scan. Wait half a minute and scan again.',
-    nothing_found: 'No robot was found. Check that it is switched on and near the phone.',
-    out_of_reach: 'The robot is out of Bluetooth reach. Move closer and try again.',
-    pairing_refused:
-      "Bluetooth pairing did not finish. Retry, and enter the code on the robot's face. If the phone does not ask for it, forget the robot in its Bluetooth settings.",
-    stale_pairing:
-      "This phone seems to have a pairing from before the robot was reset. Forget the robot in the phone's Bluetooth settings, then try again.",
-    disconnected: 'The Bluetooth connection dropped. Keep the phone near the robot and try again.',
-    robot_silent: 'The robot connected but does not answer. Restart it and try again.',
-    not_genuine:
-      'This device could not prove that it is a genuine robot, so it was sent no password. Check that you chose yours.',
-    bad_ticket:
-      'Another phone has begun setting this robot up. Agree who keeps it; if that is you, connect again.',
-    bad_key:
-      "The robot no longer accepts this account's key. Unbind it under Device and add it again.",
-    wrong_password: 'Wrong password. Check it and join again.',
-    network_not_found:
-      'Network not found. The robot needs 2.4\u00a0GHz. For a hotspot, switch it on, keep its settings page open, and choose 2.4\u00a0GHz or “Maximize Compatibility”.',
-    no_internet:
-      'The robot joined, but that network has no internet. Networks with a sign-in page do not work. Try another one.',
-    join_timeout:
-      'The robot did not report a join within a minute. Move it nearer the router and join again.',
-    join_failed:
-      'The robot could not join. Check that the network is on and has room for another device, or try another one.',
+    up_to_date: 'The robot already has the latest firmware.',
+    robot_offline: 'The robot went offline.',
     no_answer: 'The robot did not answer.',
-    unconfirmed: 'The robot did not confirm it, so it may not have happened.',
+    unconfirmed: 'The robot did not confirm it.',
     expired: 'It reached the robot too late.',
     wrong_boot: 'The robot restarted.',
     superseded: 'Another phone changed it at the same moment.',
-    invalid: "The robot's firmware does not offer that.",
-    muted: 'The microphone is muted.',
+    invalid: 'This robot does not offer that.',
+    muted: 'The microphone is off.',
     refused: 'The robot refused.',
     cancelled: 'It was cancelled.',
-    unexpected: 'Something went wrong. Try again.',
-    unreachable: 'The service cannot be reached.',
-    storage_unavailable: 'The service cannot save anything just now. Try again later.',
-    support_limit: 'This account has sent too many requests today. Try again tomorrow.',
-    pairing_limit: 'This account has begun too many setups. Try again in ten minutes.',
-    battery_unknown: "An update needs a battery of 30% or more, and the robot's level is unknown.",
-    no_key:
-      "Bluetooth needs this robot's key, which the service has not given yet. The app keeps asking.",
-    robot_offline: 'The robot went offline.',
-    unreadable:
-      "The robot's answer could not be read. Restart the robot; if that does not help, tell support from Settings.",
+    unexpected: 'Something went wrong.',
+    // Sign-in
+    unauthorized: 'You have been signed out. Sign in again.',
+    sign_in_failed: 'Sign-in did not finish. Try again.',
+    invalid_id_token: 'Your sign-in was not accepted. Try again.',
+    provider_unreachable: 'The sign-in page cannot be reached. Try again in a moment.',
+    // Setup
+    already_bound:
+      'This robot belongs to another account. Ask its owner to unbind it, which works from anywhere.',
+    device_limit: 'Your account is full, with 10 robots. Unbind one to add this one.',
+    unknown_serial: 'This robot’s serial number is not recognised. Support can look into it.',
+    invalid_proof: 'Setup took too long, or another phone took over. Start it again.',
+    pairing_limit: 'Setup was started too many times. Try again in ten minutes.',
+    bad_ticket: 'Another phone has begun setting this robot up. If it is yours, try again.',
+    not_genuine:
+      'This device could not prove that it is a genuine robot. Check that you chose yours.',
+    // Bluetooth
+    permission_denied:
+      'The app needs Bluetooth permission to find your robot. It never uses it to locate you.',
+    permission_blocked: 'Bluetooth permission is off for this app. Allow it to find your robot.',
+    bluetooth_off: 'Bluetooth is off. Turn it on to continue.',
+    bluetooth_unsupported: 'This phone has no Bluetooth Low Energy. Use another phone for setup.',
+    scan_failed: 'This phone could not scan. Wait half a minute, then scan again.',
+    nothing_found: 'No robot was found. Check that it is on and near this phone.',
+    out_of_reach: 'The robot is out of reach. Move closer and try again.',
+    pairing_refused: 'Pairing did not finish. Try again with the code on the robot’s face.',
+    stale_pairing: 'This robot seems to have been reset. Forget its old Bluetooth pairing.',
+    keeps_dropping:
+      'The robot keeps disconnecting. Move closer, or forget its pairing if it was reset.',
+    disconnected: 'The Bluetooth connection dropped. Stay near the robot and try again.',
+    robot_silent: 'The robot does not answer. Restart it and try again.',
+    unreadable: 'The robot’s answer could not be read. Restart it and try again.',
+    bad_key: 'The robot seems to have been reset. Set it up again.',
+    no_key: 'Go online once to finish setting up this phone.',
+    // Joining Wi-Fi
+    wrong_password: 'Wrong password. Check it and join again.',
+    network_not_found:
+      'Network not found. Check that it is on and uses 2.4\u00a0GHz (“Maximize Compatibility” on an iPhone’s hotspot).',
+    no_internet: 'That network has no internet, or needs a sign-in page. Try another.',
+    join_timeout:
+      'The robot did not join within a minute. Move it nearer the router and try again.',
+    join_failed: 'The robot could not join. Try again, or choose another network.',
   },
 };

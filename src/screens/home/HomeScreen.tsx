@@ -13,7 +13,6 @@ import { useShouldAnimate } from '../../components/useShouldAnimate';
 import { useIsSignedIn } from '../../state/auth';
 import { useActiveDeviceId, useDeviceLoad, useDevices } from '../../state/devices';
 import { useDrivingBanner } from '../../state/phone';
-import { HomeBanners } from './HomeBanners';
 import { RobotCard } from './RobotCard';
 import { RobotSwitcher } from './RobotSwitcher';
 import { Tiles } from './Tiles';
@@ -22,11 +21,13 @@ function EmptyCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const signedIn = useIsSignedIn();
+  // An empty list in the cache may be out of date.
+  const unsure = !!useDeviceLoad().problem;
   return (
-    <Card testID="home-empty">
+    <Card testID={unsure ? undefined : 'home-empty'}>
       <View style={layout.centred}>
         <RobotFigure size={170} animated={useShouldAnimate()} />
-        <AppText kind="header">{t('home.emptyTitle')}</AppText>
+        <AppText kind="header">{t(unsure ? 'home.unsureTitle' : 'home.emptyTitle')}</AppText>
         <AppText kind="description" style={layout.centredText}>
           {t(signedIn ? 'home.empty' : 'home.browsing')}
         </AppText>
@@ -49,36 +50,13 @@ function EmptyCard(): ReactElement {
   );
 }
 
-function LoadError(): ReactElement | null {
-  const { t } = useTranslation();
-  const { loading, problem, reload } = useDeviceLoad();
-  return (
-    problem && (
-      <Notice
-        kind="error"
-        message={`${t('signIn.loadFailed')} ${t(`problem.${problem}`)}`}
-        testID="load-error"
-      >
-        <Button
-          kind="secondary"
-          label={t('common.retry')}
-          busy={loading}
-          onPress={reload}
-          testID="reload"
-        />
-      </Notice>
-    )
-  );
-}
-
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const drivingBanner = useDrivingBanner();
   const deviceId = useActiveDeviceId();
-  const loadFailed = !!useDeviceLoad().problem;
   const robotCount = useDevices()?.length;
-  const addAnother = (deviceId || loadFailed) && (
+  const addAnother = deviceId && (
     <Button
       kind="plain"
       icon="add"
@@ -94,7 +72,6 @@ export function HomeScreen(): ReactElement {
       place="tab"
       title={t('home.title')}
       action={addAnother}
-      banners={deviceId && <HomeBanners deviceId={deviceId} />}
     >
       {drivingBanner.shown && (
         <Notice
@@ -105,10 +82,8 @@ export function HomeScreen(): ReactElement {
         />
       )}
       {deviceId && <RobotSwitcher activeId={deviceId} />}
-      {deviceId && <RobotCard deviceId={deviceId} />}
-      {/* An empty list in the cache may be out of date. */}
-      {!deviceId && (loadFailed ? <LoadError /> : <EmptyCard />)}
-      <Tiles />
+      {deviceId ? <RobotCard deviceId={deviceId} /> : <EmptyCard />}
+      <Tiles deviceId={deviceId} />
     </Page>
   );
 }

@@ -1,19 +1,21 @@
 /** The active robot, live. A sideways swipe moves to the account's next one. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { BLANK_FACE, FACES, MUTED_FACE } from '../../../protocol/catalog/faces';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { FixedHeightText } from '../../components/FixedHeightText';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { RobotFigure } from '../../components/robot/RobotFigure';
+import { useLastSeenText } from '../../components/robot/useLastSeenText';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import { useShouldAnimate } from '../../components/useShouldAnimate';
-import { useTimeAgo } from '../../components/useTimeAgo';
 import { useOwnedAccessories } from '../../state/catalog';
 import { useBackendStatus, useSelectNeighbour } from '../../state/devices';
-import { useDevice, useIsNearby, useLastSeen, useLink, useStatus } from '../../state/robot';
+import { useDevice, useIsNearby, useLink, useStatus } from '../../state/robot';
 import { useSetting } from '../../state/settings';
 import { paletteStyles } from '../../theme/usePalette';
 import { StatusItems } from './StatusItems';
@@ -26,30 +28,28 @@ const LINK_ICONS = {
   connecting: 'ellipsis-horizontal',
 };
 
-const MINUTE_MS = 60_000;
-
-/** How the robot is reached, or how old the card is. It always has a line, so the tiles stay put. */
+/** How the robot is reached, or how old the card is. */
 function LinkCaption({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
-  const offline = useLink(deviceId) === 'offline';
-  const nearby = useIsNearby(deviceId);
-  const { robotAt, statusAt } = useLastSeen(deviceId);
-  const age = useTimeAgo(statusAt ?? robotAt);
-  const statusIsOlder = !!statusAt && !!robotAt && robotAt - statusAt > MINUTE_MS;
-  const lastSeen = age && t(statusIsOlder ? 'link.readingsFrom' : 'link.lastSeen', { age });
-  const [text, testID] = offline
-    ? [lastSeen ?? t('link.neverSeen'), 'home-last-seen']
-    : [t(nearby ? 'link.near' : 'link.afar'), nearby ? 'home-near' : 'home-afar'];
+  const lastSeen = useLastSeenText(deviceId);
+  const place = useIsNearby(deviceId) ? 'near' : 'afar';
+  const hasNoWifi = useStatus(deviceId)?.wifi?.ssid === null;
   return (
-    <AppText kind="description" testID={testID} style={layout.centredText}>
-      {text}
-    </AppText>
+    <FixedHeightText
+      kind="description"
+      numberOfLines={useIsNarrow() ? 2 : 1}
+      testID={lastSeen ? 'home-last-seen' : `home-${place}`}
+      style={layout.centredText}
+    >
+      {lastSeen ?? t(place === 'near' && hasNoWifi ? 'link.noWifi' : `link.${place}`)}
+    </FixedHeightText>
   );
 }
 
 export function RobotCard({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const selectNeighbour = useSelectNeighbour();
   const { name, bodyColor, fittedAccessoryIds } = useDevice(deviceId);
   const link = useLink(deviceId);
@@ -87,7 +87,8 @@ export function RobotCard({ deviceId }: { deviceId: string }): ReactElement {
             >
               {name}
             </AppText>
-            <View style={styles.pill}>
+            {/* One width for every link, so that the name wraps the same way. */}
+            <View style={[styles.pill, { width: 32 + 82 * fontScale }]}>
               <Icon name={LINK_ICONS[shownLink]} size={15} tone={stale ? 'quiet' : 'success'} />
               <AppText kind="hint" tone="text" aria-live="polite" testID="home-link">
                 {t(`link.${shownLink}`)}
@@ -105,7 +106,7 @@ export function RobotCard({ deviceId }: { deviceId: string }): ReactElement {
               style={stale && layout.dimmed}
             >
               <RobotFigure
-                size={184}
+                size={156}
                 color={bodyColor}
                 face={muted ? MUTED_FACE : idleFace}
                 accessoryIds={fittedAccessoryIds}
@@ -131,8 +132,8 @@ const useStyles = paletteStyles(palette =>
     pill: {
       flexDirection: 'row',
       alignItems: 'center',
+      justifyContent: 'center',
       gap: 5,
-      paddingHorizontal: 10,
       paddingVertical: 4,
       borderRadius: 999,
       backgroundColor: palette.well,

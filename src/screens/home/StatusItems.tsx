@@ -3,19 +3,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { FixedHeightText } from '../../components/FixedHeightText';
 import { Icon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { useFirmwareVersion, useIsOffline, useStatus } from '../../state/robot';
 import { paletteStyles } from '../../theme/usePalette';
+import { LOW_BATTERY_PCT } from '../../utils/obstacle';
+
+const UNKNOWN_ICON = 'help-circle-outline';
+const CHARGING_ICONS = { solar: 'sunny-outline', none: 'flash-off-outline' };
 
 function batteryIcon(percent: number | null): string {
   if (percent === null) {
-    return 'help-circle-outline';
+    return UNKNOWN_ICON;
   }
   if (percent >= 75) {
     return 'battery-full-outline';
   }
-  return percent >= 15 ? 'battery-half-outline' : 'battery-dead-outline';
+  return percent > LOW_BATTERY_PCT ? 'battery-half-outline' : 'battery-dead-outline';
 }
 
 type StatusItemProps = {
@@ -37,9 +42,9 @@ function StatusItem({ icon, label, value, stale, warning, testID }: StatusItemPr
       <Icon name={icon} tone={tone} />
       <View style={layout.fill}>
         <AppText kind="hint">{label}</AppText>
-        <AppText kind="strong" tone={tone} testID={testID}>
+        <FixedHeightText kind="strong" tone={tone} testID={testID}>
           {value ?? t('common.unknown')}
-        </AppText>
+        </FixedHeightText>
       </View>
     </View>
   );
@@ -53,6 +58,7 @@ export function StatusItems({ deviceId }: { deviceId: string }): ReactElement {
     <View style={useStyles().readings}>
       <StatusItem
         stale={stale}
+        warning={batteryPct !== null && batteryPct <= LOW_BATTERY_PCT}
         icon={batteryIcon(batteryPct)}
         label={t('home.battery')}
         value={batteryPct === null ? null : `${batteryPct}%`}
@@ -60,7 +66,7 @@ export function StatusItems({ deviceId }: { deviceId: string }): ReactElement {
       />
       <StatusItem
         stale={stale}
-        icon="sunny-outline"
+        icon={charging ? CHARGING_ICONS[charging] : UNKNOWN_ICON}
         label={t('home.charging')}
         value={charging && t(`home.${charging}`)}
         testID="home-charging"
