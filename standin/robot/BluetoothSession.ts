@@ -126,7 +126,7 @@ export class BluetoothSession implements RobotLink {
     this.send({ type: 'claimed', id, proof: robot.owner.proof() });
   }
 
-  private unlock({ id, answer, challenge, paged }: Request<'unlock'>): void {
+  private unlock({ id, answer, challenge }: Request<'unlock'>): void {
     const { robot } = this;
     const key = robot.owner.unlock(this.challenge, answer);
     if (!key) {
@@ -134,6 +134,6 @@ export class BluetoothSession implements RobotLink {
       return;
     }
     this.role = 'owner';
-    this.send(robot.greeting({ type: 'unlocked', id, answer: robotAnswer(key, challenge) }, paged));
+    this.send(robot.greeting({ type: 'unlocked', id, answer: robotAnswer(key, challenge) }));
   }
 }

@@ -20,7 +20,7 @@ export type Greeting<T> = T & {
 export type LinkHost = {
   /** Undefined if a test has made the message get lost. */
   encode: (message: object, via: Via) => string | undefined;
-  greeting: <const T extends object>(head: T, paged?: boolean) => Greeting<T>;
+  greeting: <const T extends object>(head: T) => Greeting<T>;
   sendCapabilities: (request: CapabilitiesRequest, link: RobotLink) => void;
   receiveCommand: (command: Command, link: RobotLink) => void;
   factoryReset: () => void;
