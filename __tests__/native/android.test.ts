@@ -135,3 +135,10 @@ describe('the project agrees with the app', () => {
     expect(absent).toEqual([]);
   });
 });
+
+// With 0.5.0, Gradle 9 crashes on a machine that has no JDK 17 of its own.
+test("React Native's Gradle plugin is patched to fetch a JDK with foojay-resolver 1", () => {
+  expect(readText('node_modules/@react-native/gradle-plugin/settings.gradle.kts')).toMatch(
+    /foojay-resolver-convention"\)\.version\("1\./,
+  );
+});

@@ -123,3 +123,19 @@ describe("Xcode's bundling phase", () => {
     );
   });
 });
+
+describe('Xcode 27', () => {
+  test("pods' resource bundles get React Native's deployment target, which it accepts", () => {
+    const helpers = readText('node_modules/react-native/scripts/cocoapods/helpers.rb');
+    const [, target] = helpers.match(/min_ios_version_supported\s+return '([\d.]+)'/)!;
+    expect(Number(target)).toBeGreaterThanOrEqual(15);
+    expect(readText('ios/Podfile')).toMatch(
+      /resource_bundle_targets.*\n.*'IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/,
+    );
+  });
+
+  test('run-ios knows the app that took the place of its Simulator', () => {
+    const tools = 'node_modules/@react-native-community/cli-platform-apple/build';
+    expect(readText(`${tools}/commands/runCommand/runOnSimulator.js`)).toContain('DeviceHub');
+  });
+});

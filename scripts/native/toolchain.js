@@ -5,7 +5,9 @@ const fs = require('node:fs');
 const net = require('node:net');
 const path = require('node:path');
 
+// What Gradle 9.0 runs on. It compiles with JDK 17, which it fetches if the machine has none.
 const OLDEST_JDK = 17;
+const NEWEST_JDK = 24;
 
 /** What the command printed, or null if it is absent or failed. */
 function probe(command, args, env) {
@@ -22,8 +24,10 @@ function missingForAndroid(env) {
   // Gradle prefers JAVA_HOME to the PATH. Only a JDK has javac.
   const javac = env.JAVA_HOME ? path.join(env.JAVA_HOME, 'bin', 'javac') : 'javac';
   const jdk = Number(probe(javac, ['-version'], env)?.match(/javac (\d+)/)?.[1] ?? 0);
-  if (jdk < OLDEST_JDK) {
-    problems.push(`JDK ${OLDEST_JDK} or later is missing. Install it and set JAVA_HOME.`);
+  if (jdk < OLDEST_JDK || jdk > NEWEST_JDK) {
+    problems.push(
+      `Gradle needs JDK ${OLDEST_JDK} to ${NEWEST_JDK}. Install one and set JAVA_HOME.`,
+    );
   }
   const sdk = androidSdk(env);
   if (!sdk) {
