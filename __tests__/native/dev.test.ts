@@ -44,10 +44,17 @@ describe('what is missing', () => {
     expect(stderr).toMatch(/JDK 17.*\n.*Android SDK.*\nSee docs\/building.md/);
   });
 
-  test('an old JDK counts as missing', () => {
+  test.each([
+    ['1.8.0_402', 1],
+    ['17.0.15', 0],
+    ['21.0.7', 0],
+    ['25', 1],
+  ])('JDK %s is %i problems', (version, count) => {
     const env = computer.addAndroidTools();
-    computer.addTool('jdk/bin/javac', 'echo javac 1.8.0_402 >&2');
-    expect(dev(['android'], env).stderr).toContain('JDK 17 or later is missing');
+    computer.addTool('jdk/bin/javac', `echo javac ${version} >&2`);
+    expect(missingTools('android', env, 'linux')).toEqual(
+      Array(count).fill(expect.stringContaining('JDK 17 to 24')),
+    );
   });
 
   test('a wrong ANDROID_HOME is named', () => {
@@ -104,14 +111,19 @@ describe('what it runs', () => {
       ],
       commands: [
         { command: 'node bin/smart-companion.js demo --port 4780' },
-        { command: expect.stringMatching(/ start$/) },
+        { command: expect.stringMatching(/ start --config preview\/debugBuild\//) },
         { command: expect.stringMatching(/run-android --appIdSuffix dev .*--no-packager/) },
       ],
     });
   });
 
-  test("--real-bluetooth is not passed on to React Native's command", () => {
-    const { runOptions } = devPlan('ios', [], {}, ['--real-bluetooth', '--device', 'Work phone']);
+  test("--real-bluetooth leaves Metro as it is, and is not passed on to React Native's command", () => {
+    const { commands, runOptions } = devPlan('ios', [], {}, [
+      '--real-bluetooth',
+      '--device',
+      'Work phone',
+    ]);
+    expect(commands[1].command).toMatch(/ start$/);
     expect(runOptions).toEqual(['--device', 'Work phone']);
   });
 

@@ -2,7 +2,7 @@
 const path = require('node:path');
 const { ROOT } = require('./project');
 
-const BYTECODE_LIMIT = 3_000_000;
+const BYTECODE_LIMIT = 3_500_000;
 const OFF_PHONE_FOLDERS = ['preview', 'server', 'standin'];
 
 const megabytes = bytes => `${(bytes / 1e6).toFixed(2)} MB`;

@@ -1,6 +1,7 @@
 // Makes a bundle as a native build would, with Metro and hermesc, and runs it on a stub phone.
 const fs = require('node:fs');
 const path = require('node:path');
+const { STAND_IN_CONFIG } = require('./dev-plan');
 const { REACT_NATIVE_CLI, inPackage } = require('./project');
 const { runNode, runTool } = require('./tool');
 
@@ -22,16 +23,13 @@ function makeBundle(build, platform, folder) {
       `--platform=${platform}`,
       '--entry-file=index.js',
       `--dev=${build === 'debug'}`,
+      ...(build === 'debug' ? [`--config=${STAND_IN_CONFIG}`] : []),
       // Gradle and Xcode leave minifying to Hermes.
       '--minify=false',
       `--bundle-output=${script}`,
       `--sourcemap-output=${map}`,
     ],
-    {
-      SMART_COMPANION_URL: build === 'debug' ? '' : CHECK_SERVER_URL,
-      // Set for a release too, which must ignore it.
-      SMART_COMPANION_RADIO: 'stand-in',
-    },
+    { SMART_COMPANION_URL: build === 'debug' ? '' : CHECK_SERVER_URL },
   );
   return { script, modules: JSON.parse(fs.readFileSync(map, 'utf8')).sources };
 }

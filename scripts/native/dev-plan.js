@@ -5,10 +5,15 @@ const { adbPath } = require('./toolchain');
 const BACKEND_PORT = 4780;
 const REACT_NATIVE = 'node node_modules/react-native/cli.js';
 const REAL_BLUETOOTH = '--real-bluetooth';
+const STAND_IN_CONFIG = 'preview/debugBuild/metro.config.js';
 
-// Only the demo knows the stand-in robots, so an address left over from a release must not apply.
-const STAND_IN_ENV = { SMART_COMPANION_RADIO: 'stand-in', SMART_COMPANION_URL: '' };
-const REAL_BLUETOOTH_ENV = { SMART_COMPANION_RADIO: 'real' };
+const METRO = { name: 'metro', command: `${REACT_NATIVE} start` };
+const METRO_WITH_STAND_INS = {
+  ...METRO,
+  command: `${METRO.command} --config ${STAND_IN_CONFIG}`,
+  // Only the demo knows the stand-in robots, so an address left over from a release must not apply.
+  env: { SMART_COMPANION_URL: '' },
+};
 
 function devPlan(platform, devices, env, options) {
   // Makes localhost on the phone reach the backend. run-android does the same for Metro.
@@ -19,13 +24,12 @@ function devPlan(platform, devices, env, options) {
   });
   const run =
     platform === 'android' ? 'run-android --appIdSuffix dev --active-arch-only' : 'run-ios';
-  const metroEnv = options.includes(REAL_BLUETOOTH) ? REAL_BLUETOOTH_ENV : STAND_IN_ENV;
 
   return {
     steps: platform === 'android' ? devices.map(forwardPort) : POD_STEPS,
     commands: [
       { name: 'backend', command: `node bin/smart-companion.js demo --port ${BACKEND_PORT}` },
-      { name: 'metro', command: `${REACT_NATIVE} start`, env: metroEnv },
+      options.includes(REAL_BLUETOOTH) ? METRO : METRO_WITH_STAND_INS,
       // concurrently replaces {@} with the user's own options, quoted.
       { name: platform, command: `${REACT_NATIVE} ${run} --no-packager {@}` },
     ],
@@ -33,4 +37,4 @@ function devPlan(platform, devices, env, options) {
   };
 }
 
-module.exports = { BACKEND_PORT, devPlan };
+module.exports = { BACKEND_PORT, STAND_IN_CONFIG, devPlan };
