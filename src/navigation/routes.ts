@@ -14,8 +14,8 @@ export type StackScreens = Record<
   undefined
 > & {
   Tabs: NavigatorScreenParams<TabScreens> | undefined;
-  /** `againDeviceId` sets up again a robot that is on the account, which resets it. */
-  AddDevice: { againDeviceId: string } | undefined;
+  /** `againDeviceId` sets up a robot of the account. One that still works needs `resetConfirmed`. */
+  AddDevice: { againDeviceId: string; resetConfirmed?: boolean } | undefined;
 };
 
 declare global {

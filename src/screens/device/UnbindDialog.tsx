@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useUnbind } from '../../state/actions';
-import { useDevice } from '../../state/robot';
+import { useDistinctName } from '../../state/distinctName';
 
 type Props = { deviceId: string; onClose: () => void };
 
@@ -12,7 +12,7 @@ export function UnbindDialog({ deviceId, onClose }: Props): ReactElement {
   return (
     <ConfirmDialog
       id="unbind"
-      title={t('device.unbindAsk', { name: useDevice(deviceId).name })}
+      title={t('device.unbindAsk', { name: useDistinctName(deviceId) })}
       description={t('device.unbindWarning')}
       confirmLabel={t('device.unbind')}
       state={state}

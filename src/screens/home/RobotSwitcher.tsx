@@ -1,11 +1,12 @@
 /** Chooses the active robot, where the account has more than one. */
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { layout } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import { useDevices, useSelectDevice } from '../../state/devices';
+import { useDistinctName } from '../../state/distinctName';
 import { useDevice, useLink } from '../../state/robot';
 import { GUTTER, shellColor } from '../../theme/palette';
 import { paletteStyles } from '../../theme/usePalette';
@@ -17,7 +18,10 @@ function Chip({ deviceId, checked, onPlaced }: ChipProps): ReactElement {
   const { t } = useTranslation();
   const selectDevice = useSelectDevice();
   const link = useLink(deviceId);
-  const { name, bodyColor } = useDevice(deviceId);
+  const name = useDistinctName(deviceId);
+  const { bodyColor } = useDevice(deviceId);
+  // Room for the longest name of a link, so that a change of link moves no chip.
+  const minWidth = 64 * useWindowDimensions().fontScale;
   return (
     <Touchable
       role="radio"
@@ -28,7 +32,7 @@ function Chip({ deviceId, checked, onPlaced }: ChipProps): ReactElement {
       style={[layout.row, styles.chip, checked && styles.checked]}
     >
       <View style={[styles.shell, { backgroundColor: shellColor(bodyColor) }]} />
-      <View>
+      <View style={{ minWidth }}>
         <AppText kind="strong" tone={checked ? 'onPrimary' : 'text'}>
           {name}
         </AppText>
