@@ -1,5 +1,5 @@
 /** The open database. */
-import Sqlite from 'better-sqlite3';
+import type Sqlite from 'better-sqlite3';
 import { CamelCasePlugin, Kysely, type KyselyConfig } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { systemClock } from '../../protocol/clock';
@@ -10,16 +10,6 @@ import type { Db, Tables } from './tables';
 const PROBE_EVERY_MS = 1000;
 // More than an ordinary transaction writes.
 const PROBE_BYTES = 64 * 1024;
-
-/** `FULL` syncs each commit to disk. `NORMAL` outlives a crash, but maybe not a power cut. */
-export function connect(file: string, synchronous: 'FULL' | 'NORMAL'): Sqlite.Database {
-  const sqlite = new Sqlite(file, { fileMustExist: true });
-  sqlite.pragma('journal_mode = WAL');
-  sqlite.pragma(`synchronous = ${synchronous}`);
-  // Overwrites what is deleted, so that a deleted account cannot be read out of the file.
-  sqlite.pragma('secure_delete = ON');
-  return sqlite;
-}
 
 /** When the disk last took the health check's write. A failed statement makes that out of date. */
 type Probe = { passedAt: number };
@@ -46,29 +36,28 @@ function configFor(sqlite: Sqlite.Database, probe: Probe): KyselyConfig {
 export class Database extends Kysely<Tables> {
   /** For writes that a power cut may lose, which then need not wait for the disk. */
   readonly unsynced: Db;
-  private readonly connections: [unsynced: Sqlite.Database, synced: Sqlite.Database];
   private readonly probe: Probe;
 
+  /** A database in memory has one connection, and no disk to wait for. */
   constructor(
-    file: string,
+    private readonly syncedSqlite: Sqlite.Database,
+    private readonly unsyncedSqlite = syncedSqlite,
     private readonly onClosed?: () => void,
   ) {
-    const [unsynced, synced] = [connect(file, 'NORMAL'), connect(file, 'FULL')];
     const probe = { passedAt: -Infinity };
-    super(configFor(synced, probe));
-    this.unsynced = new Kysely<Tables>(configFor(unsynced, probe));
+    super(configFor(syncedSqlite, probe));
+    this.unsynced = unsyncedSqlite.memory ? this : new Kysely(configFor(unsyncedSqlite, probe));
     this.probe = probe;
-    this.connections = [unsynced, synced];
   }
 
   async writeBatch(write: (prepare: (sql: string) => Sqlite.Statement) => void): Promise<void> {
-    const [sqlite] = this.connections;
+    const sqlite = this.unsyncedSqlite;
     sqlite.transaction(() => write(sql => sqlite.prepare(sql))).immediate();
   }
 
   /** Rejects if the disk takes no more writes. Another process's lock is no failure. */
   async checkWritable(): Promise<void> {
-    const [sqlite] = this.connections;
+    const sqlite = this.unsyncedSqlite;
     const now = systemClock.now();
     if (now - this.probe.passedAt < PROBE_EVERY_MS) {
       return;
@@ -85,7 +74,8 @@ export class Database extends Kysely<Tables> {
   }
 
   override async destroy(): Promise<void> {
-    this.connections.forEach(sqlite => sqlite.close());
+    this.unsyncedSqlite.close();
+    this.syncedSqlite.close();
     this.onClosed?.();
   }
 }

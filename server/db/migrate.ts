@@ -1,6 +1,5 @@
 /** Brings a database to the current format. */
 import type Sqlite from 'better-sqlite3';
-import { connect } from './Database';
 import { MIGRATIONS } from './migrations';
 
 export const CURRENT_FORMAT = Object.keys(MIGRATIONS).length;
@@ -21,29 +20,24 @@ export function formatOf(sqlite: Sqlite.Database): number {
 }
 
 /** One transaction, so that a failure leaves a file that the earlier release still opens. */
-export function migrate(file: string): void {
-  const sqlite = connect(file, 'FULL');
-  try {
-    const format = formatOf(sqlite);
-    // Format 1 left deleted rows readable in the file's free space.
-    if (format === 1) {
-      sqlite.exec('vacuum');
+export function migrate(sqlite: Sqlite.Database): void {
+  const format = formatOf(sqlite);
+  // Format 1 left deleted rows readable in the file's free space.
+  if (format === 1) {
+    sqlite.exec('vacuum');
+  }
+  const applyAll = sqlite.transaction(() => {
+    sqlite.exec(
+      'create table if not exists kysely_migration (name text primary key, timestamp text not null)',
+    );
+    const record = sqlite.prepare('insert into kysely_migration values (?, ?)');
+    for (const [name, apply] of Object.entries(MIGRATIONS).slice(format)) {
+      apply(sqlite);
+      record.run(name, new Date().toISOString());
     }
-    const applyAll = sqlite.transaction(() => {
-      sqlite.exec(
-        'create table if not exists kysely_migration (name text primary key, timestamp text not null)',
-      );
-      const record = sqlite.prepare('insert into kysely_migration values (?, ?)');
-      for (const [name, apply] of Object.entries(MIGRATIONS).slice(format)) {
-        apply(sqlite);
-        record.run(name, new Date().toISOString());
-      }
-    });
-    // A current database is only read, so it opens on a full disk and beside a long write.
-    if (format < CURRENT_FORMAT) {
-      applyAll.immediate();
-    }
-  } finally {
-    sqlite.close();
+  });
+  // A current database is only read, so it opens on a full disk and beside a long write.
+  if (format < CURRENT_FORMAT) {
+    applyAll.immediate();
   }
 }

@@ -27,12 +27,28 @@ export function withSqlite<T>(file: string, work: (sqlite: Sqlite.Database) => T
   }
 }
 
+/** `FULL` syncs each commit to disk. `NORMAL` outlives a crash, but maybe not a power cut. */
+function configure(sqlite: Sqlite.Database, synchronous: 'FULL' | 'NORMAL'): Sqlite.Database {
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma(`synchronous = ${synchronous}`);
+  // Overwrites what is deleted, so that a deleted account cannot be read out of the file.
+  sqlite.pragma('secure_delete = ON');
+  return sqlite;
+}
+
+const connect = (file: string, onClosed?: () => void): Database =>
+  new Database(
+    configure(new Sqlite(file), 'FULL'),
+    configure(new Sqlite(file), 'NORMAL'),
+    onClosed,
+  );
+
 export function createDatabase(file: string): void {
   if (existsSync(file)) {
     throw new Error(`${resolve(file)} already exists, and was left as it is.`);
   }
   createPrivateFile(file);
-  migrate(file);
+  withSqlite(file, sqlite => migrate(configure(sqlite, 'FULL')));
 }
 
 /** Returns the format. A mistyped path would otherwise become a backend with no accounts. */
@@ -61,7 +77,7 @@ export function openCurrentDatabase(file: string): Database {
         `it, or back it up and run "serve", which migrates it to format ${CURRENT_FORMAT}.`,
     );
   }
-  return new Database(file);
+  return connect(file);
 }
 
 /** Returns the lock's release. The operating system holds it, so a crash releases it too. */
@@ -92,11 +108,13 @@ export function openBackendDatabase({ database, realm, clientId }: BackendConfig
   }
   const unlock = lockDatabase(database);
   try {
-    withSqlite(database, sqlite => checkIssuer(sqlite, realm));
-    migrate(database);
-    // Older formats name no client id, so this refuses no file that was just migrated.
-    withSqlite(database, sqlite => checkClientId(sqlite, realm, clientId));
-    return new Database(database, unlock);
+    withSqlite(database, sqlite => {
+      checkIssuer(sqlite, realm);
+      migrate(configure(sqlite, 'FULL'));
+      // Older formats name no client id, so this refuses no file that was just migrated.
+      checkClientId(sqlite, realm, clientId);
+    });
+    return connect(database, unlock);
   } catch (error) {
     unlock();
     throw error;
