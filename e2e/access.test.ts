@@ -13,7 +13,7 @@ const MISFITS = `[...document.querySelectorAll('#app *')].flatMap(element => {
   const { width, height, left, right } = element.getBoundingClientRect();
   const isTarget = element.matches('button, input, textarea, a, [role=radio], [role=switch], [role=slider]');
   const isText = element.matches('[dir=auto]:not(input, textarea)') && !element.closest('[data-testid=robot-choice]');
-  const cutShort = element.matches('[data-testid=page-subtitle]');
+  const cutShort = getComputedStyle(element).textOverflow === 'ellipsis';
   const small = isTarget && Math.min(width, height) < 43.5;
   const spills = isText && (left < 0 || right > innerWidth + 1 || (!cutShort && element.scrollWidth > width + 1));
   return width > 0 && (small || spills) ? [(small ? 'small: ' : 'spills: ') + element.textContent] : [];

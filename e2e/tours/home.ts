@@ -32,7 +32,6 @@ export const home: Tour = async (phone, account, at) => {
   await phone.changeSettings({ networkOn: true, bluetoothOn: true, bluetoothAllowed: false });
   await demo.adjust(second, { wifiUp: false });
   await phone.page.reload();
-  await phone.sees('robot-offline');
   await at('bluetooth-not-allowed', 'bluetooth-problem');
   await demo.adjust(second, { refusePairing: true, wifiUp: true });
   await phone.changeSettings({ bluetoothAllowed: true });

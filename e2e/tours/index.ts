@@ -4,9 +4,10 @@ import { conversation } from './conversation';
 import { device } from './device';
 import { everyday } from './everyday';
 import { home } from './home';
+import { problems } from './problems';
 import { setup } from './setup';
 
-export const TOURS = { everyday, setup, home, conversation, device };
+export const TOURS = { everyday, setup, home, problems, conversation, device };
 
 export type TourName = keyof typeof TOURS;
 
