@@ -1,26 +1,35 @@
 /** Builds, starts and stops everything that lives from sign-in to sign-out. */
+import type { SupportBody } from '../../protocol/http';
 import { BackendConnection, type BackendPorts } from '../api/BackendConnection';
+import { postSupport } from '../api/routes';
 import type { Secrets } from '../platform/keychain';
 import { BluetoothConnector } from '../robot/bluetooth/BluetoothConnector';
 import type { BluetoothPorts } from '../robot/bluetooth/handshake';
+import { ignore } from '../utils/problem';
 import type { AccountCache, CachedAccount } from './AccountCache';
-import { AccountActions, type SignInEnd } from './actions/AccountActions';
-import { ActionRunner } from './actions/ActionRunner';
-import { DeviceActions } from './actions/DeviceActions';
-import { Unbinding } from './actions/Unbinding';
+import { AccountDeletion } from './AccountDeletion';
+import { AccountStore } from './AccountStore';
 import { Catalog } from './Catalog';
-import { DeviceList } from './DeviceList';
+import { DeviceEdits } from './DeviceEdits';
 import { FirmwareUpdates, type UpdateNews } from './FirmwareUpdates';
 import { OwnerKeys } from './OwnerKeys';
 import { RobotSessions } from './RobotSessions';
 import { RobotSetup } from './setup/RobotSetup';
+import { Tasks } from './tasks/Tasks';
+import { taskKey } from './tasks/types';
+import { WriteQueue } from './tasks/WriteQueue';
 import { Toasts } from './Toasts';
+import { Unbinding } from './Unbinding';
+
+/** `notReset` names the robots that have not confirmed a reset. */
+export type SignInEnd = { kind: 'signedOut' | 'expired' } | { kind: 'deleted'; notReset: string[] };
 
 /** The account reaches the phone only through these, so the simulation can run it as it is. */
-export type AccountPorts = Omit<BackendPorts, 'token' | 'onUnauthorized'> &
+export type AccountPorts = Omit<BackendPorts, 'token' | 'heldRevision' | 'onUnauthorized'> &
   BluetoothPorts & {
     cache: AccountCache;
     saveSecrets: (secrets: Secrets) => void;
+    clearSecrets: () => void;
     defaultName: (serial: string) => string;
     notify: (update: UpdateNews) => void;
     onEnded: (end: SignInEnd) => void;
@@ -28,66 +37,89 @@ export type AccountPorts = Omit<BackendPorts, 'token' | 'onUnauthorized'> &
 
 export class Account {
   readonly user: Secrets['user'];
-  readonly cache: AccountCache;
   readonly toasts = new Toasts();
+  readonly tasks = new Tasks(this.toasts);
   readonly backend: BackendConnection;
-  readonly deviceList: DeviceList;
+  readonly store: AccountStore;
   readonly catalog: Catalog;
   readonly keys: OwnerKeys;
   readonly sessions: RobotSessions;
   readonly connector: BluetoothConnector;
-  readonly actions: ActionRunner;
-  readonly deviceActions: DeviceActions;
-  readonly accountActions: AccountActions;
+  readonly edits: DeviceEdits;
+  readonly deletion: AccountDeletion;
   readonly unbinding: Unbinding;
   readonly firmware: FirmwareUpdates;
   readonly setup: RobotSetup;
+  private readonly writes: WriteQueue;
 
-  constructor(secrets: Secrets, cached: CachedAccount, ports: AccountPorts) {
-    const { toasts } = this;
+  constructor(
+    secrets: Secrets,
+    cached: CachedAccount,
+    private readonly ports: AccountPorts,
+  ) {
+    const { toasts, tasks } = this;
     const backend = new BackendConnection({
       ...ports,
       token: secrets.token,
-      onUnauthorized: () => this.accountActions.endSignIn(),
+      heldRevision: () => this.store.data.value?.revision,
+      onUnauthorized: deleted => (deleted ? this.deletion.finish() : this.end({ kind: 'expired' })),
     });
-    const deviceList = new DeviceList(backend, cached.data);
-    const keys = new OwnerKeys(backend, deviceList, secrets.ownerKeys);
+    const store = new AccountStore(backend, cached.data);
+    const keys = new OwnerKeys(backend, store, secrets.ownerKeys);
     const connector = new BluetoothConnector(ports);
-    const sessions = new RobotSessions({ ...ports, backend, deviceList, toasts }, cached);
-    const actions = new ActionRunner({ backend, deviceList, toasts });
-    const parts = { ...ports, backend, deviceList, keys, connector, sessions, actions, toasts };
+    const sessions = new RobotSessions({ ...ports, backend, store, toasts }, cached);
+    const writes = new WriteQueue({ ...ports, backend, store });
+    const parts = { ...ports, backend, store, keys, connector, sessions, tasks, writes, toasts };
 
     this.user = secrets.user;
-    this.cache = ports.cache;
     this.backend = backend;
-    this.deviceList = deviceList;
+    this.store = store;
     this.keys = keys;
     this.connector = connector;
     this.sessions = sessions;
-    this.actions = actions;
+    this.writes = writes;
     this.catalog = new Catalog(backend);
-    this.deviceActions = new DeviceActions(parts);
-    this.accountActions = new AccountActions(parts);
+    this.edits = new DeviceEdits(parts);
+    this.deletion = new AccountDeletion(parts, notReset => this.end({ kind: 'deleted', notReset }));
     this.unbinding = new Unbinding(parts);
     this.firmware = new FirmwareUpdates(parts);
     this.setup = new RobotSetup(parts);
 
     keys.byDevice.subscribe(ownerKeys => ports.saveSecrets({ ...secrets, ownerKeys }));
-    deviceList.data.subscribe(data => ports.cache.writeData(data));
+    store.data.subscribe(data => ports.cache.writeData(data));
   }
 
   /** Starts the network and Bluetooth. It is called once the cached Home is on screen. */
   start(): void {
     this.backend.start();
-    this.deviceList.refresh();
+    this.store.start().catch(ignore);
     this.keys.start();
     this.setup.start();
   }
 
+  /** Resolves true once the backend has it. */
+  sendSupportRequest(body: SupportBody): Promise<boolean> {
+    return this.tasks.run({
+      key: taskKey('support'),
+      label: { name: 'support' },
+      perform: task => this.writes.send(task, call => postSupport(call, body)),
+    });
+  }
+
+  /** However a sign-in ends, the phone keeps nothing of the account. */
+  end(how: SignInEnd): void {
+    if (!this.backend.signal.aborted) {
+      this.stop();
+      this.ports.cache.erase();
+      this.ports.clearSecrets();
+      this.ports.onEnded(how);
+    }
+  }
+
   stop(): void {
-    this.cache.close();
+    this.ports.cache.close();
     this.backend.stop();
-    this.actions.stop();
+    this.tasks.stop();
     this.firmware.stop();
     this.sessions.stop();
     this.setup.stop();

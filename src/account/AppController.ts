@@ -1,5 +1,6 @@
 /** What lives from launch to exit: the phone's own state, and who is signed in. */
 import { t } from 'i18next';
+import * as v from 'valibot';
 import { serialSuffix } from '../../protocol/bluetooth';
 import { systemClock, type Cancel } from '../../protocol/clock';
 import type { SignInBody } from '../../protocol/http';
@@ -8,18 +9,18 @@ import { createClient, type Client } from '../api/client';
 import { dialLive } from '../api/dialLive';
 import { deleteSession, getProvider, postSession } from '../api/routes';
 import { BleAdapter } from '../platform/bluetooth/BleAdapter';
-import { watchConnectivity } from '../platform/connectivity';
+import { rereadNetwork, watchNetwork, type NetworkType } from '../platform/connectivity';
 import { isInForeground, watchForeground } from '../platform/foreground';
 import { askProvider, providerAnswerAtLaunch } from '../platform/identityProvider';
 import { clearSecrets, readSecrets, writeSecrets, type Secrets } from '../platform/keychain';
 import type { NotificationPort } from '../platform/notifications/NotificationPort';
-import { initStorage, phoneStorage } from '../platform/storage';
+import { initStorage, phoneStorage, readStored, writeStored } from '../platform/storage';
+import { errorLog } from '../utils/errorLog';
 import { cancelAll, Observable } from '../utils/Observable';
 import { ignore, Problem, type ProblemCode } from '../utils/problem';
 import { traffic } from '../utils/traffic';
-import { Account } from './Account';
-import { AccountCache, type CachedAccount } from './AccountCache';
-import type { SignInEnd } from './actions/AccountActions';
+import { Account, type SignInEnd } from './Account';
+import { AccountCache, eraseAccounts } from './AccountCache';
 import { DrivingReminder } from './DrivingReminder';
 import type { UpdateNews } from './FirmwareUpdates';
 import { Preferences } from './Preferences';
@@ -28,11 +29,13 @@ export type SignedOut = {
   kind: 'signedOut';
   busy: boolean;
   problem: ProblemCode | null;
-  accountDeleted?: boolean;
+  /** Set if the account was deleted. */
+  deleted?: { notReset: string[] };
 };
 
 type Auth = { kind: 'launching' } | SignedOut | { kind: 'signedIn'; account: Account };
 
+const ERRORS_KEY = 'errors';
 const SIGNED_OUT: SignedOut = { kind: 'signedOut', busy: false, problem: null };
 
 export class AppController {
@@ -42,7 +45,7 @@ export class AppController {
   readonly tappedNotice = new Observable<string | null>(null);
   readonly preferences = new Preferences();
   readonly drivingReminder = new DrivingReminder();
-  private readonly hasNetwork = new Observable(true);
+  private readonly network = new Observable<NetworkType>('unread');
   private readonly bluetooth = new BleAdapter();
   private unsubscribe?: Cancel;
 
@@ -55,22 +58,33 @@ export class AppController {
   async launch(): Promise<void> {
     this.unsubscribe = cancelAll([
       watchForeground(inForeground => this.foreground.set(inForeground)),
-      watchConnectivity(hasNetwork => this.hasNetwork.set(hasNetwork)),
-      this.foreground.subscribe(inForeground =>
-        this.drivingReminder.handleForegroundChange(inForeground),
-      ),
+      watchNetwork(type => this.network.set(type)),
+      this.foreground.subscribe(inForeground => {
+        this.drivingReminder.handleForegroundChange(inForeground);
+        if (inForeground) {
+          rereadNetwork().catch(ignore);
+        }
+      }),
+      errorLog.subscribe(errors => writeStored(ERRORS_KEY, errors)),
       this.notifications.onReceive(deviceId => this.tappedNotice.set(deviceId)),
     ]);
-    const [newInstall] = await Promise.all([initStorage(), this.preferences.load()]);
+    const [newInstall, errors] = await Promise.all([
+      initStorage(),
+      readStored(ERRORS_KEY, v.array(v.string())),
+      this.preferences.load(),
+    ]);
+    errorLog.set(errors ?? []);
     if (newInstall) {
       // On iOS the keychain outlives an uninstall.
       await clearSecrets();
     }
     const secrets = await readSecrets();
     if (secrets) {
-      const cache = new AccountCache(phoneStorage, secrets.user.id);
-      this.openAccount(secrets, cache, await cache.read());
+      await this.openAccount(secrets);
     } else {
+      // The app may have been killed in the middle of a sign-out.
+      await eraseAccounts(phoneStorage);
+      this.preferences.update({ notifications: false });
       await this.finishSignIn(providerAnswerAtLaunch());
     }
   }
@@ -90,8 +104,8 @@ export class AppController {
   signOut(): void {
     if (this.account) {
       deleteSession(this.account.backend.call).catch(ignore);
+      this.account.end({ kind: 'signedOut' });
     }
-    this.closeAccount(SIGNED_OUT, 'erase');
   }
 
   /** Resolves false if the system does not allow them. This is the only place that asks it. */
@@ -109,7 +123,7 @@ export class AppController {
 
   private publicClient(): Client {
     const transport = axiosTransport(this.preferences.serverUrl);
-    return createClient({ transport, clock: systemClock, hasNetwork: this.hasNetwork });
+    return createClient({ transport, clock: systemClock, network: this.network });
   }
 
   private async finishSignIn(answer: Promise<SignInBody | null>): Promise<void> {
@@ -121,14 +135,8 @@ export class AppController {
       }
       const { token, user } = await postSession(this.publicClient(), body);
       const secrets = { token, user, ownerKeys: {} };
-      const cache = new AccountCache(phoneStorage, user.id);
-      await Promise.all([writeSecrets(secrets), cache.eraseOtherAccounts()]);
-      const cached = await cache.read();
-      // Only an account whose session expired is still cached, and only it keeps its toggle.
-      if (!cached.data) {
-        this.preferences.update({ notifications: false });
-      }
-      this.openAccount(secrets, cache, cached);
+      await writeSecrets(secrets);
+      await this.openAccount(secrets);
     } catch (error) {
       // The provider's library has no error of its own for a sign-in that the owner cancels.
       const problem = error instanceof Problem ? error.code : 'sign_in_failed';
@@ -136,20 +144,22 @@ export class AppController {
     }
   }
 
-  private openAccount(secrets: Secrets, cache: AccountCache, cached: CachedAccount): void {
+  private async openAccount(secrets: Secrets): Promise<void> {
+    const cache = new AccountCache(phoneStorage, secrets.user.id);
     const { serverUrl } = this.preferences;
-    const account: Account = new Account(secrets, cached, {
+    const account = new Account(secrets, await cache.read(), {
       clock: systemClock,
       transport: axiosTransport(serverUrl, secrets.token),
       dial: dialLive(serverUrl),
       bluetooth: this.bluetooth,
       foreground: this.foreground,
-      hasNetwork: this.hasNetwork,
+      network: this.network,
       cache,
       saveSecrets: writeSecrets,
+      clearSecrets,
       defaultName: serial => t('add.defaultName', { suffix: serialSuffix(serial) }),
       notify: update => this.notify(update),
-      onEnded: end => this.handleSignInEnd(account, end),
+      onEnded: end => this.handleSignInEnd(end),
     });
     this.auth.set({ kind: 'signedIn', account });
   }
@@ -161,26 +171,15 @@ export class AppController {
     }
   }
 
-  private handleSignInEnd(account: Account, end: SignInEnd): void {
-    if (account !== this.account) {
-      return;
-    }
-    if (end === 'deleted') {
-      this.closeAccount({ ...SIGNED_OUT, accountDeleted: true }, 'erase');
-    } else {
-      this.closeAccount({ ...SIGNED_OUT, problem: 'unauthorized' }, 'keep');
-    }
-  }
-
-  private closeAccount(signedOut: SignedOut, storedData: 'erase' | 'keep'): void {
-    this.account?.stop();
-    if (storedData === 'erase') {
-      this.account?.cache.erase();
-      this.preferences.update({ notifications: false });
-    }
-    clearSecrets();
+  private handleSignInEnd(end: SignInEnd): void {
+    this.preferences.update({ notifications: false });
+    this.notifications.clear().catch(ignore);
     traffic.set([]);
     this.tappedNotice.set(null);
-    this.auth.set(signedOut);
+    this.auth.set({
+      ...SIGNED_OUT,
+      problem: end.kind === 'expired' ? 'unauthorized' : null,
+      deleted: end.kind === 'deleted' ? end : undefined,
+    });
   }
 }

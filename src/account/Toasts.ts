@@ -1,15 +1,16 @@
 /** Short messages for the owner. They belong to the account, so they outlive any screen. */
+import type { Action } from '../../protocol/commands';
 import type { Settings } from '../../protocol/settings';
 import { Observable } from '../utils/Observable';
 import type { ProblemCode } from '../utils/problem';
-import type { ActionLabel, NamedAccessory } from './actions/types';
+import type { NamedAccessory, TaskLabel } from './tasks/types';
 
 export type News =
   | 'alreadyYours'
+  | 'setUpAgain'
   | 'wifiChanged'
   | 'unbound'
-  | 'unboundOutOfReach'
-  | 'unboundResetUnknown'
+  | 'unboundNotReset'
   | 'removed'
   | 'takenOff'
   | 'updateDone'
@@ -24,8 +25,15 @@ export type Toast = { key: string } & (
       setting: keyof Settings;
       reason: ProblemCode;
     }
-  | { kind: 'action'; label: ActionLabel; outcome: 'done' }
-  | { kind: 'action'; label: ActionLabel; outcome: 'failed' | 'unknown'; reason: ProblemCode }
+  | { kind: 'task'; label: TaskLabel; outcome: 'done' }
+  | { kind: 'task'; label: TaskLabel; outcome: 'failed' | 'unknown'; reason: ProblemCode }
+  | {
+      kind: 'command';
+      command: Action['name'];
+      robotName: string;
+      outcome: 'failed' | 'unknown';
+      reason: ProblemCode;
+    }
   | { kind: 'news'; news: News; robotName: string; accessory?: NamedAccessory }
 );
 
@@ -43,6 +51,11 @@ export class Toasts {
 
   has(key: string): boolean {
     return this.queue.value.some(toast => toast.key === key);
+  }
+
+  /** Keys are made of parts, as in `rename/{deviceId}`. */
+  dismissAbout(deviceId: string): void {
+    this.queue.set(this.queue.value.filter(({ key }) => !key.split('/').includes(deviceId)));
   }
 
   dismiss(key: string): void {

@@ -1,21 +1,17 @@
 /** A signed-in phone's requests and live socket, and what they show of the way to the backend. */
 import { backoffMs, type Cancel } from '../../protocol/clock';
 import { HEARTBEAT_MS } from '../../protocol/limits';
-import type { Dial, LiveEvent } from '../../protocol/sockets';
+import type { LiveEvent } from '../../protocol/sockets';
 import { cancelAll, Observable, subscribeAll } from '../utils/Observable';
-import { codeOf, isConnectivityProblem, type ProblemCode } from '../utils/problem';
+import { codeOf, isConnectivityProblem } from '../utils/problem';
 import { throwIfAborted, wait } from '../utils/waiting';
-import { createClient, type Client, type ClientPorts } from './client';
-import { LiveSocket } from './LiveSocket';
+import { createClient, Refusal, type Client, type ClientPorts } from './client';
+import { LiveSocket, type LivePorts } from './LiveSocket';
 
 export type BackendStatus = 'connecting' | 'up' | 'no_network' | 'unreachable';
 
-export type BackendPorts = ClientPorts & {
-  dial: Dial;
-  token: string;
-  foreground: Observable<boolean>;
-  onUnauthorized: () => void;
-};
+export type BackendPorts = ClientPorts &
+  Omit<LivePorts, 'onEvent'> & { foreground: Observable<boolean> };
 
 export class BackendConnection {
   readonly status = new Observable<BackendStatus>('connecting');
@@ -37,23 +33,30 @@ export class BackendConnection {
   }
 
   /** A reply that comes after the sign-in has ended is dropped. */
-  readonly call: Client = async (method, path, reply, body) => {
+  readonly call: Client = async (...request) => {
     try {
-      const result = await this.client(method, path, reply, body);
+      const result = await this.client(...request);
       throwIfAborted(this.signal);
       return result;
     } catch (error) {
       throwIfAborted(this.signal);
-      this.handleProblem(codeOf(error));
+      this.handleFailure(error);
       throw error;
     }
   };
 
   start(): void {
-    const { foreground, hasNetwork } = this.ports;
+    const { foreground, network } = this.ports;
+    let dialledOn = network.value;
     this.unsubscribe = cancelAll([
-      subscribeAll([this.socket.state, hasNetwork], () => this.updateStatus()),
-      hasNetwork.subscribe(() => this.socket.reconnect()),
+      subscribeAll([this.socket.state, network], () => this.updateStatus()),
+      network.subscribe(type => {
+        // A socket dies in silence with its network. The system's first report is no change.
+        if (dialledOn !== 'unread' || type === 'none') {
+          this.socket.reconnect();
+        }
+        dialledOn = type;
+      }),
       foreground.subscribe(inForeground => this.handleForegroundChange(inForeground)),
     ]);
     this.updateStatus();
@@ -87,17 +90,17 @@ export class BackendConnection {
     });
   }
 
-  private handleProblem(code: ProblemCode): void {
-    if (code === 'unauthorized') {
-      this.ports.onUnauthorized();
-    } else if (isConnectivityProblem(code)) {
+  private handleFailure(error: unknown): void {
+    if (error instanceof Refusal && error.code === 'unauthorized') {
+      this.ports.onUnauthorized(!!error.body.accountDeleted);
+    } else if (isConnectivityProblem(codeOf(error))) {
       this.socket.probe();
     }
   }
 
   private updateStatus(): void {
     const state = this.socket.state.value;
-    if (state !== 'up' && !this.ports.hasNetwork.value) {
+    if (state !== 'up' && this.ports.network.value === 'none') {
       this.status.set('no_network');
     } else {
       this.status.set(state === 'down' ? 'unreachable' : state);

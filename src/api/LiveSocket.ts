@@ -3,6 +3,7 @@ import { backoffMs, type Cancel, type Clock } from '../../protocol/clock';
 import { parseJson } from '../../protocol/fields';
 import { HEARTBEAT_MS, REQUEST_MS } from '../../protocol/limits';
 import {
+  ACCOUNT_DELETED,
   CLOSE_UNAUTHORIZED,
   LiveEvent,
   type Dial,
@@ -18,12 +19,14 @@ export type LivePorts = {
   clock: Clock;
   dial: Dial;
   token: string;
+  /** Of the account state that the phone holds, which the backend then need not send. */
+  heldRevision: () => number | undefined;
   onEvent: (event: LiveEvent) => void;
-  onUnauthorized: () => void;
+  onUnauthorized: (accountDeleted: boolean) => void;
 };
 
 const PONG_MS = 5000;
-const MAX_PAUSE_MS = 4000;
+const MAX_PAUSE_MS = 5000;
 
 export class LiveSocket {
   readonly state = new Observable<SocketState>('connecting');
@@ -47,14 +50,15 @@ export class LiveSocket {
           this.receive(parseJson(LiveEvent, json));
         }
       },
-      closed: code => {
+      closed: (code, reason) => {
         if (this.peer === peer) {
-          this.handleClose(code);
+          this.handleClose(code, reason);
         }
       },
     });
     this.peer = peer;
-    this.ask({ type: 'auth', token: this.ports.token }, REQUEST_MS);
+    const { token, heldRevision } = this.ports;
+    this.ask({ type: 'auth', token, revision: heldRevision() }, REQUEST_MS);
   }
 
   /** For a change of network, after which earlier failures say nothing. */
@@ -100,13 +104,16 @@ export class LiveSocket {
     }
   }
 
-  private handleClose(code?: number): void {
+  private handleClose(code?: number, reason?: string): void {
     this.close();
     if (code === CLOSE_UNAUTHORIZED) {
-      this.ports.onUnauthorized();
+      this.ports.onUnauthorized(reason === ACCOUNT_DELETED);
       return;
     }
-    this.setTimer(backoffMs(this.failures++, MAX_PAUSE_MS), () => this.connect());
+    this.failures += 1;
+    // A random part of the pause, so that phones do not all return at once after a restart.
+    const pauseMs = Math.random() * backoffMs(this.failures + 1, MAX_PAUSE_MS);
+    this.setTimer(pauseMs, () => this.connect());
     this.state.set('down');
   }
 

@@ -7,13 +7,13 @@ export function axiosTransport(baseURL: string, token?: string): Transport {
     headers: token ? { Authorization: `Bearer ${token}` } : undefined,
     validateStatus: null,
   });
-  return ({ method, path, body, signal }) =>
+  return ({ method, path, body, headers, signal }) =>
     http.request({
       method,
       url: path,
       data: body,
       signal,
       // With no body axios would still name a form as its type, which the backend refuses.
-      headers: { 'Content-Type': body ? 'application/json' : false },
+      headers: { ...headers, 'Content-Type': body ? 'application/json' : false },
     });
 }

@@ -1,14 +1,22 @@
 /** Makes one call to the backend, and turns every way it can fail into a `Problem`. */
 import * as v from 'valibot';
 import type { Clock } from '../../protocol/clock';
+import { RefusalBody } from '../../protocol/http';
 import { REQUEST_MS } from '../../protocol/limits';
+import type { NetworkType } from '../platform/connectivity';
 import type { Observable } from '../utils/Observable';
 import { ignore, knownCode, Problem, type ProblemCode } from '../utils/problem';
 import { recordTraffic } from '../utils/traffic';
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
-export type HttpRequest = { method: Method; path: string; body?: object; signal: AbortSignal };
+export type HttpRequest = {
+  method: Method;
+  path: string;
+  body?: object;
+  headers?: Record<string, string>;
+  signal: AbortSignal;
+};
 export type HttpResponse = { status: number; data?: { code?: unknown } };
 
 /** Rejects if no reply comes, or once the signal is aborted. */
@@ -19,9 +27,20 @@ export type Client = <S extends v.GenericSchema>(
   path: string,
   reply: S,
   body?: object,
+  options?: { headers?: HttpRequest['headers']; limitMs?: number },
 ) => Promise<v.InferOutput<S>>;
 
-export type ClientPorts = { transport: Transport; clock: Clock; hasNetwork: Observable<boolean> };
+export type ClientPorts = { transport: Transport; clock: Clock; network: Observable<NetworkType> };
+
+/** The backend's considered no. It would say the same to any other copy of the request. */
+export class Refusal extends Problem {
+  constructor(
+    code: ProblemCode,
+    readonly body: Partial<RefusalBody>,
+  ) {
+    super(code);
+  }
+}
 
 const BY_STATUS: Record<number, ProblemCode> = {
   401: 'unauthorized',
@@ -36,22 +55,27 @@ function problemOf({ status, data }: HttpResponse): Problem {
     return new Problem('no_answer', true);
   }
   const code = knownCode(data?.code, BY_STATUS[status] ?? 'server_error');
+  if (status >= 400 && status < 500 && code !== 'rate_limited') {
+    return new Refusal(code, v.is(RefusalBody, data) ? data : {});
+  }
   // A proxy may have passed the request on, and a success that cannot be read may be a real one.
   return new Problem(code, code === 'unreachable' || status < 300);
 }
 
-export function createClient({ transport, clock, hasNetwork }: ClientPorts): Client {
-  return async (method, path, reply, body) => {
-    const hadNetwork = hasNetwork.value;
+export function createClient({ transport, clock, network }: ClientPorts): Client {
+  return async (method, path, reply, body, { headers, limitMs = REQUEST_MS } = {}) => {
+    const hadNetwork = network.value !== 'none';
     // axios's own timeout looks like a network failure on Android.
     const limit = new AbortController();
-    const cancelLimit = clock.after(REQUEST_MS, () => limit.abort());
+    const cancelLimit = clock.after(limitMs, () => limit.abort());
     recordTraffic(`→ ${method} ${path}`, body);
-    const response = await transport({ method, path, body, signal: limit.signal }).catch(ignore);
+    const response = await transport({ method, path, body, headers, signal: limit.signal }).catch(
+      ignore,
+    );
     cancelLimit();
     recordTraffic(`← ${response?.status ?? '✕'} ${path}`, response?.data);
 
-    if (!response && !hasNetwork.value) {
+    if (!response && network.value === 'none') {
       throw new Problem('no_network', hadNetwork || limit.signal.aborted);
     }
     if (!response) {

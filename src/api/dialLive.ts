@@ -16,7 +16,7 @@ export const dialLive =
       }
     };
     socket.onmessage = event => events.receive(String(event.data));
-    socket.onclose = event => events.closed(event.code);
+    socket.onclose = event => events.closed(event.code, event.reason);
     return {
       send: json => {
         if (socket.readyState === WebSocket.CONNECTING) {

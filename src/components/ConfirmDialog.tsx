@@ -1,7 +1,7 @@
-/** Asks before an action that cannot be undone, and then shows how it goes. */
+/** Asks before a change that cannot be undone, and then shows how it goes. */
 import type { ReactElement } from 'react';
-import type { ActionState } from '../state/actions';
-import { ActionNotice, isUnderWay } from './ActionNotice';
+import type { TaskState } from '../state/tasks';
+import { TaskNotice, isUnderWay } from './TaskNotice';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 
@@ -11,7 +11,7 @@ type Props = {
   title: string;
   description: string;
   confirmLabel: string;
-  state: ActionState | undefined;
+  state: TaskState | undefined;
   onConfirm: () => void;
   onClose: () => void;
 };
@@ -27,7 +27,7 @@ export function ConfirmDialog({
   return (
     <Dialog
       {...dialog}
-      notice={state?.problem && <ActionNotice state={state} errorTestID={`${id}-error`} />}
+      notice={state?.problem && <TaskNotice state={state} errorTestID={`${id}-error`} />}
       canCancel={!isUnderWay(state)}
       testID={`${id}-dialog`}
     >

@@ -24,6 +24,7 @@ import { useAuth, useAuthActions } from '../state/auth';
 import { useDevices } from '../state/devices';
 import { DARK, type Palette } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
+import { guardScreen } from './guardScreen';
 import { MainTabs } from './MainTabs';
 import type { StackScreens } from './routes';
 import { useOpenTappedNotice } from './useOpenTappedNotice';
@@ -50,7 +51,7 @@ const sharedScreens = (
 
 function VisitorStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guardScreen}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       {sharedScreens}
@@ -61,7 +62,7 @@ function VisitorStack(): ReactElement {
 function OwnerStack(): ReactElement {
   const loaded = useDevices() !== null;
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guardScreen}>
       {loaded ? sharedScreens : <Stack.Screen name="FirstLoad" component={FirstLoadScreen} />}
       <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
       <Stack.Screen name="WifiChange" component={WifiChangeScreen} />

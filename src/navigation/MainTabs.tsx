@@ -8,8 +8,10 @@ import { Icon } from '../components/Icon';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { usePalette } from '../theme/usePalette';
+import { guardScreen } from './guardScreen';
+import type { TabScreens } from './routes';
 
-const Tabs = createBottomTabNavigator<{ Home: undefined; Settings: undefined }>();
+const Tabs = createBottomTabNavigator<TabScreens>();
 
 const tab = (id: string, title: string): BottomTabNavigationOptions => ({
   title,
@@ -24,6 +26,7 @@ export function MainTabs(): ReactElement {
   const palette = usePalette();
   return (
     <Tabs.Navigator
+      screenLayout={guardScreen}
       screenOptions={{
         headerShown: false,
         // Two tabs leave room beside the icon, where large text still fits.

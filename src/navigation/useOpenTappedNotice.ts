@@ -1,4 +1,4 @@
-import { CommonActions, type NavigationContainerRef } from '@react-navigation/native';
+import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDevices, useSelectDevice } from '../state/devices';
 import { useTappedNotice } from '../state/phone';
@@ -16,7 +16,9 @@ export function useOpenTappedNotice(navigation: NavigationContainerRef<StackScre
     markHandled();
     if (devices.some(({ id }) => id === deviceId)) {
       selectDevice(deviceId);
-      navigation.dispatch(CommonActions.reset({ routes: [{ name: 'Tabs' }, { name: 'Device' }] }));
+      // The tabs stay mounted, and with them a support request that is being written.
+      navigation.dispatch(StackActions.popTo('Tabs'));
+      navigation.navigate('Device');
     }
   }, [deviceId, devices, markHandled, navigation, selectDevice]);
 }

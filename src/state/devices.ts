@@ -1,6 +1,6 @@
 /** The account's list of robots, and its way to the backend. */
 import { useRecoilValue } from 'recoil';
-import type { LoadState } from '../account/DeviceList';
+import type { LoadState } from '../account/AccountStore';
 import type { BackendStatus } from '../api/BackendConnection';
 import {
   activeDeviceIdState,
@@ -25,7 +25,7 @@ export const useDevices = (): DeviceSummary[] | null => useRecoilValue(devicesSt
 export const useActiveDeviceId = (): string | null => useRecoilValue(activeDeviceIdState);
 
 export function useDeviceLoad(): LoadState & { reload: () => void } {
-  const reload = useAccountCallback(account => account.deviceList.refresh());
+  const reload = useAccountCallback(account => account.store.refresh());
   return { ...useRecoilValue(deviceLoadState), reload };
 }
 

@@ -17,6 +17,14 @@ export function throwIfAborted(signal: AbortSignal): void {
   }
 }
 
+/** Stops waiting for work that cannot itself be stopped. */
+export function unlessAborted<T>(signal: AbortSignal, work: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const stopWatching = onAbort(signal, () => reject(new Problem('cancelled')));
+    work.then(resolve, reject).finally(stopWatching);
+  });
+}
+
 type Wait = {
   signal: AbortSignal;
   /** The longest wait. Without it there is no limit. */

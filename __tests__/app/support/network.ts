@@ -4,6 +4,7 @@ import { createServer, request } from 'node:http';
 import { connect } from 'node:net';
 import { buffer, json } from 'node:stream/consumers';
 import { current } from './handset';
+import { netInfo } from './nativeFakes';
 
 export async function startNetwork(port) {
   const sockets = new Set();
@@ -20,7 +21,7 @@ export async function startNetwork(port) {
     setUp(up) {
       network.setReachable(up);
       current.handset.hasNetwork = up;
-      current.handset.networkListeners.forEach(listener => listener({ isConnected: up }));
+      netInfo.refresh();
     },
     /** The way to the backend, while the phone keeps its network. */
     setReachable(up) {

@@ -34,6 +34,8 @@ export function createNotifeePort(): NotificationPort {
       });
     },
 
+    clear: () => notifee.cancelAllNotifications(),
+
     onReceive: listener => {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,12 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  isRunning,
-  needsUpdate,
-  updateBlockers,
-  type FirmwareJob,
-} from '../../../protocol/records';
+import { isRunning, updateBlockers, type FirmwareJob } from '../../../protocol/records';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -15,9 +10,10 @@ import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ScrollIntoView } from '../../components/PageScroll';
 import { ProgressBar } from '../../components/ProgressBar';
-import { useStartUpdate } from '../../state/actions';
-import { useBackendStatus, useDeviceLoad } from '../../state/devices';
-import { useDevice, useFirmwareVersion, useLink, useLiveStatus } from '../../state/robot';
+import { useStartUpdate } from '../../state/tasks';
+import { useBackendStatus } from '../../state/devices';
+import { useFirmware } from '../../state/firmware';
+import { useDevice, useLink, useLiveStatus } from '../../state/robot';
 
 const ERRORS_WITH_TEXT = ['stalled', 'withdrawn', 'version_unknown'] as const;
 
@@ -52,17 +48,16 @@ function Progress({ job, onWifi }: { job: FirmwareJob; onWifi: boolean }): React
 
 export function FirmwareCard({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
-  const { update: published, firmwareJob, firmwareVersion: recorded } = useDevice(deviceId);
-  const version = useFirmwareVersion(deviceId);
+  const recorded = useDevice(deviceId).firmwareVersion;
+  const { version, update, job: firmwareJob } = useFirmware(deviceId);
   const link = useLink(deviceId);
   const blockers = updateBlockers(link, useLiveStatus(deviceId)?.batteryPct);
   const { pending, run } = useStartUpdate(deviceId);
   const [startedHere, setStartedHere] = useState(false);
   const backendIsUp = useBackendStatus() === 'up';
   // "No update" is true only if the backend has just said so, about this version.
-  const hasChecked = !useDeviceLoad().problem && backendIsUp && !!version && recorded === version;
+  const hasChecked = backendIsUp && !!version && recorded === version;
 
-  const update = published && needsUpdate(version, published.version) ? published : null;
   const running = !!firmwareJob && isRunning(firmwareJob);
   // A finished job is hidden once another release is on offer.
   const isCurrentJob =

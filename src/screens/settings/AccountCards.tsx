@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useDeleteAccount } from '../../state/actions';
+import { useDeleteAccount } from '../../state/tasks';
 import { useAuth, useAuthActions } from '../../state/auth';
 
 export function AccountCard(): ReactElement {

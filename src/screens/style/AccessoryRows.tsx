@@ -9,7 +9,7 @@ import { RemotePicture } from '../../components/RemotePicture';
 import { RobotFigure } from '../../components/robot/RobotFigure';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useIsNarrow } from '../../components/useIsNarrow';
-import { useSetFitted, useSetOwned } from '../../state/actions';
+import { useSetFitted, useSetOwned } from '../../state/tasks';
 import type { CatalogEntry } from '../../state/catalog';
 import { useDevices } from '../../state/devices';
 import { useDevice } from '../../state/robot';

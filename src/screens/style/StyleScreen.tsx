@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { RobotPage } from '../../components/robot/RobotPage';
 import { useRobotPrompt } from '../../components/robot/RobotPrompt';
-import { useSetColor } from '../../state/actions';
+import { useSetColor } from '../../state/tasks';
 import { useCatalog, useOwnedAccessories } from '../../state/catalog';
 import { useBackendProblem } from '../../state/devices';
 import { useDevice, useIsOffline } from '../../state/robot';
@@ -67,7 +67,7 @@ function BrowseContent(): ReactElement {
 export function StyleScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <RobotPage title={t('tile.Style')} needsBackend browsing={<BrowseContent />}>
+    <RobotPage title={t('tile.Style')} needs="service" browsing={<BrowseContent />}>
       {deviceId => <OwnerContent deviceId={deviceId} />}
     </RobotPage>
   );

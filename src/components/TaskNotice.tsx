@@ -1,33 +1,33 @@
-/** What a form says while its action waits, is unconfirmed, or has failed. */
+/** What a form says while its task waits, is unconfirmed, or has failed. */
 import type { TFunction } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ActionState } from '../state/actions';
+import type { TaskState } from '../state/tasks';
 import { Notice } from './Notice';
 
 type Props = {
-  state: ActionState | undefined;
+  state: TaskState | undefined;
   errorTestID: string;
   /** Buttons for the next step after a failure. */
   children?: ReactNode;
 };
 
 /** True once a request has gone out, after which leaving no longer cancels it. */
-export const isUnderWay = (state: ActionState | undefined): boolean =>
+export const isUnderWay = (state: TaskState | undefined): boolean =>
   state?.phase === 'running' || state?.phase === 'unknown';
 
-export function actionMessage(state: ActionState | undefined, t: TFunction): string | undefined {
+export function taskMessage(state: TaskState | undefined, t: TFunction): string | undefined {
   if (!state?.problem) {
     return undefined;
   }
   const reason = t(`problem.${state.problem}`);
   return state.phase === 'waiting' || state.phase === 'unknown'
-    ? t(`action.${state.phase}`, { reason })
+    ? t(`task.${state.phase}`, { reason })
     : reason;
 }
 
-export function ActionNotice({ state, errorTestID, children }: Props): ReactElement | null {
-  const message = actionMessage(state, useTranslation().t);
+export function TaskNotice({ state, errorTestID, children }: Props): ReactElement | null {
+  const message = taskMessage(state, useTranslation().t);
   if (!message) {
     return null;
   }
