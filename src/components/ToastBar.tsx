@@ -1,5 +1,4 @@
 /** The newest toast. It is a banner under the page, so it never covers a control. */
-import type { TFunction } from 'i18next';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { systemClock } from '../../protocol/clock';
@@ -9,44 +8,12 @@ import { useDismissToast, useToasts, type Toast } from '../state/toasts';
 import { Banner } from './Banner';
 import { BannerButton } from './BannerButton';
 import { Button } from './Button';
+import { isErrorToast, isPinned, toastMessage } from './toastMessage';
 
 const SHOWN_MS = 12_000;
 
 // Each page draws the toast anew, but a screen reader should speak it once.
 const announced = new WeakSet<Toast>();
-
-function toastMessage(toast: Toast, t: TFunction): string {
-  if (toast.kind === 'news') {
-    return t(`toast.${toast.news}`, { name: toast.robotName, item: toast.accessory?.name });
-  }
-  if (toast.kind === 'setting') {
-    const setting = t(`setting.${toast.setting}`);
-    const reason = t(`problem.${toast.reason}`);
-    return t('toast.setting', { name: toast.robotName, reason, setting });
-  }
-  const { name, robotName, accessory } = toast.label;
-  const action =
-    name === 'command'
-      ? robotName
-      : t(`actionName.${name}`, { name: robotName, item: accessory?.name });
-  if (toast.outcome === 'done') {
-    return t('toast.done', { action });
-  }
-  const reason = t(`problem.${toast.reason}`);
-  if (name === 'command' || toast.reason === 'unconfirmed') {
-    // These may have happened, and there is no way to find out.
-    const inDoubt = toast.outcome === 'unknown' && toast.reason !== 'unconfirmed';
-    return t(inDoubt ? 'toast.inDoubt' : 'toast.reason', { action, reason });
-  }
-  return t(`toast.${toast.outcome}`, { action, reason });
-}
-
-function isError(toast: Toast): boolean {
-  if (toast.kind === 'news') {
-    return toast.news === 'updateFailed';
-  }
-  return toast.kind === 'setting' || toast.outcome !== 'done';
-}
 
 function RetryButton({ toast }: { toast: Toast & { kind: 'setting' } }): ReactElement | null {
   const label = useTranslation().t('common.retry');
@@ -67,7 +34,7 @@ export function ToastBar(): ReactElement | null {
       return undefined;
     }
     announced.add(toast);
-    return systemClock.after(SHOWN_MS, () => dismiss(toast.key));
+    return isPinned(toast) ? undefined : systemClock.after(SHOWN_MS, () => dismiss(toast.key));
   }, [toast, dismiss, inForeground]);
   if (!toast) {
     return null;
@@ -76,18 +43,20 @@ export function ToastBar(): ReactElement | null {
   return (
     <Banner
       testID="toast"
-      kind={isError(toast) ? 'error' : 'info'}
+      kind={isErrorToast(toast) ? 'error' : 'info'}
       message={toasts.length > 1 ? t('toast.more', { message, n: toasts.length - 1 }) : message}
       announcement={announced.has(toast) ? null : message}
     >
       {toast.kind === 'setting' && <RetryButton toast={toast} />}
-      <Button
-        kind="plain"
-        icon="close"
-        accessibilityLabel={t('common.dismiss')}
-        onPress={() => dismiss(toast.key)}
-        testID="toast-dismiss"
-      />
+      {!isPinned(toast) && (
+        <Button
+          kind="plain"
+          icon="close"
+          accessibilityLabel={t('common.dismiss')}
+          onPress={() => dismiss(toast.key)}
+          testID="toast-dismiss"
+        />
+      )}
     </Banner>
   );
 }

@@ -1,28 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountDeletedBanner } from '../components/AccountDeletedBanner';
 import { AppText } from '../components/AppText';
-import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { SafetyCard } from '../components/GuidanceCards';
 import { layout } from '../components/layout';
 import { Page } from '../components/Page';
 import { IllustratedMessage } from '../components/robot/IllustratedMessage';
-import { useAuth } from '../state/auth';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const auth = useAuth();
-  const deleted = auth.kind === 'signedOut' && auth.accountDeleted && (
-    <Banner
-      icon="checkmark-circle"
-      message={t('welcome.accountDeleted')}
-      testID="account-deleted"
-    />
-  );
   return (
-    <Page banner={deleted} place="first">
+    <Page banner={<AccountDeletedBanner />} place="first">
       <IllustratedMessage>
         <AppText kind="display" role="heading" style={layout.centredText}>
           {t('app.name')}

@@ -1,4 +1,5 @@
 /** Everything that can go wrong for an owner. Each code has its own message. */
+import { recordError } from './errorLog';
 
 export const PROBLEM_CODES = [
   // The phone and the backend
@@ -78,8 +79,14 @@ export class Problem extends Error {
 export const knownCode = (code: unknown, otherwise: ProblemCode): ProblemCode =>
   PROBLEM_CODES.find(known => known === code) ?? otherwise;
 
-export const codeOf = (error: unknown): ProblemCode =>
-  error instanceof Problem ? error.code : 'unexpected';
+/** Anything but a `Problem` is a bug, so it is recorded for support. */
+export function codeOf(error: unknown): ProblemCode {
+  if (error instanceof Problem) {
+    return error.code;
+  }
+  recordError(error);
+  return 'unexpected';
+}
 
 export const isUncertain = (error: unknown): boolean => error instanceof Problem && error.uncertain;
 

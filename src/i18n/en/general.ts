@@ -26,7 +26,6 @@ export const general = {
   welcome: {
     tagline: 'Set up, tune and control the robot on your dashboard.',
     browse: 'Browse without device',
-    accountDeleted: 'Your account was deleted.',
   },
   safety: {
     title: 'Safety first',

@@ -27,7 +27,6 @@ export const general: typeof english = {
   welcome: {
     tagline: '连接、调校、操控你的车载小机器人。',
     browse: '暂无设备，先逛逛',
-    accountDeleted: '账号已注销。',
   },
   safety: {
     title: '安全须知',
