@@ -17,6 +17,8 @@ export const MAX_WAKE_WORDS = 50;
 export const MAX_CAPABILITY_PAGES = 1400;
 /** All the pages together, as JSON. */
 export const MAX_CAPABILITIES_BYTES = 1024 * 1024;
+/** How many phones a robot must accept at once over Bluetooth. */
+export const MIN_ROBOT_CONNECTIONS = 3;
 export const MIN_UPDATE_BATTERY_PCT = 30;
 
 export const SCAN_MS = 20_000;

@@ -7,9 +7,10 @@ import { Capabilities, Snapshot, VoiceId } from '../../protocol/settings';
 
 /** What only this phone knows. */
 const Remembered = v.object({
+  /** Set once this phone has paired with the robot. */
   peripheralId: orAbsent(v.string()),
-  /** While it is set, only a tap starts Bluetooth pairing again. */
-  pairingProblem: orAbsent(v.picklist(['pairing_refused', 'stale_pairing'])),
+  /** A phone that is not paired has prompted once, and only a tap makes it prompt again. */
+  pairingProblem: orAbsent(v.literal('pairing_refused')),
   /** The voice last confirmed with each language. */
   voiceByLanguage: orAbsent(v.record(Id, VoiceId)),
 });

@@ -206,9 +206,10 @@ export class FakeBlePlx {
     _uuid: string,
     transactionId: string,
   ): Promise<void> {
-    // Android wraps the failure of the subscription's descriptor write, and loses its status.
-    const refusal = this.options.os === 'android' ? {} : { attErrorCode: 15 };
-    const connection = await this.paired(id, nativeError(403, refusal));
+    // Android wraps any failure of the subscription's descriptor write, and loses its status.
+    const connection = await (this.options.os === 'android'
+      ? this.paired(id, nativeError(403), nativeError(403))
+      : this.paired(id, nativeError(403, { attErrorCode: 15 })));
     return new Promise((_, end) => {
       connection.monitor = { transactionId, end, liveAt: Date.now() + this.subscribeLagMs };
     });
@@ -280,7 +281,7 @@ export class FakeBlePlx {
   }
 
   /** The first touch of a protected characteristic starts the system's pairing. */
-  private async paired(id: string, refusal: Error): Promise<Connection> {
+  private async paired(id: string, refusal: Error, drop = nativeError(201)): Promise<Connection> {
     const connection = this.connected(id);
     if (!connection.discovered) {
       throw nativeError(303);
@@ -292,11 +293,11 @@ export class FakeBlePlx {
       throw refusal;
     }
     if (result === 'dropped' && isOpen()) {
+      // The operation's error can come before the disconnect event.
       connection.channel.close();
-      this.disconnected(id);
     }
-    if (!isOpen()) {
-      throw nativeError(201);
+    if (result === 'dropped' || !isOpen()) {
+      throw drop;
     }
     return connection;
   }

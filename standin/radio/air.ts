@@ -20,7 +20,7 @@ export type ChannelEvents = { packet: (packet: string) => void; closed: () => vo
 
 export type Air = {
   listen: () => Promise<Advert[]>;
-  /** Null if the robot is out of range. */
+  /** Null if the robot is out of range, or has no free connection. */
   open: (serial: string, events: ChannelEvents) => Promise<Channel | null>;
 };
 

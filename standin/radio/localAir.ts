@@ -1,14 +1,19 @@
 /** Air that reaches stand-in robots in the same process. */
 import { Buffer } from 'buffer';
 import { serialSuffix } from '../../protocol/bluetooth';
+import { MIN_ROBOT_CONNECTIONS } from '../../protocol/limits';
 import type { StandInRobot } from '../robot/StandInRobot';
 import { DEFAULT_MTU, type Air } from './air';
+
+/** A robot with no free connection stops advertising. */
+const isConnectable = (robot: StandInRobot): boolean =>
+  robot.inBluetoothRange && robot.sessions.size < MIN_ROBOT_CONNECTIONS;
 
 export function localAir(robots: ReadonlyMap<string, StandInRobot>): Air {
   return {
     listen: async () =>
       [...robots]
-        .filter(([, robot]) => robot.inBluetoothRange)
+        .filter(([, robot]) => isConnectable(robot))
         .map(([serial, robot]) => ({
           serial,
           name: `Companion ${serialSuffix(serial)}`,
@@ -17,7 +22,7 @@ export function localAir(robots: ReadonlyMap<string, StandInRobot>): Air {
 
     open: async (serial, events) => {
       const robot = robots.get(serial);
-      if (!robot?.inBluetoothRange) {
+      if (!robot || !isConnectable(robot)) {
         return null;
       }
       const { mtu, refusePairing } = robot.controls;

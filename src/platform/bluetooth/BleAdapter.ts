@@ -29,6 +29,7 @@ const MAX_AUTOMATIC_SCANS = 3;
 
 export class BleAdapter implements BluetoothAdapter {
   readonly state = new Observable<State>(State.Unknown);
+  readonly dropsOnStalePairing = Platform.OS === 'android';
   private lazyManager?: BleManager;
   private scanStarts: number[] = [];
   private readonly scanQueue = oneAtATime();
@@ -94,6 +95,9 @@ export class BleAdapter implements BluetoothAdapter {
           return await this.open(peripheralId, signal);
         } catch (error) {
           await this.manager.cancelDeviceConnection(peripheralId).catch(ignore);
+          if (this.state.value === State.PoweredOff) {
+            throw new Problem('bluetooth_off');
+          }
           // Errors with no known cause, such as Android's GATT 133, usually pass on a retry.
           const problem = toProblem(error, 'disconnected');
           if (problem.code !== 'disconnected' || tries === CONNECT_TRIES) {

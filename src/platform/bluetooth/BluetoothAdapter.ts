@@ -31,6 +31,8 @@ export type BluetoothChannel = {
 export type BluetoothAdapter = {
   /** Notifies when Bluetooth is switched on or off. */
   state: Subscribable;
+  /** Android 16 shows a pairing that the robot has wiped only by dropping each connection. */
+  dropsOnStalePairing?: boolean;
   /** Rejects with the reason if Bluetooth cannot be used now. Only `ask` can raise a prompt. */
   ensureReady: (permission: 'ask' | 'check', signal: AbortSignal) => Promise<void>;
   scan: (options: ScanOptions) => Promise<void>;

@@ -1,5 +1,4 @@
 /** Reads ble-plx's errors as problems that an owner can act on. */
-import { Platform } from 'react-native';
 import { BleError, BleErrorCode } from 'react-native-ble-plx';
 import { Problem, type ProblemCode } from '../../utils/problem';
 
@@ -28,14 +27,8 @@ export function toProblem(error: unknown, otherwise: ProblemCode): Problem {
   if (error.iosErrorCode === IOS_PEER_REMOVED_PAIRING) {
     return new Problem('stale_pairing');
   }
-  // Android wraps a failed pairing in a subscription error that has no status of any kind.
-  const subscriptionRefused =
-    Platform.OS === 'android' && error.errorCode === BleErrorCode.CharacteristicNotifyChangeFailed;
-  if (
-    subscriptionRefused ||
-    error.androidErrorCode === ANDROID_AUTH_FAILED ||
-    ATT_NOT_PAIRED.includes(error.attErrorCode)
-  ) {
+  // Android's failed subscription has no status, and is the same for a refusal and a plain drop.
+  if (error.androidErrorCode === ANDROID_AUTH_FAILED || ATT_NOT_PAIRED.includes(error.attErrorCode)) {
     return new Problem('pairing_refused');
   }
   return new Problem(BY_CODE[error.errorCode] ?? otherwise);

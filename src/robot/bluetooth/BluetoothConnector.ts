@@ -12,16 +12,23 @@ import { RobotFinder } from './RobotFinder';
 /** `key` is undefined until the backend has given it. */
 export type Target = { robot: RobotSession; key: string | undefined };
 
-/** Only the owner can put these right, so the next try waits until they return to the app. */
-const RETRIED_ON_RETURN: ProblemCode[] = [
+/** The owner puts these right in the system's settings, so the next try is on their return. */
+const PERMISSION_PROBLEMS: ProblemCode[] = [
   'permission_denied',
   'permission_blocked',
   'bluetooth_unsupported',
-  'not_genuine',
-  'unreadable',
-  'bad_key',
 ];
 const MAX_PAUSE_MS = 5000;
+/** The pause after each problem that the robot itself has. Any other failure is only distance. */
+const ROBOT_PROBLEM_PAUSE_MS: Partial<Record<ProblemCode, number>> = {
+  stale_pairing: MAX_PAUSE_MS,
+  keeps_dropping: MAX_PAUSE_MS,
+  bad_key: 25_000,
+  not_genuine: 25_000,
+  unreadable: 25_000,
+};
+/** A prompt that is only a guess must neither repeat at once nor end the tries. */
+const GUESSED_PROMPT_PAUSE_MS = 10 * 60_000;
 const RECONNECT_WAIT_MS = 20_000;
 
 export class BluetoothConnector {
@@ -100,31 +107,49 @@ export class BluetoothConnector {
       try {
         await bluetooth.ensureReady(mode, signal);
         throwIfAborted(signal);
-        this.problem.set(null);
+        // Advice about the robot stays during the next try, or it would blink.
+        if (this.problem.value && !ROBOT_PROBLEM_PAUSE_MS[this.problem.value]) {
+          this.problem.set(null);
+        }
         await this.use(robot, key, await this.connect(robot, finder, signal), signal);
         failures = 0;
         // If Bluetooth was switched off, the owner is told before the pause.
         await bluetooth.ensureReady('check', signal);
+        await wait(clock, { signal, ms: backoffMs(0, MAX_PAUSE_MS), watching: [foreground] });
       } catch (error) {
         throwIfAborted(signal);
-        const code = codeOf(error);
-        if (code === 'pairing_refused' || code === 'stale_pairing') {
-          // Another try would raise the system's prompt again, so it waits for a tap.
-          robot.remembered.update({ pairingProblem: code });
-          this.problem.set(code);
-          return;
-        }
-        if (RETRIED_ON_RETURN.includes(code)) {
-          this.problem.set(code);
-          await wait(clock, { signal, watching: [foreground] });
-          continue;
-        }
-        this.problem.set(code === 'bluetooth_off' ? code : null);
         failures += 1;
+        await this.handleFailure(robot, error, failures, signal);
       }
-      const ms = backoffMs(failures, MAX_PAUSE_MS);
-      await wait(clock, { signal, ms, watching: [bluetooth.state, foreground] });
     }
+  }
+
+  /** Shows the advice, and resolves when the next try is due. */
+  private handleFailure(
+    robot: RobotSession,
+    error: unknown,
+    failures: number,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const { bluetooth, clock, foreground } = this.ports;
+    const code = codeOf(error);
+    if (code === 'pairing_refused') {
+      this.problem.set(code);
+      if (error instanceof Problem && error.uncertain) {
+        return wait(clock, { signal, ms: GUESSED_PROMPT_PAUSE_MS });
+      }
+      // The phone is not paired, so another try would prompt again. It waits for a tap.
+      robot.remembered.update({ peripheralId: undefined, pairingProblem: code });
+      return wait(clock, { signal });
+    }
+    if (PERMISSION_PROBLEMS.includes(code)) {
+      this.problem.set(code);
+      return wait(clock, { signal, watching: [foreground] });
+    }
+    const pauseMs = ROBOT_PROBLEM_PAUSE_MS[code];
+    this.problem.set(pauseMs || code === 'bluetooth_off' ? code : null);
+    const ms = pauseMs ?? backoffMs(failures, MAX_PAUSE_MS);
+    return wait(clock, { signal, ms, watching: [bluetooth.state, foreground] });
   }
 
   /** Going to the background does not stop this: on Android the passkey dialog does just that. */
@@ -136,10 +161,10 @@ export class BluetoothConnector {
     const { peripheralId, pairingProblem } = robot.remembered.value;
     const adopted = this.fromSetup?.connection.isOpen ? this.fromSetup : undefined;
     this.fromSetup = undefined;
-    if (pairingProblem && !adopted) {
+    if (pairingProblem && !peripheralId && !adopted) {
       throw new Problem(pairingProblem);
     }
-    const identified = adopted ?? (await finder.connect(peripheralId, signal));
+    const identified = adopted ?? (await finder.connect(peripheralId, signal, peripheralId));
     robot.remembered.update({
       peripheralId: identified.connection.peripheralId,
       pairingProblem: undefined,
@@ -159,6 +184,9 @@ export class BluetoothConnector {
     try {
       const heldWhenAsked = robot.settings.confirmed.value;
       robot.attachBluetooth(connection, await unlock(identified, key), heldWhenAsked);
+      if (!signal.aborted) {
+        this.problem.set(null);
+      }
       const watching = [connection.closeReason, foreground];
       const isWanted = (): boolean => connection.isOpen && foreground.value && !signal.aborted;
       do {

@@ -3,7 +3,7 @@ import type { Buffer } from 'buffer';
 import { RobotMessage, type PhoneMessage, type RobotReply } from '../../../protocol/bluetooth';
 import type { Cancel, Clock } from '../../../protocol/clock';
 import { Reassembler, toPackets } from '../../../protocol/framing';
-import { PROTOCOL_VERSION, REQUEST_MS, SILENCE_MS } from '../../../protocol/limits';
+import { PROTOCOL_VERSION, REQUEST_MS, ROLLBACK_MS, SILENCE_MS } from '../../../protocol/limits';
 import { oneAtATime } from '../../../protocol/oneAtATime';
 import { parseMessage } from '../../../protocol/parse';
 import type { BluetoothChannel } from '../../platform/bluetooth/BluetoothAdapter';
@@ -12,9 +12,7 @@ import { codeOf, Problem, type ProblemCode } from '../../utils/problem';
 import { recordTraffic } from '../../utils/traffic';
 import { requestId } from '../requestId';
 
-// Together they leave a change 2 s of its deadline in which to go by Wi-Fi.
 const PING_AFTER_MS = 1000;
-const PING_TIMEOUT_MS = 1500;
 
 const GREETINGS: (string | null)[] = ['identity', 'claimed', 'unlocked'];
 
@@ -52,6 +50,10 @@ export class Connection {
 
   get peripheralId(): string {
     return this.channel.peripheralId;
+  }
+
+  get mtu(): number {
+    return this.channel.mtu;
   }
 
   get isOpen(): boolean {
@@ -119,7 +121,7 @@ export class Connection {
     this.setWatchdog(SILENCE_MS, () => this.ping());
   }
 
-  /** Closes the connection unless something arrives soon. */
+  /** Closes the connection unless something arrives within 6 s. */
   expectReply(): void {
     if (!this.expectingReply) {
       this.expectingReply = true;
@@ -138,7 +140,8 @@ export class Connection {
   /** Every robot answers `hello`, at any time and with no other effect. */
   private ping(): void {
     this.expectingReply = true;
-    this.setWatchdog(PING_TIMEOUT_MS, () => this.close());
+    // A busy robot may take as long to answer as a change may.
+    this.setWatchdog(ROLLBACK_MS, () => this.close());
     this.send({ type: 'hello', id: requestId(), protocol: PROTOCOL_VERSION });
   }
 
