@@ -1,23 +1,36 @@
 /** What the phone remembers of one account, so that the app opens with no network. */
 import * as v from 'valibot';
-import { Id, listOf } from '../../protocol/fields';
-import { Accessory, Device } from '../../protocol/records';
+import { hashCapabilities } from '../../protocol/capabilities';
+import { Id, listOf, orAbsent } from '../../protocol/fields';
+import { Accessory, Device, Revision, type AccountState } from '../../protocol/records';
+import { Capabilities } from '../../protocol/settings';
 import type { PhoneStorage } from '../platform/storage';
+import type { CapabilitiesByHash } from '../robot/CapabilitiesStore';
 import { RobotCache } from '../robot/robotCache';
 
-const AccountData = v.object({ devices: listOf(Device), accessories: listOf(Accessory) });
-export type AccountData = v.InferOutput<typeof AccountData>;
+// Storage format 1 had no revision, and kept a robot's lists beside its status.
+const StoredAccount = v.object({
+  revision: v.optional(Revision, 0),
+  devices: listOf(Device),
+  accessories: listOf(Accessory),
+});
+const StoredRobot = v.object({ ...RobotCache.entries, capabilities: orAbsent(Capabilities) });
 
 export type CachedAccount = {
-  data: AccountData | null;
+  data: AccountState | null;
   activeDeviceId: string | null;
   robots: Map<string, RobotCache | null>;
+  lists: CapabilitiesByHash;
 };
 
 const ROOT = 'account/';
 const DATA_KEY = 'belongings';
 const ACTIVE_KEY = 'active-device';
 const robotKey = (deviceId: string): string => `robot/${deviceId}`;
+const listsKey = (hash: string): string => `lists/${hash}`;
+
+export const eraseAccounts = (storage: PhoneStorage): Promise<void> =>
+  storage.remove(key => key.startsWith(ROOT));
 
 export class AccountCache {
   private readonly prefix: string;
@@ -33,18 +46,28 @@ export class AccountCache {
   async read(): Promise<CachedAccount> {
     const { storage, prefix } = this;
     const [data, activeDeviceId] = await Promise.all([
-      storage.read(prefix + DATA_KEY, AccountData),
+      storage.read(prefix + DATA_KEY, StoredAccount),
       storage.read(prefix + ACTIVE_KEY, Id),
     ]);
-    const robots = await Promise.all(
-      (data?.devices ?? []).map(
-        async ({ id }) => [id, await storage.read(prefix + robotKey(id), RobotCache)] as const,
+    const devices = data?.devices ?? [];
+    const lists: CapabilitiesByHash = {};
+    const robots = new Map(
+      await Promise.all(
+        devices.map(async ({ id }) => [id, await this.readRobot(id, lists)] as const),
       ),
     );
-    return { data, activeDeviceId, robots: new Map(robots) };
+    const named = devices.flatMap(({ id, capabilitiesHash }) => [
+      capabilitiesHash,
+      robots.get(id)?.lists?.hash,
+    ]);
+    await this.readLists(
+      [...new Set(named)].filter(hash => typeof hash === 'string'),
+      lists,
+    );
+    return { data, activeDeviceId, robots, lists };
   }
 
-  writeData(data: AccountData | null): void {
+  writeData(data: AccountState | null): void {
     this.write(DATA_KEY, data);
   }
 
@@ -54,6 +77,10 @@ export class AccountCache {
 
   writeRobot(deviceId: string, cache: RobotCache): void {
     this.write(robotKey(deviceId), cache);
+  }
+
+  writeLists(hash: string, lists: Capabilities): void {
+    this.write(listsKey(hash), lists);
   }
 
   removeRobot(deviceId: string): void {
@@ -66,12 +93,44 @@ export class AccountCache {
   }
 
   erase(): Promise<void> {
-    return this.storage.remove(key => key.startsWith(this.prefix));
+    return eraseAccounts(this.storage);
   }
 
   /** An account whose session expired stays cached until another signs in. */
   eraseOtherAccounts(): Promise<void> {
     return this.storage.remove(key => key.startsWith(ROOT) && !key.startsWith(this.prefix));
+  }
+
+  /** Moves lists of format 1 to a key of their own, and adds them to `lists`. */
+  private async readRobot(deviceId: string, lists: CapabilitiesByHash): Promise<RobotCache | null> {
+    const stored = await this.storage.read(this.prefix + robotKey(deviceId), StoredRobot);
+    if (!stored?.capabilities) {
+      return stored;
+    }
+    // The id is dropped so that the robot is asked again: lower limits may have cut these lists.
+    const {
+      capabilities: { id: _id, ...moved },
+      ...rest
+    } = stored;
+    const hash = hashCapabilities(moved);
+    const cache = { ...rest, lists: { hash, id: null } };
+    lists[hash] = moved;
+    this.writeLists(hash, moved);
+    this.writeRobot(deviceId, cache);
+    return cache;
+  }
+
+  /** Adds the named lists to `lists`, and removes from storage those that no robot has any more. */
+  private async readLists(hashes: string[], lists: CapabilitiesByHash): Promise<void> {
+    const { storage, prefix } = this;
+    const keys = hashes.map(hash => prefix + listsKey(hash));
+    storage.remove(key => key.startsWith(prefix + listsKey('')) && !keys.includes(key));
+    for (const hash of hashes) {
+      const stored = lists[hash] ?? (await storage.read(prefix + listsKey(hash), Capabilities));
+      if (stored) {
+        lists[hash] = stored;
+      }
+    }
   }
 
   private write(key: string, value: unknown): void {

@@ -1,9 +1,15 @@
 /** The keys that open the account's robots over Bluetooth, fetched ahead of being needed. */
+import type { Device } from '../../protocol/records';
 import type { BackendConnection } from '../api/BackendConnection';
 import { getOwnerKey } from '../api/routes';
 import { observableData, type Observable } from '../utils/Observable';
 import { ignore } from '../utils/problem';
 import type { DeviceList } from './DeviceList';
+
+type Binding = Pick<Device, 'id' | 'binding'>;
+
+/** A robot that is set up again keeps its id, and gets a new key with its new binding. */
+const keyName = ({ id, binding }: Binding): string => `${id}.${binding}`;
 
 export class OwnerKeys {
   readonly byDevice: Observable<Record<string, string>>;
@@ -19,32 +25,42 @@ export class OwnerKeys {
     this.byDevice = observableData(stored);
   }
 
-  start(): void {
-    this.deviceList.data.subscribe(() => this.matchList());
-    this.matchList();
+  keyFor(device: Binding): string | undefined {
+    return this.byDevice.value[keyName(device)];
   }
 
-  private matchList(): void {
+  start(): void {
+    this.deviceList.data.subscribe(() => this.matchDevices());
+    this.matchDevices();
+  }
+
+  private matchDevices(): void {
     const { deviceList, byDevice } = this;
     if (!deviceList.data.value) {
       return;
     }
-    byDevice.set(
-      Object.fromEntries(Object.entries(byDevice.value).filter(([id]) => deviceList.find(id))),
-    );
-    for (const { id } of deviceList.devices) {
-      if (!byDevice.value[id] && !this.fetching.has(id)) {
-        this.fetchUntilKnown(id).catch(ignore);
-      }
+    const kept = deviceList.devices.flatMap(device => {
+      // Storage format 1 named a key by the id alone. It belongs to the binding stored with it.
+      const key = this.keyFor(device) ?? byDevice.value[device.id];
+      return key ? [[keyName(device), key] as const] : [];
+    });
+    byDevice.set(Object.fromEntries(kept));
+    for (const { id } of deviceList.devices.filter(device => !this.fetching.has(device.id))) {
+      this.fetchIfMissing(id).catch(ignore);
     }
   }
 
-  private async fetchUntilKnown(id: string): Promise<void> {
+  private isMissing(id: string): boolean {
+    const device = this.deviceList.find(id);
+    return !!device && !this.keyFor(device);
+  }
+
+  private async fetchIfMissing(id: string): Promise<void> {
     this.fetching.add(id);
-    for (let failures = 0; this.deviceList.find(id); failures += 1) {
+    for (let failures = 0; this.isMissing(id); failures += 1) {
       const reply = await getOwnerKey(this.backend.call, id).catch(ignore);
-      if (reply && this.deviceList.find(id)) {
-        this.byDevice.update({ [id]: reply.key });
+      if (reply && reply.binding === this.deviceList.find(id)?.binding) {
+        this.byDevice.update({ [keyName({ id, binding: reply.binding })]: reply.key });
         break;
       }
       this.failed.set([...new Set([...this.failed.value, id])]);

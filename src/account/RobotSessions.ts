@@ -3,7 +3,9 @@ import type { Cancel, Clock } from '../../protocol/clock';
 import type { Device } from '../../protocol/records';
 import type { LiveEvent, Presence } from '../../protocol/sockets';
 import type { BackendConnection } from '../api/BackendConnection';
-import { postCommand, putRobotInfo, putSnapshot } from '../api/routes';
+import { getCapabilities, postCommand, putRobotInfo, putSnapshot } from '../api/routes';
+import { CapabilitiesStore } from '../robot/CapabilitiesStore';
+import type { RobotCache } from '../robot/robotCache';
 import { RobotSession } from '../robot/RobotSession';
 import { Observable } from '../utils/Observable';
 import type { AccountCache, CachedAccount } from './AccountCache';
@@ -30,15 +32,25 @@ export class RobotSessions {
   onRemoved?: (robot: RobotSession) => void;
   /** A robot's presence can arrive before its record does. */
   private readonly presences = new Map<string, Presence>();
+  private readonly lists: CapabilitiesStore;
   private readonly unsubscribe: Cancel;
 
   constructor(
     private readonly ports: Ports,
     private readonly cached: CachedAccount,
   ) {
-    const { backend, deviceList, foreground } = ports;
-    this.matchList();
-    deviceList.data.subscribe(() => this.matchList());
+    const { backend, deviceList, foreground, cache } = ports;
+    this.lists = new CapabilitiesStore(
+      {
+        download: hash => getCapabilities(backend.call, hash),
+        isOnBackend: hash => deviceList.devices.some(device => device.capabilitiesHash === hash),
+        waitToRetry: failures => backend.waitToRetry(failures),
+        save: (hash, lists) => cache.writeLists(hash, lists),
+      },
+      cached.lists,
+    );
+    this.matchDevices();
+    deviceList.data.subscribe(() => this.matchDevices());
     backend.onEvent(event => this.handleEvent(event));
     backend.status.subscribe(status => {
       if (status !== 'up') {
@@ -89,34 +101,42 @@ export class RobotSessions {
     this.find(presence.deviceId)?.handlePresence(presence);
   }
 
-  private matchList(): void {
+  private matchDevices(): void {
     const { deviceList, cache } = this.ports;
     for (const robot of this.all.value.filter(({ id }) => !deviceList.find(id))) {
       this.onRemoved?.(robot);
       robot.stop();
       cache.removeRobot(robot.id);
     }
-    const robots = deviceList.devices.map(device => {
-      const robot = this.find(device.id);
-      robot?.handleRecord(device);
-      return robot ?? this.open(device);
-    });
+    const robots = deviceList.devices.map(device => this.sessionFor(device));
     this.all.set(robots);
     this.active.set(
       this.find(this.active.value?.id ?? this.cached.activeDeviceId) ?? robots[0] ?? null,
     );
   }
 
-  private open(device: Device): RobotSession {
+  /** A session serves one binding, so a robot that was set up again gets a new one. */
+  private sessionFor(device: Device): RobotSession {
+    const robot = this.find(device.id);
+    if (robot?.device.value.binding === device.binding) {
+      robot.handleRecord(device);
+      return robot;
+    }
+    robot?.stop();
+    return this.open(device, robot?.toCache() ?? this.cached.robots.get(device.id) ?? null);
+  }
+
+  private open(device: Device, known: RobotCache | null): RobotSession {
     const { clock, backend, cache, toasts } = this.ports;
     const { id } = device;
-    const robot = new RobotSession(device, this.cached.robots.get(id) ?? null, {
+    const robot = new RobotSession(device, known, {
       clock,
+      lists: this.lists,
       backendStatus: backend.status,
       sendCommand: command => postCommand(backend.call, id, command),
       uploadSettings: snapshot => putSnapshot(backend.call, id, snapshot),
       uploadInfo: info => putRobotInfo(backend.call, id, info),
-      save: known => cache.writeRobot(id, known),
+      save: latest => cache.writeRobot(id, latest),
     });
     robot.handlePresence(this.presences.get(id) ?? null);
     showSettingToasts(robot, toasts);

@@ -5,7 +5,7 @@ import { parseJson } from '../../protocol/fields';
 import { ignore } from '../utils/problem';
 
 /** The layout of what is stored here and in the keychain. Only optional fields can be added freely. */
-const STORAGE_FORMAT = 1;
+const STORAGE_FORMAT = 2;
 
 export async function readStored<S extends v.GenericSchema>(
   key: string,
@@ -32,9 +32,7 @@ export type PhoneStorage = typeof phoneStorage;
 export async function initStorage(): Promise<boolean> {
   try {
     const keys = await AsyncStorage.getAllKeys();
-    if (!keys.includes('format')) {
-      await AsyncStorage.setItem('format', JSON.stringify(STORAGE_FORMAT));
-    }
+    await AsyncStorage.setItem('format', JSON.stringify(STORAGE_FORMAT));
     return keys.length === 0;
   } catch {
     return false;

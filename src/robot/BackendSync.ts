@@ -7,7 +7,7 @@ import type { Snapshot } from '../../protocol/settings';
 import type { Presence } from '../../protocol/sockets';
 import type { Observable } from '../utils/Observable';
 import { ignore } from '../utils/problem';
-import type { CapabilitiesLoader } from './CapabilitiesLoader';
+import { recordedName, type CapabilitiesLoader } from './CapabilitiesLoader';
 import { requestId } from './requestId';
 import type { SettingsSync } from './settings/SettingsSync';
 import type { StatusTracker } from './StatusTracker';
@@ -80,10 +80,12 @@ export class BackendSync {
       return;
     }
     const { firmwareVersion } = latest.status;
+    const name = capabilities.name.value;
     const held = capabilities.current.value;
-    const lists = deepEqual(held, device.value.capabilities) ? null : held;
+    const isRecorded = deepEqual(name, recordedName(device.value));
+    const lists = held && !isRecorded ? { ...held, id: name?.id ?? undefined } : undefined;
     const differs = !!lists || firmwareVersion !== device.value.firmwareVersion || this.isAhead;
-    const info = { at: latest.at, firmwareVersion, lists };
+    const info = { at: latest.at, firmwareVersion, lists: lists && name };
     if (!differs || deepEqual(info, this.uploadedInfo)) {
       return;
     }
@@ -93,7 +95,7 @@ export class BackendSync {
         binding: device.value.binding,
         ageMs: Math.max(0, Date.now() - latest.at),
         firmwareVersion,
-        capabilities: lists ?? undefined,
+        capabilities: lists,
       })
       .catch(() => (this.uploadedInfo = undefined));
   }

@@ -1,95 +1,138 @@
-/** A robot's wake words, languages and voices. They cross Bluetooth only when they have changed. */
+/** Which lists one robot has. They cross Bluetooth only if neither phone nor backend has them. */
 import deepEqual from 'fast-deep-equal';
 import type { RobotReply } from '../../protocol/bluetooth';
-import { fetchCapabilities } from '../../protocol/capabilities';
-import type { Clock } from '../../protocol/clock';
+import type { Cancel, Clock } from '../../protocol/clock';
+import type { Device } from '../../protocol/records';
 import type { Capabilities } from '../../protocol/settings';
-import { Observable, observableData } from '../utils/Observable';
+import type { BackendStatus } from '../api/BackendConnection';
+import { Observable, observableData, subscribeAll } from '../utils/Observable';
 import { ignore } from '../utils/problem';
 import type { Connection } from './bluetooth/Connection';
-import { requestId } from './requestId';
+import { readCapabilities } from './bluetooth/readCapabilities';
+import type { CapabilitiesStore } from './CapabilitiesStore';
+import type { ListsName } from './robotCache';
 
-const FETCH_TRIES = 3;
+export type LoaderPorts = {
+  clock: Clock;
+  backendStatus: Observable<BackendStatus>;
+  lists: CapabilitiesStore;
+};
+
+/** What the robot said on a Bluetooth connection. `done` once the radio has nothing to add. */
+type Greeting = { connection: Connection; id?: string; done: boolean; progress: number };
+
+const READ_TRIES = 3;
+/** How long the backend gets before the radio is used: to hear of the lists, and to send them. */
 const RECORD_WAIT_MS = 1500;
+const DOWNLOAD_WAIT_MS = 5000;
+
+export const recordedName = ({
+  capabilitiesHash,
+  capabilitiesId,
+}: Device): ListsName | undefined =>
+  capabilitiesHash ? { hash: capabilitiesHash, id: capabilitiesId } : undefined;
 
 export class CapabilitiesLoader {
+  readonly name = observableData<ListsName | undefined>(undefined);
   /** Null until known, and while lists that are known to have changed are being fetched. */
-  readonly current: Observable<Capabilities | null>;
+  readonly current = new Observable<Capabilities | null>(null);
   /** From 0 to 1 while lists are on their way, and otherwise null. */
   readonly progress = new Observable<number | null>(null);
-  /** What the robot said on the open Bluetooth connection, which no record overrules. */
-  private greeting?: { connection: Connection; id?: string; fetchEnded?: boolean };
+  readonly stop: Cancel;
+  private recorded?: ListsName;
+  private greeting?: Greeting;
 
   constructor(
-    private readonly clock: Clock,
-    cached: Capabilities | null,
-    private recorded: Capabilities | null,
+    private readonly ports: LoaderPorts,
+    cached: ListsName | undefined,
+    device: Device,
   ) {
-    this.current = observableData(cached ?? recorded);
+    const { lists, backendStatus } = ports;
+    this.recorded = recordedName(device);
+    this.stop = subscribeAll([lists.byHash, backendStatus], () => this.publish());
+    this.setName(cached && lists.byHash.value[cached.hash] ? cached : this.recorded);
   }
 
+  /** A robot is connected over Bluetooth, and the phone lacks the lists that it greeted with. */
   get isLoading(): boolean {
     const { greeting } = this;
-    return !this.current.value && !!greeting?.connection.isOpen && !greeting.fetchEnded;
+    const isHeld = !!this.current.value && this.fitsGreeting(this.name.value);
+    return !!greeting?.connection.isOpen && !greeting.done && !isHeld;
   }
 
   /** A record that has not changed may be older than what Bluetooth has told since. */
-  handleRecord(recorded: Capabilities | null): void {
+  handleRecord(device: Device): void {
+    const recorded = recordedName(device);
     const isNews = !this.current.value || !deepEqual(recorded, this.recorded);
-    const { greeting } = this;
-    const fitsRobot =
-      !greeting?.connection.isOpen || (!!greeting.id && greeting.id === recorded?.id);
     this.recorded = recorded;
-    if (recorded && isNews && fitsRobot) {
-      this.current.set(recorded);
+    if (recorded && isNews && (!this.greeting?.connection.isOpen || this.fitsGreeting(recorded))) {
+      this.setName(recorded);
     }
   }
 
-  handleGreeting(
-    connection: Connection,
-    unlocked: RobotReply<'unlocked'>,
-    backendIsUp: boolean,
-  ): void {
-    const { capabilities, capabilitiesId: id } = unlocked;
-    this.greeting = { connection, id };
-    const known = [this.current.value, this.recorded].find(lists => !!id && lists?.id === id);
-    const lists = capabilities ?? known ?? null;
-    this.current.set(lists);
-    if (lists) {
+  handleGreeting(connection: Connection, unlocked: RobotReply<'unlocked'>): void {
+    const { capabilities, capabilitiesId: id, report } = unlocked;
+    const greeting = { connection, id, done: false, progress: 0 };
+    this.greeting = greeting;
+    if (capabilities) {
+      this.finish(greeting, capabilities);
       return;
     }
-    if (backendIsUp && unlocked.report.status.wifi?.ssid) {
-      // The backend is getting the lists over Wi-Fi, which is much quicker.
-      const cancel = this.clock.after(RECORD_WAIT_MS, () => this.fetch(connection));
-      connection.closeReason.subscribe(cancel);
-    } else {
-      this.fetch(connection);
+    const held = this.name.value;
+    const known = [held, this.recorded].find(name => this.fitsGreeting(name));
+    // Lists without an id are not known to have changed, so they stay until the robot's arrive.
+    this.setName(known ?? (held?.id ? undefined : held));
+    const backendWaitMs = known ? DOWNLOAD_WAIT_MS : report.status.wifi?.ssid ? RECORD_WAIT_MS : 0;
+    const waitMs = this.backendMayAnswer ? backendWaitMs : 0;
+    const cancel = this.ports.clock.after(waitMs, () => this.readOverBluetooth(greeting));
+    connection.closeReason.subscribe(() => {
+      cancel();
+      this.publish();
+    });
+  }
+
+  private get backendMayAnswer(): boolean {
+    return ['up', 'connecting'].includes(this.ports.backendStatus.value);
+  }
+
+  private fitsGreeting(name: ListsName | undefined): boolean {
+    return !!name?.id && name.id === this.greeting?.id;
+  }
+
+  private async readOverBluetooth(greeting: Greeting): Promise<void> {
+    const isWanted = (): boolean => this.greeting === greeting && this.isLoading;
+    const onProgress = (progress: number): void => {
+      greeting.progress = progress;
+      this.publish();
+    };
+    for (let tries = 1; isWanted(); tries += 1) {
+      const read = await readCapabilities(greeting.connection, isWanted, onProgress).catch(ignore);
+      if (read || (tries === READ_TRIES && isWanted())) {
+        this.finish(greeting, read);
+      }
     }
   }
 
-  private async fetch(connection: Connection): Promise<void> {
-    const isWanted = (): boolean => connection.isOpen && !this.current.value;
-    const askPage = async (page: number): Promise<RobotReply<'capabilities'>> => {
-      if (!isWanted()) {
-        throw new Error('The pages are no longer needed');
-      }
-      const reply = await connection.request({ type: 'capabilities', id: requestId(), page }, [
-        'capabilities',
-      ]);
-      this.progress.set(reply.pages ? (page + 1) / reply.pages : 0);
-      return reply;
-    };
-    for (let tries = 0; tries < FETCH_TRIES && isWanted(); tries += 1) {
-      const fetched = await fetchCapabilities(askPage).catch(ignore);
-      if (fetched) {
-        this.current.set(fetched);
-      }
+  /** If the robot gave no lists, the backend's are better than none. */
+  private finish(greeting: Greeting, read: Capabilities | undefined): void {
+    const name = read && { hash: this.ports.lists.add(read), id: read.id ?? null };
+    greeting.done = true;
+    this.setName(name ?? this.name.value ?? this.recorded);
+  }
+
+  private setName(name: ListsName | undefined): void {
+    this.name.set(name);
+    this.publish();
+    if (name) {
+      this.ports.lists.downloadIfMissing(name.hash);
     }
-    this.progress.set(null);
-    // The backend's copy is better than no list at all.
-    if (!this.current.value && this.greeting?.connection === connection) {
-      this.greeting.fetchEnded = true;
-      this.current.set(this.recorded);
-    }
+  }
+
+  private publish(): void {
+    const name = this.name.value;
+    this.current.set((name && this.ports.lists.byHash.value[name.hash]) ?? null);
+    const isDownloading = !!name && !this.current.value && this.backendMayAnswer;
+    const overBluetooth = this.isLoading ? this.greeting?.progress : undefined;
+    this.progress.set(overBluetooth ?? (isDownloading ? 0 : null));
   }
 }

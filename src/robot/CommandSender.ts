@@ -4,7 +4,7 @@ import { ROLLBACK_MS } from '../../protocol/limits';
 import { Problem, type ProblemCode } from '../utils/problem';
 import { Delivery, type CommandPorts } from './settings/Delivery';
 
-export class ActionSender {
+export class CommandSender {
   private readonly inFlight = new Map<Delivery, (result: Ack | ProblemCode) => void>();
 
   constructor(private readonly ports: CommandPorts) {}
@@ -18,8 +18,8 @@ export class ActionSender {
         delivery.stop();
         this.inFlight.delete(delivery);
         if (typeof result === 'string') {
-          // Without an outcome from the robot, the action may still have run.
-          reject(new Problem(result, delivery.outcome === null));
+          // Without an outcome from the robot, the command may still have run.
+          reject(new Problem(result, [null, 'unconfirmed'].includes(delivery.outcome)));
         } else {
           resolve(result);
         }

@@ -1,30 +1,24 @@
 /** One robot as this phone knows it: which link reaches it, and where its messages go. */
 import type { RobotReply } from '../../protocol/bluetooth';
-import type { Clock } from '../../protocol/clock';
-import type { Ack, Action, Command, Report } from '../../protocol/commands';
+import type { Ack, Action, Report } from '../../protocol/commands';
 import type { Device, Link } from '../../protocol/records';
 import { fieldOf, type Patch, type Settings, type Snapshot } from '../../protocol/settings';
 import type { Presence } from '../../protocol/sockets';
-import type { BackendStatus } from '../api/BackendConnection';
 import { Observable, observableData, subscribeAll } from '../utils/Observable';
-import { codeOf, type ProblemCode } from '../utils/problem';
-import { ActionSender } from './ActionSender';
 import { BackendSync, type RobotRoutes } from './BackendSync';
 import type { Connection } from './bluetooth/Connection';
-import { CapabilitiesLoader } from './CapabilitiesLoader';
+import { CapabilitiesLoader, type LoaderPorts } from './CapabilitiesLoader';
+import { CommandRouter } from './CommandRouter';
+import { CommandSender } from './CommandSender';
 import type { Remembered, RobotCache } from './robotCache';
-import type { SendCommand } from './settings/Delivery';
 import { RobotClock } from './settings/RobotClock';
 import { SettingsSync } from './settings/SettingsSync';
-import { retryPatch, type VoiceContext } from './settings/voiceChoice';
+import { retryPatch } from './settings/voiceChoice';
+import { VoiceChooser } from './settings/VoiceChooser';
 import { StatusTracker } from './StatusTracker';
 import { WakeWordTest } from './WakeWordTest';
 
-export type RobotSessionPorts = RobotRoutes & {
-  clock: Clock;
-  backendStatus: Observable<BackendStatus>;
-  save: (cache: RobotCache) => void;
-};
+export type RobotSessionPorts = RobotRoutes & LoaderPorts & { save: (cache: RobotCache) => void };
 
 export class RobotSession {
   readonly device: Observable<Device>;
@@ -36,9 +30,11 @@ export class RobotSession {
   readonly settings: SettingsSync;
   readonly status: StatusTracker;
   readonly capabilities: CapabilitiesLoader;
+  readonly voices: VoiceChooser;
   readonly wakeWordTest: WakeWordTest;
   readonly backendSync: BackendSync;
-  private readonly actions: ActionSender;
+  private readonly commands: CommandSender;
+  private readonly router: CommandRouter;
   private readonly robotClock = new RobotClock();
   private savePending = false;
   private stopped = false;
@@ -48,17 +44,23 @@ export class RobotSession {
     cache: RobotCache | null,
     private readonly ports: RobotSessionPorts,
   ) {
-    const commandPorts = { clock: ports.clock, robotClock: this.robotClock, send: this.send };
+    this.router = new CommandRouter({
+      ...ports,
+      connection: this.connection,
+      presence: this.presence,
+      onAck: ack => this.handleAck(ack),
+      onFailure: (command, reason) => {
+        this.settings.handleSendFailure(command, reason);
+        this.commands.handleSendFailure(command, reason);
+      },
+    });
+    const commandPorts = { ...ports, robotClock: this.robotClock, send: this.router.send };
     this.device = observableData(device);
     this.remembered = observableData(cache?.remembered ?? {});
     this.settings = new SettingsSync(device.binding, commandPorts);
-    this.actions = new ActionSender(commandPorts);
+    this.commands = new CommandSender(commandPorts);
     this.status = new StatusTracker(cache);
-    this.capabilities = new CapabilitiesLoader(
-      ports.clock,
-      cache?.capabilities ?? null,
-      device.capabilities,
-    );
+    this.capabilities = new CapabilitiesLoader(ports, cache?.lists, device);
     this.wakeWordTest = new WakeWordTest(ports.clock, this.status, this.settings);
     const { presence, settings, status, capabilities } = this;
     this.backendSync = new BackendSync(
@@ -66,10 +68,11 @@ export class RobotSession {
       ports,
     );
 
-    settings.confirmed.subscribe(snapshot => this.rememberVoice(snapshot));
+    this.voices = new VoiceChooser(settings, capabilities.current, this.remembered);
     this.addSnapshot(cache?.snapshot);
-    subscribeAll([settings.confirmed, status.latest, capabilities.current, this.remembered], () =>
-      this.saveSoon(),
+    subscribeAll(
+      [settings.confirmed, status.latest, capabilities.name, capabilities.current, this.remembered],
+      () => this.saveSoon(),
     );
     this.handleRecord(device);
   }
@@ -83,14 +86,6 @@ export class RobotSession {
       return 'wifi';
     }
     return this.connection.value ? 'ble' : 'offline';
-  }
-
-  get voiceContext(): VoiceContext {
-    return {
-      capabilities: this.capabilities.current.value,
-      values: this.settings.view.value.values,
-      voiceByLanguage: this.remembered.value.voiceByLanguage,
-    };
   }
 
   /** The settings that were rolled back, and for which Retry can work now. */
@@ -107,12 +102,12 @@ export class RobotSession {
     }
   }
 
-  /** Resolves once the robot has run the action. It is never run twice. */
+  /** Resolves once the robot has run the command. It is never run twice. */
   async perform(action: Action): Promise<void> {
     if (action.name === 'wake_test') {
       this.wakeWordTest.clear();
     }
-    const ack = await this.actions.send(action);
+    const ack = await this.commands.send(action);
     if (action.name === 'wake_test') {
       this.wakeWordTest.begin(ack.id, ack, ack.snapshot.wakeWord);
     }
@@ -120,7 +115,7 @@ export class RobotSession {
 
   handleRecord(device: Device): void {
     this.device.set(device);
-    this.capabilities.handleRecord(device.capabilities);
+    this.capabilities.handleRecord(device);
     this.status.markSeen(device.lastSeenAt);
     this.addSnapshot(device.settings);
   }
@@ -156,49 +151,36 @@ export class RobotSession {
     connection.watchForSilence();
     connection.listen(message => {
       if (message.type === 'ack') {
-        this.handleAck(message);
+        this.router.receive(message);
       } else if (message.type === 'report') {
         this.handleReport(message);
       }
     });
     connection.closeReason.subscribe(() => this.setConnection(null));
     this.setConnection(connection);
-    this.capabilities.handleGreeting(connection, unlocked, this.ports.backendStatus.value === 'up');
+    this.capabilities.handleGreeting(connection, unlocked);
+  }
+
+  toCache(): RobotCache {
+    return {
+      ...this.status.toCache(),
+      snapshot: this.settings.confirmed.value,
+      lists: this.capabilities.name.value,
+      remembered: this.remembered.value,
+    };
   }
 
   stop(): void {
     this.stopped = true;
     this.settings.stop();
-    this.actions.stop();
+    this.commands.stop();
+    this.capabilities.stop();
     this.wakeWordTest.clear();
   }
 
-  private readonly send: SendCommand = (command, isWanted) => {
-    const connection = this.connection.value;
-    const backend = this.ports.backendStatus.value;
-    if (connection) {
-      connection.expectReply();
-      connection.send(command, isWanted);
-    } else if (this.presence.value?.online) {
-      this.ports.sendCommand(command).then(
-        ack => this.handleAck(ack),
-        error => this.handleSendFailure(command, codeOf(error)),
-      );
-    } else if (backend === 'up') {
-      this.handleSendFailure(command, 'robot_offline');
-    } else {
-      this.handleSendFailure(command, backend === 'no_network' ? backend : 'unreachable');
-    }
-  };
-
   private retryPatchFor(setting: keyof Settings): Patch | null {
     const failure = this.settings.failures.value[fieldOf(setting)];
-    return failure && this.link !== 'offline' ? retryPatch(this.voiceContext, failure) : null;
-  }
-
-  private handleSendFailure(command: Command, reason: ProblemCode): void {
-    this.settings.handleSendFailure(command, reason);
-    this.actions.handleSendFailure(command, reason);
+    return failure && this.link !== 'offline' ? retryPatch(this.voices.context, failure) : null;
   }
 
   private setConnection(connection: Connection | null): void {
@@ -220,22 +202,13 @@ export class RobotSession {
       this.robotClock.observe(ack, this.ports.clock.now());
       this.status.markSeen(Date.now());
       this.settings.handleAck(ack);
-      this.actions.handleAck(ack);
+      this.commands.handleAck(ack);
     }
   }
 
   private addSnapshot(snapshot: Snapshot | null | undefined): void {
     if (snapshot) {
       this.settings.addSnapshot(snapshot);
-    }
-  }
-
-  private rememberVoice(snapshot: Snapshot | null): void {
-    if (snapshot?.language && snapshot.voiceId) {
-      const { voiceByLanguage } = this.remembered.value;
-      this.remembered.update({
-        voiceByLanguage: { ...voiceByLanguage, [snapshot.language]: snapshot.voiceId },
-      });
     }
   }
 
@@ -248,12 +221,7 @@ export class RobotSession {
     await Promise.resolve();
     this.savePending = false;
     if (!this.stopped) {
-      this.ports.save({
-        ...this.status.toCache(),
-        snapshot: this.settings.confirmed.value,
-        capabilities: this.capabilities.current.value,
-        remembered: this.remembered.value,
-      });
+      this.ports.save(this.toCache());
       this.backendSync.upload();
     }
   }

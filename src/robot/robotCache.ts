@@ -1,9 +1,9 @@
-/** What the phone stores of one robot. */
+/** What the phone stores of one robot. It is written at every report, so it stays small. */
 import * as v from 'valibot';
 import { Stamp } from '../../protocol/commands';
-import { Id, Millis, orAbsent, orNull } from '../../protocol/fields';
+import { Digest, Id, Millis, orAbsent, orNull } from '../../protocol/fields';
 import { RobotStatus } from '../../protocol/records';
-import { Capabilities, Snapshot, VoiceId } from '../../protocol/settings';
+import { Snapshot, VoiceId } from '../../protocol/settings';
 
 /** What only this phone knows. */
 const Remembered = v.object({
@@ -11,10 +11,15 @@ const Remembered = v.object({
   peripheralId: orAbsent(v.string()),
   /** A phone that is not paired has prompted once, and only a tap makes it prompt again. */
   pairingProblem: orAbsent(v.literal('pairing_refused')),
-  /** The voice last confirmed with each language. */
+  pickedVoice: orAbsent(VoiceId),
+  /** The voice last used with each language. */
   voiceByLanguage: orAbsent(v.record(Id, VoiceId)),
 });
 export type Remembered = v.InferOutput<typeof Remembered>;
+
+/** Which lists a robot has: the hash of their content, and the robot's own id for them. */
+const ListsName = v.object({ hash: Digest, id: v.nullable(Id) });
+export type ListsName = v.InferOutput<typeof ListsName>;
 
 export const RobotCache = v.object({
   snapshot: orNull(v.nullable(Snapshot)),
@@ -22,7 +27,7 @@ export const RobotCache = v.object({
   /** When the robot gave that status, on its own clock and on the phone's. */
   statusStamp: orAbsent(Stamp),
   statusAt: orAbsent(Millis),
-  capabilities: orNull(v.nullable(Capabilities)),
+  lists: orAbsent(ListsName),
   lastSeenAt: orNull(v.nullable(Millis)),
   remembered: orAbsent(Remembered),
 });

@@ -21,7 +21,7 @@ export type AuthState =
 export type DeviceSummary = Pick<Device, 'id' | 'serial' | 'name' | 'fittedAccessoryIds'>;
 
 /** The record without the facts that have a newer source, and an atom of their own. */
-export type DeviceDetails = Omit<Device, 'settings' | 'capabilities' | 'lastSeenAt'>;
+export type DeviceDetails = Omit<Device, 'settings' | 'lastSeenAt'>;
 
 /** `nearby` is true while Bluetooth is connected, whichever link is shown. */
 export type LinkState = { link: Link; nearby: boolean };

@@ -28,20 +28,24 @@ function copier(set: SetAtom) {
   return { derive, copy };
 }
 
-/** Calls `connect` once for each item that ever appears. An unbound robot's page may still be open. */
+/** Connects each item once. One that leaves stays connected: its page may still be open. */
 function connectEach<T>(
   source: Subscribable,
-  list: () => T[],
+  list: () => [key: string, item: T][],
   connect: (item: T) => Cancel,
 ): Cancel {
-  const connected = new Map<T, Cancel>();
+  const connected = new Map<string, { item: T; cancel: Cancel }>();
   const connectNew = (): void => {
-    for (const item of list().filter(listed => !connected.has(listed))) {
-      connected.set(item, connect(item));
+    for (const [key, item] of list()) {
+      if (connected.get(key)?.item !== item) {
+        connected.get(key)?.cancel();
+        connected.set(key, { item, cancel: connect(item) });
+      }
     }
   };
   connectNew();
-  return cancelAll([source.subscribe(connectNew), () => connected.forEach(cancel => cancel())]);
+  const cancelEach = (): void => connected.forEach(({ cancel }) => cancel());
+  return cancelAll([source.subscribe(connectNew), cancelEach]);
 }
 
 function connectRobot(set: SetAtom, robot: RobotSession): Cancel {
@@ -49,7 +53,7 @@ function connectRobot(set: SetAtom, robot: RobotSession): Cancel {
   const { id, device, presence, connection, status, settings, capabilities } = robot;
   return cancelAll([
     derive(atoms.deviceState(id), [device], () => {
-      const { settings: _, capabilities: __, lastSeenAt: ___, ...details } = device.value;
+      const { settings: _, lastSeenAt: __, ...details } = device.value;
       return details;
     }),
     derive(atoms.linkState(id), [presence, connection], () => ({
@@ -80,12 +84,12 @@ function connectAccount(set: SetAtom, account: Account): Cancel {
   return cancelAll([
     connectEach(
       sessions.all,
-      () => sessions.all.value,
+      () => sessions.all.value.map(robot => [robot.id, robot]),
       robot => connectRobot(set, robot),
     ),
     connectEach(
       actions.states,
-      () => Object.keys(actions.states.value),
+      () => Object.keys(actions.states.value).map(key => [key, key]),
       key => derive(atoms.actionState(key), [actions.states], () => actions.states.value[key]),
     ),
     derive(

@@ -28,7 +28,10 @@ export function toProblem(error: unknown, otherwise: ProblemCode): Problem {
     return new Problem('stale_pairing');
   }
   // Android's failed subscription has no status, and is the same for a refusal and a plain drop.
-  if (error.androidErrorCode === ANDROID_AUTH_FAILED || ATT_NOT_PAIRED.includes(error.attErrorCode)) {
+  if (
+    error.androidErrorCode === ANDROID_AUTH_FAILED ||
+    ATT_NOT_PAIRED.includes(error.attErrorCode)
+  ) {
     return new Problem('pairing_refused');
   }
   return new Problem(BY_CODE[error.errorCode] ?? otherwise);

@@ -18,11 +18,20 @@ export class RobotFinder {
   ) {}
 
   /** Tries the last peripheral id first. While the robot is not found, that alternates with a scan. */
-  async connect(lastId: string | undefined, signal: AbortSignal, pairedId?: string): Promise<IdentifiedConnection> {
+  async connect(
+    lastId: string | undefined,
+    signal: AbortSignal,
+    pairedId?: string,
+  ): Promise<IdentifiedConnection> {
     const shortcut = this.scanNext || this.otherRobots.has(lastId ?? '') ? undefined : lastId;
     this.scanNext = shortcut !== undefined;
     const peripheralId = shortcut ?? (await this.scan(signal));
-    const found = await connectAndIdentify(this.ports, peripheralId, signal, peripheralId === pairedId);
+    const found = await connectAndIdentify(
+      this.ports,
+      peripheralId,
+      signal,
+      peripheralId === pairedId,
+    );
     if (found.identity.serial !== this.serial) {
       this.otherRobots.add(peripheralId);
       found.connection.close();
