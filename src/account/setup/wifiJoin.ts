@@ -5,8 +5,9 @@ import type { WifiCredentials } from '../../../protocol/input';
 import { JOIN_MS } from '../../../protocol/limits';
 import type { Connection } from '../../robot/bluetooth/Connection';
 import { requestId } from '../../robot/requestId';
-import { codeOf, Problem, type ProblemCode } from '../../utils/problem';
-import type { ActionSpec } from '../actions/types';
+import { codeOf, isUncertain, Problem, type ProblemCode } from '../../utils/problem';
+import { wait } from '../../utils/waiting';
+import type { Task } from '../tasks/types';
 
 /** Gives a connection on which the robot has proved itself, reconnecting if it must. */
 export type GetConnection = (signal: AbortSignal) => Promise<Connection>;
@@ -29,7 +30,7 @@ export function wifiJoin(
   clock: Clock,
   getConnection: GetConnection,
   credentials: WifiCredentials,
-): Pick<ActionSpec, 'route' | 'perform' | 'askAgain'> {
+): (task: Task) => Promise<void> {
   const id = requestId();
   const join: PhoneMessage = { type: 'wifi_join', id, ...credentials };
   const askResult: PhoneMessage = { type: 'wifi_result', id };
@@ -82,9 +83,17 @@ export function wifiJoin(
     throw new Problem('disconnected', true);
   }
 
-  return {
-    route: 'robot',
-    perform: signal => askUntilAnswered(join, signal),
-    askAgain: signal => askUntilAnswered(askResult, signal),
+  return async ({ signal, report }) => {
+    for (let message: PhoneMessage = join; ; message = askResult) {
+      try {
+        return await askUntilAnswered(message, signal);
+      } catch (error) {
+        if (!isUncertain(error)) {
+          throw error;
+        }
+        report('unknown', codeOf(error));
+        await wait(clock, { signal, ms: MIN_WAIT_MS });
+      }
+    }
   };
 }
