@@ -1,11 +1,18 @@
 /** Adding a robot, and putting one on Wi-Fi. */
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useRecoilValue } from 'recoil';
 import type { WifiCredentials } from '../../protocol/input';
-import { actionKey } from '../account/actions/types';
+import { taskKey } from '../account/tasks/types';
 import type { NetworkScanState } from '../account/setup/NetworkScan';
-import { SETUP_JOIN_KEY, type PairingState, type PairingStep } from '../account/setup/Pairing';
-import { useFormAction, type FormAction } from './actions';
+import {
+  SETUP_JOIN_KEY,
+  type PairingOptions,
+  type PairingState,
+  type PairingStep,
+} from '../account/setup/Pairing';
+import { isLinkProblem } from '../account/setup/wifiJoin';
+import { phoneLocale } from '../i18n';
+import { useFormTask, type FormTask } from './tasks';
 import { networkScanState, pairingState } from './atoms';
 import { useIsNearby } from './robot';
 import { useAccountCallback, useRobotCallback } from './useAccountCallback';
@@ -14,7 +21,8 @@ export type { PairingState, PairingStep };
 
 export type WifiSetup = {
   scan: NetworkScanState;
-  joinState: FormAction['state'];
+  joinState: FormTask['state'];
+  clearOutcome: () => void;
   rescan: () => void;
   join: (credentials: WifiCredentials) => void;
 };
@@ -27,13 +35,18 @@ type PairingActions = {
 };
 
 /** Pairing runs for as long as the caller is mounted. */
-export function usePairing(): PairingState | null {
-  const open = useAccountCallback(account => account.setup.openPairing());
+export function usePairing({
+  againDeviceId,
+  resetConfirmed,
+}: Omit<PairingOptions, 'phoneLocale'> = {}): PairingState | null {
+  const open = useAccountCallback((account, options: PairingOptions) =>
+    account.setup.openPairing(options),
+  );
   const close = useAccountCallback(account => account.setup.closePairing());
   useEffect(() => {
-    open();
+    open({ phoneLocale, againDeviceId, resetConfirmed });
     return close;
-  }, [open, close]);
+  }, [open, close, againDeviceId, resetConfirmed]);
   return useRecoilValue(pairingState);
 }
 
@@ -44,12 +57,27 @@ export const usePairingActions = (): PairingActions => ({
   retry: useAccountCallback(account => account.setup.pairing?.retry()),
 });
 
-export const useBindState = (serial: string | null): FormAction['state'] =>
-  useFormAction(actionKey('bind', serial ?? '')).state;
+export const useBindState = (serial: string | null): FormTask['state'] =>
+  useFormTask(taskKey('bind', serial ?? '')).state;
 
-export const useFirstWifiSetup = (): WifiSetup => ({
+/** A join that failed for want of a link is forgotten once the link is back. */
+function useJoinState(
+  key: string,
+  connected: boolean,
+): Pick<WifiSetup, 'joinState' | 'clearOutcome'> {
+  const { state, clear } = useFormTask(key);
+  const handleConnected = useEffectEvent(() => isLinkProblem(state?.problem) && clear());
+  useEffect(() => {
+    if (connected) {
+      handleConnected();
+    }
+  }, [connected]);
+  return { joinState: state, clearOutcome: clear };
+}
+
+export const useFirstWifiSetup = (connected: boolean): WifiSetup => ({
   scan: useRecoilValue(networkScanState),
-  joinState: useFormAction(SETUP_JOIN_KEY).state,
+  ...useJoinState(SETUP_JOIN_KEY, connected),
   rescan: useAccountCallback(account => account.setup.pairing?.scanNetworks()),
   join: useAccountCallback((account, credentials: WifiCredentials) =>
     account.setup.pairing?.join(credentials),
@@ -69,7 +97,7 @@ export function useWifiChange(deviceId: string): WifiSetup {
   }, [nearby, rescan, reset]);
   return {
     scan: useRecoilValue(networkScanState),
-    joinState: useFormAction(actionKey('wifi', deviceId)).state,
+    ...useJoinState(taskKey('wifi', deviceId), nearby),
     rescan,
     join: useRobotCallback(deviceId, (robot, account, credentials: WifiCredentials) =>
       account.setup.changeWifi(robot, credentials),

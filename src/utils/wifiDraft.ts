@@ -2,9 +2,10 @@
 import type { Network } from '../../protocol/bluetooth';
 import { wifiProblem, type WifiCredentials, type WifiProblem } from '../../protocol/input';
 
-export type WifiDraft = { ssid: string; password: string; open: boolean };
+/** `typed` is false for a name picked from the list, which also says whether it is open. */
+export type WifiDraft = { ssid: string; typed: boolean; password: string; open: boolean };
 
-export const BLANK_DRAFT: WifiDraft = { ssid: '', password: '', open: false };
+export const BLANK_DRAFT: WifiDraft = { ssid: '', typed: false, password: '', open: false };
 
 export type DraftProblem = WifiProblem | 'network_secured';
 

@@ -1,4 +1,5 @@
 /** The specification's acceptance checks on pairing. This folder runs as iOS and as Android. */
+import { en } from '../../../src/i18n/en';
 import {
   addRobot,
   chooseRobot,
@@ -11,7 +12,9 @@ import {
   startWithRobot,
   tap,
   textIn,
+  typedIn,
 } from '../support/owner';
+import { eventually } from '../support/time';
 import { world } from '../support/world';
 
 test('acceptance 2: without Bluetooth permission, Add device explains and runs no scan', async () => {
@@ -49,15 +52,17 @@ test('acceptance 4: a wrong password says so, and can be retried without a resca
   expect(world.phone.radio.scanStarts).toHaveLength(1);
 });
 
-test('acceptance 5: a robot of account A is refused to account B, and nothing is added', async () => {
+test('acceptance 5: a robot of account A is refused to account B, with a way to support, and nothing is added', async () => {
   const robot = await startWithRobot();
   await quit();
   world.newPhone();
   await start('account-b');
   await tap('add-device');
   await chooseRobot(robot);
-  await expectShown('bind-error', 'bound to another account');
-  await tap('add-cancel');
+  await expectShown('bind-error', en.problem.already_bound);
+  await tap('contact-support');
+  await eventually(() => expect(typedIn('support-message')).toMatch(robot.memory.serial));
+  await tap('tab-home');
   await expectShown('home-empty');
   expect(await world.db.selectFrom('devices').select('name').execute()).toEqual([
     { name: 'Sunny' },

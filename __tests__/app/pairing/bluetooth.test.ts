@@ -1,5 +1,6 @@
 /** Setup's Bluetooth steps: each failure says what happened, and none is a dead end. */
 import { Platform } from 'react-native';
+import { en } from '../../../src/i18n/en';
 import {
   chooseRobot,
   expectGone,
@@ -31,7 +32,7 @@ test('a blocked permission leads to the settings, and setup goes on after the re
   await world.newRobot();
   await start();
   await tap('add-device');
-  await expectShown('permission-error', 'turned off for this app');
+  await expectShown('permission-error', en.problem.permission_blocked);
   const asked = world.phone.permissionRequests.length;
 
   world.moveApp('background');
@@ -118,8 +119,8 @@ test('passing connection failures, a slow pairing prompt and a late subscription
 });
 
 test.each([
-  ['declined pairing', { refusePairing: true }, 'pairing did not finish'],
-  ['a robot that has left', { bleInRange: false }, 'out of Bluetooth reach'],
+  ['declined pairing', { refusePairing: true }, en.problem.pairing_refused],
+  ['a robot that has left', { bleInRange: false }, en.problem.out_of_reach],
 ])('%s has its own message, and Retry goes on', async (_, fault, message) => {
   const robot = await world.newRobot();
   await start();

@@ -1,4 +1,5 @@
 /** Binding, unbinding, and setup that is cut short. */
+import { en } from '../../../src/i18n/en';
 import {
   addRobot,
   chooseRobot,
@@ -34,7 +35,7 @@ test('B is refused until A unbinds out of reach, and then gets default settings'
   await start('buyer');
   await tap('add-device');
   await chooseRobot(robot);
-  await expectShown('bind-error', 'owner must unbind it');
+  await expectShown('bind-error', en.problem.already_bound);
   const [{ id }] = await world.devices();
   expect(await asA('DELETE', `/devices/${id}`)).toEqual({ robotReset: false });
 
@@ -88,7 +89,7 @@ test('a ticket that lapses is renewed by Retry, with what was typed still there'
     .set({ expiresAt: new Date(0).toISOString() })
     .execute();
   await joinWifi();
-  await expectShown('bind-error', 'over ten minutes');
+  await expectShown('bind-error', en.problem.invalid_proof);
   await tap('retry');
   await expectShown('wifi-ssid');
   expect(typedIn('wifi-password')).toBe('open-sesame');
@@ -96,8 +97,9 @@ test('a ticket that lapses is renewed by Retry, with what was typed still there'
   await finishSetup();
 });
 
-test('an eleventh robot is refused before it is sent anything', async () => {
+test('an eleventh robot is refused before it is sent anything, with a way to Device', async () => {
   await start();
+  await quit();
   const { id: ownerId } = await world.db.selectFrom('users').select('id').executeTakeFirst();
   for (let count = 0; count < 10; count += 1) {
     const { serial } = (await world.newRobot({ bleInRange: false })).memory;
@@ -113,10 +115,16 @@ test('an eleventh robot is refused before it is sent anything', async () => {
     await world.db.insertInto('devices').values(device).execute();
   }
   const robot = await world.newRobot();
+  await world.restartBackend();
+  await relaunch();
+  await expectShown('home-name');
   await tap('add-device');
   await chooseRobot(robot);
-  await expectShown('bind-error', 'already has 10 robots');
+  await expectShown('bind-error', en.problem.device_limit);
   expect(robot.bluetoothRequests.entries).toEqual(['hello']);
+  await tap('open-device');
+  await expectShown('unbind');
+  await eventually(() => expect(robot.sessions.size).toBe(0));
 });
 
 test('choosing a robot that is already on the account leads Home without resetting it', async () => {

@@ -1,6 +1,9 @@
 /** The Wi-Fi step, in first setup and in a later change. */
+import { en } from '../../../src/i18n/en';
 import { traffic } from '../../../src/utils/traffic';
 import {
+  chooseRobot,
+  expectGone,
   expectShown,
   finishSetup,
   joinWifi,
@@ -52,21 +55,26 @@ test('input that cannot work is refused before sending, with the cause', async (
     ['Garage', 'seven77', 'at least 8'],
     ['Garage', 'x'.repeat(64), 'at most 63'],
     ['', 'open-sesame', 'Choose a network'],
-    ['车'.repeat(11), 'open-sesame', 'at most 32 bytes'],
+    ['车'.repeat(11), 'open-sesame', 'at most 32'],
   ]) {
     await joinWifi(password, ssid);
     expect(textIn('wifi-error')).toMatch(cause);
     expect(typedIn('wifi-password')).toBe(password);
   }
-  await tap('network-Garage', 'wifi-open', 'wifi-join');
+  await type('wifi-ssid', 'Garage');
+  await tap('wifi-open', 'wifi-join');
   expect(textIn('wifi-error')).toMatch('needs a password');
   expect(joins(robot)).toBe(0);
 });
 
-test('an open network from the list needs no password', async () => {
-  const robot = await atWifiStep({ networks: [{ ssid: 'Cafe', password: null }] });
+test('picking an open network takes "Wrong password" away, and needs no password', async () => {
+  const robot = await atWifiStep({ networks: [GARAGE, { ssid: 'Cafe', password: null }] });
+  expect(shows('wifi-open')).toBe(false);
+  await joinWifi('not-the-one');
+  await expectShown('wifi-error', 'Wrong password');
   await tap('network-Cafe');
-  expect(shows('wifi-password')).toBe(false);
+  await expectGone('wifi-error');
+  expect(['wifi-password', 'wifi-open'].map(shows)).toEqual([false, false]);
   await tap('wifi-join');
   await finishSetup();
   expect(robot.wifi.joined).toEqual({ ssid: 'Cafe', password: null });
@@ -160,14 +168,28 @@ test('if Bluetooth drops before wifi_ok, the app reconnects, asks and goes on', 
   expect(robot.bluetoothRequests.entries).toContain('wifi_result');
 });
 
-test('a robot that leaves during the step says so, and joins when it is back', async () => {
-  const robot = await atWifiStep();
-  robot.adjust({ bleInRange: false });
-  await elapse(100);
+test('a robot that leaves before it lists its networks is not said to see none, and is asked again', async () => {
+  await start();
+  const robot = await world.newRobot();
+  jest.spyOn(robot, 'encode').mockImplementation(message => {
+    if (message.type === 'networks') {
+      robot.adjust({ bleInRange: false });
+      robot.encode.mockRestore();
+      return undefined;
+    }
+    return JSON.stringify(message);
+  });
+  await tap('add-device');
+  await chooseRobot(robot);
   await joinWifi();
   await elapse(9000);
-  await expectShown('wifi-error', 'out of Bluetooth reach');
+  await expectShown('wifi-error', en.problem.out_of_reach);
+  expect(textIn('wifi-networks')).not.toMatch(en.wifi.noNetworks);
+
   robot.adjust({ bleInRange: true });
+  await elapse(9000);
+  await expectShown('network-Garage');
+  await expectGone('wifi-error');
   await tap('wifi-join');
   await finishSetup();
 });

@@ -6,13 +6,13 @@ import { codeOf, type ProblemCode } from '../../utils/problem';
 import type { GetConnection } from './wifiJoin';
 
 export type NetworkScanState = {
-  /** Strongest first, each name once. */
-  networks: Network[];
+  /** Strongest first, each name once. Null until the robot has answered. */
+  networks: Network[] | null;
   scanning: boolean;
   problem: ProblemCode | null;
 };
 
-export const NO_NETWORK_SCAN: NetworkScanState = { networks: [], scanning: false, problem: null };
+export const NO_NETWORK_SCAN: NetworkScanState = { networks: null, scanning: false, problem: null };
 
 export class NetworkScan {
   readonly state = observableData(NO_NETWORK_SCAN);

@@ -1,30 +1,34 @@
-/** Adding a robot: permission, scan, claim, Wi-Fi and bind. Every step can be tried again. */
+/** Adding a robot, or setting one up again: permission, scan, claim, Wi-Fi and bind. Every step can be tried again. */
 import type { Cancel } from '../../../protocol/clock';
-import type { PairingBody, PairingReply } from '../../../protocol/http';
 import type { WifiCredentials } from '../../../protocol/input';
 import { SCAN_MS } from '../../../protocol/limits';
-import type { Device } from '../../../protocol/records';
 import type { BackendConnection } from '../../api/BackendConnection';
-import { postDevice, postPairing } from '../../api/routes';
+import { postDevice } from '../../api/routes';
 import type { ScanResult } from '../../platform/bluetooth/BluetoothAdapter';
 import {
   connectAndIdentify,
   type BluetoothPorts,
   type IdentifiedConnection,
 } from '../../robot/bluetooth/handshake';
+import { RobotFinder } from '../../robot/bluetooth/RobotFinder';
+import type { RobotSession } from '../../robot/RobotSession';
 import { observableData, subscribeAll } from '../../utils/Observable';
-import { codeOf, isConnectivityProblem, Problem, type ProblemCode } from '../../utils/problem';
+import { codeOf, ignore, Problem, type ProblemCode } from '../../utils/problem';
 import { throwIfAborted } from '../../utils/waiting';
-import type { ActionRunner } from '../actions/ActionRunner';
-import { actionKey } from '../actions/types';
-import type { DeviceList } from '../DeviceList';
+import type { Tasks } from '../tasks/Tasks';
+import { taskKey } from '../tasks/types';
+import type { AccountStore } from '../AccountStore';
+import type { RobotSessions } from '../RobotSessions';
+import type { WriteQueue } from '../tasks/WriteQueue';
 import type { Toasts } from '../Toasts';
 import { ClaimedRobot } from './ClaimedRobot';
 import type { NetworkScan } from './NetworkScan';
+import { applyPhoneLanguage } from './phoneLanguage';
 import { withScanResult } from './scanResults';
-import { wifiJoin } from './wifiJoin';
+import { requestTicket } from './tickets';
+import { isLinkProblem, wifiJoin } from './wifiJoin';
 
-export type PairingStep = 'permission' | 'scan' | 'connect' | 'wifi' | 'bind' | 'name' | 'owned';
+export type PairingStep = 'permission' | 'scan' | 'connect' | 'wifi' | 'bind' | 'name' | 'done';
 
 export type PairingState = {
   step: PairingStep;
@@ -34,14 +38,27 @@ export type PairingState = {
   problem: ProblemCode | null;
   scanResults: ScanResult[];
   serial: string | null;
+  /** The name of the account's own robot, while that is the one being set up. */
+  againName: string | null;
   joinedWifi: boolean;
   deviceId: string | null;
+  /** The language that a new robot was given, and the one that it came with. */
+  languages: string[];
+};
+
+export type PairingOptions = {
+  phoneLocale: string;
+  againDeviceId?: string;
+  /** The owner has agreed to reset that robot even if it works. */
+  resetConfirmed?: boolean;
 };
 
 export type PairingPorts = BluetoothPorts & {
   backend: BackendConnection;
-  deviceList: DeviceList;
-  actions: ActionRunner;
+  store: AccountStore;
+  sessions: RobotSessions;
+  tasks: Tasks;
+  writes: WriteQueue;
   toasts: Toasts;
   networkScan: NetworkScan;
   defaultName: (serial: string) => string;
@@ -49,7 +66,16 @@ export type PairingPorts = BluetoothPorts & {
   onBound: (deviceId: string, identified: IdentifiedConnection) => void;
 };
 
-export const SETUP_JOIN_KEY = actionKey('wifi', 'setup');
+/** The owner puts these right in the phone's settings, and setup then goes on by itself. */
+const FIXED_IN_SETTINGS: (ProblemCode | null)[] = [
+  'permission_denied',
+  'permission_blocked',
+  'bluetooth_off',
+  'stale_pairing',
+  'keeps_dropping',
+];
+
+export const SETUP_JOIN_KEY = taskKey('wifi', 'setup');
 
 export class Pairing {
   readonly state = observableData<PairingState>({
@@ -59,20 +85,27 @@ export class Pairing {
     problem: null,
     scanResults: [],
     serial: null,
+    againName: null,
     joinedWifi: false,
     deviceId: null,
+    languages: [],
   });
   /** Aborted when the owner starts over or leaves. */
   private attempt = new AbortController();
-  private peripheralId = '';
+  private reach?: (signal: AbortSignal) => Promise<IdentifiedConnection>;
   private unclaimed?: IdentifiedConnection;
   private claimed?: ClaimedRobot;
   private readonly unsubscribe: Cancel;
 
-  constructor(private readonly ports: PairingPorts) {
-    this.unsubscribe = subscribeAll([ports.bluetooth.state, ports.foreground], () =>
-      this.resumeIfFixed(),
-    );
+  constructor(
+    private readonly ports: PairingPorts,
+    private readonly options: PairingOptions,
+  ) {
+    this.unsubscribe = subscribeAll([ports.bluetooth.state, ports.foreground], () => {
+      if (ports.foreground.value && FIXED_IN_SETTINGS.includes(this.state.value.problem)) {
+        this.retry('check');
+      }
+    });
   }
 
   /** Setup has Bluetooth to itself until the robot is bound. */
@@ -80,10 +113,30 @@ export class Pairing {
     return this.state.value.deviceId === null;
   }
 
+  start(): void {
+    const robot = this.ports.sessions.find(this.options.againDeviceId);
+    if (!robot) {
+      this.search();
+      return;
+    }
+    const { serial, name } = robot.device.value;
+    const finder = new RobotFinder(this.ports, serial);
+    // If the last peripheral id fails, the finder's second try is a scan.
+    this.reach = signal =>
+      finder.connect(robot.remembered.value.peripheralId, signal).catch(error => {
+        if (codeOf(error) !== 'out_of_reach') {
+          throw error;
+        }
+        return finder.connect(undefined, signal);
+      });
+    this.state.update({ serial, againName: name });
+    this.connect('ask');
+  }
+
   search(permission: 'ask' | 'check' = 'ask'): void {
     const { bluetooth } = this.ports;
     this.startOver();
-    this.state.update({ scanResults: [], serial: null });
+    this.state.update({ scanResults: [], serial: null, againName: null });
     this.runStep('permission', async signal => {
       await bluetooth.ensureReady(permission, signal);
       throwIfAborted(signal);
@@ -98,26 +151,8 @@ export class Pairing {
   }
 
   choose(peripheralId: string): void {
-    this.startOver();
-    this.peripheralId = peripheralId;
-    this.runStep('connect', async signal => {
-      const identified = await connectAndIdentify(this.ports, peripheralId, signal);
-      const { serial, nonce } = identified.identity;
-      this.unclaimed = identified;
-      this.state.update({ serial });
-      const reply = await this.requestTicket({ serial, nonce }, signal);
-      if (reply.status === 'owned') {
-        this.ports.deviceList.add(reply.device);
-        this.ports.toasts.showNews(actionKey('bind', serial), reply.device.name, 'alreadyYours');
-        this.handOver('owned', reply.device, identified);
-        return;
-      }
-      this.claimed = new ClaimedRobot(this.ports, identified, reply, signal);
-      await this.claimed.getConnection();
-      throwIfAborted(signal);
-      this.state.update({ step: 'wifi' });
-      this.scanNetworks();
-    });
+    this.reach = signal => connectAndIdentify(this.ports, peripheralId, signal);
+    this.connect('check');
   }
 
   scanNetworks(): void {
@@ -127,13 +162,13 @@ export class Pairing {
   }
 
   join(credentials: WifiCredentials): void {
-    const { actions, clock, networkScan } = this.ports;
+    const { tasks, clock, networkScan } = this.ports;
     if (this.claimed) {
       networkScan.clearProblem();
-      actions.run({
+      tasks.run({
         key: SETUP_JOIN_KEY,
         label: { name: 'wifi', robotName: this.robotName },
-        ...wifiJoin(clock, this.claimed.getConnection, credentials),
+        perform: wifiJoin(clock, this.claimed.getConnection, credentials),
         announce: () => {
           this.state.update({ joinedWifi: true });
           this.bind();
@@ -144,51 +179,57 @@ export class Pairing {
 
   /** Once it is sent, the bind goes on even if the owner leaves, and a toast tells its outcome. */
   bind(): void {
-    const { actions, backend, deviceList } = this.ports;
-    const { claimed, robotName: name } = this;
+    const { tasks, writes, toasts } = this.ports;
+    const { claimed, ownRobot, robotName: name } = this;
     if (!claimed) {
       return;
     }
     const { serial } = claimed.identified.identity;
-    const key = actionKey('bind', serial);
+    const settings = ownRobot?.settings.confirmed.value ?? undefined;
+    const body = { serial, name, proof: claimed.proof, settings };
+    const key = taskKey('bind', serial);
     const label = { name: 'bind', robotName: name } as const;
-    const bound = (): Device | undefined => deviceList.devices.find(one => one.serial === serial);
-    actions.cancel(SETUP_JOIN_KEY);
-    actions.clearOutcome(key);
+    tasks.cancel(SETUP_JOIN_KEY);
+    tasks.clearOutcome(key);
     this.runStep('bind', async signal => {
       // If another phone has taken the robot over, its Wi-Fi is gone. Being out of reach is no bar.
-      if ((await claimed.getConnection().catch(codeOf)) === 'bad_ticket') {
+      if ((await claimed.connect().catch(codeOf)) === 'bad_ticket') {
         throw new Problem('bad_ticket');
       }
       throwIfAborted(signal);
-      actions.run({
+      tasks.run({
         key,
         label,
-        route: 'backend-wait',
-        perform: async () =>
-          deviceList.add(await postDevice(backend.call, { serial, name, proof: claimed.proof })),
-        isDone: deviceList.onNewerList(() => !!bound()),
-        announce: () => {
-          const device = bound();
-          if (device && !signal.aborted) {
-            this.handOver('name', device, claimed.identified);
-          } else {
-            this.ports.toasts.show({ key, kind: 'action', label, outcome: 'done' });
+        perform: task =>
+          writes.send(task, call => postDevice(call, body), { waitsForConnection: true }),
+        announce: ({ deviceId, created }) => {
+          if (!signal.aborted) {
+            this.handOver(created ? 'name' : 'done', deviceId, claimed.identified);
           }
+          if (!created) {
+            toasts.showNews(taskKey('bind', deviceId), name, 'setUpAgain');
+            return;
+          }
+          if (signal.aborted) {
+            toasts.show({ key, kind: 'task', label, outcome: 'done' });
+          }
+          this.chooseLanguage(deviceId);
         },
       });
     });
   }
 
-  retry(): void {
+  retry(permission: 'ask' | 'check' = 'ask'): void {
     const { step, problem, serial } = this.state.value;
-    const bindProblem = this.ports.actions.states.value[actionKey('bind', serial ?? '')]?.problem;
+    const bindProblem = this.ports.tasks.states.value[taskKey('bind', serial ?? '')]?.problem;
     if (step === 'permission' || step === 'scan') {
-      this.search();
+      this.search(permission);
+    } else if (step === 'wifi' && isLinkProblem(problem)) {
+      this.claimed?.connect();
     } else if (step === 'bind' && !problem && bindProblem !== 'invalid_proof') {
       this.bind();
     } else {
-      this.choose(this.peripheralId);
+      this.connect(permission);
     }
   }
 
@@ -198,35 +239,74 @@ export class Pairing {
     this.startOver();
   }
 
+  /** The robot being set up, if it is on the account already. */
+  private get ownRobot(): RobotSession | undefined {
+    const { serial } = this.state.value;
+    return this.ports.sessions.all.value.find(({ device }) => device.value.serial === serial);
+  }
+
   private get robotName(): string {
-    return this.ports.defaultName(this.state.value.serial ?? '');
+    return this.state.value.againName ?? this.ports.defaultName(this.state.value.serial ?? '');
   }
 
-  /** Goes on by itself if the owner has put Bluetooth right in the system's settings. */
-  private resumeIfFixed(): void {
-    const { step, problem } = this.state.value;
-    const isBlocked =
-      (step === 'permission' && !!problem) || (step === 'scan' && problem === 'bluetooth_off');
-    if (isBlocked && this.ports.foreground.value) {
-      this.search('check');
+  private connect(permission: 'ask' | 'check'): void {
+    const { ports, reach } = this;
+    if (!reach) {
+      return;
     }
+    this.startOver();
+    this.runStep('connect', async signal => {
+      await ports.bluetooth.ensureReady(permission, signal);
+      const identified = await reach(signal);
+      const { serial } = identified.identity;
+      this.unclaimed = identified;
+      this.state.update({ serial });
+      const reply = await requestTicket({
+        backend: ports.backend,
+        identified,
+        resetConfirmed: !!this.options.resetConfirmed && !!this.state.value.againName,
+        signal,
+        onWaiting: waitingFor => this.state.update({ waitingFor }),
+      });
+      if (reply.status === 'owned') {
+        if (this.ownRobot?.device.value.binding !== reply.device.binding) {
+          await ports.store.refresh();
+          throwIfAborted(signal);
+        }
+        ports.toasts.showNews(taskKey('bind', serial), reply.device.name, 'alreadyYours');
+        this.handOver('done', reply.device.id, identified);
+        return;
+      }
+      this.state.update({ againName: this.ownRobot?.device.value.name ?? null });
+      const claimed = new ClaimedRobot(ports, identified, reply, signal);
+      this.claimed = claimed;
+      await claimed.connect();
+      throwIfAborted(signal);
+      this.openWifiStep(claimed);
+    });
   }
 
-  /** Asking for a ticket changes nothing, so it is simply repeated until the backend answers. */
-  private async requestTicket(body: PairingBody, signal: AbortSignal): Promise<PairingReply> {
-    const { backend } = this.ports;
-    for (;;) {
-      const reply = await postPairing(backend.call, body).catch(codeOf);
-      throwIfAborted(signal);
-      if (typeof reply !== 'string') {
-        this.state.update({ waitingFor: null });
-        return reply;
+  private openWifiStep(claimed: ClaimedRobot): void {
+    const isOpen = (): boolean => this.claimed === claimed && this.state.value.step === 'wifi';
+    this.state.update({ step: 'wifi' });
+    claimed.problem.subscribe(problem => {
+      if (isOpen()) {
+        this.state.update({ problem });
+        if (!problem && this.ports.networkScan.state.value.problem) {
+          this.scanNetworks();
+        }
       }
-      if (!isConnectivityProblem(reply)) {
-        throw new Problem(reply);
-      }
-      this.state.update({ waitingFor: reply });
-      await backend.waitToRetry(1, signal);
+    });
+    claimed.keepConnected(isOpen).catch(ignore);
+    this.scanNetworks();
+  }
+
+  private async chooseLanguage(deviceId: string): Promise<void> {
+    const { clock, sessions } = this.ports;
+    const robot = sessions.find(deviceId);
+    if (robot) {
+      const languages = await applyPhoneLanguage(clock, robot, this.options.phoneLocale);
+      this.state.update({ languages });
     }
   }
 
@@ -242,17 +322,21 @@ export class Pairing {
     }
   }
 
-  private handOver(step: 'name' | 'owned', device: Device, identified: IdentifiedConnection): void {
+  private handOver(
+    step: 'name' | 'done',
+    deviceId: string,
+    identified: IdentifiedConnection,
+  ): void {
     this.unclaimed = undefined;
     this.claimed = undefined;
-    this.ports.onBound(device.id, identified);
-    this.state.update({ step, deviceId: device.id });
+    this.ports.onBound(deviceId, identified);
+    this.state.update({ step, deviceId, againName: null });
   }
 
   private startOver(): void {
     this.attempt.abort();
     this.attempt = new AbortController();
-    this.ports.actions.cancel(SETUP_JOIN_KEY);
+    this.ports.tasks.cancel(SETUP_JOIN_KEY);
     this.ports.networkScan.reset();
     (this.claimed?.identified ?? this.unclaimed)?.connection.close();
     this.unclaimed = undefined;

@@ -20,11 +20,15 @@ const FAILURES = new Map<string | null, ProblemCode>([
 const LINK_PROBLEMS: ProblemCode[] = [
   'disconnected',
   'out_of_reach',
+  'keeps_dropping',
   'bluetooth_off',
   'robot_silent',
 ];
 const MAX_ASKS = 4;
 const MIN_WAIT_MS = 2000;
+
+export const isLinkProblem = (code: ProblemCode | null | undefined): boolean =>
+  !!code && LINK_PROBLEMS.includes(code);
 
 export function wifiJoin(
   clock: Clock,
@@ -43,14 +47,14 @@ export function wifiJoin(
   ): Promise<'joined' | 'unknown_join' | 'disconnected' | 'robot_silent'> {
     const connection = await getConnection(signal).catch(error => {
       // A join goes on without the phone.
-      const mayHaveJoined = endsAt !== undefined && LINK_PROBLEMS.includes(codeOf(error));
+      const mayHaveJoined = endsAt !== undefined && isLinkProblem(codeOf(error));
       throw new Problem(codeOf(error), mayHaveJoined);
     });
     endsAt ??= clock.now() + JOIN_MS;
     const waitMs = Math.max(MIN_WAIT_MS, endsAt - clock.now());
     const reply = await connection.request(message, ['wifi_ok', 'wifi_fail'], waitMs).catch(codeOf);
     if (typeof reply === 'string') {
-      if (!LINK_PROBLEMS.includes(reply)) {
+      if (!isLinkProblem(reply)) {
         throw new Problem(reply);
       }
       return reply === 'robot_silent' ? reply : 'disconnected';

@@ -2,16 +2,18 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { nameProblem, type NameProblem } from '../../../protocol/input';
-import { useRename } from '../../state/actions';
+import { useRename } from '../../state/tasks';
 import { useDevice } from '../../state/robot';
-import { actionMessage } from '../ActionNotice';
+import { taskMessage } from '../TaskNotice';
 import { Button } from '../Button';
+import { PageButtons } from '../PageFooter';
 import { ScrollIntoView } from '../PageScroll';
 import { TextField } from '../TextField';
 
-type Props = { deviceId: string; saveLabel: string; prominent?: boolean; onSaved?: () => void };
+/** With `onFinished` it ends setup, and its button is the page's main one. */
+type Props = { deviceId: string; onFinished?: () => void };
 
-export function NameForm({ deviceId, saveLabel, prominent, onSaved }: Props): ReactElement {
+export function NameForm({ deviceId, onFinished }: Props): ReactElement {
   const { t } = useTranslation();
   const stored = useDevice(deviceId).name;
   const { state, run, clear } = useRename(deviceId);
@@ -19,12 +21,12 @@ export function NameForm({ deviceId, saveLabel, prominent, onSaved }: Props): Re
   const [typed, setTyped] = useState<string | null>(null);
   const [invalid, setInvalid] = useState<NameProblem | null>(null);
   const name = typed ?? stored;
-  const error = invalid ? t(`name.${invalid}`) : actionMessage(state, t);
+  const error = invalid ? t(`name.${invalid}`) : taskMessage(state, t);
   const saved = state?.phase === 'done' && name.trim() === stored;
 
   const handleSaved = useEffectEvent(() => {
     setTyped(null);
-    onSaved?.();
+    onFinished?.();
   });
   useEffect(() => {
     if (saved) {
@@ -35,10 +37,13 @@ export function NameForm({ deviceId, saveLabel, prominent, onSaved }: Props): Re
   const save = (): void => {
     const problem = nameProblem(name);
     setInvalid(problem);
-    if (!problem) {
+    if (onFinished && name === stored) {
+      onFinished();
+    } else if (!problem) {
       run(name);
     }
   };
+  const button = { busy: state?.phase === 'running', onPress: save, testID: 'device-name-save' };
 
   return (
     <ScrollIntoView trigger={error}>
@@ -55,17 +60,16 @@ export function NameForm({ deviceId, saveLabel, prominent, onSaved }: Props): Re
           clear();
         }}
         onSubmitEditing={save}
-        selectTextOnFocus={prominent}
+        selectTextOnFocus={!!onFinished}
         autoCorrect={false}
         returnKeyType="done"
+        trailing={!onFinished && <Button {...button} kind="plain" label={t('common.save')} />}
       />
-      <Button
-        kind={prominent ? 'primary' : 'secondary'}
-        label={saveLabel}
-        busy={state?.phase === 'running'}
-        onPress={save}
-        testID="device-name-save"
-      />
+      {onFinished && (
+        <PageButtons>
+          <Button {...button} label={t('add.finish')} />
+        </PageButtons>
+      )}
     </ScrollIntoView>
   );
 }

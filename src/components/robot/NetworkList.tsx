@@ -1,60 +1,70 @@
 /** The networks that the robot sees, strongest first. */
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import type { WifiSetup } from '../../state/setup';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Card } from '../Card';
+import { CardHeading } from '../Card';
+import { Icon } from '../Icon';
 import { RadioGroup } from '../RadioGroup';
 
 type Props = { setup: WifiSetup; chosen: string; onPick: (ssid: string) => void };
 
-// More would push the password field off the screen.
-const SHOWN_AT_FIRST = 5;
+// The list has this much room from the start, so that the fields stay put when it arrives.
+const ROWS = 4;
 
 export function NetworkList({ setup, chosen, onPick }: Props): ReactElement {
   const { t } = useTranslation();
   const { networks, scanning } = setup.scan;
   const [showAll, setShowAll] = useState(false);
-  const shown = showAll ? networks : networks.slice(0, SHOWN_AT_FIRST);
-  const whyEmpty = t(scanning ? 'wifi.scanning' : 'wifi.noNetworks');
+  const rowHeight = Math.max(44, 14 + 21 * useWindowDimensions().fontScale);
+  const all = networks ?? [];
+  const shown = showAll || all.length <= ROWS ? all : all.slice(0, ROWS - 1);
   return (
-    <Card
-      testID="wifi-networks"
-      title={t('wifi.inRange')}
-      description={networks.length === 0 ? whyEmpty : undefined}
-      badge={
-        <Button
-          kind="plain"
-          icon="refresh"
-          accessibilityLabel={t('wifi.refresh')}
-          busy={scanning}
-          disabled={setup.joinState?.phase === 'running'}
-          onPress={setup.rescan}
-          testID="wifi-refresh"
-        />
-      }
-    >
-      {networks.length > 0 && (
-        <RadioGroup
-          id="network"
-          label={t('wifi.inRange')}
-          choices={shown.map(({ ssid, secured }) => ({
-            value: ssid,
-            label: ssid,
-            hint: t(secured ? 'wifi.secured' : 'wifi.unsecured'),
-          }))}
-          value={chosen}
-          onChange={onPick}
-        />
-      )}
-      {shown.length < networks.length && (
-        <Button
-          kind="secondary"
-          label={t('choices.showAll', { n: networks.length })}
-          onPress={() => setShowAll(true)}
-          testID="wifi-show-all"
-        />
-      )}
-    </Card>
+    <View testID="wifi-networks">
+      <CardHeading
+        title={t('wifi.inRange')}
+        badge={
+          <Button
+            kind="plain"
+            icon="refresh"
+            accessibilityLabel={t('wifi.refresh')}
+            busy={scanning}
+            disabled={setup.joinState?.phase === 'running'}
+            onPress={setup.rescan}
+            testID="wifi-refresh"
+          />
+        }
+      />
+      <View style={{ minHeight: ROWS * rowHeight }}>
+        {all.length > 0 && (
+          <RadioGroup
+            id="network"
+            label={t('wifi.inRange')}
+            choices={shown.map(({ ssid, secured }) => ({
+              value: ssid,
+              label: ssid,
+              trailing: secured && <Icon name="lock-closed" tone="quiet" size={16} />,
+            }))}
+            value={chosen}
+            onChange={onPick}
+          />
+        )}
+        {shown.length < all.length && (
+          <Button
+            kind="secondary"
+            label={t('wifi.showAll', { n: all.length })}
+            onPress={() => setShowAll(true)}
+            testID="wifi-show-all"
+          />
+        )}
+        {networks && all.length < ROWS - 1 && (
+          <AppText kind="description">
+            {t(all.length ? 'wifi.notListed' : 'wifi.noNetworks')}
+          </AppText>
+        )}
+      </View>
+    </View>
   );
 }

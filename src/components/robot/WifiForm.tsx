@@ -1,7 +1,7 @@
 /** The Wi-Fi step. The caller holds what is typed. It is sent to the robot and never stored. */
 import { useReducer, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { WifiSetup } from '../../state/setup';
 import {
   checkDraft,
@@ -10,10 +10,12 @@ import {
   type DraftProblem,
   type WifiDraft,
 } from '../../utils/wifiDraft';
-import { ActionNotice } from '../ActionNotice';
+import { TaskNotice } from '../TaskNotice';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { layout } from '../layout';
 import { Notice, ProblemNotice } from '../Notice';
+import { PageButtons } from '../PageFooter';
 import { ScrollIntoView } from '../PageScroll';
 import { TextField } from '../TextField';
 import { ToggleRow } from '../ToggleRow';
@@ -23,10 +25,10 @@ type Props = {
   setup: WifiSetup;
   draft: WifiDraft;
   onDraft: (draft: WifiDraft) => void;
-  /** The next step after an error. */
-  errorAction?: ReactNode;
-  /** Shown after Join, such as a button that skips Wi-Fi. */
-  children?: ReactNode;
+  /** Trouble with Bluetooth, which comes before any other message. */
+  linkNotice?: ReactNode;
+  /** Shown beside Join. */
+  otherButton?: ReactNode;
 };
 
 const NO_AUTOCORRECT = {
@@ -38,10 +40,10 @@ const NO_AUTOCORRECT = {
 
 const increment = (count: number): number => count + 1;
 
-export function WifiForm({ setup, draft, onDraft, errorAction, children }: Props): ReactElement {
+export function WifiForm({ setup, draft, onDraft, linkNotice, otherButton }: Props): ReactElement {
   const { t } = useTranslation();
   const { scan, joinState } = setup;
-  const { networks } = scan;
+  const networks = scan.networks ?? [];
   const joining = joinState?.phase === 'running';
   const [invalid, setInvalid] = useState<DraftProblem | null>(null);
   const [revealed, setRevealed] = useState(false);
@@ -53,12 +55,15 @@ export function WifiForm({ setup, draft, onDraft, errorAction, children }: Props
 
   const edit = (change: Partial<WifiDraft>): void => {
     setInvalid(null);
+    setup.clearOutcome();
     onDraft({ ...draft, ...change });
   };
   const pick = (ssid: string): void => {
-    edit({ ssid, open: networks.some(seen => seen.ssid === ssid && !seen.secured) });
+    edit({ ssid, typed: false, open: networks.some(seen => seen.ssid === ssid && !seen.secured) });
     promptForPassword();
   };
+  const typeSsid = (ssid: string): void =>
+    edit({ ssid, typed: true, open: draft.typed && draft.open });
   const join = (): void => {
     const checked = checkDraft(draft, networks);
     setInvalid(checked.problem);
@@ -75,76 +80,90 @@ export function WifiForm({ setup, draft, onDraft, errorAction, children }: Props
     testID: `wifi-${name}`,
     label: t(`wifi.${name}`),
     value: draft[name],
-    onChangeText: (text: string) => edit({ [name]: text }),
     hint: hasEdgeSpace(draft[name]) ? t('wifi.edgeSpace') : undefined,
     error: invalid?.startsWith(name) ? invalidText : undefined,
     errorTestID: 'wifi-error',
   });
 
+  const notice = (): ReactNode => {
+    if (invalid) {
+      return (
+        invalid === 'network_secured' && (
+          <Notice kind="error" message={t('wifi.network_secured')} testID="wifi-error" />
+        )
+      );
+    }
+    if (linkNotice) {
+      return linkNotice;
+    }
+    if (joining) {
+      return <Notice kind="busy" message={t('wifi.joining')} testID="wifi-joining" />;
+    }
+    return joinState ? (
+      <TaskNotice state={joinState} errorTestID="wifi-error" />
+    ) : (
+      scan.problem && <ProblemNotice problem={scan.problem} testID="wifi-error" />
+    );
+  };
+
   return (
-    <>
+    <Card>
       <NetworkList setup={setup} chosen={draft.ssid} onPick={pick} />
-      <Card>
-        <ScrollIntoView trigger={ssidPrompts}>
-          <TextField {...field('ssid')} />
-          {suggestion && (
-            <Button
-              kind="secondary"
-              label={t('wifi.nearMatch', { ssid: suggestion.ssid })}
-              onPress={() => pick(suggestion.ssid)}
-              testID="wifi-near-match"
-            />
-          )}
-          <ScrollIntoView trigger={passwordPrompts}>
-            {!draft.open && (
-              <TextField
-                {...field('password')}
-                secureTextEntry={!revealed}
-                // These stop iOS curling quotes, and Android's keyboard learning a password on show.
-                keyboardType={
-                  Platform.OS === 'android' && revealed ? 'visible-password' : 'ascii-capable'
-                }
-                returnKeyType="join"
-                onSubmitEditing={join}
-                trailing={
-                  <Button
-                    kind="plain"
-                    icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-                    accessibilityLabel={t(revealed ? 'wifi.hide' : 'wifi.show')}
-                    onPress={() => setRevealed(!revealed)}
-                    testID="wifi-reveal"
-                  />
-                }
+      <ScrollIntoView trigger={ssidPrompts}>
+        <TextField {...field('ssid')} onChangeText={typeSsid} />
+      </ScrollIntoView>
+      <ScrollIntoView trigger={passwordPrompts}>
+        {!draft.open && (
+          <TextField
+            {...field('password')}
+            onChangeText={password => edit({ password })}
+            secureTextEntry={!revealed}
+            // These stop iOS curling quotes, and Android's keyboard learning a password on show.
+            keyboardType={
+              Platform.OS === 'android' && revealed ? 'visible-password' : 'ascii-capable'
+            }
+            returnKeyType="join"
+            onSubmitEditing={join}
+            trailing={
+              <Button
+                kind="plain"
+                icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+                accessibilityLabel={t(revealed ? 'wifi.hide' : 'wifi.show')}
+                onPress={() => setRevealed(!revealed)}
+                testID="wifi-reveal"
               />
-            )}
-            <ToggleRow
-              label={t('wifi.open')}
-              value={draft.open}
-              onChange={open => edit({ open })}
-              testID="wifi-open"
-            />
-            {/* Messages come after Join, so that they never push it away. */}
-            <ScrollIntoView trigger={joining || joinState?.problem}>
-              <Button label={t('wifi.join')} disabled={joining} onPress={join} testID="wifi-join" />
-              {invalid === 'network_secured' && (
-                <Notice kind="error" message={t('wifi.network_secured')} testID="wifi-error" />
-              )}
-              {!invalid && (
-                <ActionNotice state={joinState} errorTestID="wifi-error">
-                  {errorAction}
-                </ActionNotice>
-              )}
-              {scan.problem && !invalid && !joinState && (
-                <ProblemNotice problem={scan.problem} testID="wifi-error">
-                  {errorAction}
-                </ProblemNotice>
-              )}
-              {joining && <Notice kind="busy" message={t('wifi.joining')} testID="wifi-joining" />}
-            </ScrollIntoView>
-          </ScrollIntoView>
-        </ScrollIntoView>
-        {children}
-      </Card>
-    </>
+            }
+          />
+        )}
+      </ScrollIntoView>
+      {draft.typed && (
+        <ToggleRow
+          label={t('wifi.open')}
+          value={draft.open}
+          onChange={open => edit({ open })}
+          testID="wifi-open"
+        />
+      )}
+      {/* Messages come last, so that they move no field. */}
+      <ScrollIntoView trigger={!!linkNotice || (joinState?.problem ?? joining)}>
+        {notice()}
+        {suggestion && (
+          <Button
+            kind="secondary"
+            label={t('wifi.nearMatch', { ssid: suggestion.ssid })}
+            onPress={() => pick(suggestion.ssid)}
+            testID="wifi-near-match"
+          />
+        )}
+      </ScrollIntoView>
+      <PageButtons>
+        <View style={layout.row}>
+          {otherButton}
+          <View style={layout.fill}>
+            <Button label={t('wifi.join')} disabled={joining} onPress={join} testID="wifi-join" />
+          </View>
+        </View>
+      </PageButtons>
+    </Card>
   );
 }

@@ -1,34 +1,37 @@
-/** The six steps of adding a robot. Leaving stops the scan and lets the robot go. */
+/** Adds a robot, or sets one up again. Leaving stops the scan and lets the robot go. */
 import { StackActions, useNavigation } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isUnderWay } from '../../components/ActionNotice';
-import { AppText } from '../../components/AppText';
+import { isUnderWay } from '../../components/TaskNotice';
 import { Button } from '../../components/Button';
-import { Card, CardHeading } from '../../components/Card';
+import { CardHeading } from '../../components/Card';
 import { Page } from '../../components/Page';
 import { ProgressBar } from '../../components/ProgressBar';
-import { NameForm } from '../../components/robot/NameForm';
+import type { StackScreens } from '../../navigation/routes';
+import { useDevices } from '../../state/devices';
 import { useBindState, usePairing, type PairingState, type PairingStep } from '../../state/setup';
 import { BLANK_DRAFT } from '../../utils/wifiDraft';
-import { ReadyCards } from './ReadyCards';
+import { NameStep } from './NameStep';
 import { ScanResults } from './ScanResults';
 import { StepStatus } from './StepStatus';
 import { WifiStep } from './WifiStep';
 
-const STEPS = [
-  'permission',
-  'scan',
-  'connect',
-  'wifi',
-  'bind',
-  'name',
-] as const satisfies PairingStep[];
+/** The owner sees three steps. The others pass by themselves, as part of one of those. */
+const SHOWN_STEP: Record<PairingStep, number> = {
+  permission: 1,
+  scan: 1,
+  connect: 1,
+  wifi: 2,
+  bind: 2,
+  name: 3,
+  done: 3,
+};
 
 function Steps({ pairing }: { pairing: PairingState }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { step, serial, deviceId, problem } = pairing;
+  const { step, serial, deviceId, againName, problem } = pairing;
   const bindState = useBindState(serial);
   // Kept here, so that it is still there if setup has to go back a step.
   const [draft, setDraft] = useState(BLANK_DRAFT);
@@ -37,62 +40,54 @@ function Steps({ pairing }: { pairing: PairingState }): ReactElement | null {
     [navigation],
   );
 
+  // Another phone can unbind the robot before it has a name. A toast says so.
+  const isOnAccount = useDevices()?.some(({ id }) => id === deviceId);
+  const isOver = step === 'done' || (step === 'name' && !isOnAccount);
   useEffect(() => {
-    if (step === 'owned') {
+    if (isOver) {
       goHome();
     }
-  }, [step, goHome]);
+  }, [isOver, goHome]);
 
-  if (step === 'owned') {
+  if (step === 'done') {
     return null;
   }
-  const number = STEPS.indexOf(step) + 1;
-  const lead = problem || step === 'bind' ? undefined : t(`add.${step}Lead`);
-  const cancel = step !== 'name' && !isUnderWay(bindState) && (
+  const progress = t('add.step', { n: SHOWN_STEP[step] });
+  const hasLead = step === 'wifi' || (step !== 'bind' && !problem);
+  const close = !isUnderWay(bindState) && (
     <Button
       kind="plain"
       icon="close"
-      accessibilityLabel={t('common.cancel')}
-      onPress={navigation.goBack}
-      testID="add-cancel"
+      accessibilityLabel={t(deviceId ? 'add.keepName' : 'common.cancel')}
+      onPress={deviceId ? goHome : navigation.goBack}
+      testID={deviceId ? 'device-name-keep' : 'add-cancel'}
     />
   );
 
   return (
-    <Page title={t('common.addDevice')} subtitle={t('add.step', { n: number })} action={cancel}>
-      <ProgressBar
-        label={t('add.step', { n: number })}
-        percent={Math.round((number / STEPS.length) * 100)}
+    <Page
+      title={t(againName ? 'again.title' : 'common.addDevice')}
+      subtitle={againName ?? progress}
+      action={close}
+    >
+      {!againName && (
+        <ProgressBar label={progress} percent={Math.round((SHOWN_STEP[step] / 3) * 100)} />
+      )}
+      <CardHeading
+        title={t(`add.${step}`)}
+        description={hasLead ? t(`add.${step}Lead`) : undefined}
       />
-      <CardHeading title={t(`add.${step}`)} description={lead} />
-      {serial && step !== 'name' && (
-        <AppText kind="description" selectable testID="add-serial">
-          {t('add.serial', { serial })}
-        </AppText>
-      )}
       {step === 'scan' && <ScanResults results={pairing.scanResults} />}
-      {step === 'wifi' && <WifiStep draft={draft} onDraft={setDraft} />}
-      {step === 'name' && deviceId && (
-        <>
-          <Card>
-            <NameForm deviceId={deviceId} saveLabel={t('add.finish')} prominent onSaved={goHome} />
-            <Button
-              kind="plain"
-              label={t('add.keepName')}
-              onPress={goHome}
-              testID="device-name-keep"
-            />
-          </Card>
-          {/* These arrive from the robot a moment later, so they go where they move nothing. */}
-          <ReadyCards deviceId={deviceId} joinedWifi={pairing.joinedWifi} />
-        </>
-      )}
+      {step === 'wifi' && <WifiStep pairing={pairing} draft={draft} onDraft={setDraft} />}
+      {deviceId && <NameStep deviceId={deviceId} pairing={pairing} onFinished={goHome} />}
       {step !== 'wifi' && step !== 'name' && <StepStatus pairing={pairing} bindState={bindState} />}
     </Page>
   );
 }
 
-export function AddDeviceScreen(): ReactElement | null {
-  const pairing = usePairing();
+export function AddDeviceScreen({
+  route,
+}: NativeStackScreenProps<StackScreens, 'AddDevice'>): ReactElement | null {
+  const pairing = usePairing(route.params);
   return pairing && <Steps pairing={pairing} />;
 }

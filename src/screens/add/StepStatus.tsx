@@ -1,59 +1,84 @@
 /** What a step without a form is waiting for, or why it failed and what to do next. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionNotice } from '../../components/ActionNotice';
+import { TaskNotice } from '../../components/TaskNotice';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { BluetoothNotice } from '../../components/robot/BluetoothNotice';
-import type { ActionState } from '../../state/actions';
+import { Notice, ProblemNotice } from '../../components/Notice';
+import { PageButtons } from '../../components/PageFooter';
+import { ScrollIntoView } from '../../components/PageScroll';
+import type { TaskState } from '../../state/tasks';
 import { usePairingActions, type PairingState } from '../../state/setup';
 import type { ProblemCode } from '../../utils/problem';
+import { useRemedies } from './useRemedies';
 
-type Props = { pairing: PairingState; bindState: ActionState | undefined };
+type Props = { pairing: PairingState; bindState: TaskState | undefined };
 
 const BIND_REFUSALS: ProblemCode[] = ['already_bound', 'device_limit', 'unknown_serial'];
 
+function Failure({
+  pairing,
+  problem,
+}: {
+  pairing: PairingState;
+  problem: ProblemCode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { search } = usePairingActions();
+  const { step, serial, againName } = pairing;
+  const [remedy, otherRemedy] = useRemedies(pairing, problem);
+  const testID =
+    step === 'bind' || BIND_REFUSALS.includes(problem) ? 'bind-error' : `${step}-error`;
+  return (
+    <ScrollIntoView trigger={problem}>
+      <ProblemNotice problem={problem} testID={testID} />
+      {serial && (
+        <AppText kind="description" selectable testID="add-serial">
+          {t('add.serial', { serial })}
+        </AppText>
+      )}
+      {otherRemedy && <Button kind="secondary" {...otherRemedy} />}
+      {!againName && (step === 'connect' || step === 'bind') && (
+        <Button
+          kind="plain"
+          label={t('add.chooseAnother')}
+          onPress={search}
+          testID="choose-another"
+        />
+      )}
+      <PageButtons>
+        <Button {...remedy} />
+      </PageButtons>
+    </ScrollIntoView>
+  );
+}
+
 export function StepStatus({ pairing, bindState }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { search, retry } = usePairingActions();
+  const { search } = usePairingActions();
   const { step, busy, waitingFor } = pairing;
   const ticketState = waitingFor ? ({ phase: 'waiting', problem: waitingFor } as const) : undefined;
   const state = step === 'bind' ? bindState : ticketState;
   const problem = pairing.problem ?? (state?.phase === 'failed' ? state.problem : null);
 
   if (problem) {
+    return <Failure pairing={pairing} problem={problem} />;
+  }
+  if (state?.problem) {
+    return <TaskNotice state={state} errorTestID="bind-error" />;
+  }
+  if (step === 'scan') {
     return (
       <>
-        <BluetoothNotice
-          problem={problem}
-          retryLabel={step === 'scan' ? t('add.rescan') : undefined}
-          onRetry={retry}
-          testID={
-            step === 'bind' || BIND_REFUSALS.includes(problem) ? 'bind-error' : `${step}-error`
-          }
-        />
-        {(step === 'connect' || step === 'bind') && (
-          <Button
-            kind="plain"
-            label={t('add.chooseAnother')}
-            onPress={search}
-            testID="choose-another"
-          />
-        )}
+        {busy && <Notice kind="busy" message={t('add.scanning')} testID="scanning" />}
+        <PageButtons>
+          <Button label={t('add.rescan')} disabled={busy} onPress={search} testID="rescan" />
+        </PageButtons>
       </>
     );
   }
-  if (state?.problem) {
-    return <ActionNotice state={state} errorTestID="bind-error" />;
-  }
-  if (step === 'scan') {
-    return busy ? (
-      <Notice kind="busy" message={t('add.scanning')} testID="scanning" />
-    ) : (
-      <Button kind="secondary" label={t('add.rescan')} onPress={search} testID="rescan" />
-    );
-  }
+  const activity = step === 'bind' ? 'binding' : 'connecting';
   return step === 'permission' ? null : (
-    <Notice kind="busy" message={t(step === 'bind' ? 'add.binding' : 'add.connecting')} />
+    <Notice kind="busy" message={t(`add.${activity}`)} testID={activity} />
   );
 }

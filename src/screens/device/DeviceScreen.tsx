@@ -1,26 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { LabeledValue } from '../../components/LabeledValue';
+import { layout } from '../../components/layout';
+import { ScrollIntoView } from '../../components/PageScroll';
 import { NameForm } from '../../components/robot/NameForm';
 import { RobotPage } from '../../components/robot/RobotPage';
 import { useDevice, useIsOffline, useLiveStatus } from '../../state/robot';
 import { FirmwareCard } from './FirmwareCard';
+import { SetUpAgainDialog } from './SetUpAgainDialog';
 import { UnbindDialog } from './UnbindDialog';
 
-function WifiCard({ deviceId }: { deviceId: string }): ReactElement {
+function DetailsCard({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const wifi = useLiveStatus(deviceId)?.wifi;
   return (
-    <Card title={t('link.wifi')} description={t('device.wifiLead')}>
+    <Card>
+      <NameForm deviceId={deviceId} />
       <LabeledValue
-        label={t('device.network')}
-        value={wifi ? (wifi.ssid ?? t('device.noNetwork')) : t('common.unknown')}
-        testID="device-network"
+        label={t('device.serial')}
+        value={useDevice(deviceId).serial}
+        testID="device-serial"
       />
+      {/* One line, so that a long network name cannot move the buttons. */}
+      <View style={layout.row}>
+        <AppText kind="description">{t('link.wifi')}</AppText>
+        <AppText numberOfLines={1} style={styles.network} testID="device-network">
+          {wifi ? (wifi.ssid ?? t('device.noNetwork')) : t('common.unknown')}
+        </AppText>
+      </View>
       <Button
         kind="secondary"
         label={t('wifi.change')}
@@ -32,27 +45,44 @@ function WifiCard({ deviceId }: { deviceId: string }): ReactElement {
   );
 }
 
+/** Last on the page, and never shorter than it has been, so that its changes move nothing. */
+function Firmware({ deviceId }: { deviceId: string }): ReactElement {
+  const [hadUpdateAtOpening] = useState(!!useDevice(deviceId).update);
+  const [minHeight, setMinHeight] = useState(0);
+  return (
+    <View style={{ minHeight }} onLayout={event => setMinHeight(event.nativeEvent.layout.height)}>
+      <ScrollIntoView trigger={hadUpdateAtOpening}>
+        <FirmwareCard deviceId={deviceId} />
+      </ScrollIntoView>
+    </View>
+  );
+}
+
 function DeviceCards({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
-  const { serial } = useDevice(deviceId);
-  const [confirming, setConfirming] = useState(false);
+  const [question, setQuestion] = useState<'again' | 'unbind' | null>(null);
+  const close = (): void => setQuestion(null);
   return (
     <>
-      <FirmwareCard deviceId={deviceId} />
+      <DetailsCard deviceId={deviceId} />
       <Card>
-        <LabeledValue label={t('device.serial')} value={serial} testID="device-serial" />
-        <NameForm deviceId={deviceId} saveLabel={t('common.save')} />
-      </Card>
-      <WifiCard deviceId={deviceId} />
-      <Card title={t('device.unbind')} description={t('device.unbindLead')}>
+        <AppText kind="description">{t('again.lead')}</AppText>
+        <Button
+          kind="secondary"
+          label={t('again.title')}
+          onPress={() => setQuestion('again')}
+          testID="device-set-up-again"
+        />
         <Button
           kind="danger"
           label={t('device.unbind')}
-          onPress={() => setConfirming(true)}
+          onPress={() => setQuestion('unbind')}
           testID="unbind"
         />
       </Card>
-      {confirming && <UnbindDialog deviceId={deviceId} onClose={() => setConfirming(false)} />}
+      <Firmware deviceId={deviceId} />
+      {question === 'again' && <SetUpAgainDialog deviceId={deviceId} onClose={close} />}
+      {question === 'unbind' && <UnbindDialog deviceId={deviceId} onClose={close} />}
     </>
   );
 }
@@ -65,3 +95,5 @@ export function DeviceScreen(): ReactElement {
     </RobotPage>
   );
 }
+
+const styles = StyleSheet.create({ network: { flex: 1, textAlign: 'right' } });

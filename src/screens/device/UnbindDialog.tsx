@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { useUnbind } from '../../state/actions';
+import { useUnbind } from '../../state/tasks';
 import { useDistinctName } from '../../state/distinctName';
 
 type Props = { deviceId: string; onClose: () => void };

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isUnderWay } from '../../components/ActionNotice';
+import { isUnderWay } from '../../components/TaskNotice';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
-import { BluetoothNotice } from '../../components/robot/BluetoothNotice';
 import { RobotPage } from '../../components/robot/RobotPage';
 import { WifiForm } from '../../components/robot/WifiForm';
 import { useBluetoothProblem, useIsNearby } from '../../state/robot';
@@ -16,7 +15,7 @@ function WifiChange({ deviceId }: { deviceId: string }): ReactElement {
   const navigation = useNavigation();
   const setup = useWifiChange(deviceId);
   const nearby = useIsNearby(deviceId);
-  const { problem, retry } = useBluetoothProblem();
+  const { problem } = useBluetoothProblem();
   const [draft, setDraft] = useState(BLANK_DRAFT);
   const joined = setup.joinState?.phase === 'done';
   useEffect(() => {
@@ -30,7 +29,6 @@ function WifiChange({ deviceId }: { deviceId: string }): ReactElement {
   return (
     <>
       <AppText kind="description">{t('wifi.changeLead')}</AppText>
-      {problem && <BluetoothNotice problem={problem} onRetry={retry} testID="connect-error" />}
       {showsForm && <WifiForm setup={setup} draft={draft} onDraft={setDraft} />}
       {!showsForm && !problem && (
         <Notice kind="busy" message={t('wifi.needsBluetooth')} testID="wifi-needs-bluetooth" />
@@ -42,6 +40,8 @@ function WifiChange({ deviceId }: { deviceId: string }): ReactElement {
 export function WifiChangeScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <RobotPage title={t('wifi.change')}>{deviceId => <WifiChange deviceId={deviceId} />}</RobotPage>
+    <RobotPage title={t('wifi.change')} needs="bluetooth">
+      {deviceId => <WifiChange deviceId={deviceId} />}
+    </RobotPage>
   );
 }
