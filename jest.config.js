@@ -23,11 +23,14 @@ const phone = (os, testMatch) => ({
   globalSetup: '<rootDir>/__tests__/app/support/startProvider.js',
   globalTeardown: '<rootDir>/__tests__/app/support/stopProvider.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/app/support/setup.ts'],
+  setupFilesAfterEnv: ['quickRendering', 'setup'].map(
+    name => `<rootDir>/__tests__/app/support/${name}.ts`,
+  ),
 });
 
 module.exports = {
   testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',

@@ -14,6 +14,7 @@ import { APP_REDIRECT_URL } from '../../../protocol/http';
 import { hashText, randomHex } from '../../../protocol/keys';
 import { providerLogin } from './providerLogin';
 import { elapse, eventually } from './time';
+import { allVisible, visible } from './visible';
 import { world } from './world';
 
 export { screen };
@@ -32,22 +33,17 @@ export async function relaunch() {
   launch();
 }
 
-/** `getByTestId` prints the whole tree when it fails, which is too slow to retry. */
-function element(testId) {
-  const found = screen.queryByTestId(testId);
-  if (!found) {
-    throw new Error(`Nothing on screen has the test id ${testId}`);
-  }
-  return found;
-}
+/** The instance that events are fired on, once `visible` has found it. */
+const instance = testId => screen.getByTestId(testId);
 
-const textOf = node => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+const textOf = node =>
+  typeof node === 'string' ? node : (node.children ?? []).map(textOf).join('');
 
-export const textIn = testId => textOf(element(testId));
-export const shows = testId => screen.queryAllByTestId(testId).length > 0;
-export const stateOf = testId => element(testId).props.accessibilityState;
-export const typedIn = testId => element(testId).props.value;
-export const sliderValue = testId => element(testId).props['aria-valuenow'];
+export const textIn = testId => textOf(visible(testId));
+export const shows = testId => allVisible(testId).length > 0;
+export const stateOf = testId => visible(testId).props.accessibilityState;
+export const typedIn = testId => visible(testId).props.value;
+export const sliderValue = testId => visible(testId).props['aria-valuenow'];
 
 export const expectShown = (testId, text = '') =>
   eventually(() => expect(textIn(testId)).toMatch(text));
@@ -60,19 +56,19 @@ export const expectSlider = (testId, value) =>
 export async function tap(...testIds) {
   for (const testId of testIds) {
     // Asks the control itself, which takes touches an effect later than it looks enabled.
-    await eventually(() => expect(element(testId).props.onStartShouldSetResponder()).toBe(true));
-    fireEvent.press(element(testId));
+    await eventually(() => expect(visible(testId).props.onStartShouldSetResponder()).toBe(true));
+    fireEvent.press(instance(testId));
   }
 }
 
 export async function type(testId, text) {
   await expectShown(testId);
-  fireEvent.changeText(element(testId), text);
+  fireEvent.changeText(instance(testId), text);
 }
 
 /** Moves a finger through these shares of a slider's track, and lifts it at the last. */
 export function slide(testId, ...shares) {
-  fireEvent(element(testId), 'layout', { nativeEvent: { layout: { width: 126 } } });
+  fireEvent(instance(testId), 'layout', { nativeEvent: { layout: { width: 126 } } });
   const points = shares.map(share => ({ x: 13 + 100 * share }));
   gesture(`${testId}-${points.length > 1 ? 'drag' : 'tap'}`, points);
 }
