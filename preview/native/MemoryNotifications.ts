@@ -20,6 +20,10 @@ export class MemoryNotifications implements NotificationPort {
     this.scheduled.set([...this.scheduled.value, notice]);
   }
 
+  async clear(): Promise<void> {
+    this.scheduled.set([]);
+  }
+
   onReceive(listener: (deviceId: string) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);

@@ -22,6 +22,7 @@ export function newHandset(air) {
     permissionRequests: [],
     settingsOpened: 0,
     hasNetwork: true,
+    networkType: 'wifi',
     networkListeners: new Set(),
     /** Whom the provider's page signs in; null cancels it. */
     account: null,

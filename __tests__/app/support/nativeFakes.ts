@@ -49,12 +49,22 @@ export const permissions = {
   openSettings: async () => (current.handset.settingsOpened += 1),
 };
 
+function networkState() {
+  const { hasNetwork, networkType } = current.handset;
+  return { isConnected: hasNetwork, type: hasNetwork ? networkType : 'none' };
+}
+
 export const netInfo = {
   configure: () => {},
+  refresh: async () => {
+    const state = networkState();
+    current.handset.networkListeners.forEach(listener => listener(state));
+    return state;
+  },
   addEventListener: listener => {
-    const { networkListeners, hasNetwork } = current.handset;
+    const { networkListeners } = current.handset;
     networkListeners.add(listener);
-    setImmediate(listener, { isConnected: hasNetwork });
+    setImmediate(listener, networkState());
     return () => networkListeners.delete(listener);
   },
 };
