@@ -8,7 +8,7 @@ import { Card } from '../components/Card';
 import { FixedHeightText, useLineHeight } from '../components/FixedHeightText';
 import { layout } from '../components/layout';
 import { ScrollIntoView } from '../components/PageScroll';
-import { ActionButton } from '../components/robot/ActionButton';
+import { CommandButton } from '../components/robot/CommandButton';
 import { RobotPage } from '../components/robot/RobotPage';
 import { SliderCard, ToggleCard } from '../components/robot/SettingCards';
 import { openBluetoothSettings } from '../platform/systemLinks';
@@ -52,7 +52,7 @@ function Player({ deviceId }: { deviceId: string }): ReactElement {
       <View style={layout.row}>
         {buttons.map((name, place) => (
           <View key={place} style={layout.fill}>
-            <ActionButton
+            <CommandButton
               large
               deviceId={deviceId}
               action={{ name }}

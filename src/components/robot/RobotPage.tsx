@@ -3,7 +3,7 @@ import { StackActions, useIsFocused, useNavigation } from '@react-navigation/nat
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActiveDeviceId, useBackendStatus } from '../../state/devices';
-import { useDevice } from '../../state/robot';
+import { useDistinctName } from '../../state/distinctName';
 import type { Need } from '../../utils/obstacle';
 import { Page, type PageProps } from '../Page';
 import { ObstacleBanner } from './ObstacleBanner';
@@ -25,7 +25,7 @@ function ActiveRobotPage({
   ...page
 }: Omit<Props, 'browsing'> & { deviceId: string }): ReactElement {
   const { t } = useTranslation();
-  const { name } = useDevice(deviceId);
+  const name = useDistinctName(deviceId);
   const lastSeen = useLastSeenText(deviceId);
   const connecting = useBackendStatus() === 'connecting';
   const state = lastSeen && (connecting ? t('link.connecting') : lastSeen);

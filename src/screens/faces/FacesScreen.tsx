@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ActionButton } from '../../components/robot/ActionButton';
+import { CommandButton } from '../../components/robot/CommandButton';
 import { RobotPage } from '../../components/robot/RobotPage';
 import { useRobotPrompt } from '../../components/robot/RobotPrompt';
 import { SettingBadge, ToggleCard } from '../../components/robot/SettingCards';
@@ -24,7 +24,7 @@ function OwnerContent({ deviceId }: { deviceId: string }): ReactElement {
       disabled={disabled}
       onFace={idleFaceId => change({ idleFaceId })}
       renderPlay={(danceId, button, doneMessage) => (
-        <ActionButton
+        <CommandButton
           {...button}
           doneMessage={doneMessage}
           deviceId={deviceId}

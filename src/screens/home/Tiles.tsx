@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isRunning, needsUpdate } from '../../../protocol/records';
+import { isRunning } from '../../../protocol/records';
 import { AppText } from '../../components/AppText';
 import { useCardStyles } from '../../components/Card';
 import { FixedHeightText } from '../../components/FixedHeightText';
@@ -12,7 +12,8 @@ import { layout } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import { useIsNarrow } from '../../components/useIsNarrow';
 import { useCatalog } from '../../state/catalog';
-import { useDevice, useFirmwareVersion, useLiveStatus } from '../../state/robot';
+import { useFirmware } from '../../state/firmware';
+import { useDevice, useLiveStatus } from '../../state/robot';
 import { useCurrentVoice, useSetting } from '../../state/settings';
 
 function useVoiceLine(deviceId: string): string {
@@ -39,12 +40,11 @@ function useColorLine(deviceId: string): string | null {
 
 function useUpdateLine(deviceId: string): string {
   const { t } = useTranslation();
-  const { update, firmwareJob } = useDevice(deviceId);
-  const version = useFirmwareVersion(deviceId);
-  if (firmwareJob && isRunning(firmwareJob)) {
+  const { update, job } = useFirmware(deviceId);
+  if (job && isRunning(job)) {
     return t('home.updating');
   }
-  return t(update && needsUpdate(version, update.version) ? 'home.update' : 'home.deviceLine');
+  return t(update ? 'home.update' : 'home.deviceLine');
 }
 
 const TILES = [
