@@ -1,126 +1,105 @@
-/** A setting's choices, however many. A long list shows only the current one until it is opened. */
-import { useContext, useDeferredValue, useState, type ReactElement } from 'react';
+/** A setting's choices, however many. A long list shows the current one, and opens in a sheet. */
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { CardRefContext } from './Card';
+import { ChoiceSheet, type SheetProps } from './ChoiceSheet';
 import { layout } from './layout';
-import { useScrollIntoView } from './PageScroll';
-import { RadioGroup, RadioRow, type Choice, type RadioGroupProps } from './RadioGroup';
-import { TextField } from './TextField';
+import { RadioGroup, ROW_HEIGHT, type Choice } from './RadioGroup';
+import { useIsNarrow } from './useIsNarrow';
 
-export const MAX_SHORT_LIST = 6;
-const ROWS_IN_FIRST_FRAME = 12;
-
-type Props = Omit<RadioGroupProps, 'value' | 'choices'> & {
+type Props = Omit<SheetProps, 'choices'> & {
   /** Null until the robot's list has arrived. */
   choices: Choice[] | null;
   /** Null is a value that the app does not understand. */
   value: string | null | undefined;
   /** Names a current value that is not among the choices. */
   valueLabel?: string;
+  /** The robot offers more than these choices. */
+  incomplete?: boolean;
+  /** Every choice shows on the card, with no sheet. */
+  inline?: boolean;
 };
 
-/** Lower case and without accents, so that "espanol" finds "Español". */
-const searchable = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
-function SearchableRows({
+export function ChoiceList({
   choices,
-  ...row
-}: Omit<RadioGroupProps, 'label' | 'value'>): ReactElement {
+  valueLabel,
+  incomplete,
+  inline,
+  getSearchable,
+  placeholder,
+  onChange,
+  ...list
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  // One screenful is drawn at once, and the rest without holding up taps or typing.
-  const deferredQuery = useDeferredValue<string | null>(query, null);
-  const wanted = searchable(query.trim());
-  const matches = choices.filter(({ value, label, hint = '' }) =>
-    searchable(`${label} ${hint} ${value}`).includes(wanted),
-  );
-  const shown = deferredQuery === query ? matches : matches.slice(0, ROWS_IN_FIRST_FRAME);
-  return (
-    <>
-      <TextField
-        label={t('choices.search')}
-        hint={matches.length === 0 ? t('choices.noMatch') : undefined}
-        value={query}
-        onChangeText={setQuery}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        testID={`${row.id}-search`}
-      />
-      <View>
-        {shown.map(choice => (
-          <RadioRow key={choice.value} {...row} choice={choice} checked={false} />
-        ))}
-      </View>
-    </>
-  );
-}
-
-function LongList({ label, choices, value, ...row }: RadioGroupProps): ReactElement {
-  const { t } = useTranslation();
+  const { id, label, value, disabled } = list;
   const [open, setOpen] = useState(false);
-  const [choiceCount, setChoiceCount] = useState(0);
-  const current = choices.find(choice => choice.value === value);
-  // A choice far down closes the list, which would leave the card and its save state out of view.
-  useScrollIntoView(useContext(CardRefContext), choiceCount);
-  const choose = (chosen: string): void => {
-    row.onChange(chosen);
-    setOpen(false);
-    setChoiceCount(choiceCount + 1);
-  };
+  // One line each keeps the card's height, but large text needs the room.
+  const lines = useIsNarrow() ? undefined : 1;
+  const choose = useCallback(
+    (chosen: string) => {
+      onChange(chosen);
+      setOpen(false);
+    },
+    [onChange],
+  );
+
+  const offered = choices?.find(choice => choice.value === value);
+  const hint = choices && !incomplete ? t('choices.notOffered') : undefined;
+  const missing = value && !offered ? [{ value, label: valueLabel ?? value, hint }] : [];
+  const unknown = value === null && (
+    <AppText kind="description" tone="text" testID={`unknown-${id}`}>
+      {t('choices.unknown')}
+    </AppText>
+  );
+  if (inline) {
+    const all = [...missing, ...(choices ?? [])];
+    return (
+      <View>
+        {unknown}
+        <RadioGroup
+          {...list}
+          choices={all}
+          lines={lines}
+          onChange={chosen => chosen !== missing[0]?.value && onChange(chosen)}
+        />
+      </View>
+    );
+  }
+
+  const cannotOpen = disabled || !choices;
   return (
-    <View role="radiogroup" aria-label={label} style={layout.stack}>
-      {current && <RadioRow {...row} choice={current} checked />}
+    <View style={[layout.row, { minHeight: ROW_HEIGHT }]}>
+      <View style={layout.fill}>
+        {unknown}
+        {/* The sheet has its own row for the current choice. */}
+        {!(open && choices) && (
+          <RadioGroup
+            {...list}
+            choices={offered ? [offered] : missing}
+            lines={lines}
+            onChange={() => setOpen(!cannotOpen)}
+          />
+        )}
+      </View>
       <Button
         kind="secondary"
-        icon={open ? 'chevron-up' : 'chevron-down'}
-        label={open ? t('choices.showFewer') : t('choices.showAll', { n: choices.length })}
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
-        testID={`${row.id}-more`}
+        icon="chevron-down"
+        accessibilityLabel={t('choices.change', { setting: label })}
+        disabled={cannotOpen}
+        onPress={() => setOpen(true)}
+        testID={`${id}-more`}
       />
-      {open && (
-        <SearchableRows
-          {...row}
-          choices={choices.filter(choice => choice !== current)}
+      {open && choices && (
+        <ChoiceSheet
+          {...list}
+          {...{ choices, getSearchable, placeholder }}
+          note={incomplete ? t('choices.incomplete') : undefined}
           onChange={choose}
+          onClose={() => setOpen(false)}
         />
       )}
     </View>
-  );
-}
-
-export function ChoiceList({ valueLabel, ...props }: Props): ReactElement {
-  const { t } = useTranslation();
-  const { id, value } = props;
-  const offered = props.choices ?? [];
-  const hint = t(props.choices ? 'choices.notOffered' : 'choices.noList');
-  const isOffered = (wanted: string): boolean => offered.some(choice => choice.value === wanted);
-  const choices: Choice[] =
-    value && !isOffered(value)
-      ? [{ value, label: valueLabel ?? value, hint }, ...offered]
-      : offered;
-  const onChange = (chosen: string): void => {
-    if (isOffered(chosen)) {
-      props.onChange(chosen);
-    }
-  };
-  const list = { ...props, choices, onChange, value: value ?? undefined };
-  return (
-    <>
-      {value === null && (
-        <AppText kind="description" tone="text" testID={`unknown-${id}`}>
-          {t('choices.unknown')}
-        </AppText>
-      )}
-      {offered.length > MAX_SHORT_LIST ? <LongList {...list} /> : <RadioGroup {...list} />}
-    </>
   );
 }

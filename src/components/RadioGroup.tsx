@@ -1,29 +1,37 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { paletteStyles } from '../theme/usePalette';
 import { AppText } from './AppText';
 import { layout } from './layout';
 import { Touchable } from './Touchable';
 
-export type Choice = { value: string; label: string; hint?: string; trailing?: ReactNode };
+export type Choice = { value: string; label: string; hint?: string };
 
-export type RadioGroupProps = {
+/** What the rows of one list share. */
+export type RowOptions = {
   /** Begins each row's test id, as in `voice-nova`. */
   id: string;
-  label: string;
-  choices: Choice[];
-  value: string | undefined;
   disabled?: boolean;
+  /** Cuts label and hint to this many lines each. */
+  lines?: number;
+  /** A button at the end of each row. */
+  renderTrailing?: (choice: Choice) => ReactNode;
   onChange: (value: string) => void;
 };
 
-type RowProps = Pick<RadioGroupProps, 'id' | 'disabled' | 'onChange'> & {
-  choice: Choice;
-  checked: boolean;
-};
+export const ROW_HEIGHT = 48;
 
-export function RadioRow({ id, choice, checked, disabled, onChange }: RowProps): ReactElement {
+export const RadioRow = memo(function RadioRow({
+  id,
+  choice,
+  checked,
+  disabled,
+  lines,
+  renderTrailing,
+  onChange,
+}: RowOptions & { choice: Choice; checked: boolean }): ReactElement {
   const styles = useStyles();
+  const text = { numberOfLines: lines, style: styles.text };
   return (
     <View style={layout.row}>
       <Touchable
@@ -38,16 +46,22 @@ export function RadioRow({ id, choice, checked, disabled, onChange }: RowProps):
           {checked && <View style={styles.dot} />}
         </View>
         <View style={layout.fill}>
-          <AppText>{choice.label}</AppText>
-          {!!choice.hint && <AppText kind="hint">{choice.hint}</AppText>}
+          <AppText {...text}>{choice.label}</AppText>
+          {!!choice.hint && (
+            <AppText {...text} kind="hint">
+              {choice.hint}
+            </AppText>
+          )}
         </View>
       </Touchable>
-      {choice.trailing}
+      {renderTrailing?.(choice)}
     </View>
   );
-}
+});
 
-export function RadioGroup({ label, choices, value, ...row }: RadioGroupProps): ReactElement {
+type Props = RowOptions & { label: string; choices: Choice[]; value: string | null | undefined };
+
+export function RadioGroup({ label, choices, value, ...row }: Props): ReactElement {
   return (
     <View role="radiogroup" aria-label={label}>
       {choices.map(choice => (
@@ -59,7 +73,9 @@ export function RadioGroup({ label, choices, value, ...row }: RadioGroupProps): 
 
 const useStyles = paletteStyles(palette =>
   StyleSheet.create({
-    row: { flex: 1, paddingVertical: 7 },
+    row: { flex: 1, minHeight: ROW_HEIGHT, paddingVertical: 4 },
+    // Arabic and Hebrew would otherwise sit at the far edge.
+    text: { textAlign: 'left' },
     ring: {
       width: 20,
       height: 20,

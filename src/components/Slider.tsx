@@ -1,5 +1,5 @@
 /** A slider that snaps to whole numbers, takes taps and drags, and reports only on release. */
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -16,6 +16,8 @@ type Props = {
   value: number | null;
   /** Says what a value means. It follows the thumb during a drag. */
   describe: (value: number) => string;
+  /** A button beside the description. Null keeps its room. */
+  trailing?: ReactNode;
   disabled?: boolean;
   onChange: (value: number) => void;
   testID: string;
@@ -38,6 +40,7 @@ export function Slider({
   max,
   value,
   describe,
+  trailing,
   disabled,
   onChange,
   testID,
@@ -137,9 +140,12 @@ export function Slider({
           </View>
         </View>
       </GestureDetector>
-      <AppText aria-hidden kind="description" tone="text">
-        {description}
-      </AppText>
+      <View style={[layout.row, trailing !== undefined && styles.withButton]}>
+        <AppText aria-hidden kind="description" tone="text" style={layout.fill}>
+          {description}
+        </AppText>
+        {trailing}
+      </View>
     </View>
   );
 }
@@ -159,6 +165,7 @@ const dot = (size: number) =>
 const useStyles = paletteStyles(palette =>
   StyleSheet.create({
     touchArea: { height: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: THUMB / 2 },
+    withButton: { minHeight: TOUCH_SIZE },
     track: {
       height: TRACK,
       borderRadius: TRACK / 2,

@@ -52,6 +52,10 @@ export class WakeWordTest {
   private readStatus(): void {
     const { test } = this;
     const { status, stamp } = this.status.latest.value ?? {};
+    // With the microphone off, "The robot heard you" is no longer news of the robot as it is.
+    if (status?.micMuted && (this.result.value === 'heard' || this.result.value === 'not_heard')) {
+      this.clear();
+    }
     // A late report can still replace `no_result`.
     const isOpen = this.result.value === 'listening' || this.result.value === 'no_result';
     if (!test || !status || !stamp || !isOpen) {

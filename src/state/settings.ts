@@ -7,15 +7,17 @@ import { languageName } from '../i18n/languageNames';
 import {
   findLanguage,
   isVoiceWithdrawn,
+  offeredLanguages,
+  type OfferedLanguage,
   suggestedLanguage,
 } from '../robot/settings/offeredLanguages';
 import type { SaveState } from '../robot/settings/SettingsSync';
-import { languagePatch, voicePatch } from '../robot/settings/voiceChoice';
+import { voicePatch, type VoicePatch } from '../robot/settings/voiceChoice';
 import { retryableSettingsState, settingsState } from './atoms';
 import { useCapabilities, useIsOffline } from './robot';
 import { useRobotCallback } from './useAccountCallback';
 
-export type { SaveState };
+export type { OfferedLanguage, SaveState };
 
 export type Setting<K extends keyof Settings> = {
   /** Null if it is not understood; undefined if the robot lacks it or has not been heard yet. */
@@ -48,20 +50,36 @@ export function useRetrySetting(deviceId: string, key: keyof Settings): (() => v
   return retryable ? () => retry(key) : undefined;
 }
 
-/** Voice and language are sent together. The function returns the pair that it sent. */
-export const useChooseVoice = (
-  deviceId: string,
-): ((choice: { voiceId: string } | { language: string }) => Patch | null | undefined) =>
-  useRobotCallback(deviceId, (robot, _, choice: { voiceId: string } | { language: string }) => {
-    const patch =
-      'voiceId' in choice
-        ? voicePatch(robot.voiceContext, choice.voiceId)
-        : languagePatch(robot.voiceContext, choice.language);
-    if (patch) {
-      robot.settings.change(patch);
-    }
-    return patch;
-  });
+/** The voice goes with it: the owner's last pick, if that speaks the language. */
+export const useChooseLanguage = (deviceId: string): ((tag: string) => void) =>
+  useRobotCallback(deviceId, (robot, _, tag: string) => robot.voices.chooseLanguage(tag));
+
+export const useChooseVoice = (deviceId: string): ((voiceId: string) => void) =>
+  useRobotCallback(deviceId, (robot, _, voiceId: string) => robot.voices.chooseVoice(voiceId));
+
+/** The voice with the language that choosing it would set. Null if it cannot be chosen. */
+export function useVoicePatch(deviceId: string, voiceId: string): VoicePatch | null {
+  const { values } = useRecoilValue(settingsState(deviceId));
+  return voicePatch({ capabilities: useCapabilities(deviceId), values }, voiceId);
+}
+
+type Languages = {
+  /** Null until the robot's list has arrived. */
+  languages: OfferedLanguage[] | null;
+  current: OfferedLanguage | undefined;
+  /** The robot offers more than the app can list. */
+  incomplete: boolean;
+};
+
+export function useLanguages(deviceId: string): Languages {
+  const capabilities = useCapabilities(deviceId);
+  const languages = capabilities && offeredLanguages(capabilities);
+  return {
+    languages,
+    current: findLanguage(capabilities, useSetting(deviceId, 'language').value),
+    incomplete: !!capabilities?.incomplete,
+  };
+}
 
 /** The robot's best language for the phone's, unless it already speaks one as close. */
 export function useSuggestedLanguage(deviceId: string): { tag: string; name: string } | null {
@@ -92,3 +110,6 @@ export function useCurrentVoice(deviceId: string): CurrentVoice {
     withdrawn: isVoiceWithdrawn({ capabilities, values }),
   };
 }
+
+export const useEndWakeTest = (deviceId: string): (() => void) =>
+  useRobotCallback(deviceId, robot => robot.wakeWordTest.clear());

@@ -56,3 +56,14 @@ export function bestMatch(
     ? { tag: locale.id, distance }
     : null;
 }
+
+/** The same among a robot's languages, where the one with most voices comes first. */
+export function closestLanguage<T extends { tag: string; voices: unknown[] }>(
+  languages: T[],
+  wanted: string,
+): T | undefined {
+  const ranked = [...languages].sort((a, b) => b.voices.length - a.voices.length);
+  const tags = ranked.map(({ tag }) => tag);
+  const best = bestMatch(wanted, tags);
+  return ranked.find(({ tag }) => tag === best?.tag);
+}

@@ -51,12 +51,14 @@ type SliderProps = Props<'talkativeness' | 'speechVolume' | 'volume'> & {
   min?: number;
   max?: number;
   describe?: (value: number) => string;
+  trailing?: ReactNode;
 };
 
 export function SliderCard({
   min = 0,
   max = 100,
   describe = value => `${value}%`,
+  trailing,
   children,
   ...card
 }: SliderProps): ReactElement {
@@ -68,7 +70,7 @@ export function SliderCard({
     <SettingCard {...card}>
       {value !== undefined && (
         <Slider
-          {...{ min, max, value, describe, disabled }}
+          {...{ min, max, value, describe, trailing, disabled }}
           label={t(`setting.${setting}`)}
           onChange={chosen => change({ [setting]: chosen })}
           testID={id}

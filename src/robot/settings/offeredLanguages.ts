@@ -2,6 +2,7 @@
 import type { Capabilities, ReportedSettings, Voice } from '../../../protocol/settings';
 import {
   bestMatch,
+  closestLanguage,
   includesLocale,
   localeKey,
   parseTag,
@@ -67,19 +68,6 @@ export function findLanguage(
   const meant = capabilities && tag ? indexOf(capabilities).lookUp(tag) : [];
   const spoken = meant.filter(({ voices }) => voices.length > 0);
   return tag && spoken.length > 1 ? closestLanguage(spoken, tag) : spoken[0];
-}
-
-/** CLDR's best match for a locale. Of equally close ones, it takes the one with most voices. */
-function closestLanguage(
-  languages: OfferedLanguage[],
-  locale: string,
-): OfferedLanguage | undefined {
-  const ranked = [...languages].sort((a, b) => b.voices.length - a.voices.length);
-  const best = bestMatch(
-    locale,
-    ranked.map(({ tag }) => tag),
-  );
-  return ranked.find(({ tag }) => tag === best?.tag);
 }
 
 /** The robot's closest language to the phone's, unless it already speaks one as close. */

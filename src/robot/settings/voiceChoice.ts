@@ -44,8 +44,11 @@ export function languagePatch(context: VoiceContext, language: string): VoicePat
 /** Keeps the language if the voice speaks it, and else takes the first one that it does speak. */
 export function voicePatch(context: VoiceContext, voiceId: string): VoicePatch | null {
   const { capabilities, values } = context;
-  if (values?.language && speakersOf(context, values.language).includes(voiceId)) {
-    return { voiceId, language: values.language };
+  const { language } = values ?? {};
+  // Without the whole list, the voice in use is still known to speak the language in use.
+  const isInUse = voiceId === values?.voiceId && (!capabilities || capabilities.incomplete);
+  if (language && (isInUse || speakersOf(context, language).includes(voiceId))) {
+    return { voiceId, language };
   }
   const spoken = offeredLanguages(capabilities).find(({ voices }) =>
     voices.some(({ id }) => id === voiceId),

@@ -5,8 +5,9 @@ import { PrivacyCard } from '../../components/GuidanceCards';
 import { RobotPage } from '../../components/robot/RobotPage';
 import { SliderCard } from '../../components/robot/SettingCards';
 import { useLiveStatus } from '../../state/robot';
+import { LanguageCard } from './LanguageCard';
 import { TalkativenessCard } from './TalkativenessCard';
-import { VoiceCards } from './VoiceCards';
+import { VoiceCard } from './VoiceCard';
 import { WakeWordCard } from './WakeWordCard';
 
 function MutedBanner({ deviceId }: { deviceId: string }): ReactElement | null {
@@ -25,7 +26,8 @@ export function ConversationScreen(): ReactElement {
     >
       {deviceId => (
         <>
-          <VoiceCards deviceId={deviceId} />
+          <LanguageCard deviceId={deviceId} />
+          <VoiceCard deviceId={deviceId} />
           <TalkativenessCard deviceId={deviceId} />
           <SliderCard deviceId={deviceId} setting="speechVolume" id="speech-volume" />
           <WakeWordCard deviceId={deviceId} />

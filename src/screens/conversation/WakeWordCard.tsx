@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { ChoiceList } from '../../components/ChoiceList';
@@ -7,13 +7,18 @@ import { ScrollIntoView } from '../../components/PageScroll';
 import { ActionButton } from '../../components/robot/ActionButton';
 import { SettingCard } from '../../components/robot/SettingCards';
 import { useCapabilities, useLiveStatus, useWakeTestResult } from '../../state/robot';
-import { useChangeSetting, useSetting } from '../../state/settings';
+import { useChangeSetting, useEndWakeTest, useSetting } from '../../state/settings';
+
+const MAX_ROWS_ON_CARD = 6;
 
 function WakeWordTest({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
   const { value: word, state } = useSetting(deviceId, 'wakeWord');
   const muted = !!useLiveStatus(deviceId)?.micMuted;
   const result = useWakeTestResult(deviceId);
+  const endTest = useEndWakeTest(deviceId);
+  // On the next visit, the result would pass for a new one.
+  useEffect(() => endTest, [endTest]);
   return (
     <ScrollIntoView trigger={result === 'listening'}>
       <ActionButton
@@ -57,6 +62,7 @@ export function WakeWordCard({ deviceId }: { deviceId: string }): ReactElement {
         id="wake-word"
         label={t('setting.wakeWord')}
         choices={words?.map(word => ({ value: word, label: word })) ?? null}
+        inline={!words || words.length <= MAX_ROWS_ON_CARD}
         value={value}
         disabled={disabled}
         onChange={wakeWord => change({ wakeWord })}
