@@ -12,6 +12,7 @@ import { TapBlocker } from './DoubleTapGuard';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { layout } from './layout';
 import { RadioRow, type Choice, type RowOptions } from './RadioGroup';
+import { ObstacleBanner } from './robot/ObstacleBanner';
 import { ToastBar } from './ToastBar';
 
 export type SheetProps = RowOptions & {
@@ -124,8 +125,9 @@ export function ChoiceSheet({
             contentContainerStyle={styles.rows}
             testID={`${id}-list`}
           />
-          {/* The page's own toast is hidden under the sheet. */}
+          {/* The page's own messages are hidden under the sheet. */}
           <ToastBar />
+          {disabled && <ObstacleBanner />}
         </View>
       </KeyboardAvoider>
       <TapBlocker />

@@ -35,9 +35,6 @@ export function useSetting<K extends keyof Settings>(deviceId: string, key: K): 
   return { value, state: states[key], disabled, lacking: !!values && value === undefined };
 }
 
-export const useHasSettings = (deviceId: string): boolean =>
-  useRecoilValue(settingsState(deviceId)).values !== null;
-
 export const useChangeSetting = (deviceId: string): ((patch: Patch) => void) =>
   useRobotCallback(deviceId, (robot, _, patch: Patch) => robot.settings.change(patch));
 

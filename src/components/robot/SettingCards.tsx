@@ -81,7 +81,6 @@ export function SliderCard({
   );
 }
 
-/** Its children show only while the toggle is on. */
 export function ToggleCard({
   label,
   children,
@@ -97,7 +96,7 @@ export function ToggleCard({
         onChange={on => change({ [setting]: on })}
         testID={id}
       />
-      {value && children}
+      {children}
     </SettingCard>
   );
 }

@@ -44,8 +44,7 @@ export const conversation = {
     speaking: 'The robot is speaking.',
     wakeLead: 'Say this to start a conversation.',
     test: 'Test the wake word',
-    testMuted: 'Press the robot’s mute key to unmute it, then test.',
-    muted: 'The microphone is off. Only the mute key on the robot can turn it back on.',
+    testMuted: 'The test needs the microphone, which is off.',
   },
   talk: {
     level1: '1 · Quiet: only short answers',

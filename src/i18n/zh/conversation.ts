@@ -44,8 +44,7 @@ export const conversation: typeof english = {
     speaking: '机器人正在播放试听。',
     wakeLead: '说出唤醒词即可开始对话。',
     test: '测试唤醒词',
-    testMuted: '请先按机器人的静音键打开麦克风，再测试。',
-    muted: '麦克风已关闭。只有机器人上的静音键才能重新开启。',
+    testMuted: '麦克风已关闭，暂时无法测试。',
   },
   talk: {
     level1: '1 · 安静：只作简短回答',

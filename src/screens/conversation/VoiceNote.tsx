@@ -1,8 +1,8 @@
 /** The news under the voices. Its room is kept, so that it moves no control. */
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { StyleSheet, View } from 'react-native';
+import { FixedHeightText } from '../../components/FixedHeightText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useIsNarrow } from '../../components/useIsNarrow';
@@ -13,9 +13,6 @@ import { useCurrentVoice, useLanguages, useSetting } from '../../state/settings'
 type Props = { deviceId: string; tapped: { voiceId: string } | undefined };
 
 type History = { voiceId?: string | null; replacedId?: string | null; oldTap?: Props['tapped'] };
-
-const LINE_HEIGHT = 18;
-const MAX_FONT_SCALE = 1.5;
 
 /** Says a change of voice that the owner did not tap. A rollback has its toast instead. */
 function useVoiceNews({ deviceId, tapped }: Props): string | undefined {
@@ -49,7 +46,6 @@ export function VoiceNote(props: Props): ReactElement {
   const news = useVoiceNews(props);
   useAnnouncement(news);
   const lines = useIsNarrow() ? 4 : 2;
-  const height = lines * LINE_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   const [testID, text] = news
     ? ['forced-voice', news]
@@ -59,20 +55,25 @@ export function VoiceNote(props: Props): ReactElement {
         ? ['lists-incomplete', t('choices.incomplete')]
         : [undefined, t('conversation.voiceLead')];
   return (
-    <View style={{ height, gap: 6 }}>
-      <AppText
+    <View>
+      <FixedHeightText
         kind="hint"
         tone={news ? 'text' : 'quiet'}
         numberOfLines={lines}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         aria-live="polite"
         testID={testID}
       >
         {text}
-      </AppText>
+      </FixedHeightText>
       {!languages && progress !== null && (
-        <ProgressBar label={text} percent={Math.round(progress * 100)} />
+        <View style={styles.progress}>
+          <ProgressBar label={text} percent={Math.round(progress * 100)} />
+        </View>
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { position: 'absolute', left: 0, right: 0, bottom: 4 },
+});
