@@ -1,0 +1,62 @@
+/** Which of a robot's languages a tag means, and which suits a phone. */
+import { languageName } from '../../src/i18n/languageNames';
+import {
+  isVoiceWithdrawn,
+  offeredLanguages,
+  suggestedLanguage,
+} from '../../src/robot/settings/offeredLanguages';
+import '../../src/i18n';
+
+const listsOf = (tags, voiceTags = tags) => ({
+  languages: tags.map(tag => ({ tag, name: tag })),
+  voices: voiceTags.map(tag => ({ id: tag, name: tag, about: {}, languages: [tag] })),
+});
+
+test.each([
+  ['zh-Hant', 'zh-TW'],
+  ['zh-Hans-US', 'zh-CN'],
+  ['es-419', 'es-MX'],
+  ['nb', 'no-NO'],
+  ['de-LU', 'de-DE'],
+  ['iw-IL-u-ca-hebrew', 'he-IL'],
+  ['en-GB', undefined],
+  ['ko-KR', undefined],
+])('a phone in %s is offered %s', (phoneLocale, tag) => {
+  const tags = 'zh-CN-henan zh-CN zh-TW es-ES es-MX no-NO de-AT de-DE he-IL en-US 42'.split(' ');
+  const robot = { capabilities: listsOf(tags), values: { language: 'en-US' } };
+  expect(suggestedLanguage(robot, phoneLocale)?.tag).toBe(tag);
+});
+
+test.each([
+  ['en', ['en-US', 'en-GB']],
+  ['EN_gb', ['en-GB']],
+  ['en-AU', []],
+  ['fr-CA', ['fr']],
+  ['zh-Hant', ['zh-TW']],
+  ['zh-CN', ['zh-CN']],
+  ['sr-RS', []],
+  ['constructor', ['constructor']],
+])('a voice that says %s is offered for %j', (spoken, offered) => {
+  const tags = 'en-US en-us en-GB fr zh-CN zh-CN-henan zh-TW sr-Latn-RS constructor'.split(' ');
+  expect(offeredLanguages(listsOf(tags, [spoken])).map(({ tag }) => tag)).toEqual(offered);
+});
+
+test.each([
+  ['sr_latn_rs', 'Serbian (Latin, Serbia)'],
+  ['es-419', 'Spanish (Latin America)'],
+  ['fr', 'French'],
+  ['x-beeps', 'Its own name'],
+  ['qaa-US', 'Its own name'],
+])('%s is named %s', (tag, name) => {
+  expect(languageName(tag, 'Its own name')).toBe(name);
+});
+
+test('a voice counts as withdrawn only if the whole list is known and lacks it', () => {
+  const whole = listsOf(['en-US']);
+  const withdrawn = (capabilities, voiceId) =>
+    isVoiceWithdrawn({ capabilities, values: { voiceId, language: 'en-us' } });
+  expect(withdrawn(whole, 'old')).toBe(true);
+  expect(withdrawn(whole, 'en-US')).toBe(false);
+  expect(withdrawn(null, 'old')).toBe(false);
+  expect(withdrawn({ ...whole, incomplete: true }, 'old')).toBe(false);
+});
