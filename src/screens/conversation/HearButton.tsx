@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/robot/ActionButton';
+import { CommandButton } from '../../components/robot/CommandButton';
 import { useIsNarrow } from '../../components/useIsNarrow';
 
 type Props = {
@@ -14,7 +14,7 @@ type Props = {
 export function HearButton({ sample, ...button }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <ActionButton
+    <CommandButton
       {...button}
       {...(useIsNarrow() ? { icon: 'volume-high-outline' } : { label: t('conversation.hear') })}
       action={{ name: 'say', ...sample }}

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { ChoiceList } from '../../components/ChoiceList';
 import { Notice } from '../../components/Notice';
 import { ScrollIntoView } from '../../components/PageScroll';
-import { ActionButton } from '../../components/robot/ActionButton';
+import { CommandButton } from '../../components/robot/CommandButton';
 import { SettingCard } from '../../components/robot/SettingCards';
 import { useCapabilities, useLiveStatus, useWakeTestResult } from '../../state/robot';
 import { useChangeSetting, useEndWakeTest, useSetting } from '../../state/settings';
@@ -21,7 +21,7 @@ function WakeWordTest({ deviceId }: { deviceId: string }): ReactElement {
   useEffect(() => endTest, [endTest]);
   return (
     <ScrollIntoView trigger={result === 'listening'}>
-      <ActionButton
+      <CommandButton
         deviceId={deviceId}
         action={{ name: 'wake_test' }}
         label={t('conversation.test')}
