@@ -96,11 +96,6 @@ export class AccountCache {
     return eraseAccounts(this.storage);
   }
 
-  /** An account whose session expired stays cached until another signs in. */
-  eraseOtherAccounts(): Promise<void> {
-    return this.storage.remove(key => key.startsWith(ROOT) && !key.startsWith(this.prefix));
-  }
-
   /** Moves lists of format 1 to a key of their own, and adds them to `lists`. */
   private async readRobot(deviceId: string, lists: CapabilitiesByHash): Promise<RobotCache | null> {
     const stored = await this.storage.read(this.prefix + robotKey(deviceId), StoredRobot);

@@ -4,7 +4,7 @@ import type { BackendConnection } from '../api/BackendConnection';
 import { getOwnerKey } from '../api/routes';
 import { observableData, type Observable } from '../utils/Observable';
 import { ignore } from '../utils/problem';
-import type { DeviceList } from './DeviceList';
+import type { AccountStore } from './AccountStore';
 
 type Binding = Pick<Device, 'id' | 'binding'>;
 
@@ -19,7 +19,7 @@ export class OwnerKeys {
 
   constructor(
     private readonly backend: BackendConnection,
-    private readonly deviceList: DeviceList,
+    private readonly store: AccountStore,
     stored: Record<string, string>,
   ) {
     this.byDevice = observableData(stored);
@@ -30,28 +30,28 @@ export class OwnerKeys {
   }
 
   start(): void {
-    this.deviceList.data.subscribe(() => this.matchDevices());
+    this.store.data.subscribe(() => this.matchDevices());
     this.matchDevices();
   }
 
   private matchDevices(): void {
-    const { deviceList, byDevice } = this;
-    if (!deviceList.data.value) {
+    const { store, byDevice } = this;
+    if (!store.data.value) {
       return;
     }
-    const kept = deviceList.devices.flatMap(device => {
+    const kept = store.devices.flatMap(device => {
       // Storage format 1 named a key by the id alone. It belongs to the binding stored with it.
       const key = this.keyFor(device) ?? byDevice.value[device.id];
       return key ? [[keyName(device), key] as const] : [];
     });
     byDevice.set(Object.fromEntries(kept));
-    for (const { id } of deviceList.devices.filter(device => !this.fetching.has(device.id))) {
+    for (const { id } of store.devices.filter(device => !this.fetching.has(device.id))) {
       this.fetchIfMissing(id).catch(ignore);
     }
   }
 
   private isMissing(id: string): boolean {
-    const device = this.deviceList.find(id);
+    const device = this.store.find(id);
     return !!device && !this.keyFor(device);
   }
 
@@ -59,7 +59,7 @@ export class OwnerKeys {
     this.fetching.add(id);
     for (let failures = 0; this.isMissing(id); failures += 1) {
       const reply = await getOwnerKey(this.backend.call, id).catch(ignore);
-      if (reply && reply.binding === this.deviceList.find(id)?.binding) {
+      if (reply && reply.binding === this.store.find(id)?.binding) {
         this.byDevice.update({ [keyName({ id, binding: reply.binding })]: reply.key });
         break;
       }

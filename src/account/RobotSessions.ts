@@ -9,7 +9,7 @@ import type { RobotCache } from '../robot/robotCache';
 import { RobotSession } from '../robot/RobotSession';
 import { Observable } from '../utils/Observable';
 import type { AccountCache, CachedAccount } from './AccountCache';
-import type { DeviceList } from './DeviceList';
+import type { AccountStore } from './AccountStore';
 import { showSettingToasts } from './settingToasts';
 import type { Toasts } from './Toasts';
 
@@ -17,7 +17,7 @@ type Ports = {
   clock: Clock;
   foreground: Observable<boolean>;
   backend: BackendConnection;
-  deviceList: DeviceList;
+  store: AccountStore;
   cache: AccountCache;
   toasts: Toasts;
 };
@@ -39,18 +39,18 @@ export class RobotSessions {
     private readonly ports: Ports,
     private readonly cached: CachedAccount,
   ) {
-    const { backend, deviceList, foreground, cache } = ports;
+    const { backend, store, foreground, cache } = ports;
     this.lists = new CapabilitiesStore(
       {
         download: hash => getCapabilities(backend.call, hash),
-        isOnBackend: hash => deviceList.devices.some(device => device.capabilitiesHash === hash),
+        isOnBackend: hash => store.devices.some(device => device.capabilitiesHash === hash),
         waitToRetry: failures => backend.waitToRetry(failures),
         save: (hash, lists) => cache.writeLists(hash, lists),
       },
       cached.lists,
     );
     this.matchDevices();
-    deviceList.data.subscribe(() => this.matchDevices());
+    store.data.subscribe(() => this.matchDevices());
     backend.onEvent(event => this.handleEvent(event));
     backend.status.subscribe(status => {
       if (status !== 'up') {
@@ -102,13 +102,13 @@ export class RobotSessions {
   }
 
   private matchDevices(): void {
-    const { deviceList, cache } = this.ports;
-    for (const robot of this.all.value.filter(({ id }) => !deviceList.find(id))) {
+    const { store, cache } = this.ports;
+    for (const robot of this.all.value.filter(({ id }) => !store.find(id))) {
       this.onRemoved?.(robot);
       robot.stop();
       cache.removeRobot(robot.id);
     }
-    const robots = deviceList.devices.map(device => this.sessionFor(device));
+    const robots = store.devices.map(device => this.sessionFor(device));
     this.all.set(robots);
     this.active.set(
       this.find(this.active.value?.id ?? this.cached.activeDeviceId) ?? robots[0] ?? null,

@@ -2,9 +2,9 @@
 import { atom, atomFamily } from 'recoil';
 import type { Accessory, CatalogItem, Device, Link, RobotStatus } from '../../protocol/records';
 import type { Capabilities, Settings } from '../../protocol/settings';
-import type { ActionState } from '../account/actions/types';
+import type { TaskState } from '../account/tasks/types';
 import type { SignedOut } from '../account/AppController';
-import type { LoadState } from '../account/DeviceList';
+import type { LoadState } from '../account/AccountStore';
 import type { PreferenceValues } from '../account/Preferences';
 import { NO_NETWORK_SCAN } from '../account/setup/NetworkScan';
 import type { PairingState } from '../account/setup/Pairing';
@@ -50,9 +50,8 @@ export const bluetoothProblemState = single<ProblemCode | null>('bluetoothProble
 export const toastsState = single<Toast[]>('toasts', []);
 export const pairingState = single<PairingState | null>('pairing', null);
 export const networkScanState = single('networkScan', NO_NETWORK_SCAN);
-export const supportRequestsSentState = single('supportRequestsSent', 0);
-/** By the action's key. */
-export const actionState = family<ActionState | undefined>('action', undefined);
+/** By the task's key. */
+export const taskState = family<TaskState | undefined>('task', undefined);
 
 // Each robot, by device id
 export const deviceState = family<DeviceDetails | null>('device', null);

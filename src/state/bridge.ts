@@ -79,8 +79,8 @@ function connectRobot(set: SetAtom, robot: RobotSession): Cancel {
 
 function connectAccount(set: SetAtom, account: Account): Cancel {
   const { derive, copy } = copier(set);
-  const { deviceList, sessions, actions, connector, keys, setup } = account;
-  const { data } = deviceList;
+  const { store, sessions, tasks, connector, keys, setup } = account;
+  const { data } = store;
   return cancelAll([
     connectEach(
       sessions.all,
@@ -88,9 +88,9 @@ function connectAccount(set: SetAtom, account: Account): Cancel {
       robot => connectRobot(set, robot),
     ),
     connectEach(
-      actions.states,
-      () => Object.keys(actions.states.value).map(key => [key, key]),
-      key => derive(atoms.actionState(key), [actions.states], () => actions.states.value[key]),
+      tasks.states,
+      () => Object.keys(tasks.states.value).map(key => [key, key]),
+      key => derive(atoms.taskState(key), [tasks.states], () => tasks.states.value[key]),
     ),
     derive(
       atoms.devicesState,
@@ -111,10 +111,9 @@ function connectAccount(set: SetAtom, account: Account): Cancel {
         : connector.problem.value,
     ),
     copy(atoms.backendStatusState, account.backend.status),
-    copy(atoms.deviceLoadState, deviceList.loadState),
+    copy(atoms.deviceLoadState, store.loadState),
     copy(atoms.catalogState, account.catalog.items),
     copy(atoms.toastsState, account.toasts.queue),
-    copy(atoms.supportRequestsSentState, account.accountActions.supportRequestsSent),
     copy(atoms.pairingState, setup.pairingState),
     copy(atoms.networkScanState, setup.networkScan.state),
   ]);
