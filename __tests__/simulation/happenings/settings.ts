@@ -34,11 +34,11 @@ const chooseLanguage: Choice = (world, context) => {
 function tap({ world }: Stage, { app }: Phone, choose: Choice): void {
   const robot = app?.robot;
   // The controls are disabled while the robot is offline.
-  if (!app?.isUsable || !robot?.voiceContext.values || robot.link === 'offline') {
+  if (!app?.isUsable || !robot?.voices.context.values || robot.link === 'offline') {
     return;
   }
-  const patch = choose(world, robot.voiceContext);
-  if (patch && !agree(controlOf(patch), patch, robot.voiceContext.values)) {
+  const patch = choose(world, robot.voices.context);
+  if (patch && !agree(controlOf(patch), patch, robot.voices.context.values)) {
     app.process.run(() => app.audit.settings.tap(patch, () => robot.settings.change(patch)));
   }
 }
@@ -62,7 +62,7 @@ export const retrySetting: Happening = ({ world }, { app }) => {
     return;
   }
   for (const failure of Object.values(robot.settings.failures.value)) {
-    const patch = retryPatch(robot.voiceContext, failure);
+    const patch = retryPatch(robot.voices.context, failure);
     if (patch && robot.retryableSettings.includes(failure.setting)) {
       world.count('tap on Retry');
       app.process.run(() =>
