@@ -1,6 +1,7 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useReducer, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { contactProblem, supportProblem } from '../../../protocol/input';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -21,6 +22,8 @@ export function SupportCard(): ReactElement {
   const [message, setMessage] = useState('');
   const [contact, setContact] = useState('');
   const [submitted, setSubmitted] = useState(false);
+  const [focused, setFocused] = useState(false);
+  const [reveals, revealMessage] = useReducer((count: number) => count + 1, 0);
   // Until the backend answers, the fields hold exactly what was sent.
   const sending = isUnderWay(state);
   const messageProblem = supportProblem(message);
@@ -34,6 +37,12 @@ export function SupportCard(): ReactElement {
     }
   }, [params, t]);
 
+  // iOS lifts only one-line fields clear of the keyboard by itself.
+  useEffect(() => {
+    const listener = focused ? Keyboard.addListener('keyboardDidShow', revealMessage) : undefined;
+    return () => listener?.remove();
+  }, [focused]);
+
   const edit = (setField: (text: string) => void) => (text: string) => {
     setField(text);
     setSubmitted(false);
@@ -45,7 +54,9 @@ export function SupportCard(): ReactElement {
     setSubmitted(!!messageProblem);
     const phone = { appVersion: appVersion(), phoneModel: phoneModel(), errors: errorLog.value };
     const body = { message, contact: contact.trim() || undefined, ...phone };
-    if (!messageProblem && !contactIsTooLong && (await send(body))) {
+    if (messageProblem) {
+      revealMessage();
+    } else if (!contactIsTooLong && (await send(body))) {
       setMessage(draft => draft.replace(message, ''));
     }
   };
@@ -56,7 +67,7 @@ export function SupportCard(): ReactElement {
         title={t('support.title')}
         description={t('support.lead', { version: appVersion(), model: phoneModel() })}
       >
-        <ScrollIntoView trigger={submitted}>
+        <ScrollIntoView trigger={reveals}>
           <TextField
             multiline
             testID="support-message"
@@ -66,6 +77,8 @@ export function SupportCard(): ReactElement {
             readOnly={sending}
             value={message}
             onChangeText={edit(setMessage)}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
           />
         </ScrollIntoView>
         <TextField
