@@ -1,3 +1,4 @@
+import { withdrawRelease } from '../../server/firmware/releases';
 import {
   addRobot,
   expectChecked,
@@ -10,6 +11,8 @@ import {
   stateOf,
   tap,
   textIn,
+  type,
+  typedIn,
 } from './support/owner';
 import { elapse, eventually } from './support/time';
 import { world } from './support/world';
@@ -68,7 +71,7 @@ test('a result that came while the app was closed is announced at the next openi
   ]);
 });
 
-test("a tap on an update's notice opens that robot's Device page", async () => {
+test("a tap on an update's notice opens that robot's Device page, and keeps a draft", async () => {
   await startWithRobot();
   await tap('tab-settings', 'notifications');
   await expectChecked('notifications');
@@ -76,9 +79,23 @@ test("a tap on an update's notice opens that robot's Device page", async () => {
   await expectShown('firmware-progress', 'Done');
   await tap('back');
   await addRobot('Bolt');
-  await tap('tile-music');
+  await tap('tab-settings');
+  await type('support-message', 'It hums.');
   const { notifications } = world.phone;
   notifications.tap(notifications.scheduled.value[0]);
   await expectShown('firmware-progress', 'Done');
   expect(textIn('page-subtitle')).toBe('Sunny');
+  await tap('back', 'tab-settings');
+  expect(typedIn('support-message')).toBe('It hums.');
+});
+
+test('an earlier version that replaces a withdrawn one is offered, and installs', async () => {
+  await startWithRobot('device');
+  await tap('firmware-update');
+  await expectShown('firmware-version', '1.1.0');
+  await withdrawRelease(world.db, '1.1.0');
+  await world.publish('1.0.5');
+  await relaunch();
+  await tap('tile-device', 'firmware-update');
+  await expectShown('firmware-version', '1.0.5');
 });

@@ -4,33 +4,47 @@ import { runInNewContext } from 'node:vm';
 import { Linking } from 'react-native';
 import { Account } from '../../src/account/Account';
 import {
+  addRobot,
   addRobotWithoutWifi,
   expectChecked,
   expectShown,
   launch,
   otherPhone,
+  quit,
+  shows,
+  signInElsewhere,
   start,
   startWithRobot,
   stateOf,
   tap,
+  textIn,
 } from './support/owner';
 import { elapse, eventually } from './support/time';
 import { world } from './support/world';
 
 const rowsIn = table => world.db.selectFrom(table).selectAll().execute();
 
-async function expectNothingLeft(robots) {
-  await expectShown('account-deleted');
-  await eventually(() =>
-    expect(robots.map(robot => robot.memory.ownership.phase)).toEqual(robots.map(() => 'free')),
-  );
-  expect([await rowsIn('users'), await rowsIn('sessions'), await rowsIn('devices')]).toEqual([
-    [],
-    [],
-    [],
-  ]);
+const DELETE = 'DELETE /account';
+const deleteAccount = () => tap('tab-settings', 'delete-account', 'delete-account-confirm');
+const phaseOf = robot => robot.memory.ownership.phase;
+
+async function expectPhoneEmpty() {
   await eventually(() => expect([...world.phone.storage.keys()].join()).not.toMatch('account/'));
   expect(world.phone.keychain.size).toBe(0);
+}
+
+async function expectNothingLeft(robots) {
+  await expectShown('account-deleted', /Your account was deleted\.$/);
+  await eventually(() => expect(robots.map(phaseOf)).toEqual(robots.map(() => 'free')));
+  expect(await Promise.all(['users', 'sessions', 'devices'].map(rowsIn))).toEqual([[], [], []]);
+  await expectPhoneEmpty();
+}
+
+/** From now on the phone hears only replies to its own requests. */
+async function loseLiveSocket() {
+  world.network.hold('SOCKET /live');
+  world.network.liveSockets.forEach(socket => socket.destroy());
+  await elapse(100);
 }
 
 test('Delete account asks first, then resets robots over Wi-Fi and over Bluetooth', async () => {
@@ -42,19 +56,92 @@ test('Delete account asks first, then resets robots over Wi-Fi and over Bluetoot
   await expectNothingLeft([onWifi, near]);
 });
 
-test('a deletion whose reply is lost ends the same way', async () => {
-  const robot = await startWithRobot();
-  world.network.faults['DELETE /account'] = 'lose-reply';
-  await tap('tab-settings', 'delete-account', 'delete-account-confirm');
-  await eventually(async () => expect(await rowsIn('users')).toEqual([]));
-  await elapse(10_500);
+test('it names the robots that have yet to reset', async () => {
+  const away = await startWithRobot();
+  await addRobot('Bolt');
+  away.adjust({ wifiUp: false });
+  await deleteAccount();
+  await expectShown('account-deleted', 'No reset is confirmed for Sunny;');
+  expect(phaseOf(away)).toBe('owned');
+});
+
+test('a deletion whose reply is lost with the network is found out when that is back', async () => {
+  await start();
+  const robot = await addRobotWithoutWifi('Sunny');
+  await loseLiveSocket();
+  world.network.faults[DELETE] = () => world.network.setUp(false);
+  await deleteAccount();
+  await expectShown('finding-out');
+  expect([await rowsIn('users'), phaseOf(robot)]).toEqual([[], 'owned']);
+  delete world.network.faults[DELETE];
+  world.network.setUp(true);
+  await elapse(5000);
   await expectNothingLeft([robot]);
+});
+
+test('a 502 and then a revoked session lead to Sign-in, and leave the robot alone', async () => {
+  const robot = await startWithRobot();
+  world.network.faults[DELETE] = 502;
+  await deleteAccount();
+  await expectShown('finding-out');
+  await otherPhone()('DELETE', '/session');
+  await expectShown('sign-in-error', 'Sign in again');
+  await expectPhoneEmpty();
+  await elapse(5000);
+  expect([phaseOf(robot), (await rowsIn('devices')).length]).toEqual(['owned', 1]);
+});
+
+test.each(['open', 'closed'])(
+  'a deletion on another phone is told, and nothing kept, with the app %s',
+  async app => {
+    await startWithRobot();
+    const call = await signInElsewhere('owner');
+    world.phone.notifications.schedule({ body: 'Sunny has its new firmware.' });
+    if (app === 'closed') {
+      await quit();
+    }
+    await call('DELETE', '/account');
+    if (app === 'closed') {
+      launch();
+    }
+    await expectShown('account-deleted', 'Your account was deleted');
+    await expectPhoneEmpty();
+    expect(world.phone.notifications.scheduled.value).toEqual([]);
+  },
+);
+
+test('an unconfirmed deletion stays in view, and is not repeated in the background', async () => {
+  const robot = await startWithRobot();
+  world.network.faults[DELETE] = 502;
+  await deleteAccount();
+  await expectShown('finding-out');
+  await tap('dialog-close', 'tab-home');
+  await elapse(13_000);
+  expect(textIn('toast')).toMatch('Still trying to delete your account');
+  expect(shows('toast-dismiss')).toBe(false);
+
+  world.moveApp('background');
+  await elapse(200);
+  delete world.network.faults[DELETE];
+  await elapse(10_000);
+  expect(await rowsIn('users')).toHaveLength(1);
+  world.moveApp('active');
+  await expectNothingLeft([robot]);
+});
+
+test('what a killed sign-out left behind goes at the next launch', async () => {
+  await startWithRobot();
+  await quit();
+  world.phone.keychain.clear();
+  launch();
+  await expectShown('welcome-sign-in');
+  await expectPhoneEmpty();
 });
 
 test('a deletion that fails says so, and keeps the account', async () => {
   await startWithRobot();
-  world.network.faults['DELETE /account'] = 500;
-  await tap('tab-settings', 'delete-account', 'delete-account-confirm');
+  world.network.faults[DELETE] = 500;
+  await deleteAccount();
   await expectShown('delete-account-error', 'The service had a problem');
   expect(await rowsIn('devices')).toHaveLength(1);
 });
@@ -85,9 +172,7 @@ test('after sign-out, neither the token nor any data of the account is reachable
   const { start: startAccount } = Account.prototype;
   let parts;
   Account.prototype.start = function () {
-    parts = [this, this.backend, this.keys, this.deviceList, this.user].map(
-      part => new WeakRef(part),
-    );
+    parts = [this, this.backend, this.keys, this.store, this.user].map(part => new WeakRef(part));
     Account.prototype.start = startAccount;
     this.sessions.active.subscribe(robot =>
       parts.push(new WeakRef(robot), new WeakRef(robot.device.value.fittedAccessoryIds)),

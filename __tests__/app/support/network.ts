@@ -62,7 +62,7 @@ export async function startNetwork(port) {
       if (fault === 'lose-reply') {
         reply.resume();
       } else if (typeof fault === 'function') {
-        const rewritten = JSON.stringify(fault(await json(reply)));
+        const rewritten = JSON.stringify(await fault(await json(reply)));
         outgoing.writeHead(reply.statusCode, { 'content-type': 'application/json' }).end(rewritten);
       } else {
         reply.pipe(outgoing.writeHead(reply.statusCode, reply.headers));
