@@ -121,7 +121,7 @@ test('what was said of an unbound robot goes when it is added again', async () =
   const robot = await startWithRobot('device');
   await tap('unbind', 'unbind-confirm');
   await expectShown('toast', 'Sunny was unbound');
-  world.phone.radio.bonds.forget?.(robot);
+  world.phone.radio.bonds.forgetAll();
   await tap('add-device');
   await chooseRobot(robot);
   await joinWifi();
