@@ -11,7 +11,7 @@ test('a new user pairs a robot and tunes it, and finds it all kept after every r
   await phone.chooseRobot(serial);
   await phone.joinWifi();
   await phone.finishSetup('Sunny');
-  await phone.tap('tile-conversation', 'language-de-DE', 'voice-atlas');
+  await phone.tap('tile-conversation', 'language-more', 'language-de-DE', 'voice-atlas');
   await phone.slide('talkativeness', 1);
   await Promise.all(['voice', 'talkativeness'].map(setting => phone.sees(`saved-${setting}`)));
 

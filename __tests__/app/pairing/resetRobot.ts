@@ -7,7 +7,7 @@ export const TUNED = { language: 'de-DE', voiceId: 'atlas', talkativeness: 5 };
 
 /** Changes three settings, from Home and back. */
 export async function tune(robot) {
-  await tap('tile-conversation', 'language-de-DE', 'voice-atlas');
+  await tap('tile-conversation', 'language-more', 'language-de-DE', 'voice-atlas');
   slide('talkativeness', 1);
   await expectShown('saved-talkativeness');
   await expectSettings(robot, TUNED);

@@ -9,7 +9,7 @@ import { NameForm } from '../../components/robot/NameForm';
 import { SettingCard } from '../../components/robot/SettingCards';
 import { languageName } from '../../i18n/languageNames';
 import { useLiveStatus } from '../../state/robot';
-import { useChooseVoice, useCurrentVoice, useSetting } from '../../state/settings';
+import { useChooseLanguage, useCurrentVoice, useSetting } from '../../state/settings';
 import type { PairingState } from '../../state/setup';
 
 type Props = { deviceId: string; pairing: PairingState; onFinished: () => void };
@@ -17,7 +17,7 @@ type Props = { deviceId: string; pairing: PairingState; onFinished: () => void }
 function LanguageCard({ deviceId, pairing }: Omit<Props, 'onFinished'>): ReactElement {
   const { t } = useTranslation();
   const { value, disabled } = useSetting(deviceId, 'language');
-  const chooseVoice = useChooseVoice(deviceId);
+  const chooseLanguage = useChooseLanguage(deviceId);
   const { voiceName } = useCurrentVoice(deviceId);
   return (
     <SettingCard deviceId={deviceId} setting="language" id="language">
@@ -27,7 +27,7 @@ function LanguageCard({ deviceId, pairing }: Omit<Props, 'onFinished'>): ReactEl
         choices={pairing.languages.map(tag => ({ value: tag, label: languageName(tag) }))}
         value={value ?? undefined}
         disabled={disabled}
-        onChange={language => chooseVoice({ language })}
+        onChange={chooseLanguage}
       />
       {voiceName && (
         <AppText kind="hint" testID="setup-voice">
