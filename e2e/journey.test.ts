@@ -36,7 +36,7 @@ test('after the reset button a robot is set up again with all it had, and anothe
   const [phone, second] = [await newPhone(), await newPhone()];
   await phone.signIn('resetter');
   const serial = await phone.addRobot('Sunny');
-  await phone.tap('tile-conversation', 'language-de-DE', 'voice-atlas');
+  await phone.tap('tile-conversation', 'language-more', 'language-de-DE', 'voice-atlas');
   await phone.sees('saved-voice');
   await phone.goBack();
   await second.signIn('resetter');
