@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import type { Clock } from '../protocol/clock';
 
 type Window = { count: number; endsAt: number };
@@ -7,8 +8,10 @@ const MAX_KEYS = 200_000;
 
 /** Allows each key so many hits a minute. The clock is monotonic, so a changed date does nothing. */
 export class RateLimiter {
-  private readonly windows = new Map<string, Window>();
-  private sweepAt = 0;
+  private readonly windows = new LRUCache<string, Window>({
+    maxSize: MAX_KEYS,
+    sizeCalculation: () => 1,
+  });
 
   constructor(
     private readonly clock: Clock,
@@ -20,25 +23,10 @@ export class RateLimiter {
     const now = this.clock.now();
     let window = this.windows.get(key);
     if (!window || window.endsAt <= now) {
-      this.sweep(now);
       window = { count: 0, endsAt: now + WINDOW_MS };
       this.windows.set(key, window);
     }
     window.count += 1;
     return window.count > this.perMinute ? window.endsAt - now : 0;
-  }
-
-  private sweep(now: number): void {
-    if (this.windows.size >= MAX_KEYS) {
-      this.windows.clear();
-    }
-    if (now >= this.sweepAt) {
-      this.sweepAt = now + WINDOW_MS;
-      for (const [key, { endsAt }] of this.windows) {
-        if (endsAt <= now) {
-          this.windows.delete(key);
-        }
-      }
-    }
   }
 }

@@ -1,4 +1,5 @@
 /** The backend as a Fastify server that is ready to listen. */
+import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
@@ -6,22 +7,33 @@ import * as v from 'valibot';
 import { version } from '../package.json';
 import { MAX_MESSAGE_BYTES, REQUEST_MS } from '../protocol/limits';
 import { MAX_BODY_BYTES, type BackendConfig } from './config';
+import { openBackendDatabase } from './db/open';
 import { accountRoutes } from './http/accountRoutes';
 import { deviceRoutes } from './http/deviceRoutes';
 import { sendError } from './http/errors';
 import { firmwareRoutes } from './http/firmwareRoutes';
 import { addHooks } from './http/hooks';
+import { ownershipRoutes } from './http/ownershipRoutes';
 import { describeRoute, validatorFor, type Api } from './http/schemas';
 import { socketRoutes } from './http/socketRoutes';
 import { styleRoutes } from './http/styleRoutes';
 import type { LogStream } from './log';
 import { Refusal } from './Refusal';
-import { openServices, type Services } from './services';
+import { createServices, type Services } from './services';
 
 export type Backend = { server: FastifyInstance; services: Services };
 
 const CLOSING_GRACE_MS = 2000;
 const SOCKET_OPTIONS = { maxPayload: MAX_MESSAGE_BYTES, closeTimeout: CLOSING_GRACE_MS };
+
+export const ROUTES = [
+  accountRoutes,
+  ownershipRoutes,
+  deviceRoutes,
+  styleRoutes,
+  firmwareRoutes,
+  socketRoutes,
+];
 
 async function addRoutes(api: Api, services: Services): Promise<void> {
   await api.register(swagger, {
@@ -31,11 +43,13 @@ async function addRoutes(api: Api, services: Services): Promise<void> {
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
   });
+  await api.register(compress, { global: false, encodings: ['gzip'] });
   addHooks(api, services);
 
   api.get('/health', {
     config: { public: true, skipRateLimit: true },
     schema: {
+      operationId: 'getHealth',
       summary: 'Check that the server can write to its database',
       response: { 200: v.object({ status: v.literal('ok') }) },
     },
@@ -47,9 +61,7 @@ async function addRoutes(api: Api, services: Services): Promise<void> {
   api.get('/openapi.json', { config: { public: true }, schema: { hide: true } }, async () =>
     api.swagger(),
   );
-  for (const add of [accountRoutes, deviceRoutes, styleRoutes, firmwareRoutes, socketRoutes]) {
-    add(api, services);
-  }
+  ROUTES.forEach(add => add(api, services));
 }
 
 export async function createBackend(
@@ -68,7 +80,7 @@ export async function createBackend(
     // Fastify's own 503 has no refusal code, and the database stays open until the last answer.
     return503OnClosing: false,
   });
-  const services = await openServices(config, server.log);
+  const services = createServices(config, openBackendDatabase(config), server.log);
 
   server.setValidatorCompiler(validatorFor);
   server.setSerializerCompiler(() => data => JSON.stringify(data));

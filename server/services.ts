@@ -2,19 +2,18 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { every, systemClock } from '../protocol/clock';
 import { idTokenVerifier, type IdTokenVerifier } from './accounts/idTokens';
-import { checkIssuer } from './accounts/issuers';
 import { Sessions } from './accounts/Sessions';
+import { Writes } from './accounts/Writes';
 import { ChangeWatcher } from './ChangeWatcher';
 import type { BackendConfig } from './config';
 import type { Database } from './db/Database';
-import { lockDatabase, openDatabase } from './db/open';
-import { Devices } from './devices/Devices';
 import { createDeviceStore } from './devices/deviceStore';
 import { DeviceWriteBuffer } from './devices/DeviceWriteBuffer';
 import { Downloads } from './firmware/Downloads';
 import { createJobStore } from './firmware/jobStore';
 import { RateLimiter } from './RateLimiter';
 import { createRelay, type Relay } from './relay/createRelay';
+import type { DeviceStore } from './relay/ports';
 
 export type Services = {
   config: BackendConfig;
@@ -22,7 +21,8 @@ export type Services = {
   relay: Relay;
   sessions: Sessions;
   changes: ChangeWatcher;
-  devices: Devices;
+  writes: Writes;
+  devices: DeviceStore;
   writeBuffer: DeviceWriteBuffer;
   downloads: Downloads;
   /** Keyed by account, by firmware job, or by address for a stranger. */
@@ -51,11 +51,13 @@ export function createServices(
   const onError = errorLogger(log);
   const writeBuffer = new DeviceWriteBuffer(db, onError);
   const sessions = new Sessions(db, config, onError);
+  const devices = createDeviceStore(db, writeBuffer);
   const relay = createRelay({
     clock: systemClock,
-    devices: createDeviceStore(db, writeBuffer),
+    devices,
     jobs: createJobStore(db),
-    authenticate: token => sessions.find(token),
+    authenticate: token => sessions.require(token),
+    log: (fields, message) => log.info(fields, message),
     warn: (fields, message) => log.warn(fields, message),
     onError,
   });
@@ -73,7 +75,8 @@ export function createServices(
     changes,
     writeBuffer,
     downloads,
-    devices: new Devices(db, writeBuffer),
+    devices,
+    writes: new Writes(db),
     requestLimiter: new RateLimiter(systemClock, config.requestsPerMinute),
     verifyIdToken: idTokenVerifier(config),
     close: async () => {
@@ -83,23 +86,4 @@ export function createServices(
       await db.destroy();
     },
   };
-}
-
-export async function openServices(
-  config: BackendConfig,
-  log: FastifyBaseLogger,
-): Promise<Services> {
-  // Sockets and sessions are held in memory, so a second backend would not see the first's.
-  const unlock = lockDatabase(config.database);
-  let db: Database | undefined;
-  try {
-    db = openDatabase(config.database);
-    await checkIssuer(db, config.realm);
-  } catch (error) {
-    await db?.destroy();
-    unlock();
-    throw error;
-  }
-  const services = createServices(config, db, log);
-  return { ...services, close: () => services.close().finally(unlock) };
 }

@@ -1,10 +1,11 @@
 /** Session tokens: random, stored hashed, and cached so that a command needs no query. */
 import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 import type { SignInReply } from '../../protocol/http';
 import { DAY_MS, type BackendConfig } from '../config';
 import type { Database } from '../db/Database';
 import { isoTime, type Db } from '../db/tables';
-import { Refusal } from '../Refusal';
+import { accountDeleted, Refusal } from '../Refusal';
 import type { VerifiedIdToken } from './idTokens';
 
 export type Session = { tokenHash: string; userId: string; expiresAt: number };
@@ -29,15 +30,30 @@ async function spendNonce(db: Db, { nonceHash, expiresAt }: VerifiedIdToken): Pr
 }
 
 async function deleteExpired(db: Db): Promise<void> {
-  const expired = db.selectFrom('sessions').select('tokenHash').where('expiresAt', '<', isoTime());
-  await db
-    .deleteFrom('sessions')
-    .where('tokenHash', 'in', expired.limit(EXPIRED_PER_SIGN_IN))
-    .execute();
+  for (const table of ['sessions', 'deletedSessions'] as const) {
+    const expired = db.selectFrom(table).select('tokenHash').where('expiresAt', '<', isoTime());
+    await db
+      .deleteFrom(table)
+      .where('tokenHash', 'in', expired.limit(EXPIRED_PER_SIGN_IN))
+      .execute();
+  }
+}
+
+/** The refusal for a token that has no session, which says if its account was deleted. */
+export async function sessionEnded(db: Db, tokenHash: string): Promise<Refusal> {
+  const deleted = await db
+    .selectFrom('deletedSessions')
+    .select('tokenHash')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  return deleted ? accountDeleted() : new Refusal('unauthorized');
 }
 
 export class Sessions {
-  private readonly cache = new Map<string, Session>();
+  private readonly cache = new LRUCache<string, Session>({
+    maxSize: MAX_CACHED,
+    sizeCalculation: () => 1,
+  });
   private readonly lifetimeMs: number;
 
   constructor(
@@ -93,6 +109,14 @@ export class Sessions {
     return session;
   }
 
+  async require(token: string): Promise<Session> {
+    const session = await this.find(token);
+    if (!session) {
+      throw await sessionEnded(this.db, hash('sha256', token));
+    }
+    return session;
+  }
+
   async revoke({ tokenHash }: Session): Promise<void> {
     await this.db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
   }
@@ -113,14 +137,11 @@ export class Sessions {
   private async load(tokenHash: string): Promise<Session | null> {
     const row = await this.db
       .selectFrom('sessions')
-      .selectAll()
+      .select(['tokenHash', 'userId', 'expiresAt'])
       .where('tokenHash', '=', tokenHash)
       .executeTakeFirst();
     if (!row) {
       return null;
-    }
-    if (this.cache.size >= MAX_CACHED) {
-      this.cache.clear();
     }
     const session = { ...row, expiresAt: Date.parse(row.expiresAt) };
     this.cache.set(tokenHash, session);

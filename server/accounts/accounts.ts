@@ -42,14 +42,30 @@ export async function signOutEverywhere(db: Db, userId: string): Promise<number>
   return Number(numDeletedRows);
 }
 
-/** Removes every row of the account. Its robots stay registered, free for their next owners. */
-export function deleteAccount(db: Db, userId: string): Promise<void> {
-  return db.transaction().execute(async transaction => {
-    await transaction.deleteFrom('devices').where('ownerId', '=', userId).execute();
-    await transaction.deleteFrom('accessories').where('ownedByUserId', '=', userId).execute();
-    for (const table of ['sessions', 'pairings', 'supportRequests'] as const) {
-      await transaction.deleteFrom(table).where('userId', '=', userId).execute();
-    }
-    await transaction.deleteFrom('users').where('id', '=', userId).execute();
-  });
+/**
+ * Removes every row of the account, and gives the ids of its devices. Its robots stay registered,
+ * free for their next owners. Its tokens' hashes are kept, so that its phones can be told.
+ */
+export async function deleteAccountRows(transaction: Db, userId: string): Promise<string[]> {
+  const columns = ['tokenHash', 'expiresAt'] as const;
+  await transaction
+    .insertInto('deletedSessions')
+    .columns(columns)
+    .expression(transaction.selectFrom('sessions').select(columns).where('userId', '=', userId))
+    .execute();
+  const devices = await transaction
+    .deleteFrom('devices')
+    .where('ownerId', '=', userId)
+    .returning('id')
+    .execute();
+  await transaction.deleteFrom('accessories').where('ownedByUserId', '=', userId).execute();
+  for (const table of ['sessions', 'pairings', 'supportRequests'] as const) {
+    await transaction.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+  await transaction.deleteFrom('users').where('id', '=', userId).execute();
+  return devices.map(({ id }) => id);
+}
+
+export async function deleteAccount(db: Db, userId: string): Promise<void> {
+  await db.transaction().execute(transaction => deleteAccountRows(transaction, userId));
 }

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { SupportBody } from '../../protocol/http';
 import { DAY_MS, MAX_SUPPORT_REQUESTS_PER_DAY } from '../config';
-import { isoTime, type Db } from '../db/tables';
+import { fromJson, isoTime, type Db } from '../db/tables';
 import { Refusal } from '../Refusal';
 import { serialsOfUser } from './accounts';
 
@@ -13,29 +13,33 @@ export type SupportRequest = Pick<SupportBody, 'message' | 'appVersion' | 'phone
   providerSubject: string;
   contact: string | null;
   serials: string[];
+  errors: string[];
 };
 
-export function fileSupportRequest(db: Db, userId: string, body: SupportBody): Promise<void> {
-  return db.transaction().execute(async transaction => {
-    const own = transaction.selectFrom('supportRequests').select('id').where('userId', '=', userId);
-    if (body.requestId && (await own.where('requestId', '=', body.requestId).executeTakeFirst())) {
-      return;
-    }
-    const today = await own
-      .where(request => request.between('createdAt', isoTime(-DAY_MS), isoTime()))
-      .execute();
-    if (today.length >= MAX_SUPPORT_REQUESTS_PER_DAY) {
-      throw new Refusal(
-        'support_limit',
-        `An account can send ${MAX_SUPPORT_REQUESTS_PER_DAY} support requests in 24 hours.`,
-      );
-    }
-    const contact = body.contact || null;
-    await transaction
-      .insertInto('supportRequests')
-      .values({ ...body, contact, id: randomUUID(), userId, createdAt: isoTime() })
-      .execute();
-  });
+export async function fileSupportRequest(
+  transaction: Db,
+  userId: string,
+  body: SupportBody,
+): Promise<void> {
+  const own = transaction.selectFrom('supportRequests').select('id').where('userId', '=', userId);
+  if (body.requestId && (await own.where('requestId', '=', body.requestId).executeTakeFirst())) {
+    return;
+  }
+  const today = await own
+    .where(request => request.between('createdAt', isoTime(-DAY_MS), isoTime()))
+    .execute();
+  if (today.length >= MAX_SUPPORT_REQUESTS_PER_DAY) {
+    throw new Refusal(
+      'support_limit',
+      `An account can send ${MAX_SUPPORT_REQUESTS_PER_DAY} support requests in 24 hours.`,
+    );
+  }
+  const contact = body.contact || null;
+  const errors = body.errors?.length ? JSON.stringify(body.errors) : null;
+  await transaction
+    .insertInto('supportRequests')
+    .values({ ...body, contact, errors, id: randomUUID(), userId, createdAt: isoTime() })
+    .execute();
 }
 
 /** Oldest first, with the robots that the account has now. */
@@ -44,8 +48,12 @@ export async function listSupportRequests(db: Db): Promise<SupportRequest[]> {
     .selectFrom('supportRequests as request')
     .innerJoin('users', 'users.id', 'request.userId')
     .select(['request.createdAt', 'userId', 'displayName', 'providerSubject', 'contact'])
-    .select([serialsOfUser.as('serials'), 'appVersion', 'phoneModel', 'message'])
+    .select([serialsOfUser.as('serials'), 'appVersion', 'phoneModel', 'message', 'errors'])
     .orderBy('request.createdAt')
     .execute();
-  return rows.map(row => ({ ...row, serials: JSON.parse(row.serials) as string[] }));
+  return rows.map(row => ({
+    ...row,
+    serials: JSON.parse(row.serials) as string[],
+    errors: fromJson<string[]>(row.errors) ?? [],
+  }));
 }

@@ -1,19 +1,20 @@
 /**
- * Batches what robots report and writes it once a second, which keeps the disk out of the command
- * path. A crash loses what is unwritten, and the robot says it all again when it reconnects.
+ * Batches what connected robots report and writes it once a second. A crash loses what is
+ * unwritten, and the robot says it all again when it reconnects.
  */
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { CompiledQuery } from 'kysely';
 import { every, systemClock, type Cancel } from '../../protocol/clock';
 import type { Snapshot } from '../../protocol/settings';
 import type { Database } from '../db/Database';
-import { fromJson, type Tables } from '../db/tables';
+import { fromJson, type Db, type Tables } from '../db/tables';
 import type { DeviceUpdate } from '../relay/ports';
 
 type PendingUpdate = DeviceUpdate & { settingsAt?: number };
 
 type ReportedColumns = Pick<
   Tables['devices'],
-  'id' | 'settings' | 'settingsUpdatedAt' | 'firmwareVersion' | 'lastSeenAt'
+  'id' | 'binding' | 'settings' | 'settingsUpdatedAt' | 'firmwareVersion' | 'lastSeenAt'
 >;
 
 export type CurrentDevice<Row> = Omit<Row, 'settings'> & { settings: Snapshot | null };
@@ -26,27 +27,28 @@ const ROWS_PER_FLUSH = 1000;
 
 const UPDATE_DEVICE = `
   update devices set
-    settings_updated_at = iif(@settings is null or @settings = settings, settings_updated_at, @at),
-    settings = coalesce(@settings, settings),
-    firmware_version = iif(@hasVersion, @version, firmware_version),
-    last_seen_at = coalesce(@lastSeenAt, last_seen_at)
-  where id = @id`;
+    settings_updated_at = iif(coalesce(?, settings) is settings, settings_updated_at, ?),
+    settings = coalesce(?, settings),
+    firmware_version = iif(?, ?, firmware_version),
+    last_seen_at = coalesce(?, last_seen_at)
+  where id = ?`;
 
-const UPSERT_CAPABILITIES = `
-  insert into device_capabilities (device_id, capabilities_id, capabilities)
-  select id, ?, ? from devices where id = ?
-  on conflict do update
-    set capabilities_id = excluded.capabilities_id, capabilities = excluded.capabilities
-    where capabilities != excluded.capabilities`;
+async function writeRow(db: Db, id: string, update: PendingUpdate): Promise<void> {
+  const { firmwareVersion, lastSeenAt = null } = update;
+  const settings = update.settings ? JSON.stringify(update.settings) : null;
+  const settingsAt = update.settingsAt ? new Date(update.settingsAt).toISOString() : null;
+  const version = [Number(firmwareVersion !== undefined), firmwareVersion ?? null];
+  const parameters = [settings, settingsAt, settings, ...version, lastSeenAt, id];
+  await db.executeQuery(CompiledQuery.raw(UPDATE_DEVICE, parameters));
+}
 
-const toParameters = (id: string, update: PendingUpdate): object => ({
-  id,
-  settings: update.settings ? JSON.stringify(update.settings) : null,
-  at: update.settingsAt ? new Date(update.settingsAt).toISOString() : null,
-  hasVersion: Number(update.firmwareVersion !== undefined),
-  version: update.firmwareVersion ?? null,
-  lastSeenAt: update.lastSeenAt ?? null,
-});
+function merge(earlier: PendingUpdate | undefined, update: DeviceUpdate): PendingUpdate {
+  const merged: PendingUpdate = { ...earlier, ...update };
+  if (update.settings) {
+    merged.settingsAt = Date.now();
+  }
+  return merged;
+}
 
 export class DeviceWriteBuffer {
   private readonly pending = new Map<string, PendingUpdate>();
@@ -59,30 +61,31 @@ export class DeviceWriteBuffer {
   ) {
     this.stop = every(systemClock, FLUSH_MS, () => {
       if (!this.flushing) {
-        this.flushOldest().catch(onError);
+        this.flush(ROWS_PER_FLUSH).catch(onError);
       }
     });
   }
 
   add(deviceId: string, update: DeviceUpdate): void {
-    const merged: PendingUpdate = { ...this.pending.get(deviceId), ...update };
-    if (update.settings) {
-      merged.settingsAt = Date.now();
-    }
-    this.pending.set(deviceId, merged);
+    this.pending.set(deviceId, merge(this.pending.get(deviceId), update));
   }
 
-  pendingFor(deviceId: string): DeviceUpdate | undefined {
-    return this.pending.get(deviceId);
+  /** For what nobody would say again after a crash. It is on disk when this resolves. */
+  async writeNow(deviceId: string, update: DeviceUpdate): Promise<void> {
+    const earlier = this.pending.get(deviceId);
+    await writeRow(this.db, deviceId, merge(earlier, update));
+    this.markWritten(deviceId, earlier);
   }
 
   /** Lays what is still unwritten over a stored row, so that a read never needs a write. */
   overlay<Row extends ReportedColumns>(row: Row): CurrentDevice<Row> {
     const { settings, settingsAt, firmwareVersion, lastSeenAt } = this.pending.get(row.id) ?? {};
     const settingsChanged = settingsAt && JSON.stringify(settings) !== row.settings;
+    const latest = settings ?? fromJson<Snapshot>(row.settings);
     return {
       ...row,
-      settings: settings ?? fromJson<Snapshot>(row.settings),
+      // A robot that has been set up again no longer has the settings of its last binding.
+      settings: latest?.binding === row.binding ? latest : null,
       settingsUpdatedAt: settingsChanged
         ? new Date(settingsAt).toISOString()
         : row.settingsUpdatedAt,
@@ -91,52 +94,40 @@ export class DeviceWriteBuffer {
     };
   }
 
-  /** Writes everything at once, as at shutdown. */
-  async flush(): Promise<void> {
-    await this.write([...this.pending.keys()]);
-  }
-
-  private async flushOldest(): Promise<void> {
+  /** Writes the devices that have waited longest. */
+  async flush(maxRows: number = Infinity): Promise<void> {
     this.flushing = true;
     try {
-      const ids = [...this.pending.keys()].slice(0, ROWS_PER_FLUSH);
+      const ids = [...this.pending.keys()].slice(0, maxRows);
       for (let start = 0; start < ids.length; start += ROWS_PER_WRITE) {
-        await this.write(ids.slice(start, start + ROWS_PER_WRITE));
-        await nextTurn();
+        if (start > 0) {
+          await nextTurn();
+        }
+        await this.writeRows(ids.slice(start, start + ROWS_PER_WRITE));
       }
     } finally {
       this.flushing = false;
     }
   }
 
-  private async write(ids: string[]): Promise<void> {
-    if (!ids.some(id => this.pending.has(id))) {
-      return;
-    }
+  private async writeRows(ids: string[]): Promise<void> {
     const written = new Map<string, PendingUpdate>();
-    await this.db.writeBatch(prepare => {
+    await this.db.unsynced.transaction().execute(async transaction => {
       for (const id of ids) {
         const update = this.pending.get(id);
-        if (!update) {
-          continue;
+        if (update) {
+          written.set(id, update);
+          await writeRow(transaction, id, update);
         }
-        prepare(UPDATE_DEVICE).run(toParameters(id, update));
-        const { capabilities } = update;
-        if (capabilities) {
-          prepare(UPSERT_CAPABILITIES).run(
-            capabilities.id ?? null,
-            JSON.stringify(capabilities),
-            id,
-          );
-        }
-        written.set(id, update);
       }
     });
-    // An update that arrived since the write waits for the next one.
-    for (const [id, update] of written) {
-      if (this.pending.get(id) === update) {
-        this.pending.delete(id);
-      }
+    written.forEach((update, id) => this.markWritten(id, update));
+  }
+
+  /** An update that arrived during the write waits for the next one. */
+  private markWritten(deviceId: string, update: PendingUpdate | undefined): void {
+    if (this.pending.get(deviceId) === update) {
+      this.pending.delete(deviceId);
     }
   }
 }

@@ -1,19 +1,7 @@
 /** The accessories that an account owns, and which robots wear them. */
 import { ACCESSORIES, accessoryById } from '../../protocol/catalog/accessories';
-import type { Accessory } from '../../protocol/records';
 import type { Db, Tables } from '../db/tables';
 import { Refusal } from '../Refusal';
-
-export async function listAccessories(db: Db, ownedByUserId: string): Promise<Accessory[]> {
-  const owned = await db
-    .selectFrom('accessories')
-    .select('id')
-    .where('ownedByUserId', '=', ownedByUserId)
-    .execute();
-  return ACCESSORIES.filter(art => owned.some(({ id }) => id === art.id)).map(
-    ({ id, name, kind }) => ({ id, name, kind, ownedByUserId }),
-  );
-}
 
 export async function setOwned(
   db: Db,
@@ -38,28 +26,26 @@ function replacedBy(accessoryId: string): string[] {
   return ACCESSORIES.filter(art => art.kind === kind && kind !== 'other').map(art => art.id);
 }
 
-export function setFitted(
-  db: Db,
+export async function setFitted(
+  transaction: Db,
   fit: Tables['fittedAccessories'],
   fitted: boolean,
 ): Promise<void> {
   const { deviceId, ownedByUserId, accessoryId } = fit;
-  return db.transaction().execute(async transaction => {
-    await transaction
-      .selectFrom('accessories')
-      .innerJoin('devices', 'devices.ownerId', 'accessories.ownedByUserId')
-      .select('devices.id')
-      .where('ownedByUserId', '=', ownedByUserId)
-      .where('accessories.id', '=', accessoryId)
-      .where('devices.id', '=', deviceId)
-      .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-    await transaction
-      .deleteFrom('fittedAccessories')
-      .where('deviceId', '=', deviceId)
-      .where('accessoryId', 'in', [accessoryId, ...(fitted ? replacedBy(accessoryId) : [])])
-      .execute();
-    if (fitted) {
-      await transaction.insertInto('fittedAccessories').values(fit).execute();
-    }
-  });
+  await transaction
+    .selectFrom('accessories')
+    .innerJoin('devices', 'devices.ownerId', 'accessories.ownedByUserId')
+    .select('devices.id')
+    .where('ownedByUserId', '=', ownedByUserId)
+    .where('accessories.id', '=', accessoryId)
+    .where('devices.id', '=', deviceId)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  await transaction
+    .deleteFrom('fittedAccessories')
+    .where('deviceId', '=', deviceId)
+    .where('accessoryId', 'in', [accessoryId, ...(fitted ? replacedBy(accessoryId) : [])])
+    .execute();
+  if (fitted) {
+    await transaction.insertInto('fittedAccessories').values(fit).execute();
+  }
 }

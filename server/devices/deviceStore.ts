@@ -2,11 +2,14 @@
 import type { Ownership } from '../../protocol/sockets';
 import { precompile } from '../db/precompile';
 import type { Db } from '../db/tables';
+import { Refusal } from '../Refusal';
 import type { DeviceStore } from '../relay/ports';
+import { accountReader } from './accountData';
+import { saveCapabilities } from './capabilityLists';
 import type { DeviceWriteBuffer } from './DeviceWriteBuffer';
 
-/** A robot is ahead only of a database restored from a backup, whose owner is out of date. */
-function catchUp(db: Db, serial: string, binding: number): Promise<void> {
+/** Only a restored backup can be behind a robot, and the owner that it names is then out of date. */
+function unbindIfBehind(db: Db, serial: string, binding: number): Promise<void> {
   return db.transaction().execute(async transaction => {
     const raised = await transaction
       .updateTable('robots')
@@ -42,14 +45,11 @@ export function createDeviceStore(db: Db, buffer: DeviceWriteBuffer): DeviceStor
     db
       .selectFrom('robots')
       .leftJoin('devices', 'devices.serial', 'robots.serial')
-      .leftJoin('deviceCapabilities', 'deviceCapabilities.deviceId', 'devices.id')
       .select(['secret', 'robots.binding', 'id', 'ownerId', 'capabilitiesId'])
+      .select('devices.binding as deviceBinding')
       .where('robots.serial', '=', ''),
   );
-  const devicesByOwner = precompile(
-    db,
-    db.selectFrom('devices').selectAll().where('ownerId', '=', ''),
-  );
+  const devicesById = precompile(db, db.selectFrom('devices').selectAll().where('id', '=', ''));
 
   return {
     findRobot: async serial => {
@@ -57,26 +57,32 @@ export function createDeviceStore(db: Db, buffer: DeviceWriteBuffer): DeviceStor
       if (!row) {
         return null;
       }
-      const { secret, binding, id, ownerId } = row;
-      if (!id || !ownerId) {
-        return { secret, binding, device: null, capabilitiesId: null };
-      }
-      const unwritten = buffer.pendingFor(id)?.capabilities;
-      const capabilitiesId = unwritten ? (unwritten.id ?? null) : row.capabilitiesId;
-      return { secret, binding, device: { id, ownerId, binding }, capabilitiesId };
+      const { secret, binding, id, ownerId, deviceBinding, capabilitiesId } = row;
+      const device =
+        id && ownerId && deviceBinding ? { id, ownerId, binding: deviceBinding } : null;
+      return { secret, binding, device, capabilitiesId };
     },
 
     recordOwnership: async (serial: string, { binding, phase, ticketId }: Ownership) => {
       // A claimed robot's binding is its ticket's, so it is expected to be ahead.
       if (phase === 'owned' || phase === 'free') {
-        await catchUp(db, serial, binding);
+        await unbindIfBehind(db, serial, binding);
       } else if (ticketId) {
         await voidEarlierTickets(db, serial, ticketId);
       }
     },
 
-    updateDevice: (deviceId, update) => buffer.add(deviceId, update),
+    findDevice: async (ownerId, deviceId) => {
+      const [row] = await devicesById(deviceId);
+      if (row?.ownerId !== ownerId) {
+        throw new Refusal('not_found');
+      }
+      return buffer.overlay(row);
+    },
 
-    listDevices: async ownerId => (await devicesByOwner(ownerId)).map(row => buffer.overlay(row)),
+    readAccount: accountReader(db, buffer),
+    saveDeviceSoon: (deviceId, update) => buffer.add(deviceId, update),
+    saveDevice: (deviceId, update) => buffer.writeNow(deviceId, update),
+    saveCapabilities: (deviceId, capabilities) => saveCapabilities(db, deviceId, capabilities),
   };
 }

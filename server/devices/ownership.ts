@@ -1,18 +1,23 @@
-/** Tickets, binding and unbinding. A transaction holds the write lock, so none can race. */
+/** Tickets, binding and unbinding. Each runs in a transaction with the write lock, so none race. */
 import { randomUUID } from 'node:crypto';
+import type { Selectable } from 'kysely';
 import type { Ticket } from '../../protocol/bluetooth';
-import type { BindBody, PairingBody } from '../../protocol/http';
+import type { BindBody, BindResult, KeyReply, PairingBody } from '../../protocol/http';
 import { claimProof, hashText, ownerKey, randomHex, ticketMac } from '../../protocol/keys';
 import { MAX_DEVICES, TICKET_MS } from '../../protocol/limits';
+import { supersedes, type Snapshot } from '../../protocol/settings';
 import { MAX_OPEN_PAIRINGS } from '../config';
-import { isoTime, type Db } from '../db/tables';
+import { isoTime, type Db, type Tables } from '../db/tables';
 import { Refusal } from '../Refusal';
+import type { CurrentDevice, DeviceWriteBuffer } from './DeviceWriteBuffer';
 
-/** Returns the device's id if the user already owns it, and refuses if they cannot. */
-async function checkBindable(db: Db, userId: string, serial: string): Promise<string | null> {
+type DeviceRow = Selectable<Tables['devices']>;
+
+/** Returns the device if the user already owns it, and refuses if they cannot. */
+async function checkBindable(db: Db, userId: string, serial: string): Promise<DeviceRow | null> {
   const devices = await db
     .selectFrom('devices')
-    .select(['id', 'serial', 'ownerId'])
+    .selectAll()
     .where(row => row.or([row('serial', '=', serial), row('ownerId', '=', userId)]))
     .execute();
   const bound = devices.find(device => device.serial === serial);
@@ -22,101 +27,141 @@ async function checkBindable(db: Db, userId: string, serial: string): Promise<st
   if (!bound && devices.length >= MAX_DEVICES) {
     throw new Refusal('device_limit');
   }
-  return bound?.id ?? null;
+  return bound ?? null;
+}
+
+/** No later ticket has this number, and an unbind resets a robot that holds it. */
+async function useUpBinding(db: Db, serial: string, binding: number): Promise<void> {
+  await db
+    .updateTable('robots')
+    .set({ binding })
+    .where('serial', '=', serial)
+    .where('binding', '<', binding)
+    .execute();
 }
 
 export type Pairing = { ownedId: string } | { ticket: Ticket; proofHash: string };
 
-export function issueTicket(
-  db: Db,
+export async function issueTicket(
+  transaction: Db,
   userId: string,
-  { serial, nonce }: PairingBody,
+  { serial, nonce, again }: PairingBody,
 ): Promise<Pairing> {
-  return db.transaction().execute(async transaction => {
-    const robot = await transaction
-      .updateTable('robots')
-      .set(row => ({ ticketsIssued: row('ticketsIssued', '+', 1) }))
-      .where('serial', '=', serial)
-      .returningAll()
-      .executeTakeFirst();
-    if (!robot) {
-      throw new Refusal('unknown_serial');
-    }
-    const ownedId = await checkBindable(transaction, userId, serial);
-    if (ownedId) {
-      return { ownedId };
-    }
-    const terms = { id: randomHex(16), binding: robot.binding + 1 };
-    const proofHash = hashText(claimProof(robot, terms));
-    await transaction.deleteFrom('pairings').where('expiresAt', '<', isoTime()).execute();
-    const open = await transaction
-      .selectFrom('pairings')
-      .select('id')
-      .where('userId', '=', userId)
-      .where('expiresAt', '<=', isoTime(TICKET_MS))
-      .execute();
-    if (open.length >= MAX_OPEN_PAIRINGS) {
-      throw new Refusal('pairing_limit');
-    }
-    await transaction
-      .insertInto('pairings')
-      .values({
-        ...terms,
-        serial,
-        userId,
-        proofHash,
-        sequence: robot.ticketsIssued,
-        expiresAt: isoTime(TICKET_MS),
-      })
-      .execute();
-    return { ticket: { ...terms, mac: ticketMac(robot, nonce, terms) }, proofHash };
-  });
+  const robot = await transaction
+    .updateTable('robots')
+    .set(row => ({ ticketsIssued: row('ticketsIssued', '+', 1) }))
+    .where('serial', '=', serial)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => new Refusal('unknown_serial'));
+  const owned = await checkBindable(transaction, userId, serial);
+  if (owned && !again) {
+    return { ownedId: owned.id };
+  }
+  await transaction.deleteFrom('pairings').where('expiresAt', '<', isoTime()).execute();
+  const open = await transaction
+    .selectFrom('pairings')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('expiresAt', '<=', isoTime(TICKET_MS))
+    .execute();
+  if (open.length >= MAX_OPEN_PAIRINGS) {
+    throw new Refusal('pairing_limit');
+  }
+  const terms = { id: randomHex(16), binding: robot.binding + 1 };
+  const proofHash = hashText(claimProof(robot, terms));
+  await transaction
+    .insertInto('pairings')
+    .values({
+      ...terms,
+      serial,
+      userId,
+      proofHash,
+      sequence: robot.ticketsIssued,
+      expiresAt: isoTime(TICKET_MS),
+    })
+    .execute();
+  // The robot keeps the number even if the owner stops half way, or presses its reset button.
+  if (owned) {
+    await useUpBinding(transaction, serial, terms.binding);
+  }
+  return { ticket: { ...terms, mac: ticketMac(robot, nonce, terms) }, proofHash };
 }
 
-export type Binding = { deviceId: string; created: boolean };
+/** Settings that were never put back stay, since the robot has had only its defaults since. */
+function settingsToRestore(device: CurrentDevice<DeviceRow>, phones?: Snapshot): string | null {
+  const { settings, binding } = device;
+  const latest = phones && supersedes(phones, settings, binding) ? phones : settings;
+  return device.settingsToRestore ?? (latest && JSON.stringify(latest));
+}
 
-export function bind(db: Db, userId: string, { serial, name, proof }: BindBody): Promise<Binding> {
-  return db.transaction().execute(async transaction => {
-    const ownedId = await checkBindable(transaction, userId, serial);
-    if (ownedId) {
-      return { deviceId: ownedId, created: false };
+/** With no ticket, the owner's bind is a repeat, unless it is a late try at setting up again. */
+async function isRepeat(db: Db, owned: DeviceRow, proofHash: string): Promise<boolean> {
+  const robot = await db
+    .selectFrom('robots')
+    .select('binding')
+    .where('serial', '=', owned.serial)
+    .executeTakeFirstOrThrow();
+  return owned.proofHash === proofHash || robot.binding === owned.binding;
+}
+
+/** A robot that the user already owns keeps its device, under the ticket's binding. */
+export async function bind(
+  transaction: Db,
+  buffer: DeviceWriteBuffer,
+  userId: string,
+  { serial, name, proof, settings }: BindBody,
+): Promise<BindResult> {
+  const owned = await checkBindable(transaction, userId, serial);
+  const proofHash = hashText(proof);
+  const pairing = await transaction
+    .selectFrom('pairings')
+    .select('binding')
+    .where(row => row.and({ serial, userId, proofHash }))
+    .where('expiresAt', '>', isoTime())
+    .executeTakeFirst();
+  if (!pairing) {
+    if (owned && (await isRepeat(transaction, owned, proofHash))) {
+      return { deviceId: owned.id, created: false };
     }
-    const pairing = await transaction
-      .selectFrom('pairings')
-      .select('binding')
-      .where(row => row.and({ serial, userId, proofHash: hashText(proof) }))
-      .where('expiresAt', '>', isoTime())
-      .executeTakeFirst();
-    if (!pairing) {
-      throw new Refusal('invalid_proof');
-    }
-    const { binding } = pairing;
-    const id = randomUUID();
-    await transaction.deleteFrom('pairings').where('serial', '=', serial).execute();
-    await transaction.updateTable('robots').set({ binding }).where('serial', '=', serial).execute();
+    throw new Refusal('invalid_proof');
+  }
+  const { binding } = pairing;
+  const id = owned?.id ?? randomUUID();
+  await transaction.deleteFrom('pairings').where('serial', '=', serial).execute();
+  await useUpBinding(transaction, serial, binding);
+  if (owned) {
+    const toRestore = settingsToRestore(buffer.overlay(owned), settings);
+    await transaction
+      .updateTable('devices')
+      .set({ binding, proofHash, settingsToRestore: toRestore })
+      .where('id', '=', id)
+      .execute();
+  } else {
+    const details = { name, bodyColor: 'c1', boundAt: isoTime() } as const;
     await transaction
       .insertInto('devices')
-      .values({ id, serial, ownerId: userId, binding, name, bodyColor: 'c1', boundAt: isoTime() })
+      .values({ id, serial, ownerId: userId, binding, proofHash, ...details })
       .execute();
-    return { deviceId: id, created: true };
-  });
+  }
+  return { deviceId: id, created: !owned };
 }
 
-/** Removes the device with its settings. */
-export async function unbind(db: Db, ownerId: string, id: string): Promise<void> {
-  await db
+/** Removes the device with its settings, and any ticket for setting it up again. */
+export async function unbind(transaction: Db, ownerId: string, id: string): Promise<void> {
+  const { serial } = await transaction
     .deleteFrom('devices')
     .where(row => row.and({ id, ownerId }))
-    .returning('id')
+    .returning('serial')
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  await transaction.deleteFrom('pairings').where('serial', '=', serial).execute();
 }
 
-export async function keyOf(db: Db, ownerId: string, id: string): Promise<string> {
+export async function keyOf(db: Db, ownerId: string, id: string): Promise<KeyReply> {
   const robot = await db
     .selectFrom('devices')
     .innerJoin('robots', 'robots.serial', 'devices.serial')
     .select(['robots.serial', 'secret', 'devices.binding'])
     .where(row => row.and({ id, ownerId }))
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-  return ownerKey(robot, robot.binding);
+  return { key: ownerKey(robot, robot.binding), binding: robot.binding };
 }

@@ -1,19 +1,30 @@
-/** Signing in and out, deleting the account, and support requests. */
+/** Signing in and out, reading and deleting the account, and support requests. */
 import * as v from 'valibot';
-import { Provider, SignInBody, SignInReply, SupportBody } from '../../protocol/http';
-import { deleteAccount } from '../accounts/accounts';
+import {
+  DeletionResult,
+  Provider,
+  SignInBody,
+  SignInReply,
+  SupportBody,
+} from '../../protocol/http';
+import { AccountState } from '../../protocol/records';
+import { deleteAccountRows } from '../accounts/accounts';
 import { fileSupportRequest } from '../accounts/support';
 import type { Services } from '../services';
 import { sessionOf, userOf } from './hooks';
-import type { Api } from './schemas';
+import { NO_BODY, type Api } from './schemas';
+import { answerWrite, writeNumberOf } from './writes';
 
-export function accountRoutes(
-  api: Api,
-  { config, db, sessions, changes, verifyIdToken }: Services,
-): void {
+export function accountRoutes(api: Api, services: Services): void {
+  const { config, sessions, changes, relay, writes, verifyIdToken } = services;
+
   api.get('/provider', {
     config: { public: true },
-    schema: { summary: 'Name the account provider', response: { 200: Provider } },
+    schema: {
+      operationId: 'getProvider',
+      summary: 'Name the account provider',
+      response: { 200: Provider },
+    },
     handler: async () => ({
       issuer: config.issuer,
       clientId: config.clientId,
@@ -24,6 +35,7 @@ export function accountRoutes(
   api.post('/session', {
     config: { public: true },
     schema: {
+      operationId: 'signIn',
       summary: 'Exchange an ID token for a session',
       body: SignInBody,
       response: { 200: SignInReply },
@@ -32,7 +44,7 @@ export function accountRoutes(
   });
 
   api.delete('/session', {
-    schema: { summary: 'Sign out', response: { 204: v.null() } },
+    schema: { operationId: 'signOut', summary: 'Sign out', response: NO_BODY },
     handler: async (request, reply) => {
       await sessions.revoke(sessionOf(request));
       await changes.apply();
@@ -40,24 +52,46 @@ export function accountRoutes(
     },
   });
 
+  api.get('/account', {
+    schema: {
+      operationId: 'getAccount',
+      summary: "Get the account's robots and accessories, with their revision",
+      response: { 200: AccountState },
+    },
+    handler: request => relay.accounts.read(userOf(request)),
+  });
+
   api.delete('/account', {
-    schema: { summary: 'Delete the account and unbind its robots', response: { 204: v.null() } },
+    config: { writeResult: DeletionResult },
+    schema: {
+      operationId: 'deleteAccount',
+      summary: 'Delete the account and unbind its robots',
+      response: NO_BODY,
+    },
     handler: async (request, reply) => {
-      await deleteAccount(db, userOf(request));
-      await changes.apply();
-      return reply.code(204).send(null);
+      const number = writeNumberOf(request);
+      // The receipt goes with the session, so a repeat gets a 401 that says what happened.
+      const deviceIds = await writes.run<string[]>(sessionOf(request), number, commit =>
+        commit(transaction => deleteAccountRows(transaction, userOf(request))),
+      );
+      const resets = Promise.all(deviceIds.map(relay.deviceRemoved));
+      const [didReset] = await Promise.all([resets, changes.apply()]);
+      const result = { resetDeviceIds: deviceIds.filter((_, index) => didReset[index]) };
+      return number ? reply.send({ result, account: null } as never) : reply.code(204).send(null);
     },
   });
 
   api.post('/support', {
+    config: { writeResult: v.null() },
     schema: {
+      operationId: 'sendSupportRequest',
       summary: 'Send a support request',
       body: SupportBody,
-      response: { 204: v.null() },
+      response: NO_BODY,
     },
-    handler: async (request, reply) => {
-      await fileSupportRequest(db, userOf(request), request.body);
-      return reply.code(204).send(null);
-    },
+    handler: (request, reply) =>
+      answerWrite(services, reply, commit =>
+        commit(transaction => fileSupportRequest(transaction, userOf(request), request.body)),
+      ),
   });
 }

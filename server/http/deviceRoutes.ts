@@ -1,100 +1,92 @@
-/** Pairing, owning and controlling robots. */
+/** Reading, naming and controlling the account's robots. */
 import * as v from 'valibot';
 import { systemClock } from '../../protocol/clock';
 import { Ack, Command } from '../../protocol/commands';
-import {
-  BindBody,
-  DeviceEdit,
-  KeyReply,
-  PairingBody,
-  PairingReply,
-  RobotInfoBody,
-  SettingsReply,
-  UnbindReply,
-} from '../../protocol/http';
+import { Digest } from '../../protocol/fields';
+import { DeviceEdit, RobotInfoBody, SettingsReply } from '../../protocol/http';
 import { Device } from '../../protocol/records';
-import { Snapshot } from '../../protocol/settings';
+import { Capabilities, Snapshot } from '../../protocol/settings';
 import { MAX_ROBOT_INFO_BYTES, MAX_ROBOT_INFO_PER_MINUTE } from '../config';
-import { bind, issueTicket, keyOf, unbind } from '../devices/ownership';
+import { deviceIn } from '../devices/accountData';
+import { readCapabilities } from '../devices/capabilityLists';
+import { editDevice, type OwnedDevice } from '../devices/edits';
 import { RateLimiter } from '../RateLimiter';
+import { Refusal } from '../Refusal';
 import type { Services } from '../services';
-import { enforceLimit, userOf } from './hooks';
+import { enforceLimit, ownedDeviceOf, userOf } from './hooks';
 import { ById, type Api } from './schemas';
+import { answerWrite } from './writes';
 
-export function deviceRoutes(api: Api, { db, devices, relay, changes }: Services): void {
+export function deviceRoutes(api: Api, services: Services): void {
+  const { db, devices, relay } = services;
   const robotInfoLimiter = new RateLimiter(systemClock, MAX_ROBOT_INFO_PER_MINUTE);
 
-  api.post('/pairings', {
-    schema: {
-      summary: 'Get a ticket to claim a robot with',
-      body: PairingBody,
-      response: { 200: PairingReply },
-    },
-    handler: async request => {
-      const pairing = await issueTicket(db, userOf(request), request.body);
-      return 'ownedId' in pairing
-        ? { status: 'owned' as const, device: await devices.get(userOf(request), pairing.ownedId) }
-        : { status: 'ticket' as const, ...pairing };
-    },
-  });
+  async function settingsOf({ ownerId, id }: OwnedDevice): Promise<SettingsReply> {
+    const { fittedAccessoryIds } = deviceIn(await relay.accounts.read(ownerId), id);
+    const { settings, settingsUpdatedAt } = await devices.findDevice(ownerId, id);
+    if (!settings || !settingsUpdatedAt) {
+      throw new Refusal('not_found', 'The robot has not reported its settings yet.');
+    }
+    return { deviceId: id, updatedAt: settingsUpdatedAt, fittedAccessoryIds, ...settings };
+  }
 
   api.get('/devices', {
-    schema: { summary: "List the account's robots", response: { 200: v.array(Device) } },
-    handler: request => devices.list(userOf(request)),
-  });
-
-  api.post('/devices', {
-    schema: { summary: 'Bind a robot', body: BindBody, response: { 200: Device, 201: Device } },
-    handler: async (request, reply) => {
-      const { deviceId, created } = await bind(db, userOf(request), request.body);
-      await relay.deviceAdded(userOf(request), deviceId, request.body.serial);
-      return reply.code(created ? 201 : 200).send(await devices.get(userOf(request), deviceId));
+    schema: {
+      operationId: 'listDevices',
+      summary: "List the account's robots",
+      response: { 200: v.array(Device) },
     },
+    handler: async request => (await relay.accounts.read(userOf(request))).devices,
   });
 
   api.patch('/devices/:id', {
+    config: { writeResult: v.null() },
     schema: {
+      operationId: 'editDevice',
       summary: 'Rename a robot or record its shell',
       params: ById,
       body: DeviceEdit,
       response: { 200: Device },
     },
-    handler: async request => {
-      await devices.edit(userOf(request), request.params.id, request.body);
-      const device = await devices.get(userOf(request), request.params.id);
-      relay.phones.publish(userOf(request), { type: 'changed' });
-      return device;
-    },
+    handler: (request, reply) =>
+      answerWrite(
+        services,
+        reply,
+        commit =>
+          commit(transaction => editDevice(transaction, ownedDeviceOf(request), request.body)),
+        account => deviceIn(account, request.params.id),
+      ),
   });
 
-  api.delete('/devices/:id', {
-    schema: { summary: 'Unbind a robot', params: ById, response: { 200: UnbindReply } },
-    handler: async request => {
-      await unbind(db, userOf(request), request.params.id);
-      const [robotReset] = await Promise.all([
-        relay.deviceRemoved(request.params.id),
-        changes.apply(),
-      ]);
-      return { robotReset };
+  api.get('/capabilities/:hash', {
+    // A real list of voices shrinks to a sixth.
+    compress: {},
+    schema: {
+      operationId: 'getCapabilities',
+      summary: "Get the wake words, languages and voices that one of the account's robots names",
+      params: v.object({ hash: Digest }),
+      response: { 200: v.omit(Capabilities, ['id']) },
     },
-  });
-
-  api.get('/devices/:id/key', {
-    schema: { summary: "Get the owner's Bluetooth key", params: ById, response: { 200: KeyReply } },
-    handler: async request => ({ key: await keyOf(db, userOf(request), request.params.id) }),
+    handler: async (request, reply) => {
+      const json = await readCapabilities(db, userOf(request), request.params.hash);
+      // Fastify sends a string as it is, which saves parsing a long list only to write it again.
+      return reply.type('application/json').send(json as never);
+    },
   });
 
   api.get('/devices/:id/settings', {
     schema: {
+      operationId: 'getSettings',
       summary: 'Get the last confirmed settings',
       params: ById,
       response: { 200: SettingsReply },
     },
-    handler: request => devices.settings(userOf(request), request.params.id),
+    handler: request => settingsOf(ownedDeviceOf(request)),
   });
 
   api.put('/devices/:id/settings', {
     schema: {
+      operationId: 'uploadSettings',
       summary: 'Record settings that were confirmed over Bluetooth',
       params: ById,
       body: Snapshot,
@@ -102,7 +94,7 @@ export function deviceRoutes(api: Api, { db, devices, relay, changes }: Services
     },
     handler: async request => {
       await relay.offline.uploadSettings(userOf(request), request.params.id, request.body);
-      return devices.settings(userOf(request), request.params.id);
+      return settingsOf(ownedDeviceOf(request));
     },
   });
 
@@ -111,6 +103,7 @@ export function deviceRoutes(api: Api, { db, devices, relay, changes }: Services
     // Its body can be many times the size of any other.
     onRequest: async (request, reply) => enforceLimit(robotInfoLimiter, userOf(request), reply),
     schema: {
+      operationId: 'uploadRobotInfo',
       summary: 'Record the version and capabilities that were heard over Bluetooth',
       params: ById,
       body: RobotInfoBody,
@@ -118,17 +111,24 @@ export function deviceRoutes(api: Api, { db, devices, relay, changes }: Services
     },
     handler: async request => {
       await relay.offline.uploadRobotInfo(userOf(request), request.params.id, request.body);
-      return devices.get(userOf(request), request.params.id);
+      return deviceIn(await relay.accounts.read(userOf(request)), request.params.id);
     },
   });
 
   api.post('/devices/:id/commands', {
+    // Spares the busiest route the plugin's hook.
+    compress: false,
     schema: {
+      operationId: 'sendCommand',
       summary: 'Relay a command to the robot',
       params: ById,
       body: Command,
       response: { 200: Ack },
     },
-    handler: request => relay.robots.sendCommand(userOf(request), request.params.id, request.body),
+    handler: async request => {
+      const ack = await relay.robots.sendCommand(userOf(request), request.params.id, request.body);
+      request.logFields.result = ack.result;
+      return ack;
+    },
   });
 }

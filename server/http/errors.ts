@@ -1,10 +1,14 @@
 /** Turns every failure into a refusal with a stable code. */
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isStorageFailure } from '../db/errors';
 import { Refusal } from '../Refusal';
 
 function toRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) {
     return error;
+  }
+  if (isStorageFailure(error)) {
+    return new Refusal('storage_unavailable');
   }
   const status = error.statusCode ?? 500;
   if (status === 413) {
@@ -25,7 +29,10 @@ export function sendError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { statusCode, code, message } = toRefusal(error, request);
+  const { statusCode, code, message, extra } = toRefusal(error, request);
+  // The message of a refused ID token names the check that it failed, and never a value.
+  const reason = code === 'invalid_id_token' ? message : undefined;
+  request.logFields = { ...request.logFields, code, reason };
   if (statusCode >= 500 && code !== 'robot_timeout') {
     reply.log.error({ err: error }, 'request failed');
   }
@@ -35,5 +42,8 @@ export function sendError(
     reply.raw.once('finish', () => request.socket.destroy());
   }
   reply.header('cache-control', 'no-store');
-  reply.code(statusCode).type('application/json').send({ code, message });
+  reply
+    .code(statusCode)
+    .type('application/json')
+    .send({ code, message, ...extra });
 }

@@ -1,7 +1,9 @@
 /** What every request passes through: who is asking, how often, and what is logged. */
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { GenericSchema } from 'valibot';
 import type { Session } from '../accounts/Sessions';
+import type { OwnedDevice } from '../devices/edits';
 import type { RateLimiter } from '../RateLimiter';
 import { Refusal } from '../Refusal';
 import type { Services } from '../services';
@@ -10,6 +12,8 @@ import type { Api } from './schemas';
 declare module 'fastify' {
   interface FastifyRequest {
     session: Session | null;
+    /** For the request's line in the log. `code` is a refusal's, and `result` the robot's. */
+    logFields: { serial?: string; code?: string; reason?: string; result?: string | null };
   }
   interface FastifyContextConfig {
     /** Routes need a session unless they say this. */
@@ -19,6 +23,8 @@ declare module 'fastify' {
     /** The route has no rate limit, or applies one itself. */
     skipRateLimit?: boolean;
     isSocket?: boolean;
+    /** The route takes numbered writes, and this describes their `result`. */
+    writeResult?: GenericSchema;
   }
 }
 
@@ -37,6 +43,12 @@ export function sessionOf(request: FastifyRequest): Session {
 
 export const userOf = (request: FastifyRequest): string => sessionOf(request).userId;
 
+/** The device that a route under `/devices/:id` is about, which may not be the user's. */
+export const ownedDeviceOf = (request: FastifyRequest): OwnedDevice => ({
+  ownerId: userOf(request),
+  id: (request.params as { id: string }).id,
+});
+
 export function enforceLimit(limiter: RateLimiter, key: string, reply: FastifyReply): void {
   const waitMs = limiter.hit(key);
   if (waitMs > 0) {
@@ -45,13 +57,15 @@ export function enforceLimit(limiter: RateLimiter, key: string, reply: FastifyRe
   }
 }
 
-export function addHooks(api: Api, { sessions, requestLimiter }: Services): void {
+export function addHooks(api: Api, { sessions, requestLimiter, relay, devices }: Services): void {
   api.decorateRequest('session', null);
+  api.decorateRequest('logFields');
   api.removeContentTypeParser('text/plain');
 
   api.addHook('onRequest', async (request, reply) => {
     const { headers } = request;
     const { config } = request.routeOptions;
+    request.logFields = {};
     // Phones keep replies in a disk cache, outside the keychain, unless told not to.
     if (!config.cacheable) {
       reply.header('cache-control', 'no-store');
@@ -62,8 +76,8 @@ export function addHooks(api: Api, { sessions, requestLimiter }: Services): void
     if (!config.skipRateLimit) {
       enforceLimit(requestLimiter, request.session?.userId ?? addressOf(request), reply);
     }
-    if (!request.session && !config.public) {
-      throw new Refusal('unauthorized');
+    if (!config.public) {
+      request.session ??= await sessions.require(token);
     }
     // The WebSocket plugin would accept the upgrade, and log the address with its query.
     if (request.ws && !config.isSocket) {
@@ -75,14 +89,26 @@ export function addHooks(api: Api, { sessions, requestLimiter }: Services): void
     }
   });
 
+  api.addHook('preHandler', async request => {
+    const { config, url } = request.routeOptions;
+    // The session may have ended while the body was on its way.
+    if (request.body !== undefined && !config.public) {
+      await sessions.require(bearerOf(request));
+    }
+    if (url?.includes('/devices/:id')) {
+      const { ownerId, id } = ownedDeviceOf(request);
+      request.logFields.serial =
+        relay.robots.findOnline(id)?.state.serial ??
+        (await devices.findDevice(ownerId, id).catch(() => undefined))?.serial;
+    }
+  });
+
   // The route's pattern, never its address, headers or body, which can hold secrets.
   api.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions, session } = request;
     const ms = Math.round(reply.elapsedTime);
-    api.log.info(
-      { method, route: routeOptions.url, status: reply.statusCode, ms, userId: session?.userId },
-      'request',
-    );
+    const line = { method, route: routeOptions.url, status: reply.statusCode, ms };
+    api.log.info({ ...line, userId: session?.userId, ...request.logFields }, 'request');
     done();
   });
 }

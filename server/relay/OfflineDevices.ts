@@ -8,18 +8,19 @@ import { Refusal } from '../Refusal';
 import type { FirmwareJobs } from './FirmwareJobs';
 import { KeyedQueue } from './KeyedQueue';
 import type { OnlineDevice } from './OnlineDevice';
-import { ownedDevice } from './ownedDevice';
 import type { PhoneGateway } from './PhoneGateway';
 import type { DeviceStore, StoredDevice } from './ports';
 
 export type OfflineDevicesPorts = {
   clock: Clock;
   devices: DeviceStore;
-  phones: Pick<PhoneGateway, 'publish'>;
+  phones: Pick<PhoneGateway, 'publishPresence'>;
   isOnline: (deviceId: string) => boolean;
   firmware: Pick<FirmwareJobs, 'isAwaited' | 'handleVersion'>;
   onError: (error: unknown) => void;
 };
+
+type KnownDevice = Pick<StoredDevice, 'id' | 'lastSeenAt' | 'settings'>;
 
 export class OfflineDevices {
   /** In memory only, since status is never stored. */
@@ -33,7 +34,7 @@ export class OfflineDevices {
     const { wifi: _, ...status } = state.report.status;
     const { report, reportedAt } = state;
     this.lastReports.set(device.id, { report: { ...report, status }, reportedAt });
-    this.ports.devices.updateDevice(device.id, { lastSeenAt });
+    this.ports.devices.saveDeviceSoon(device.id, { lastSeenAt });
     this.publishPresence({ ...device, lastSeenAt, settings: state.snapshot });
   }
 
@@ -41,7 +42,7 @@ export class OfflineDevices {
     this.lastReports.delete(deviceId);
   }
 
-  presenceOf({ id, lastSeenAt, settings }: StoredDevice): Presence {
+  presenceOf({ id, lastSeenAt, settings }: KnownDevice): Presence {
     const last = this.lastReports.get(id);
     const lastReport = last
       ? { report: last.report, ageMs: Math.floor(this.ports.clock.now() - last.reportedAt) }
@@ -53,7 +54,7 @@ export class OfflineDevices {
   uploadSettings(ownerId: string, deviceId: string, snapshot: Snapshot): Promise<void> {
     return this.whileOffline(ownerId, deviceId, snapshot.binding, async device => {
       if (supersedes(snapshot, device.settings, device.binding)) {
-        this.ports.devices.updateDevice(deviceId, { settings: snapshot });
+        await this.ports.devices.saveDevice(deviceId, { settings: snapshot });
         this.publishPresence({ ...device, settings: snapshot });
       }
     });
@@ -62,7 +63,7 @@ export class OfflineDevices {
   /** Records the version and capabilities that a phone heard over Bluetooth. */
   uploadRobotInfo(ownerId: string, deviceId: string, info: RobotInfoBody): Promise<void> {
     const { binding, ageMs, firmwareVersion, capabilities } = info;
-    const { firmware, onError } = this.ports;
+    const { devices, firmware, onError } = this.ports;
     const version = firmwareVersion ?? null;
     const heardAt = new Date(Math.max(0, Date.now() - ageMs)).toISOString();
     return this.whileOffline(ownerId, deviceId, binding, async device => {
@@ -74,14 +75,15 @@ export class OfflineDevices {
         return;
       }
       const lastSeenAt = isOlder ? stored : heardAt;
-      this.ports.devices.updateDevice(deviceId, {
+      if (capabilities) {
+        await devices.saveCapabilities(deviceId, capabilities);
+      }
+      await devices.saveDevice(deviceId, {
         lastSeenAt,
-        ...(capabilities && { capabilities }),
         ...(firmwareVersion !== undefined && { firmwareVersion }),
       });
       this.publishPresence({ ...device, lastSeenAt });
       await firmware.handleVersion(device, version).catch(onError);
-      this.ports.phones.publish(ownerId, { type: 'changed' });
     });
   }
 
@@ -93,7 +95,7 @@ export class OfflineDevices {
     record: (device: StoredDevice) => Promise<void>,
   ): Promise<void> {
     return this.uploads.run(deviceId, async () => {
-      const device = await ownedDevice(this.ports.devices, ownerId, deviceId);
+      const device = await this.ports.devices.findDevice(ownerId, deviceId);
       if (binding !== device.binding) {
         throw new Refusal('wrong_binding');
       }
@@ -103,8 +105,10 @@ export class OfflineDevices {
     });
   }
 
-  private publishPresence(device: StoredDevice): void {
-    const presence = this.presenceOf(device);
-    this.ports.phones.publish(device.ownerId, { type: 'presence', presence });
+  private publishPresence(device: KnownDevice & { ownerId: string }): void {
+    // The robot may have connected while an upload was being written.
+    if (!this.ports.isOnline(device.id)) {
+      this.ports.phones.publishPresence(device.ownerId, this.presenceOf(device));
+    }
   }
 }

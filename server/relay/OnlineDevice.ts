@@ -5,6 +5,7 @@ import type { Report } from '../../protocol/commands';
 import { HEARTBEAT_MS, REQUEST_MS } from '../../protocol/limits';
 import type { Capabilities, Snapshot } from '../../protocol/settings';
 import type { Presence } from '../../protocol/sockets';
+import type { AccountStates } from './AccountStates';
 import type { PhoneGateway } from './PhoneGateway';
 import type { BoundDevice, DeviceStore, DeviceUpdate } from './ports';
 import type { RobotConnection } from './RobotConnection';
@@ -13,10 +14,12 @@ import type { RobotLog } from './RobotLog';
 /** The newest that an authenticated robot has said. */
 export type RobotState = {
   serial: string;
+  /** Its reset button has been pressed, so its settings are the factory's and not its owner's. */
+  wasReset: boolean;
   report: Report;
   reportedAt: number;
   snapshot: Snapshot;
-  /** From the greeting of a robot that has no pages. Held only until they are stored. */
+  /** Held only until they are stored. A robot that has no pages sends them in its greeting. */
   capabilities?: Capabilities;
   capabilitiesId?: string;
 };
@@ -24,7 +27,8 @@ export type RobotState = {
 export type OnlineDevicePorts = {
   clock: Clock;
   devices: DeviceStore;
-  phones: Pick<PhoneGateway, 'publish' | 'hasPhones'>;
+  phones: Pick<PhoneGateway, 'publishPresence' | 'hasPhones'>;
+  accounts: Pick<AccountStates, 'refresh'>;
   log: RobotLog;
 };
 
@@ -62,11 +66,9 @@ export class OnlineDevice {
       settings: snapshot,
       firmwareVersion: report.status.firmwareVersion,
       lastSeenAt: this.lastSeenAt,
-      ...(capabilities && { capabilities }),
     });
-    this.state.capabilities = undefined;
     this.publishPresence();
-    if (!capabilities && capabilitiesId !== storedCapabilitiesId) {
+    if (capabilities || capabilitiesId !== storedCapabilitiesId) {
       this.capabilitiesAttemptsLeft = MAX_CAPABILITIES_ATTEMPTS;
       this.loadCapabilities();
     }
@@ -91,29 +93,30 @@ export class OnlineDevice {
   }
 
   save(update: DeviceUpdate): void {
-    this.ports.devices.updateDevice(this.device.id, update);
+    this.ports.devices.saveDeviceSoon(this.device.id, update);
   }
 
   private publishPresence(): void {
     const { phones } = this.ports;
     if (phones.hasPhones(this.device.ownerId)) {
-      phones.publish(this.device.ownerId, { type: 'presence', presence: this.presence });
+      phones.publishPresence(this.device.ownerId, this.presence);
     }
   }
 
   private async loadCapabilities(): Promise<void> {
-    const { clock, phones, log } = this.ports;
+    const { clock, devices, accounts, log } = this.ports;
     const fault = { serial: this.state.serial, type: 'capabilities' };
     this.capabilitiesAttemptsLeft -= 1;
     this.retryCapabilitiesAt = Infinity;
     try {
-      const capabilities = await fetchCapabilities(
+      this.state.capabilities ??= await fetchCapabilities(
         page => this.requestPage(page),
         list => log.warn('robot message trimmed', { ...fault, fields: [list] }),
       );
+      await devices.saveCapabilities(this.device.id, this.state.capabilities);
+      this.state.capabilities = undefined;
       this.capabilitiesAttemptsLeft = 0;
-      this.save({ capabilities });
-      phones.publish(this.device.ownerId, { type: 'changed' });
+      accounts.refresh(this.device.ownerId);
     } catch (error) {
       this.retryCapabilitiesAt = clock.now() + HEARTBEAT_MS;
       if (this.connection.open) {

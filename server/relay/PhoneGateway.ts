@@ -2,7 +2,9 @@
 import { every, type Cancel } from '../../protocol/clock';
 import { parseJson } from '../../protocol/fields';
 import { REQUEST_MS, SILENCE_MS } from '../../protocol/limits';
+import type { AccountState, Device } from '../../protocol/records';
 import {
+  ACCOUNT_DELETED,
   CLOSE_TOO_FAST,
   CLOSE_UNAUTHORIZED,
   LiveUpstream,
@@ -12,10 +14,15 @@ import {
   type Presence,
 } from '../../protocol/sockets';
 import { MAX_LIVE_SOCKETS_PER_ACCOUNT } from '../config';
+import { Refusal } from '../Refusal';
 import { MessageBudget } from './MessageBudget';
-import type { RelayPorts, SignedInUser, StoredDevice } from './ports';
+import type { RelayPorts, SignedInUser } from './ports';
 
-export type PhoneGatewayPorts = RelayPorts & { presenceOf: (device: StoredDevice) => Presence };
+export type PhoneGatewayPorts = Pick<RelayPorts, 'clock' | 'authenticate' | 'onError'> & {
+  presenceOf: (device: Device) => Presence;
+  /** Leads to a call of `publishAccount`. */
+  readAccount: (userId: string, heldRevision: number) => Promise<unknown>;
+};
 
 type Phone = {
   peer: Peer;
@@ -24,10 +31,14 @@ type Phone = {
   heardAt: number;
   token?: string;
   user?: SignedInUser;
+  /** Of the account state that the phone holds. */
+  revision: number;
+  hasReady?: boolean;
 };
 
 const SWEEP_MS = 5000;
-const BROADCAST_GAP_MS = 1;
+
+const send = ({ peer }: Phone, event: LiveEvent): void => peer.send(JSON.stringify(event));
 
 export class PhoneGateway {
   private readonly phones = new Set<Phone>();
@@ -42,17 +53,18 @@ export class PhoneGateway {
     return [...this.byUser.values()].reduce((sum, phones) => sum + phones.size, 0);
   }
 
+  get userIds(): string[] {
+    return [...this.byUser.keys()];
+  }
+
   accept(peer: Peer, onAuthenticated?: () => void): PeerEvents {
     const { clock } = this.ports;
     const budget = new MessageBudget(clock);
-    const phone: Phone = { peer, budget, onAuthenticated, heardAt: clock.now() };
+    const phone: Phone = { peer, budget, onAuthenticated, heardAt: clock.now(), revision: 0 };
     this.phones.add(phone);
     return {
       receive: json => {
-        this.receive(phone, json).catch(error => {
-          this.ports.onError(error);
-          this.drop(phone);
-        });
+        this.receive(phone, json).catch(error => this.handleFailure(phone, error));
       },
       closed: () => this.remove(phone),
     };
@@ -62,25 +74,31 @@ export class PhoneGateway {
     return this.byUser.has(userId);
   }
 
-  publish(userId: string, event: LiveEvent): void {
-    const phones = this.byUser.get(userId);
-    if (phones) {
-      const json = JSON.stringify(event);
-      phones.forEach(phone => phone.peer.send(json));
+  publishPresence(userId: string, presence: Presence): void {
+    const json = JSON.stringify({ type: 'presence', presence } satisfies LiveEvent);
+    this.byUser.get(userId)?.forEach(phone => phone.hasReady && phone.peer.send(json));
+  }
+
+  /** Sends the state to each phone that holds an earlier one, in `ready` if it has just come. */
+  publishAccount(userId: string, account: AccountState): void {
+    for (const phone of this.byUser.get(userId) ?? []) {
+      const isNews = account.revision > phone.revision;
+      phone.revision = Math.max(phone.revision, account.revision);
+      if (!phone.hasReady) {
+        phone.hasReady = true;
+        const robots = account.devices.map(this.ports.presenceOf);
+        send(phone, { type: 'ready', robots, account: isNews ? account : undefined });
+      } else if (isNews) {
+        send(phone, { type: 'changed', account });
+      }
     }
   }
 
-  /** Tells one account after another, so that their phones do not all fetch at once. */
-  broadcast(event: LiveEvent): void {
-    [...this.byUser.keys()].forEach((userId, index) => {
-      this.ports.clock.after(index * BROADCAST_GAP_MS, () => this.publish(userId, event));
-    });
-  }
-
+  /** Call for sessions that have ended. Asking about each tells whether its account is gone. */
   closeSessions(tokenHashes: Set<string>): void {
     for (const phone of this.phones) {
-      if (phone.user && tokenHashes.has(phone.user.tokenHash)) {
-        this.drop(phone, CLOSE_UNAUTHORIZED);
+      if (phone.token && phone.user && tokenHashes.has(phone.user.tokenHash)) {
+        this.ports.authenticate(phone.token).catch(error => this.handleFailure(phone, error));
       }
     }
   }
@@ -97,27 +115,23 @@ export class PhoneGateway {
     const isFirst = message?.type === 'auth' && phone.token === undefined;
     if (isFirst) {
       phone.token = message.token;
+      phone.revision = message.revision ?? 0;
     } else if (message?.type !== 'ping') {
       return;
     }
     // Checked on every ping too, so that a socket does not outlive its session.
-    const user = phone.token ? await this.ports.authenticate(phone.token) : null;
-    if (!user) {
-      this.drop(phone, CLOSE_UNAUTHORIZED);
-      return;
-    }
+    const user = await this.ports.authenticate(phone.token ?? '');
     phone.heardAt = this.ports.clock.now();
     if (isFirst) {
       phone.user = user;
       phone.onAuthenticated?.();
       await this.subscribe(phone, user.userId);
     } else {
-      phone.peer.send(JSON.stringify({ type: 'pong' } satisfies LiveEvent));
+      send(phone, { type: 'pong' });
     }
   }
 
   private async subscribe(phone: Phone, userId: string): Promise<void> {
-    const devices = await this.ports.devices.listDevices(userId);
     if (!this.phones.has(phone)) {
       return;
     }
@@ -126,10 +140,18 @@ export class PhoneGateway {
       this.drop(phone, CLOSE_TOO_FAST, 'too many sockets for this account');
       return;
     }
-    // In the same tick as the read of the live state, so that no event falls between the two.
+    // Before the read, so that no change falls between the two.
     this.byUser.set(userId, siblings.add(phone));
-    const robots = devices.map(this.ports.presenceOf);
-    phone.peer.send(JSON.stringify({ type: 'ready', robots } satisfies LiveEvent));
+    await this.ports.readAccount(userId, phone.revision);
+  }
+
+  private handleFailure(phone: Phone, error: unknown): void {
+    if (error instanceof Refusal && error.code === 'unauthorized') {
+      this.drop(phone, CLOSE_UNAUTHORIZED, error.extra?.accountDeleted ? ACCOUNT_DELETED : '');
+    } else {
+      this.ports.onError(error);
+      this.drop(phone);
+    }
   }
 
   private dropSilent(): void {

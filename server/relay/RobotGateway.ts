@@ -18,7 +18,6 @@ import {
 import { CLOSE_TOO_LONG, MAX_COMMANDS_IN_FLIGHT } from '../config';
 import { Refusal } from '../Refusal';
 import { OnlineDevice, type OnlineDevicePorts, type RobotState } from './OnlineDevice';
-import { ownedDevice } from './ownedDevice';
 import type { BoundDevice, StoredRobot } from './ports';
 import { RobotConnection } from './RobotConnection';
 
@@ -30,8 +29,15 @@ export type RobotGatewayPorts = OnlineDevicePorts & {
   onError: (error: unknown) => void;
 };
 
-/** `state` is set once the robot has authenticated, and `online` while it is bound. */
-type Robot = { connection: RobotConnection; state?: RobotState; online?: OnlineDevice };
+type Robot = {
+  connection: RobotConnection;
+  /** Set once the robot has authenticated. */
+  state?: RobotState;
+  /** Set while an account has the robot. */
+  deviceId?: string;
+  /** Set while the robot also holds that device's binding, so not while it is set up again. */
+  online?: OnlineDevice;
+};
 
 const SWEEP_MS = 2500;
 const RESET_WAIT_MS = 2000;
@@ -40,7 +46,7 @@ const WithSerial = v.object({ serial: Serial });
 export class RobotGateway {
   private readonly robots = new Set<Robot>();
   private readonly bySerial = new Map<string, Robot>();
-  private readonly byDevice = new Map<string, OnlineDevice>();
+  private readonly byDevice = new Map<string, Robot>();
   readonly stop: Cancel;
 
   constructor(private readonly ports: RobotGatewayPorts) {
@@ -66,14 +72,14 @@ export class RobotGateway {
   }
 
   findOnline(deviceId: string): OnlineDevice | undefined {
-    return this.byDevice.get(deviceId);
+    return this.byDevice.get(deviceId)?.online;
   }
 
   /** Answers with the robot's own acknowledgement. Nothing is queued for an offline robot. */
   async sendCommand(ownerId: string, deviceId: string, command: Command): Promise<Ack> {
-    const online = this.byDevice.get(deviceId);
+    const online = this.findOnline(deviceId);
     if (online?.device.ownerId !== ownerId) {
-      await ownedDevice(this.ports.devices, ownerId, deviceId);
+      await this.ports.devices.findDevice(ownerId, deviceId);
       throw new Refusal('robot_offline');
     }
     if (online.connection.pendingCount >= MAX_COMMANDS_IN_FLIGHT) {
@@ -86,13 +92,21 @@ export class RobotGateway {
     return reply;
   }
 
-  /** Tells a connected robot that it was bound or unbound. Resolves true if it then reset. */
-  async ownershipChanged(serial: string): Promise<boolean> {
-    const robot = this.bySerial.get(serial);
-    if (!robot?.state) {
+  async tellBound(serial: string): Promise<void> {
+    await this.tellOwnership(this.bySerial.get(serial));
+  }
+
+  /** Resolves true if the robot was connected and has reset. */
+  tellUnbound(deviceId: string): Promise<boolean> {
+    return this.tellOwnership(this.byDevice.get(deviceId));
+  }
+
+  private async tellOwnership(robot: Robot | undefined): Promise<boolean> {
+    const state = robot?.state;
+    if (!state) {
       return false;
     }
-    return this.syncOwnership(robot, robot.state, await this.ports.devices.findRobot(serial));
+    return this.syncOwnership(robot, state, await this.ports.devices.findRobot(state.serial));
   }
 
   private receive(robot: Robot, json: string): void {
@@ -197,7 +211,8 @@ export class RobotGateway {
       this.drop(earlier);
     }
     const { snapshot } = report;
-    robot.state = { serial, report, reportedAt, snapshot, capabilities, capabilitiesId };
+    const wasReset = ownership.phase === 'free';
+    robot.state = { serial, wasReset, report, reportedAt, snapshot, capabilities, capabilitiesId };
     this.bySerial.set(serial, robot);
     await this.syncOwnership(robot, robot.state, stored);
   }
@@ -211,17 +226,27 @@ export class RobotGateway {
     if (!stored || !connection.open) {
       return false;
     }
-    const { binding, device } = stored;
+    const { device } = stored;
+    const { binding } = device ?? stored;
     const notice = { type: 'ownership', id: 'ownership', binding, bound: !!device } as const;
-    if (robot.online && robot.online.device.id !== device?.id) {
-      this.byDevice.delete(robot.online.device.id);
+    if (robot.deviceId && robot.deviceId !== device?.id) {
+      this.byDevice.delete(robot.deviceId);
+      robot.deviceId = undefined;
       robot.online = undefined;
       return (await connection.request(notice, RESET_WAIT_MS))?.type === 'reset_done';
     }
+    if (robot.online && robot.online.device.binding !== binding) {
+      // The robot left this socket when it took the ticket to be set up again.
+      this.drop(robot);
+      return false;
+    }
     connection.send(notice);
-    if (device?.binding === state.snapshot.binding && !robot.online) {
+    if (device) {
+      robot.deviceId = device.id;
+      this.byDevice.set(device.id, robot);
+    }
+    if (device?.binding === state.snapshot.binding && !state.wasReset && !robot.online) {
       robot.online = new OnlineDevice(device, connection, state, this.ports);
-      this.byDevice.set(device.id, robot.online);
       robot.online.start(stored.capabilitiesId);
       this.ports.onVersion(device, state.report).catch(this.ports.onError);
     }
@@ -263,8 +288,8 @@ export class RobotGateway {
       return;
     }
     this.bySerial.delete(robot.state.serial);
+    this.byDevice.delete(robot.deviceId ?? '');
     if (robot.online) {
-      this.byDevice.delete(robot.online.device.id);
       this.ports.onOffline(robot.online);
     }
   }

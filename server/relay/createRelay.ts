@@ -1,8 +1,9 @@
 /** Joins robots to their owners' phones. It knows no web framework, database or global timer. */
+import type { Device } from '../../protocol/records';
 import type { Presence } from '../../protocol/sockets';
+import { AccountStates } from './AccountStates';
 import { FirmwareJobs } from './FirmwareJobs';
 import { OfflineDevices } from './OfflineDevices';
-import { ownedDevice } from './ownedDevice';
 import { PhoneGateway } from './PhoneGateway';
 import type { RelayPorts, StoredDevice } from './ports';
 import { RobotGateway } from './RobotGateway';
@@ -11,10 +12,11 @@ import { RobotLog } from './RobotLog';
 export type Relay = {
   robots: RobotGateway;
   phones: PhoneGateway;
+  accounts: AccountStates;
   offline: OfflineDevices;
   firmware: FirmwareJobs;
   /** Call once a bind is stored. */
-  deviceAdded: (ownerId: string, deviceId: string, serial: string) => Promise<void>;
+  deviceBound: (ownerId: string, deviceId: string, serial: string) => Promise<void>;
   /** Call once an unbind is stored. Resolves true if the robot was online and has reset. */
   deviceRemoved: (deviceId: string) => Promise<boolean>;
   stop: () => void;
@@ -22,13 +24,18 @@ export type Relay = {
 
 export function createRelay(ports: RelayPorts): Relay {
   const { clock, devices, onError } = ports;
-  const presenceOf = (device: StoredDevice): Presence =>
+  const presenceOf = (device: Device | StoredDevice): Presence =>
     robots.findOnline(device.id)?.presence ?? offline.presenceOf(device);
 
-  const phones = new PhoneGateway({ ...ports, presenceOf });
+  const phones: PhoneGateway = new PhoneGateway({
+    ...ports,
+    presenceOf,
+    readAccount: (userId, heldRevision) => accounts.read(userId, heldRevision),
+  });
+  const accounts = new AccountStates({ ...ports, phones });
   const firmware: FirmwareJobs = new FirmwareJobs({
     ...ports,
-    phones,
+    accounts,
     findOnline: deviceId => robots.findOnline(deviceId),
   });
   const offline: OfflineDevices = new OfflineDevices({
@@ -43,12 +50,13 @@ export function createRelay(ports: RelayPorts): Relay {
     clock,
     devices,
     phones,
+    accounts,
     log: new RobotLog(ports),
     onError,
     onVersion: async (device, report) => {
       offline.forget(device.id);
       await firmware.handleReport(device, report).catch(onError);
-      phones.publish(device.ownerId, { type: 'changed' });
+      accounts.refresh(device.ownerId);
     },
     onProgress: (device, progress) => firmware.handleProgress(device, progress),
     onOffline: online => offline.handleOffline(online),
@@ -57,18 +65,19 @@ export function createRelay(ports: RelayPorts): Relay {
   return {
     robots,
     phones,
+    accounts,
     offline,
     firmware,
-    deviceAdded: async (ownerId, deviceId, serial) => {
-      await robots.ownershipChanged(serial);
-      const presence = presenceOf(await ownedDevice(devices, ownerId, deviceId));
-      phones.publish(ownerId, { type: 'presence', presence });
-      phones.publish(ownerId, { type: 'changed' });
-    },
-    deviceRemoved: async deviceId => {
-      const serial = robots.findOnline(deviceId)?.state.serial;
+    deviceBound: async (ownerId, deviceId, serial) => {
+      await robots.tellBound(serial);
       offline.forget(deviceId);
-      return serial === undefined ? false : robots.ownershipChanged(serial);
+      // A phone must know the device, and its binding, before it hears of its presence.
+      await accounts.read(ownerId);
+      phones.publishPresence(ownerId, presenceOf(await devices.findDevice(ownerId, deviceId)));
+    },
+    deviceRemoved: deviceId => {
+      offline.forget(deviceId);
+      return robots.tellUnbound(deviceId);
     },
     stop: () => {
       robots.stop();

@@ -1,15 +1,23 @@
-/** What the relay needs from outside. The simulation supplies the same from memory. */
+/** What the relay needs from the database and the rest of the backend. */
 import type { Clock } from '../../protocol/clock';
-import type { FirmwareJob } from '../../protocol/records';
+import type { AccountState, FirmwareJob } from '../../protocol/records';
 import type { Capabilities, Snapshot } from '../../protocol/settings';
 import type { Ownership } from '../../protocol/sockets';
 
 export type BoundDevice = { id: string; ownerId: string; binding: number };
 
-export type StoredDevice = BoundDevice & { settings: Snapshot | null; lastSeenAt: string | null };
+export type StoredDevice = BoundDevice & {
+  serial: string;
+  settings: Snapshot | null;
+  settingsUpdatedAt: string | null;
+  lastSeenAt: string | null;
+};
+
+export type AccountData = Omit<AccountState, 'revision'>;
 
 export type StoredRobot = {
   secret: string;
+  /** The highest that is used up. It is above the device's while that is being set up again. */
   binding: number;
   device: BoundDevice | null;
   /** The id of the capabilities that are stored for the device. */
@@ -19,7 +27,6 @@ export type StoredRobot = {
 /** What the backend stores of a robot for the times when it is offline. */
 export type DeviceUpdate = {
   settings?: Snapshot;
-  capabilities?: Capabilities;
   /** Null if the robot's version was not understood. */
   firmwareVersion?: string | null;
   lastSeenAt?: string;
@@ -30,9 +37,14 @@ export type DeviceStore = {
   findRobot: (serial: string) => Promise<StoredRobot | null>;
   /** Called for a connecting robot that holds a ticket, or a later binding than the stored one. */
   recordOwnership: (serial: string, ownership: Ownership) => Promise<void>;
+  /** Refuses a device that is another account's in the same way as one that does not exist. */
+  findDevice: (ownerId: string, deviceId: string) => Promise<StoredDevice>;
+  /** Refuses if the account has been deleted. */
+  readAccount: (ownerId: string) => Promise<AccountData>;
   /** Written a moment later, but seen by every read from now on. */
-  updateDevice: (deviceId: string, update: DeviceUpdate) => void;
-  listDevices: (ownerId: string) => Promise<StoredDevice[]>;
+  saveDeviceSoon: (deviceId: string, update: DeviceUpdate) => void;
+  saveDevice: (deviceId: string, update: DeviceUpdate) => Promise<void>;
+  saveCapabilities: (deviceId: string, capabilities: Capabilities) => Promise<void>;
 };
 
 export type Release = { version: string; notes: string; sha256: string; size: number };
@@ -57,7 +69,7 @@ export type JobStore = {
   updateJob: (job: StoredJob, fromState: StoredJob['state']) => Promise<boolean>;
   listUpdatingDevices: () => Promise<BoundDevice[]>;
   /** The release to offer to a robot that has this version. */
-  findUpdate: (installed: string | null) => Promise<Release | null>;
+  findUpdate: (installed: string | null, serial: string) => Promise<Release | null>;
   findRelease: (version: string) => Promise<Release | null>;
 };
 
@@ -67,8 +79,10 @@ export type RelayPorts = {
   clock: Clock;
   devices: DeviceStore;
   jobs: JobStore;
-  authenticate: (token: string) => Promise<SignedInUser | null>;
+  /** Refuses a token that has no session. */
+  authenticate: (token: string) => Promise<SignedInUser>;
   /** `fields` hold names and serials, never what a robot sent. */
+  log: (fields: object, message: string) => void;
   warn: (fields: object, message: string) => void;
   onError: (error: unknown) => void;
 };
