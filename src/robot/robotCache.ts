@@ -14,6 +14,8 @@ const Remembered = v.object({
   pickedVoice: orAbsent(VoiceId),
   /** The voice last used with each language. */
   voiceByLanguage: orAbsent(v.record(Id, VoiceId)),
+  /** While settings are being restored: the factory defaults that are still to be replaced. */
+  unrestored: orAbsent(Snapshot),
 });
 export type Remembered = v.InferOutput<typeof Remembered>;
 
