@@ -123,7 +123,7 @@ describe.each([
 
   test('each level of talkativeness can be heard, in the current voice and language', async () => {
     const robot = await startWithRobot('conversation');
-    await tap('language-de-DE', 'voice-atlas');
+    await tap('language-more', 'language-de-DE', 'voice-atlas');
     const lineAt = async (share, level) => {
       slide('talkativeness', share);
       await expectSlider('talkativeness', level);
@@ -135,7 +135,7 @@ describe.each([
       return robot.behaviour.saying.line;
     };
     expect((await lineAt(0, 1)).length).toBeLessThan((await lineAt(1, 5)).length);
-    expect(textIn('hear-talkativeness')).toMatch(text.conversation.hearLevel);
+    expect(textIn('hear-talkativeness')).toMatch(text.conversation.hear);
   });
 });
 

@@ -64,7 +64,7 @@ test('a second phone shows the values and the update of a robot that was never o
   await world.publish('1.1.0');
   await start();
   const robot = await addRobotWithoutWifi('Sunny');
-  await tap('tile-conversation', 'language-de-DE', 'voice-atlas');
+  await tap('tile-conversation', 'language-more', 'language-de-DE', 'voice-atlas');
   await expectShown('saved-voice');
   await tap('back', 'tile-device');
   await expectShown('firmware-blocked', 'Wi-Fi');
