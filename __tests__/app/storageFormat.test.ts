@@ -46,7 +46,9 @@ test('phone storage of format 1 opens with no network, and its key still opens t
 });
 
 const storedUnder = part =>
-  [...world.phone.storage].filter(([key]) => key.includes(part)).map(([, json]) => JSON.parse(json));
+  [...world.phone.storage]
+    .filter(([key]) => key.includes(part))
+    .map(([, json]) => JSON.parse(json));
 
 test('lists of format 1 move out of the robots, one copy of each, and nothing else is lost', async () => {
   const before = Object.entries(withLists.storage)

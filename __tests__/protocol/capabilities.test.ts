@@ -17,7 +17,9 @@ describe.each(['ble', 'wifi'])('over %s', via => {
     const capabilities = await fetchCapabilities(pagesOf(link));
     expect(capabilities).toEqual({ id: link.greeting.capabilitiesId, ...robot.library.lists });
     expect(new Set(capabilities.voices.map(({ id }) => id)).size).toBe(200);
-    const spoken = capabilities.languages.filter(({ tag }) => capabilities.voices.some(voice => voice.languages.includes(tag)));
+    const spoken = capabilities.languages.filter(({ tag }) =>
+      capabilities.voices.some(voice => voice.languages.includes(tag)),
+    );
     expect(spoken).toHaveLength(40);
     expect(Math.max(...link.inbox.map(bytesOf))).toBeLessThanOrEqual(2100);
 
