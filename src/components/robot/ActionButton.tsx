@@ -1,1 +1,0 @@
-export { CommandButton as ActionButton } from './CommandButton';
