@@ -137,6 +137,18 @@ describe('an update', () => {
     });
   });
 
+  test.each([
+    ['stops a download', 350, {}, '1.0.0'],
+    ['comes too late for an install', 1100, {}, '1.1.0'],
+    ['means nothing to the first firmware', 350, { pagedCapabilities: false }, '1.1.0'],
+  ])('cancel_install %s', async (_, ms, controls, version) => {
+    const { robot, link } = await updating(ms, controls);
+    link.ask({ type: 'cancel_install', jobId: INSTALL.jobId });
+    await elapse(3000);
+    expect(robot.memory.firmwareVersion).toBe(version);
+    expect(link.last('install_progress').error).toBe(version === '1.0.0' ? 'cancelled' : undefined);
+  });
+
   test('fails when the image keeps being refused', async () => {
     const { connect, download } = ownedRobot();
     download.mockRejectedValue(new Error('404'));

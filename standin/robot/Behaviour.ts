@@ -17,7 +17,7 @@ type Host = {
 };
 
 /** `count` tells a line that is said again from one that is still being said. */
-type Saying = { voice: string; language: string; line: string; count: number };
+type Saying = { voiceId: string; voice: string; language: string; line: string; count: number };
 
 const PERFORMANCE_MS = 5000;
 const MS_PER_CHARACTER = 70;
@@ -68,7 +68,7 @@ export class Behaviour {
         const talkativeness = controls.pagedCapabilities
           ? (action.talkativeness ?? settings.talkativeness)
           : DEFAULT_SETTINGS.talkativeness;
-        this.speak(voice.name ?? voice.id, action.language, talkativeness);
+        this.speak(voice.id, action.language, talkativeness);
         return 'applied';
       }
       case 'wake_test':
@@ -87,14 +87,14 @@ export class Behaviour {
       return;
     }
     const { voiceId, language, talkativeness } = settings;
-    const voice = this.robot.library.findVoice(voiceId, language);
-    this.speak(voice?.name ?? voiceId, language, talkativeness);
+    this.speak(voiceId, language, talkativeness);
     this.endWakeTest('heard');
   }
 
-  private speak(voice: string, language: string, talkativeness: number): void {
+  private speak(voiceId: string, language: string, talkativeness: number): void {
+    const voice = this.robot.library.findVoice(voiceId, language)?.name ?? voiceId;
     const line = spokenLine(voice, language, talkativeness);
-    this.saying = { voice, language, line, count: ++this.linesSaid };
+    this.saying = { voiceId, voice, language, line, count: ++this.linesSaid };
     this.endAfter('say', Math.max(PERFORMANCE_MS, line.length * MS_PER_CHARACTER), () => {
       this.saying = null;
     });

@@ -62,6 +62,18 @@ export class Updater {
     this.resume();
   }
 
+  /** An image that is being written is past stopping. The first firmware knows no such message. */
+  cancel(jobId: string): void {
+    const { job } = this;
+    if (
+      job?.order.jobId === jobId &&
+      job.state === 'downloading' &&
+      this.robot.memory.controls.pagedCapabilities
+    ) {
+      this.fail(job, 'cancelled');
+    }
+  }
+
   /** The network has gone. An install needs none, and goes on. */
   pause(): void {
     if (this.job?.state === 'downloading') {

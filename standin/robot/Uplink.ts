@@ -19,7 +19,7 @@ type Host = LinkHost & {
   readonly ports: { dial: Dial };
   readonly owner: Pick<OwnerAuth, 'wasUnbound'>;
   readonly wifi: Pick<Wifi, 'hasInternet' | 'backendReached'>;
-  readonly updater: Pick<Updater, 'install' | 'pause' | 'resume'>;
+  readonly updater: Pick<Updater, 'install' | 'cancel' | 'pause' | 'resume'>;
   report: () => Report;
 };
 
@@ -106,6 +106,9 @@ export class Uplink implements RobotLink {
         break;
       case 'install':
         robot.updater.install(message);
+        break;
+      case 'cancel_install':
+        robot.updater.cancel(message.jobId);
         break;
       default:
         robot.receiveCommand(message, this);
