@@ -5,6 +5,7 @@ import { faceById, MUTED_FACE } from '../../protocol/catalog/faces';
 import { RobotFigure } from '../../src/components/robot/RobotFigure';
 import type { RobotView } from '../../standin/robot/view';
 import { Switch } from './inputs';
+import { SpeakAloud } from './SpeakAloud';
 import type { RobotProps } from './useRobots';
 
 function caption({
@@ -25,7 +26,7 @@ function caption({
     [wakeTest?.outcome === 'listening', `Listening for “${settings.wakeWord}”…`],
     [dance, `Dancing: ${dance?.name}`],
     [playback.state === 'playing', `Playing ${playback.title}, by ${playback.artist}`],
-    [phase === 'free', 'Ready to pair. Sign in on the phone, then tap Add device.'],
+    [phase === 'free', 'Ready to pair.'],
     [phase === 'claimed', 'Being set up…'],
   ];
   return captions.find(([applies]) => applies)?.[1] ?? `Waiting for “${settings.wakeWord}”.`;
@@ -40,9 +41,8 @@ export function Stage({ robot, standIns }: RobotProps): ReactElement {
     : faceById(saying ? 'singing' : (dance?.faceId ?? settings.idleFaceId));
   const still = !powered || matchMedia('(prefers-reduced-motion: reduce)').matches;
   const stored = {
-    Voice: robot.voices.find(({ id }) => id === settings.voiceId)?.name ?? settings.voiceId,
-    Language:
-      robot.languages.find(({ tag }) => tag === settings.language)?.name ?? settings.language,
+    Voice: robot.voices.find(voice => voice?.id === settings.voiceId)?.name ?? settings.voiceId,
+    Language: settings.language,
     Talkativeness: settings.talkativeness,
     Firmware: robot.firmwareVersion,
     'Wi-Fi': (robot.wifiUp && robot.joined?.ssid) || 'none',
@@ -68,6 +68,7 @@ export function Stage({ robot, standIns }: RobotProps): ReactElement {
             Say “{settings.wakeWord}”
           </button>
           <button onClick={() => standIns.post(`/${serial}/restart`)}>Restart</button>
+          <button onClick={() => standIns.post(`/${serial}/reset`)}>Reset button</button>
         </div>
         <label className="field">
           <span className="battery">Battery {batteryPct}%</span>
@@ -82,12 +83,13 @@ export function Stage({ robot, standIns }: RobotProps): ReactElement {
           value={robot.charging === 'solar'}
           onChange={on => standIns.adjust(serial, { charging: on ? 'solar' : 'none' })}
         />
+        <SpeakAloud robot={robot} />
       </div>
       <dl>
         {Object.entries(stored).map(([name, value]) => (
           <div key={name}>
             <dt>{name}</dt>
-            <dd>{value}</dd>
+            <dd>{String(value)}</dd>
           </div>
         ))}
       </dl>

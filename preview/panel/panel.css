@@ -118,6 +118,7 @@ nav button {
 button:hover {
   border-color: var(--outline);
 }
+.start button,
 button[aria-pressed='true'] {
   border-color: var(--primary);
   color: var(--card);
@@ -128,6 +129,25 @@ button[aria-pressed='true'] {
   border: 1px solid var(--border);
   border-radius: 12px;
   background: var(--card);
+}
+.start {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  margin-bottom: 8px;
+  color: var(--quiet);
+}
+.start button {
+  flex: none;
+  min-height: 44px;
+  padding: 0 16px;
+  font-weight: 600;
+}
+.start button:disabled {
+  cursor: progress;
+}
+small {
+  color: var(--quiet);
 }
 .stage {
   display: flex;

@@ -3,8 +3,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { serialSuffix } from '../../protocol/bluetooth';
 import { Faults } from './Faults';
+import { FirstMinute } from './FirstMinute';
 import { Stage } from './Stage';
-import { Suggestions } from './Suggestions';
 import { useRobots } from './useRobots';
 
 function Panel(): ReactElement {
@@ -23,7 +23,7 @@ function Panel(): ReactElement {
     <>
       <header>
         <h1>Smart Companion</h1>
-        <p>The real app and backend, with a stand-in robot. Any name signs in.</p>
+        <p>The real app and backend, with a stand-in robot.</p>
       </header>
       {!standIns.robots && (
         <p role="alert">
@@ -32,7 +32,7 @@ function Panel(): ReactElement {
       )}
       {robot && (
         <>
-          <Suggestions />
+          <FirstMinute robot={robot} standIns={standIns} />
           <nav aria-label="Stand-in robots">
             {robots.map(({ serial }) => (
               <button

@@ -8,7 +8,7 @@ export type StandIns = {
   robots: RobotView[] | null;
   adjust: (serial: string, controls: Partial<Controls>) => void;
   /** `path` is under the robots' route, such as a serial and `/restart`. */
-  post: (path: string, body?: object) => void;
+  post: (path: string, body?: object) => Promise<RobotView | null>;
 };
 
 export type RobotProps = { robot: RobotView; standIns: StandIns };
@@ -36,14 +36,15 @@ export function useRobots(): StandIns {
     return () => clearTimeout(timer);
   }, [changes]);
 
-  const send = (method: string, path: string, body: object): void => {
+  const send = (method: string, path: string, body: object): Promise<RobotView | null> => {
     changes.begun += 1;
-    fetch(ROBOTS + path, {
+    return fetch(ROBOTS + path, {
       method,
       headers: { 'content-type': 'application/json' },
       body: JSON.stringify(body),
     })
-      .catch(() => setRobots(null))
+      .then(response => response.json())
+      .catch(() => null)
       .finally(() => {
         changes.ended += 1;
       });
