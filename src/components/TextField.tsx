@@ -70,6 +70,7 @@ const useStyles = paletteStyles(palette =>
       fontSize: 16,
       color: palette.text,
     },
-    tall: { minHeight: 104, textAlignVertical: 'top' },
+    // Long text scrolls inside it, so that the caret stays above the keyboard.
+    tall: { height: 120, textAlignVertical: 'top' },
   }),
 );
