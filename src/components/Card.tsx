@@ -1,4 +1,4 @@
-import { createContext, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_RADIUS, GUTTER } from '../theme/palette';
 import { paletteStyles } from '../theme/usePalette';
@@ -13,9 +13,6 @@ export type CardProps = {
   children?: ReactNode;
   testID?: string;
 };
-
-/** The enclosing card's view, for content that needs to scroll to it. */
-export const CardRefContext = createContext<RefObject<View | null>>({ current: null });
 
 export function CardHeading({ title, description, badge }: CardProps): ReactElement {
   const styles = useCardStyles();
@@ -34,11 +31,10 @@ export function CardHeading({ title, description, badge }: CardProps): ReactElem
 
 export function Card({ children, testID, ...heading }: CardProps): ReactElement {
   const styles = useCardStyles();
-  const ref = useRef<View>(null);
   return (
-    <View ref={ref} testID={testID} style={[styles.surface, styles.card]}>
+    <View testID={testID} style={[styles.surface, styles.card]}>
       {heading.title && <CardHeading {...heading} />}
-      <CardRefContext value={ref}>{children}</CardRefContext>
+      {children}
     </View>
   );
 }
