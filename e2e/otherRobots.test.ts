@@ -29,9 +29,11 @@ for (const { link, via, onlyThatLink } of [
 
     const language = languages.at(-1).tag;
     const voiceId = voices.findLast(voice => voice.languages.includes(language)).id;
-    await phone.tap('tile-conversation', 'language-more', `language-${language}`);
+    await phone.tap('tile-conversation', 'language-more');
+    await phone.get('language-search').fill(language);
+    await phone.tap(`language-${language}`);
     await phone.sees('saved-language');
-    await phone.tap(`voice-${voiceId}`);
+    await phone.tap('voice-more', `voice-${voiceId}`);
     await phone.sees('saved-voice');
     await phone.slide('talkativeness', 1);
     await phone.sees('saved-talkativeness');

@@ -7,13 +7,23 @@ export const conversation: Tour = async (phone, account, at) => {
   const serial = await phone.addRobot('Sunny', { voiceCount: 200 });
   await phone.tap('tile-conversation');
   await at('long-lists', 'voice-more');
-  await phone.tap('voice-more');
-  await at('voices-open', 'voice-search');
-  await phone.get('voice-search').fill('pip');
-  await phone.tap('voice-pip');
+  await phone.tap('language-more');
+  await at('languages-open', 'language-search');
+  await phone.get('language-search').fill('ar');
+  await at('languages-found', 'language-search');
+  await phone.get('language-search').fill('China');
+  await phone.tap('language-zh-CN');
+  await at('voice-forced', 'forced-voice');
+  await phone.tap('voice-more', 'hear-jade');
+  await at('voice-heard', 'done-hear-jade');
+  await phone.get('voice-search').fill('qq');
+  await at('no-match', 'voice-no-match');
+  await phone.get('voice-search').fill('at');
+  await at('voices-found', 'voice-atlas');
+  await phone.tap('voice-atlas');
   await phone.sees('saved-voice');
   await phone.tap('hear-talkativeness');
-  await at('hear-level');
+  await at('hear-level', 'done-hear-talkativeness');
 
   await phone.tap('wake-test');
   await at('wake-listening', 'wake-test-result', /10/);
@@ -26,9 +36,7 @@ export const conversation: Tour = async (phone, account, at) => {
   await phone.sees('retry-speech-volume');
   await at('two-toasts', 'retry-talkativeness');
   await demo.adjust(serial, { micMuted: true });
-  await phone.changeSettings({ networkOn: false });
-  await phone.sees('mic-muted');
-  await at('three-banners', 'phone-offline');
+  await at('muted', 'mic-muted');
   await phone.dismissToasts();
   await at('retry-beside-control', 'retry-talkativeness');
 
@@ -42,9 +50,8 @@ export const conversation: Tour = async (phone, account, at) => {
     });
   });
   await demo.adjust(serial, { acks: 'normal', micMuted: false, wifiUp: false, voiceCount: 100 });
-  await phone.changeSettings({ networkOn: true });
   await phone.page.reload();
   await phone.sees('home-near');
   await phone.tap('tile-conversation');
-  await at('lists-not-arrived', 'voice-pip');
+  await at('lists-not-arrived', 'lists-pending');
 };

@@ -1,15 +1,12 @@
 /** A robot's settings: the confirmed values under the optimistic changes, and how to change them. */
-import { useMemo } from 'react';
 import { useRecoilValue } from 'recoil';
 import type { Patch, ReportedSettings, Settings } from '../../protocol/settings';
-import { phoneLocale } from '../i18n';
 import { languageName } from '../i18n/languageNames';
 import {
   findLanguage,
   isVoiceWithdrawn,
   offeredLanguages,
   type OfferedLanguage,
-  suggestedLanguage,
 } from '../robot/settings/offeredLanguages';
 import type { SaveState } from '../robot/settings/SettingsSync';
 import { voicePatch, type VoicePatch } from '../robot/settings/voiceChoice';
@@ -76,16 +73,6 @@ export function useLanguages(deviceId: string): Languages {
     current: findLanguage(capabilities, useSetting(deviceId, 'language').value),
     incomplete: !!capabilities?.incomplete,
   };
-}
-
-/** The robot's best language for the phone's, unless it already speaks one as close. */
-export function useSuggestedLanguage(deviceId: string): { tag: string; name: string } | null {
-  const capabilities = useCapabilities(deviceId);
-  const current = useSetting(deviceId, 'language').value;
-  return useMemo(() => {
-    const best = suggestedLanguage({ capabilities, values: { language: current } }, phoneLocale);
-    return best ? { tag: best.tag, name: languageName(best.tag, best.name) } : null;
-  }, [capabilities, current]);
 }
 
 export type CurrentVoice = {
