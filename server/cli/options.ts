@@ -21,6 +21,9 @@ export const databaseOption = (): Option =>
 export const subcommand = (parent: Command, usage: string, description: string): Command =>
   parent.command(usage).description(description).addOption(databaseOption());
 
+/** Owners read serials out and type them in lower case. */
+export const toSerial = (typed: string): string => typed.trim().toUpperCase();
+
 export const wholeNumber =
   (min: number, max: number) =>
   (typed: string): number => {
@@ -43,7 +46,7 @@ export function secureUrl(typed: string): string {
 
 export async function withDatabase(
   { database }: DatabaseOptions,
-  work: (db: Database) => Promise<void>,
+  work: (db: Database) => Promise<unknown>,
 ): Promise<void> {
   const db = openCurrentDatabase(database);
   await work(db).finally(() => db.destroy());

@@ -1,5 +1,5 @@
 /** What the operator can see of a robot, and do about its owner. */
-import type { Db } from '../db/tables';
+import type { Db, Tables } from '../db/tables';
 
 export type RobotRecord = {
   serial: string;
@@ -12,13 +12,14 @@ export type RobotRecord = {
   boundAt: string | null;
   lastSeenAt: string | null;
   firmwareVersion: string | null;
+  firmwareJob: Omit<Tables['firmwareJobs'], 'deviceId' | 'boot'> | null;
 };
 
 // A robot refuses tickets at or below its own binding, which a restored backup may have forgotten.
 const BINDINGS_SKIPPED_AT_RELEASE = 100;
 
-export function describeRobot(db: Db, serial: string): Promise<RobotRecord> {
-  return db
+export async function describeRobot(db: Db, serial: string): Promise<RobotRecord> {
+  const robot = await db
     .selectFrom('robots')
     .leftJoin('devices', 'devices.serial', 'robots.serial')
     .leftJoin('users', 'users.id', 'devices.ownerId')
@@ -26,6 +27,12 @@ export function describeRobot(db: Db, serial: string): Promise<RobotRecord> {
     .select(['name', 'boundAt', 'lastSeenAt', 'firmwareVersion'])
     .where('robots.serial', '=', serial)
     .executeTakeFirstOrThrow(() => new Error(`No robot has the serial ${serial}.`));
+  const job = await db
+    .selectFrom('firmwareJobs')
+    .select(['id', 'targetVersion', 'state', 'progressPct', 'error', 'createdAt', 'updatedAt'])
+    .where('deviceId', '=', robot.deviceId)
+    .executeTakeFirst();
+  return { ...robot, firmwareJob: job ?? null };
 }
 
 /** Frees a robot for its next owner, whoever has it now. */

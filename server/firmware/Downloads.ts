@@ -9,7 +9,7 @@ import type { Db } from '../db/tables';
 import type { StoredJob } from '../relay/ports';
 import { readImageAt } from './releases';
 
-export type DownloadJob = Pick<StoredJob, 'id' | 'state' | 'targetVersion'> & {
+export type DownloadJob = Pick<StoredJob, 'id' | 'state' | 'error'> & {
   sha256: string;
   size: number;
 };
@@ -38,7 +38,7 @@ export class Downloads {
       .innerJoin('devices', 'devices.id', 'firmwareJobs.deviceId')
       .innerJoin('robots', 'robots.serial', 'devices.serial')
       .innerJoin('firmwareReleases', 'firmwareReleases.version', 'firmwareJobs.targetVersion')
-      .select(['firmwareJobs.id', 'state', 'targetVersion', 'sha256', 'size'])
+      .select(['firmwareJobs.id', 'state', 'error', 'sha256', 'size'])
       .select(['robots.serial', 'secret'])
       .where('firmwareJobs.id', '=', jobId)
       .executeTakeFirst();
@@ -54,7 +54,7 @@ export class Downloads {
       this.drop(job.id, oldest);
     }
     this.byJob.set(job.id, siblings.add(download));
-    const stream = Readable.from(this.chunks(job.targetVersion, range, download), {
+    const stream = Readable.from(this.chunks(job.sha256, range, download), {
       objectMode: false,
     });
     response.once('close', () => {
@@ -66,12 +66,12 @@ export class Downloads {
   }
 
   private async *chunks(
-    version: string,
+    sha256: string,
     range: ByteRange,
     download: Download,
   ): AsyncGenerator<Buffer> {
     for (let offset = range.start; offset <= range.end;) {
-      const rest = await readImageAt(this.db, version, offset);
+      const rest = await readImageAt(this.db, sha256, offset);
       download.readAt = systemClock.now();
       yield rest.subarray(0, range.end + 1 - offset);
       offset += rest.length;

@@ -1,104 +1,147 @@
 /** Published firmware. Images live in the database, so that one backup holds everything. */
 import { hash } from 'node:crypto';
 import { isLaterVersion, needsUpdate } from '../../protocol/records';
+import { inBatches } from '../db/inBatches';
 import { fromJson, isoTime, type Db, type Tables } from '../db/tables';
+import { Refusal } from '../Refusal';
 import type { Release } from '../relay/ports';
 
-export type StoredRelease = Tables['firmwareReleases'];
+/** `offeredTo` names serials, or is null for every robot. */
+export type StoredRelease = Omit<Tables['firmwareReleases'], 'offeredTo'> & {
+  offeredTo: string[] | null;
+};
 
 const CHUNK_BYTES = 64 * 1024;
+const CHUNKS_PER_WRITE = 8;
 
 /** Every release, withdrawn ones too, from the earliest version. */
 export async function listReleases(db: Db): Promise<StoredRelease[]> {
-  const releases = await db.selectFrom('firmwareReleases').selectAll().execute();
-  return releases.sort((a, b) => (isLaterVersion(a.version, b.version) ? 1 : -1));
+  const rows = await db.selectFrom('firmwareReleases').selectAll().execute();
+  return rows
+    .map(row => ({ ...row, offeredTo: fromJson<string[]>(row.offeredTo) }))
+    .sort((a, b) => (isLaterVersion(a.version, b.version) ? 1 : -1));
 }
 
-const latestOf = (releases: StoredRelease[]): StoredRelease | null =>
-  releases.findLast(release => !release.withdrawnAt) ?? null;
+export async function latestRelease(db: Db): Promise<Release | undefined> {
+  return (await listReleases(db)).findLast(release => !release.withdrawnAt);
+}
 
-export async function latestRelease(db: Db): Promise<Release | null> {
-  return latestOf(await listReleases(db));
+export async function describeRelease(db: Db, version: string): Promise<StoredRelease> {
+  const release = (await listReleases(db)).find(one => one.version === version);
+  if (!release) {
+    throw new Error(`Version ${version} has not been published.`);
+  }
+  return release;
 }
 
 /** A robot that runs a withdrawn version also takes an earlier one that was published since. */
 export function updateFor(
-  { serial, firmwareVersion: installed }: { serial: string; firmwareVersion: string | null },
+  { serial, firmwareVersion }: { serial: string; firmwareVersion: string | null },
   releases: StoredRelease[],
 ): Release | null {
-  const latest = latestOf(
-    releases.filter(({ offeredTo }) => fromJson<string[]>(offeredTo)?.includes(serial) ?? true),
+  const latest = releases.findLast(
+    ({ withdrawnAt, offeredTo }) => !withdrawnAt && (offeredTo?.includes(serial) ?? true),
   );
   if (!latest) {
     return null;
   }
-  const withdrawnAt = releases.find(({ version }) => version === installed)?.withdrawnAt;
+  const withdrawnAt = releases.find(({ version }) => version === firmwareVersion)?.withdrawnAt;
   const replacesWithdrawn = withdrawnAt && latest.publishedAt && latest.publishedAt >= withdrawnAt;
-  return replacesWithdrawn || needsUpdate(installed, latest.version) ? latest : null;
+  return replacesWithdrawn || needsUpdate(firmwareVersion, latest.version) ? latest : null;
 }
 
-/** A withdrawn version can be published again, with another image. */
-export function publishRelease(
+async function deleteImage(db: Db, version: string): Promise<void> {
+  const chunks = db.selectFrom('firmwareChunks').select('start').where('version', '=', version);
+  const starts = (await chunks.execute()).map(({ start }) => start);
+  await inBatches(starts, CHUNKS_PER_WRITE, batch =>
+    db
+      .deleteFrom('firmwareChunks')
+      .where('version', '=', version)
+      .where('start', 'in', batch)
+      .execute(),
+  );
+}
+
+/** A withdrawn version can be published again, with another image. Run one at a time. */
+export async function publishRelease(
   db: Db,
   version: string,
   notes: string,
   image: Buffer,
+  serials?: string[],
 ): Promise<Release> {
+  const latest = await latestRelease(db);
+  if (latest && !isLaterVersion(version, latest.version)) {
+    throw new Error(
+      `Version ${version} is not later than the published ${latest.version}. ` +
+        'If that one was a mistake, withdraw it first.',
+    );
+  }
   const release = { version, notes, sha256: hash('sha256', image), size: image.length };
-  return db.transaction().execute(async transaction => {
-    const latest = await latestRelease(transaction);
-    if (latest && !isLaterVersion(version, latest.version)) {
-      throw new Error(
-        `Version ${version} is not later than the published ${latest.version}. ` +
-          'If that one was a mistake, withdraw it first.',
-      );
-    }
-    const row = { ...release, publishedAt: isoTime(), withdrawnAt: null, offeredTo: null };
-    await transaction
-      .insertInto('firmwareReleases')
-      .values(row)
-      .onConflict(withdrawn => withdrawn.column('version').doUpdateSet(row))
-      .execute();
-    for (let start = 0; start < image.length; start += CHUNK_BYTES) {
-      const data = image.subarray(start, start + CHUNK_BYTES);
-      await transaction.insertInto('firmwareChunks').values({ version, start, data }).execute();
-    }
-    return release;
+  // It counts as withdrawn until its image is whole, so an interrupted run offers nothing.
+  await db
+    .insertInto('firmwareReleases')
+    .values({ ...release, withdrawnAt: isoTime() })
+    .onConflict(withdrawn => withdrawn.doNothing())
+    .execute();
+  await deleteImage(db, version);
+  const chunks = Array.from({ length: Math.ceil(image.length / CHUNK_BYTES) }, (_, n) => {
+    const start = n * CHUNK_BYTES;
+    return { version, start, data: image.subarray(start, start + CHUNK_BYTES) };
   });
+  await inBatches(chunks, CHUNKS_PER_WRITE, batch =>
+    db.insertInto('firmwareChunks').values(batch).execute(),
+  );
+  const offeredTo = serials ? JSON.stringify(serials) : null;
+  await db
+    .updateTable('firmwareReleases')
+    .set({ ...release, offeredTo, publishedAt: isoTime(), withdrawnAt: null })
+    .where('version', '=', version)
+    .execute();
+  return release;
 }
 
-/** Stops offering a release, deletes its image, and fails the jobs that were installing it. */
-export function withdrawRelease(db: Db, version: string): Promise<StoredRelease> {
-  return db.transaction().execute(async transaction => {
-    const release = await transaction
+/** Offers a release to these robots alone, or to all. */
+export async function offerRelease(db: Db, version: string, serials?: string[]): Promise<void> {
+  if ((await describeRelease(db, version)).withdrawnAt) {
+    throw new Error(`Version ${version} has been withdrawn. Publish it again to offer it.`);
+  }
+  await db
+    .updateTable('firmwareReleases')
+    .set({ offeredTo: serials ? JSON.stringify(serials) : null })
+    .where('version', '=', version)
+    .execute();
+}
+
+/** Its running jobs are marked, not ended: a robot that has the whole image may still install it. */
+export async function withdrawRelease(db: Db, version: string): Promise<void> {
+  await db.transaction().execute(async transaction => {
+    await transaction
       .updateTable('firmwareReleases')
-      .set(row => ({ withdrawnAt: row.fn.coalesce('withdrawnAt', row.val(isoTime())) }))
+      .set({ withdrawnAt: isoTime() })
       .where('version', '=', version)
-      .returningAll()
-      .executeTakeFirstOrThrow(() => new Error(`Version ${version} has not been published.`));
-    await transaction.deleteFrom('firmwareChunks').where('version', '=', version).execute();
+      .where('withdrawnAt', 'is', null)
+      .execute();
     await transaction
       .updateTable('firmwareJobs')
-      .set({ state: 'failed', error: 'withdrawn', updatedAt: isoTime() })
+      .set({ error: 'withdrawn', updatedAt: isoTime() })
       .where('targetVersion', '=', version)
       .where('state', 'not in', ['done', 'failed'])
       .execute();
-    return release;
   });
+  await deleteImage(db, version);
 }
 
 /** The image from `offset` to the end of its chunk. Rejects once the release is withdrawn. */
-export async function readImageAt(db: Db, version: string, offset: number): Promise<Buffer> {
-  const { start, data } = await db
-    .selectFrom('firmwareChunks')
-    .select(['start', 'data'])
-    .where('version', '=', version)
-    .where('start', '<=', offset)
-    .orderBy('start', 'desc')
-    .limit(1)
-    .executeTakeFirstOrThrow(() => new Error(`Version ${version} has been withdrawn.`));
-  if (offset >= start + data.length) {
-    throw new Error(`The image of version ${version} is shorter than its size.`);
-  }
-  return data.subarray(offset - start);
+export async function readImageAt(db: Db, sha256: string, offset: number): Promise<Buffer> {
+  const chunkStart = offset - (offset % CHUNK_BYTES);
+  const { data } = await db
+    .selectFrom('firmwareReleases')
+    .innerJoin('firmwareChunks', 'firmwareChunks.version', 'firmwareReleases.version')
+    .select('data')
+    .where(chunk => chunk.and({ sha256, start: chunkStart }))
+    .where('withdrawnAt', 'is', null)
+    .where(chunk => chunk(chunk.fn('length', ['data']), '>', offset - chunkStart))
+    .executeTakeFirstOrThrow(() => new Refusal('job_ended'));
+  return data.subarray(offset - chunkStart);
 }

@@ -57,7 +57,7 @@ export function firmwareRoutes(api: Api, services: Services): void {
       if (!job) {
         throw new Refusal('unauthorized', "This download needs the robot's own token.");
       }
-      if (!isRunning(job)) {
+      if (!isRunning(job) || job.error === 'withdrawn') {
         throw new Refusal('job_ended');
       }
       const etag = `"${job.sha256}"`;
@@ -70,7 +70,9 @@ export function firmwareRoutes(api: Api, services: Services): void {
       if (asked !== 'whole') {
         reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${job.size}`);
       }
+      // A proxy that buffered the image would go on sending it after a withdrawal.
       return reply
+        .header('x-accel-buffering', 'no')
         .type('application/octet-stream')
         .headers({ etag, 'accept-ranges': 'bytes', 'content-length': range.end + 1 - range.start })
         .send(downloads.open(job, range, reply.raw));
