@@ -8,9 +8,13 @@ const MAX_AGE_MS = 10 * 60_000;
 /** Anyone can name an unknown key, so doing so makes the backend ask the provider only this often. */
 const UNKNOWN_KEY_PAUSE_MS = 5000;
 
-const Discovery = v.object({ issuer: v.string(), jwks_uri: v.string() });
+const Discovery = v.object({
+  issuer: v.string(),
+  jwks_uri: v.string(),
+  userinfo_endpoint: v.nullish(v.string()),
+});
 
-async function discoverKeys(issuer: string): Promise<JWTVerifyGetKey> {
+export async function discover(issuer: string): Promise<v.InferOutput<typeof Discovery>> {
   const url = `${issuer.replace(/\/$/, '')}/.well-known/openid-configuration`;
   const response = await fetch(url, { signal: AbortSignal.timeout(DISCOVERY_MS) });
   if (!response.ok) {
@@ -20,6 +24,11 @@ async function discoverKeys(issuer: string): Promise<JWTVerifyGetKey> {
   if (discovery.issuer !== issuer) {
     throw new Error(`${url} names the issuer ${discovery.issuer}, not ${issuer}`);
   }
+  return discovery;
+}
+
+async function discoverKeys(issuer: string): Promise<JWTVerifyGetKey> {
+  const discovery = await discover(issuer);
   // jose would refresh by the date and from the same address, and either can change.
   const never = { cacheMaxAge: Infinity, cooldownDuration: Infinity };
   const keys = createRemoteJWKSet(new URL(discovery.jwks_uri), never);
