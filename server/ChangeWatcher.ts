@@ -30,7 +30,7 @@ export class ChangeWatcher {
 
   /** A route calls this after its own write, so that the change holds when it answers. */
   async apply(): Promise<void> {
-    const { phones, deviceRemoved } = this.relay;
+    const { accounts, phones, deviceRemoved } = this.relay;
     const changes = await this.db
       .selectFrom('changes')
       .selectAll()
@@ -47,13 +47,13 @@ export class ChangeWatcher {
       phones.closeSessions(endedSessions);
     }
     if (ofKind('release_changed').length > 0) {
-      phones.broadcast({ type: 'changed' });
+      accounts.refreshAll();
     }
     const removedDevices = ofKind('device_removed');
     const resets = removedDevices.map(({ subject }) => deviceRemoved(subject));
     for (const { ownerId } of removedDevices) {
       if (ownerId) {
-        phones.publish(ownerId, { type: 'changed' });
+        accounts.refresh(ownerId);
       }
     }
     this.cleanUp();

@@ -9,6 +9,7 @@ import { toFirmwareJob } from '../relay/FirmwareJobs';
 import type { Services } from '../services';
 import { addressOf, bearerOf, enforceLimit, userOf } from './hooks';
 import { ById, type Api } from './schemas';
+import { answerWrite } from './writes';
 
 /** HTTP lets a server answer a malformed range, or several, with the whole file. */
 function rangeOf(
@@ -31,23 +32,44 @@ export function firmwareRoutes(api: Api, services: Services): void {
   const { db, devices, downloads, relay, requestLimiter } = services;
 
   api.post('/devices/:id/firmware', {
-    schema: { summary: 'Start a firmware update', params: ById, response: { 200: FirmwareJob } },
-    handler: async request => {
-      const ownerId = userOf(request);
-      const { id, binding } = await devices.get(ownerId, request.params.id);
-      return relay.firmware.start({ id, ownerId, binding });
+    config: { writeResult: FirmwareJob },
+    schema: {
+      operationId: 'startFirmwareJob',
+      summary: 'Start a firmware update',
+      params: ById,
+      response: { 200: FirmwareJob },
     },
+    handler: (request, reply) =>
+      answerWrite(
+        services,
+        reply,
+        async () => {
+          const { id, ownerId, binding } = await devices.findDevice(
+            userOf(request),
+            request.params.id,
+          );
+          return relay.firmware.start({ id, ownerId, binding });
+        },
+        (_account, job) => job,
+      ),
   });
 
   api.get('/firmware/:id', {
-    schema: { summary: 'Get a firmware job', params: ById, response: { 200: FirmwareJob } },
+    schema: {
+      operationId: 'getFirmwareJob',
+      summary: 'Get a firmware job',
+      params: ById,
+      response: { 200: FirmwareJob },
+    },
     handler: async request => toFirmwareJob(await ownedJob(db, userOf(request), request.params.id)),
   });
 
   api.get('/firmware/:id/image', {
     config: { public: true, skipRateLimit: true },
     schema: {
-      summary: "Download a job's image, with the robot's download token as bearer",
+      operationId: 'downloadImage',
+      summary: "Download a job's image",
+      security: [{ downloadToken: [] }],
       params: ById,
       produces: ['application/octet-stream'],
     },

@@ -11,13 +11,13 @@ import {
 } from '../../protocol/records';
 import type { InstallProgress } from '../../protocol/sockets';
 import { Refusal } from '../Refusal';
+import type { AccountStates } from './AccountStates';
 import { KeyedQueue } from './KeyedQueue';
 import type { OnlineDevice } from './OnlineDevice';
-import type { PhoneGateway } from './PhoneGateway';
 import type { BoundDevice, RelayPorts, StoredJob } from './ports';
 
 export type FirmwareJobsPorts = Pick<RelayPorts, 'clock' | 'jobs' | 'onError'> & {
-  phones: Pick<PhoneGateway, 'publish'>;
+  accounts: Pick<AccountStates, 'refresh'>;
   findOnline: (deviceId: string) => OnlineDevice | undefined;
 };
 
@@ -137,7 +137,7 @@ export class FirmwareJobs {
   }
 
   private async create(device: BoundDevice): Promise<StoredJob> {
-    const { jobs, phones, findOnline } = this.ports;
+    const { jobs, accounts, findOnline } = this.ports;
     const { report, serial = '' } = findOnline(device.id)?.state ?? {};
     const [blocker] = updateBlockers(report ? 'wifi' : 'offline', report?.status.batteryPct);
     if (blocker || !report) {
@@ -159,7 +159,7 @@ export class FirmwareJobs {
     };
     await jobs.createJob(job);
     this.markAdvanced(device);
-    phones.publish(device.ownerId, { type: 'firmware', job: toFirmwareJob(job) });
+    accounts.refresh(device.ownerId);
     return job;
   }
 
@@ -181,7 +181,7 @@ export class FirmwareJobs {
       this.markAdvanced(device);
     }
     if (await this.ports.jobs.updateJob(updated, job.state)) {
-      this.ports.phones.publish(device.ownerId, { type: 'firmware', job: toFirmwareJob(updated) });
+      this.ports.accounts.refresh(device.ownerId);
     }
   }
 
