@@ -30,7 +30,7 @@ export class ChangeWatcher {
 
   /** A route calls this after its own write, so that the change holds when it answers. */
   async apply(): Promise<void> {
-    const { accounts, phones, deviceRemoved } = this.relay;
+    const { accounts, firmware, phones, deviceRemoved } = this.relay;
     const changes = await this.db
       .selectFrom('changes')
       .selectAll()
@@ -48,6 +48,7 @@ export class ChangeWatcher {
     }
     if (ofKind('release_changed').length > 0) {
       accounts.refreshAll();
+      firmware.cancelWithdrawn().catch(this.onError);
     }
     const removedDevices = ofKind('device_removed');
     const resets = removedDevices.map(({ subject }) => deviceRemoved(subject));

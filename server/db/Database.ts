@@ -50,11 +50,6 @@ export class Database extends Kysely<Tables> {
     this.probe = probe;
   }
 
-  async writeBatch(write: (prepare: (sql: string) => Sqlite.Statement) => void): Promise<void> {
-    const sqlite = this.unsyncedSqlite;
-    sqlite.transaction(() => write(sql => sqlite.prepare(sql))).immediate();
-  }
-
   /** Rejects if the disk takes no more writes. Another process's lock is no failure. */
   async checkWritable(): Promise<void> {
     const sqlite = this.unsyncedSqlite;

@@ -1,6 +1,6 @@
 /** Numbered migrations. Never edit a released one. */
-import { hash } from 'node:crypto';
 import type Sqlite from 'better-sqlite3';
+import { hashCapabilities } from '../../protocol/capabilities';
 
 const FORMAT_1 = `
   create table if not exists users (
@@ -165,11 +165,11 @@ const FORMAT_3 = `
   -- Left null, so that each robot is asked once more for lists that format 2 may have cut.
   alter table devices add column capabilities_id text;
   create index devices_by_list on devices (capabilities_hash);
-  update device_capabilities set capabilities = json_remove(capabilities, '$.id');
   insert or ignore into capability_lists
-    select sha256(capabilities), capabilities from device_capabilities;
-  update devices set capabilities_hash = sha256(capabilities)
+    select hash_lists(capabilities), json_remove(capabilities, '$.id') from device_capabilities;
+  update devices set capabilities_hash = hash_lists(capabilities)
     from device_capabilities where device_id = id;
+  drop table device_capabilities;
 
   create trigger list_replaced after update of capabilities_hash on devices begin
     delete from capability_lists where hash = old.capabilities_hash
@@ -213,7 +213,7 @@ export const MIGRATIONS: Record<string, (sqlite: Sqlite.Database) => void> = {
     splitImages(sqlite);
   },
   '0003_account_state': sqlite => {
-    sqlite.function('sha256', (text: string) => hash('sha256', text));
+    sqlite.function('hash_lists', (json: string) => hashCapabilities(JSON.parse(json)));
     sqlite.exec(FORMAT_3);
   },
 };

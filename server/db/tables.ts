@@ -52,8 +52,6 @@ export type Tables = {
   };
   /** Robots with the same wake words, languages and voices share a row. `content` is JSON. */
   capabilityLists: { hash: string; content: string };
-  /** Apart from `devices`, so that storing a snapshot does not rewrite a long list of voices. */
-  deviceCapabilities: { deviceId: string; capabilitiesId: string | null; capabilities: string };
   accessories: { ownedByUserId: string; id: string };
   fittedAccessories: { deviceId: string; ownedByUserId: string; accessoryId: string };
   firmwareReleases: Release & {

@@ -1,4 +1,5 @@
 /** The relay's firmware jobs, in the database. */
+import { isRunning } from '../../protocol/records';
 import type { Database } from '../db/Database';
 import { precompile } from '../db/precompile';
 import { isoTime, type Db } from '../db/tables';
@@ -26,9 +27,11 @@ export function createJobStore(db: Database): JobStore {
 
     // A change that a power cut loses is found again when the robot reconnects.
     updateJob: async ({ id, state, progressPct, error }, fromState) => {
+      // Progress must not wipe the mark of a withdrawal that came meanwhile.
+      const outcome = isRunning({ state }) ? {} : { error };
       const { numUpdatedRows } = await db.unsynced
         .updateTable('firmwareJobs')
-        .set({ state, progressPct, error, updatedAt: isoTime() })
+        .set({ state, progressPct, ...outcome, updatedAt: isoTime() })
         .where(job => job.and({ id, state: fromState }))
         .executeTakeFirstOrThrow();
       return numUpdatedRows > 0;

@@ -16,7 +16,10 @@ import { KeyedQueue } from './KeyedQueue';
 import type { OnlineDevice } from './OnlineDevice';
 import type { BoundDevice, RelayPorts, StoredJob } from './ports';
 
-export type FirmwareJobsPorts = Pick<RelayPorts, 'clock' | 'jobs' | 'onError'> & {
+export type FirmwareJobsPorts = Pick<
+  RelayPorts,
+  'clock' | 'devices' | 'jobs' | 'log' | 'onError'
+> & {
   accounts: Pick<AccountStates, 'refresh'>;
   findOnline: (deviceId: string) => OnlineDevice | undefined;
 };
@@ -25,8 +28,8 @@ type JobChange = Partial<Pick<StoredJob, 'state' | 'progressPct' | 'error'>>;
 
 export const STALL_MS = 2 * 60_000;
 const STALL_CHECK_MS = 5000;
-/** Stalled jobs fail in small batches, with room for commands between. */
-const STALLS_PER_TURN = 20;
+/** Many jobs are handled in small batches, with room for commands between. */
+const JOBS_PER_TURN = 20;
 
 const DONE: JobChange = { state: 'done', progressPct: 100, error: null };
 
@@ -53,13 +56,11 @@ export class FirmwareJobs {
   private readonly queue = new KeyedQueue();
   /** When each running job last advanced, by device id, on the monotonic clock. */
   private readonly running = new Map<string, { device: BoundDevice; advancedAt: number }>();
-  private checkingStalls = false;
+  private checkingStalls?: Promise<void>;
   readonly stop: Cancel;
 
   constructor(private readonly ports: FirmwareJobsPorts) {
-    this.stop = every(ports.clock, STALL_CHECK_MS, () => {
-      this.failStalledJobs().catch(ports.onError);
-    });
+    this.stop = every(ports.clock, STALL_CHECK_MS, () => this.failStalledJobs());
     // The time that the backend was down does not count against a job.
     ports.jobs
       .listUpdatingDevices()
@@ -72,7 +73,7 @@ export class FirmwareJobs {
       await this.failIfStalled(device);
       const earlier = await this.ports.jobs.findJob(device.id);
       const job = earlier && isRunning(earlier) ? earlier : await this.create(device);
-      await this.sendInstall(job);
+      await this.sendOrder(job);
       return toFirmwareJob(job);
     });
   }
@@ -87,7 +88,9 @@ export class FirmwareJobs {
       const progressPct = progress.progressPct ?? job.progressPct;
       // Saying the same again is no progress, and must not keep a stuck job from failing.
       if (state !== job.state || progressPct !== job.progressPct) {
-        await this.update(device, job, { state, progressPct, error: progress.error ?? null });
+        // A withdrawal marks the running job, and is the cause when its robot gives up.
+        const error = job.error ?? (state === 'failed' ? progress.error : null) ?? null;
+        await this.update(device, job, { state, progressPct, error });
       }
     });
   }
@@ -96,15 +99,22 @@ export class FirmwareJobs {
   handleReport(device: BoundDevice, { boot, status }: Report): Promise<void> {
     return this.queue.run(device.id, async () => {
       const job = await this.completeIfInstalled(device, status.firmwareVersion);
-      if (!job || !isRunning(job)) {
-        return;
-      }
-      if (boot > job.boot) {
+      if (job && isRunning(job) && boot > job.boot) {
         const error = restartError(job, status.firmwareVersion);
         await this.update(device, job, { state: 'failed', error });
-      } else {
+      } else if (job && (isRunning(job) || job.error === 'stalled')) {
         // The order or its outcome may have been lost with the last socket.
-        await this.sendInstall(job);
+        await this.sendOrder(job);
+      }
+    });
+  }
+
+  /** Tells each robot whose release has been withdrawn to stop. */
+  cancelWithdrawn(): Promise<void> {
+    return this.forEachOf([...this.running.values()], async device => {
+      const job = await this.ports.jobs.findJob(device.id);
+      if (job && isRunning(job) && job.error === 'withdrawn') {
+        await this.sendOrder(job);
       }
     });
   }
@@ -138,10 +148,14 @@ export class FirmwareJobs {
 
   private async create(device: BoundDevice): Promise<StoredJob> {
     const { jobs, accounts, findOnline } = this.ports;
-    const { report, serial = '' } = findOnline(device.id)?.state ?? {};
-    const [blocker] = updateBlockers(report ? 'wifi' : 'offline', report?.status.batteryPct);
-    if (blocker || !report) {
-      throw new Refusal(blocker ?? 'not_on_wifi');
+    const online = findOnline(device.id);
+    if (!online) {
+      throw new Refusal('not_on_wifi');
+    }
+    const { report, serial } = online.state;
+    const [blocker] = updateBlockers('wifi', report.status.batteryPct);
+    if (blocker) {
+      throw new Refusal(blocker);
     }
     const release = await jobs.findUpdate(report.status.firmwareVersion, serial);
     if (!release) {
@@ -164,13 +178,15 @@ export class FirmwareJobs {
   }
 
   /** A repeated order can start an install too, so it must pass the same battery gate. */
-  private async sendInstall(job: StoredJob): Promise<void> {
+  private async sendOrder(job: StoredJob): Promise<void> {
     const release = await this.ports.jobs.findRelease(job.targetVersion);
     const online = this.ports.findOnline(job.deviceId);
     const blockers = updateBlockers('wifi', online?.state.report.status.batteryPct);
-    if (release && online && blockers.length === 0) {
+    if (!release || job.error === 'withdrawn') {
+      online?.connection.send({ type: 'cancel_install', jobId: job.id });
+    } else if (isRunning(job) && blockers.length === 0) {
       const { version, sha256, size } = release;
-      online.connection.send({ type: 'install', jobId: job.id, version, sha256, size });
+      online?.connection.send({ type: 'install', jobId: job.id, version, sha256, size });
     }
   }
 
@@ -180,8 +196,15 @@ export class FirmwareJobs {
     if (isRunning(updated)) {
       this.markAdvanced(device);
     }
-    if (await this.ports.jobs.updateJob(updated, job.state)) {
-      this.ports.accounts.refresh(device.ownerId);
+    const { accounts, devices, jobs, log } = this.ports;
+    if (!(await jobs.updateJob(updated, job.state))) {
+      return;
+    }
+    accounts.refresh(device.ownerId);
+    if (!isRunning(updated)) {
+      const { id: jobId, targetVersion: version, state, error } = updated;
+      const { serial } = await devices.findDevice(device.ownerId, device.id);
+      log({ serial, jobId, version, state, error }, 'firmware job ended');
     }
   }
 
@@ -204,21 +227,24 @@ export class FirmwareJobs {
     }
   }
 
-  private async failStalledJobs(): Promise<void> {
-    if (this.checkingStalls) {
-      return;
-    }
-    this.checkingStalls = true;
-    try {
-      const overdue = [...this.running.values()].filter(({ device }) => this.isOverdue(device.id));
-      for (const [index, { device }] of overdue.entries()) {
-        await this.queue.run(device.id, () => this.failIfStalled(device));
-        if ((index + 1) % STALLS_PER_TURN === 0) {
-          await new Promise<void>(resume => this.ports.clock.after(1, resume));
-        }
+  private async forEachOf(
+    jobs: { device: BoundDevice }[],
+    work: (device: BoundDevice) => Promise<void>,
+  ): Promise<void> {
+    for (const [index, { device }] of jobs.entries()) {
+      await this.queue.run(device.id, () => work(device));
+      if ((index + 1) % JOBS_PER_TURN === 0) {
+        await new Promise<void>(resume => this.ports.clock.after(1, resume));
       }
-    } finally {
-      this.checkingStalls = false;
     }
+  }
+
+  private failStalledJobs(): void {
+    const overdue = [...this.running.values()].filter(({ device }) => this.isOverdue(device.id));
+    this.checkingStalls ??= this.forEachOf(overdue, device => this.failIfStalled(device))
+      .catch(this.ports.onError)
+      .finally(() => {
+        this.checkingStalls = undefined;
+      });
   }
 }
