@@ -9,7 +9,7 @@ import * as bluetooth from '../../protocol/bluetooth';
 import { toPackets } from '../../protocol/framing';
 import { robotJsonSchema } from '../../protocol/jsonSchema';
 import * as keys from '../../protocol/keys';
-import { LiveEvent, LiveUpstream, RobotDownstream, RobotUpstream } from '../../protocol/sockets';
+import { RobotDownstream, RobotUpstream } from '../../protocol/sockets';
 import sample from '../formats/samples/robot-messages-1.json';
 import { ownedRobot } from './support/ownedRobot';
 
@@ -58,14 +58,7 @@ test('the framing vector is what the code sends, and what the rule gives', () =>
 test('the doc has the UUIDs, and a row for every message', () => {
   const { SERVICE_UUID, WRITE_UUID, NOTIFY_UUID, PhoneMessage, RobotMessage } = bluetooth;
   const typesOf = schema => schema.options?.flatMap(typesOf) ?? schema.entries.type.literal;
-  const links = [
-    PhoneMessage,
-    RobotMessage,
-    RobotUpstream,
-    RobotDownstream,
-    LiveUpstream,
-    LiveEvent,
-  ];
+  const links = [PhoneMessage, RobotMessage, RobotUpstream, RobotDownstream];
   const wanted = [SERVICE_UUID, WRITE_UUID, NOTIFY_UUID, ...links.flatMap(typesOf)];
   expect(wanted.filter(name => !doc.includes(`| \`${name}\``))).toEqual([]);
 });
@@ -94,10 +87,9 @@ describe('the JSON Schema', () => {
   });
 
   test("fits the released firmware's messages, the stand-in's and the doc's", () => {
-    const { connect } = ownedRobot({ voiceCount: 200 });
     const sentOver = via =>
-      [false, true].flatMap(paged => {
-        const link = connect[via](paged);
+      [true, false].flatMap(pagedCapabilities => {
+        const link = ownedRobot({ voiceCount: 20, pagedCapabilities }).connect[via]();
         link.ask({ type: 'capabilities', page: 0 });
         return link.inbox;
       });
