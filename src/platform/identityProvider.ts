@@ -5,7 +5,7 @@ import { hashText, randomHex } from '../../protocol/keys';
 
 export async function askProvider({ issuer, clientId }: Provider): Promise<SignInBody> {
   const nonce = randomHex(16);
-  const { idToken } = await authorize({
+  const { idToken, accessToken } = await authorize({
     issuer,
     clientId,
     redirectUrl: APP_REDIRECT_URL,
@@ -15,7 +15,7 @@ export async function askProvider({ issuer, clientId }: Provider): Promise<SignI
     // This also turns off certificate checks.
     dangerouslyAllowInsecureHttpRequests: __DEV__ && issuer.startsWith('http:'),
   });
-  return { idToken, nonce };
+  return { idToken, nonce, accessToken };
 }
 
 /** The answer that the app was started with. Only a browser restarts the app to sign in. */

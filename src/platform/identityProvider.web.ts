@@ -35,5 +35,9 @@ export async function providerAnswerAtLaunch(): Promise<SignInBody | null> {
   }
   history.replaceState(null, '', url.pathname);
   const response = await clientFor(JSON.parse(provider)).processSigninResponse(url.href);
-  return { idToken: response.id_token ?? '', nonce: String(response.userState) };
+  return {
+    idToken: response.id_token ?? '',
+    nonce: String(response.userState),
+    accessToken: response.access_token,
+  };
 }
