@@ -1,6 +1,10 @@
-/** Bundles the command line into dist/. Packages stay outside, as the install provides them. */
+/** Bundles the command line into dist/. Most packages stay outside, as the install provides them. */
 const { existsSync, readdirSync, rmSync } = require('node:fs');
 const { buildSync } = require('esbuild');
+const { dependencies, devDependencies } = require('../package.json');
+
+// Loading their hundreds of small files would take a quarter of a second at every start.
+const BUNDLED = ['kysely', 'jose'];
 
 for (const file of existsSync('dist') ? readdirSync('dist') : []) {
   if (file.endsWith('.mjs')) {
@@ -17,6 +21,6 @@ buildSync({
   splitting: true,
   format: 'esm',
   platform: 'node',
-  packages: 'external',
+  external: Object.keys({ ...dependencies, ...devDependencies }).filter(name => !BUNDLED.includes(name)),
   target: 'node20',
 });

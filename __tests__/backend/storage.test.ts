@@ -1,17 +1,19 @@
 import { sql } from 'kysely';
-import { outcome, until } from './support/client';
+import { outcome } from './support/client';
 import { skip, startWorld } from './support/world';
 
 test('health fails while the disk is full, and passes again once there is room', async () => {
   const world = await startWorld();
   const ada = await world.signIn('ada');
+  const { db } = world.services;
   const limitPages = pages =>
-    sql.raw(`pragma max_page_count = ${pages}`).execute(world.services.db);
+    Promise.all([db, db.unsynced].map(one => sql.raw(`pragma max_page_count = ${pages}`).execute(one)));
   const support = { message: '声'.repeat(2000), appVersion: '1', phoneModel: 'Phone' };
   expect(outcome(await ada.call('GET', '/health'))).toBe('200');
 
   await limitPages(1);
-  await until(async () => (await ada.call('POST', '/support', support)).status === 503);
+  const replies = await Promise.all(Array.from({ length: 20 }, () => ada.call('POST', '/support', support)));
+  expect(replies.map(outcome)).toContain('503 storage_unavailable');
   expect(outcome(await ada.call('GET', '/health'))).toBe('503 storage_unavailable');
 
   await limitPages(1e6);

@@ -1,6 +1,8 @@
 /** For tests of real processes: the built command line, an issuer, and a new folder for each. */
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { openCurrentDatabase } from '../../../server/db/open';
+import { registerRobots } from '../../../server/devices/registerRobots';
 import { StandInRobots } from '../../../standin/StandInRobots';
 import { buildCli, jsonLines } from './cli';
 import { signIn } from './client';
@@ -34,7 +36,11 @@ export function beforeEachWithCli(receive) {
       expect([status, stderr]).toEqual([0, '']);
       return jsonLines(stdout);
     };
-    const addRobots = count => records('robots', 'add', '--count', count);
+    /** Not through the command line, which would take a process. */
+    const addRobots = count => {
+      const db = openCurrentDatabase(database);
+      return registerRobots(db, Number(count)).finally(() => db.destroy());
+    };
     const serve = (settings?, options?) => cli.serve(issuer, database, settings, options);
 
     /** A backend, and an account whose stand-in robot is bound and online. */
