@@ -99,3 +99,18 @@ test('an earlier version that replaces a withdrawn one is offered, and installs'
   await tap('tile-device', 'firmware-update');
   await expectShown('firmware-version', '1.0.5');
 });
+
+test('a withdrawal is called a stop only once the robot has stopped', async () => {
+  const robot = await startWithRobot('device', { downloadMs: 60_000 });
+  await tap('firmware-update');
+  await expectShown('firmware-progress', 'Downloading');
+  robot.adjust({ wifiUp: false });
+  await withdrawRelease(world.db, '1.1.0');
+  await relaunch();
+  await tap('tile-device');
+  await expectShown('firmware-progress', 'is being asked to stop');
+  robot.adjust({ wifiUp: true });
+  await elapse(5000);
+  await expectShown('firmware-progress', 'was withdrawn. Your robot keeps its old version');
+  expect(shows('firmware-update')).toBe(false);
+});

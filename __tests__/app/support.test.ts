@@ -3,7 +3,7 @@ import { fireEvent } from '@testing-library/react-native/pure';
 import { DeviceEventEmitter, ScrollView, View } from 'react-native';
 import { listSupportRequests } from '../../server/accounts/support';
 import { WriteQueue } from '../../src/account/tasks/WriteQueue';
-import * as catalog from '../../src/state/catalog';
+import * as hooks from '../../src/state/tasks';
 import { deviceInfo } from './support/nativeFakes';
 import {
   expectShown,
@@ -88,14 +88,14 @@ test('the message is scrolled clear of the keyboard', async () => {
 test('errors cost one screen or one change, and reach support without their text', async () => {
   await startWithRobot();
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const owned = jest.spyOn(catalog, 'useOwnedAccessories').mockImplementation(() => {
+  const broken = jest.spyOn(hooks, 'useSetColor').mockImplementation(() => {
     throw new TypeError('Sunny\n    at open-sesame (secret:1:1)');
   });
   await tap('tile-style');
   await expectShown('screen-error');
   await tap('back', 'tile-style');
   await expectShown('screen-error');
-  owned.mockRestore();
+  broken.mockRestore();
   await tap('retry');
 
   jest.spyOn(WriteQueue.prototype, 'send').mockRejectedValueOnce(new RangeError('open-sesame'));

@@ -11,9 +11,9 @@ import type { RobotSessions } from './RobotSessions';
 import type { Tasks } from './tasks/Tasks';
 import { taskKey } from './tasks/types';
 import type { WriteQueue } from './tasks/WriteQueue';
-import type { Toasts } from './Toasts';
+import type { News, Toasts } from './Toasts';
 
-export type UpdateNews = { deviceId: string; name: string; news: 'updateDone' | 'updateFailed' };
+export type UpdateNews = { deviceId: string; name: string; news: News };
 
 type Ports = {
   clock: Clock;
@@ -74,16 +74,18 @@ export class FirmwareUpdates {
         job?.id !== before?.id || (before?.state !== 'done' && job?.state !== before?.state);
       if (isNews) {
         before = job;
-        this.announce(robot, job?.state);
+        this.announce(robot, job);
       }
     });
   }
 
-  private announce({ id, device }: RobotSession, state: FirmwareJob['state'] | undefined): void {
+  private announce({ id, device }: RobotSession, job: FirmwareJob | null): void {
     const { toasts, notify } = this.ports;
     const { name } = device.value;
-    if (state === 'done' || state === 'failed') {
-      const news = state === 'done' ? 'updateDone' : 'updateFailed';
+    if (job?.state === 'done' || job?.state === 'failed') {
+      // A stalled job may still turn out to be done.
+      const failure = job.error === 'stalled' ? 'updateStalled' : 'updateFailed';
+      const news = job.state === 'done' ? 'updateDone' : failure;
       toasts.showNews(resultKey(id), name, news);
       notify({ deviceId: id, name, news });
     } else {

@@ -14,6 +14,7 @@ export type News =
   | 'removed'
   | 'takenOff'
   | 'updateDone'
+  | 'updateStalled'
   | 'updateFailed';
 
 /** A toast replaces the earlier one with the same key, and no other. */

@@ -32,7 +32,7 @@ export type Client = <S extends v.GenericSchema>(
 
 export type ClientPorts = { transport: Transport; clock: Clock; network: Observable<NetworkType> };
 
-/** The backend's considered no. It would say the same to any other copy of the request. */
+/** An answer that the backend would also give to any other copy of the same numbered request. */
 export class Refusal extends Problem {
   constructor(
     code: ProblemCode,
@@ -55,7 +55,7 @@ function problemOf({ status, data }: HttpResponse): Problem {
     return new Problem('no_answer', true);
   }
   const code = knownCode(data?.code, BY_STATUS[status] ?? 'server_error');
-  if (status >= 400 && status < 500 && code !== 'rate_limited') {
+  if ((status >= 400 && status < 500 && code !== 'rate_limited') || data?.code === 'internal') {
     return new Refusal(code, v.is(RefusalBody, data) ? data : {});
   }
   // A proxy may have passed the request on, and a success that cannot be read may be a real one.

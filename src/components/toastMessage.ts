@@ -31,7 +31,8 @@ export function toastMessage(toast: Toast, t: TFunction): string {
 }
 
 export const isErrorToast = (toast: Toast): boolean =>
-  'reason' in toast || (toast.kind === 'news' && toast.news === 'updateFailed');
+  'reason' in toast ||
+  (toast.kind === 'news' && ['updateFailed', 'updateStalled'].includes(toast.news));
 
 /** An unbind or deletion that the app is still repeating stays in view until it is answered. */
 export const isPinned = (toast: Toast): boolean =>

@@ -1,4 +1,5 @@
 /** Tracks each task, and tells its outcome: in its form while that is open, and else in a toast. */
+import deepEqual from 'fast-deep-equal';
 import type { Cancel } from '../../../protocol/clock';
 import { Observable } from '../../utils/Observable';
 import { codeOf, type ProblemCode } from '../../utils/problem';
@@ -20,12 +21,13 @@ export class Tasks {
     this.unsettled.get(key)?.control.abort();
     this.unsettled.set(key, { label, control });
     const report = (phase: TaskState['phase'], problem?: ProblemCode): void => {
+      const state = { phase, problem: problem ?? null, value };
       if (phase === 'waiting' && !this.openForms.has(key)) {
         // Nothing waits out of sight.
         report('failed', problem);
         control.abort();
-      } else if (!signal.aborted) {
-        this.tell(key, { phase, problem: problem ?? null, value });
+      } else if (!signal.aborted && !deepEqual(state, this.states.value[key])) {
+        this.tell(key, state);
       }
     };
     this.toasts.dismiss(key);

@@ -50,7 +50,8 @@ export const account = {
     done: 'Done. Your robot runs version {{version}}.',
     failed: 'The update failed, and your robot keeps its old version.',
     stalled: 'Your robot stopped reporting progress. Check its power and Wi-Fi.',
-    withdrawn: 'Version {{version}} was withdrawn during the update.',
+    stopping: 'Version {{version}} was withdrawn. Your robot is being asked to stop the update.',
+    withdrawn: 'Version {{version}} was withdrawn. Your robot keeps its old version.',
     version_unknown: 'The update is not confirmed, because the robot’s version cannot be read.',
     unknownState: 'The state of the update is unknown.',
   },
@@ -153,6 +154,7 @@ export const account = {
     removed: '{{name}} is no longer on this account.',
     takenOff: '{{item}} was removed, and is no longer fitted on {{name}} either.',
     updateDone: '{{name}} has its new firmware.',
+    updateStalled: '{{name}} stopped reporting on its update.',
     updateFailed: 'The update of {{name}} failed.',
   },
 };

@@ -51,7 +51,8 @@ export const account: typeof english = {
     done: '升级完成，当前版本为 {{version}}。',
     failed: '升级失败，机器人仍为原版本。',
     stalled: '升级进度中断，请检查机器人的电量和 Wi-Fi。',
-    withdrawn: '版本 {{version}} 已在升级过程中被撤回。',
+    stopping: '版本 {{version}} 已被撤回，正在通知机器人停止升级。',
+    withdrawn: '版本 {{version}} 已被撤回，机器人仍为原版本。',
     version_unknown: '无法识别机器人的版本，升级结果未确认。',
     unknownState: '升级状态未知。',
   },
@@ -151,6 +152,7 @@ export const account: typeof english = {
     removed: '“{{name}}”已从此账号移除。',
     takenOff: '{{item}}已移除，“{{name}}”也不再佩戴。',
     updateDone: '“{{name}}”固件升级完成。',
+    updateStalled: '“{{name}}”的升级进度中断。',
     updateFailed: '“{{name}}”固件升级失败。',
   },
 };

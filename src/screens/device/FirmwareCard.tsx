@@ -10,18 +10,26 @@ import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ScrollIntoView } from '../../components/PageScroll';
 import { ProgressBar } from '../../components/ProgressBar';
-import { useStartUpdate } from '../../state/tasks';
 import { useBackendStatus } from '../../state/devices';
 import { useFirmware } from '../../state/firmware';
 import { useDevice, useLink, useLiveStatus } from '../../state/robot';
+import { useStartUpdate } from '../../state/tasks';
 
-const ERRORS_WITH_TEXT = ['stalled', 'withdrawn', 'version_unknown'] as const;
+const FAILURES = ['stalled', 'withdrawn', 'version_unknown'] as const;
+
+/** A robot that is told to stop may install all the same, so a withdrawal is not yet a failure. */
+function textKeyOf(job: FirmwareJob) {
+  if (isRunning(job) && job.error === 'withdrawn') {
+    return 'stopping';
+  }
+  const failure = FAILURES.find(known => job.state === 'failed' && known === job.error);
+  return failure ?? job.state ?? 'unknownState';
+}
 
 function Progress({ job, onWifi }: { job: FirmwareJob; onWifi: boolean }): ReactElement {
   const { t } = useTranslation();
   const { state, progressPct, targetVersion } = job;
-  const error = ERRORS_WITH_TEXT.find(known => state === 'failed' && known === job.error);
-  const message = t(`firmware.${error ?? state ?? 'unknownState'}`, {
+  const message = t(`firmware.${textKeyOf(job)}`, {
     percent: progressPct ?? '–',
     version: targetVersion ?? t('common.unknown'),
   });
@@ -51,7 +59,7 @@ export function FirmwareCard({ deviceId }: { deviceId: string }): ReactElement {
   const recorded = useDevice(deviceId).firmwareVersion;
   const { version, update, job: firmwareJob } = useFirmware(deviceId);
   const link = useLink(deviceId);
-  const blockers = updateBlockers(link, useLiveStatus(deviceId)?.batteryPct);
+  const [blocker] = updateBlockers(link, useLiveStatus(deviceId)?.batteryPct);
   const { pending, run } = useStartUpdate(deviceId);
   const [startedHere, setStartedHere] = useState(false);
   const backendIsUp = useBackendStatus() === 'up';
@@ -85,16 +93,11 @@ export function FirmwareCard({ deviceId }: { deviceId: string }): ReactElement {
           {t(hasChecked ? 'firmware.current' : 'firmware.unchecked')}
         </AppText>
       )}
-      {job && (
-        <ScrollIntoView trigger={startedHere && job.id}>
-          <Progress job={job} onWifi={link === 'wifi'} />
-        </ScrollIntoView>
-      )}
       {update && !running && (
         <Button
           label={t(job?.state === 'failed' ? 'common.retry' : 'firmware.update')}
           busy={pending}
-          disabled={blockers.length > 0}
+          disabled={!!blocker}
           onPress={() => {
             setStartedHere(true);
             run();
@@ -102,12 +105,14 @@ export function FirmwareCard({ deviceId }: { deviceId: string }): ReactElement {
           testID="firmware-update"
         />
       )}
-      {/* After the button, since it comes and goes with the link and the battery. */}
-      {update && !running && blockers.length > 0 && (
-        <Notice
-          message={blockers.map(blocker => t(`problem.${blocker}`)).join(' ')}
-          testID="firmware-blocked"
-        />
+      {/* These come and go with the robot's reports, so they are below the button. */}
+      {job && (
+        <ScrollIntoView trigger={startedHere && job.id}>
+          <Progress job={job} onWifi={link === 'wifi'} />
+        </ScrollIntoView>
+      )}
+      {update && !running && blocker && (
+        <Notice message={t(`problem.${blocker}`)} testID="firmware-blocked" />
       )}
     </Card>
   );
