@@ -152,7 +152,7 @@ export const Accessory = v.pipe(
 );
 export type Accessory = v.InferOutput<typeof Accessory>;
 
-/** Orders the states of one account. It is close to the time in milliseconds, so it is large. */
+/** Close to the time in milliseconds, so it needs more than 32 bits. */
 export const Revision = Millis;
 
 /**

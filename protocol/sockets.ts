@@ -6,6 +6,7 @@ import {
   Counter,
   Digest,
   Id,
+  integer,
   listOf,
   Millis,
   Nonce,
@@ -17,7 +18,7 @@ import {
   Timestamp,
   Version,
 } from './fields';
-import { AccountState, Revision } from './records';
+import { AccountState } from './records';
 import { Snapshot } from './settings';
 
 export const ROBOT_SOCKET_PATH = '/robot';
@@ -114,8 +115,8 @@ export const Presence = v.object({
 export type Presence = v.InferOutput<typeof Presence>;
 
 export const LiveUpstream = v.variant('type', [
-  // `revision` is that of the account state that the phone holds.
-  v.object({ type: v.literal('auth'), token: text(256), revision: orAbsent(Revision) }),
+  // `revision` is that of the state that the phone holds. Its limit leaves room to rise above it.
+  v.object({ type: v.literal('auth'), token: text(256), revision: orAbsent(integer(0, 2 ** 52)) }),
   v.object({ type: v.literal('ping') }),
 ]);
 export type LiveUpstream = v.InferOutput<typeof LiveUpstream>;

@@ -4,7 +4,6 @@ import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import * as v from 'valibot';
-import { version } from '../package.json';
 import { MAX_MESSAGE_BYTES, REQUEST_MS } from '../protocol/limits';
 import { MAX_BODY_BYTES, type BackendConfig } from './config';
 import { openBackendDatabase } from './db/open';
@@ -13,8 +12,9 @@ import { deviceRoutes } from './http/deviceRoutes';
 import { sendError } from './http/errors';
 import { firmwareRoutes } from './http/firmwareRoutes';
 import { addHooks } from './http/hooks';
+import { openApiOptions } from './http/openApi';
 import { ownershipRoutes } from './http/ownershipRoutes';
-import { describeRoute, validatorFor, type Api } from './http/schemas';
+import { validatorFor, type Api } from './http/schemas';
 import { socketRoutes } from './http/socketRoutes';
 import { styleRoutes } from './http/styleRoutes';
 import type { LogStream } from './log';
@@ -36,13 +36,7 @@ export const ROUTES = [
 ];
 
 async function addRoutes(api: Api, services: Services): Promise<void> {
-  await api.register(swagger, {
-    transform: describeRoute,
-    openapi: {
-      info: { title: 'Smart Companion', version },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
-    },
-  });
+  await api.register(swagger, openApiOptions(services.config.prefix));
   await api.register(compress, { global: false, encodings: ['gzip'] });
   addHooks(api, services);
 

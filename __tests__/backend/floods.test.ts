@@ -1,10 +1,20 @@
-/** Peers that take more than their share, against a real process on loopback. */
+/** Peers that take more than their share, and a kill, against a real process on loopback. */
 import { once } from 'node:events';
 import { truncateSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { downloadToken, randomHex } from '../../protocol/keys';
-import { caller, openSocket, outcome, signIn, tally, until, watch } from './support/client';
+import { CAPABILITIES } from '../../standin/robot/firmwareData';
+import {
+  bindBody,
+  caller,
+  openSocket,
+  outcome,
+  signIn,
+  tally,
+  until,
+  watch,
+} from './support/client';
 import { beforeEachWithCli } from './support/processes';
 import { ackOf, bindPuppet, FIRST_REPORT, roundTrip } from './support/robots';
 import { afterTest } from './support/world';
@@ -163,4 +173,26 @@ test('a flood of commands is refused in part, and never gets the robot dropped',
   unanswered.forEach((_, n) => uplink.send(ackOf(`slow-${n}`)));
   await Promise.all(unanswered);
   expect(outcome(await roundTrip(ada))).toBe('200');
+});
+
+test('what a phone uploaded is there after a kill, since an offline robot cannot say it again', async () => {
+  const first = await serve();
+  const ada = await signIn(first.url, issuer, 'ada');
+  const bound = await ada.call('POST', '/devices', await bindBody(ada, (await addRobots('1'))[0]));
+  const path = `/devices/${bound.body.id}`;
+  const settings = { ...FIRST_REPORT.snapshot, revision: 3 };
+  const info = { binding: 1, ageMs: 0, firmwareVersion: '1.2.3', capabilities: CAPABILITIES };
+  const [, { body }] = [
+    await ada.call('PUT', `${path}/settings`, settings),
+    await ada.call('PUT', `${path}/robot-info`, info),
+  ];
+  await first.stop('SIGKILL');
+
+  const { body: devices } = await caller((await serve()).url, ada.token)('GET', '/devices');
+  expect(devices).toEqual([body]);
+  expect(body).toMatchObject({
+    settings,
+    firmwareVersion: '1.2.3',
+    capabilitiesHash: expect.any(String),
+  });
 });

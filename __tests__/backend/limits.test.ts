@@ -106,7 +106,7 @@ describe('sockets', () => {
     let most = 0;
     await until(() => {
       for (let n = 0; n < 100 && serverSide.readyState === serverSide.OPEN; n++) {
-        phones.publish(ada.user.id, { type: 'changed', padding: 'x'.repeat(8000) });
+        phones.publishPresence(ada.user.id, { padding: 'x'.repeat(8000) });
         most = Math.max(most, serverSide.bufferedAmount);
       }
       return !phones.hasPhones(ada.user.id);

@@ -1,5 +1,4 @@
 /** What the backend knows of a robot that is not connected. */
-import { MAX_LANGUAGES, MAX_VOICES } from '../../protocol/limits';
 import { publishRelease } from '../../server/firmware/releases';
 import { CAPABILITIES } from '../../standin/robot/firmwareData';
 import { bindBody, outcome } from './support/client';
@@ -50,30 +49,17 @@ test('one that was set up over Bluetooth alone gets a presence, its lists and an
   });
   await live.take('changed');
 
-  const tags = Array.from({ length: MAX_LANGUAGES }, (_, n) => `l${n}`);
-  const about = { en: 'a'.repeat(160), zh: '声'.repeat(60) };
-  const capabilities = {
-    ...CAPABILITIES,
-    languages: tags.map(tag => ({ tag, name: tag })),
-    voices: Array.from({ length: MAX_VOICES }, (_, n) => ({
-      id: `v${n}`,
-      name: 'n'.repeat(64),
-      about,
-      languages: tags.slice(0, 5),
-    })),
-  };
+  const capabilities = { ...CAPABILITIES, id: 'lists' };
   const ada = { ...account, path: `/devices/${device.id}` };
   const { body } = await tell(ada, { ageMs: 5000, firmwareVersion: '1.0.0', capabilities });
 
   expect(body).toMatchObject({
-    capabilities,
+    capabilitiesId: 'lists',
     firmwareVersion: '1.0.0',
     update: { version: '1.1.0' },
     lastSeenAt: new Date(Date.now() - 5000).toISOString(),
   });
-  await live.take('changed');
-  await world.stored();
-  expect((await ada.call('GET', '/devices')).body).toEqual([body]);
+  expect((await live.take('changed')).account.devices).toEqual([body]);
 });
 
 test("a phone's word counts only if the robot is offline and nothing newer is known", async () => {
@@ -99,7 +85,7 @@ test('a job that stalled is done once a phone hears the new version', async () =
   const live = await world.watch(ada);
   const { body } = await tell(ada, { firmwareVersion: '1.1.0' });
   expect(body).toMatchObject({ update: null, firmwareJob: { state: 'done' } });
-  expect((await live.take('firmware')).job).toEqual(body.firmwareJob);
+  expect((await live.take('changed')).account.devices).toEqual([body]);
 });
 
 test("the new version counts even if the robot's last report arrived after the phone heard it", async () => {

@@ -1,6 +1,6 @@
 import { outcome, until } from './support/client';
-import { asRobot, FIRST_REPORT, setting, timed } from './support/robots';
-import { skip, startWorld } from './support/world';
+import { ackOf, asRobot, FIRST_REPORT, setting, timed } from './support/robots';
+import { everyRow, skip, startWorld } from './support/world';
 
 let world;
 beforeEach(async () => {
@@ -11,6 +11,7 @@ const send = (owner, command) => owner.call('POST', `${owner.path}/commands`, co
 const stored = async owner => (await owner.call('GET', `${owner.path}/settings`)).body;
 const upload = (owner, snapshot) => owner.call('PUT', `${owner.path}/settings`, snapshot);
 const goneOffline = live => live.take('presence', ({ presence }) => !presence.online);
+const backOnline = live => live.take('presence', ({ presence }) => presence.online);
 
 describe('with the stand-in', () => {
   let ada, robot, live;
@@ -78,7 +79,7 @@ describe('with the stand-in', () => {
     await goneOffline(live);
     expect(outcome(await send(ada, setting(robot, { volume: 1 })))).toBe('409 robot_offline');
     robot.adjust({ wifiUp: true });
-    await live.take('changed');
+    await backOnline(live);
     await send(ada, { type: 'query', id: 'q' });
     expect(robot.commands.entries).toEqual([]);
   });
@@ -118,7 +119,7 @@ describe('with the stand-in', () => {
     await upload(ada, { ...robot.snapshot, revision: 2 ** 31 - 1, voiceId: 'nobody' });
     expect(await stored(ada)).toMatchObject({ voiceId: 'nobody' });
     robot.adjust({ wifiUp: true });
-    await live.take('changed');
+    await backOnline(live);
     expect(await stored(ada)).toMatchObject(robot.snapshot);
     await send(ada, setting(robot, { volume: 9 }));
     expect(await stored(ada)).toMatchObject({ revision: 1, volume: 9 });
@@ -158,6 +159,28 @@ describe("in the robot's place", () => {
     expect(outcome(await reply)).toBe('200');
   });
 
+  test('a report that arrives while an earlier one is being written is not lost', async () => {
+    const { db, writeBuffer } = world.services;
+    const report = revision =>
+      writeBuffer.add(ada.device.id, { settings: ack('a', revision).snapshot });
+    const storedRevision = async () =>
+      JSON.parse((await everyRow(db)).devices[0].settings).revision;
+    // Each round lets the write run one more step before the next report comes.
+    for (let steps = 0, written = false; !written; steps++) {
+      report(2 * steps + 1);
+      const writing = writeBuffer.flush().then(() => (written = true));
+      for (let step = 0; step < steps; step++) {
+        await Promise.resolve();
+      }
+      const cameAfter = written;
+      report(2 * steps + 2);
+      await writing;
+      await writeBuffer.flush();
+      expect(await storedRevision()).toBe(2 * steps + 2);
+      written = cameAfter;
+    }
+  });
+
   test('only `reset_done` counts as a reset', async () => {
     const reply = ada.call('DELETE', ada.path);
     ada.uplink.send(ack((await ada.uplink.take('ownership')).id, 0));
@@ -171,4 +194,34 @@ describe("in the robot's place", () => {
     expect(await resold.take('ownership')).toMatchObject({ binding: 2, bound: false });
     expect((await ada.call('GET', '/devices')).body).toEqual([]);
   });
+});
+
+test("a request's line in the log names the robot, and what refused the request", async () => {
+  const { log, ownerOfPuppet, signIn, anonymous, issuer } = await startWorld({ logLevel: 'info' });
+  const ada = await ownerOfPuppet();
+  const refused = send(ada, { type: 'query', id: 'q' });
+  await ada.uplink.take('query');
+  ada.uplink.send({ ...ackOf('q'), result: 'expired' });
+  await refused;
+  ada.uplink.socket.close();
+  await until(async () => (await send(ada, { type: 'query', id: 'q' })).status === 409);
+  await (
+    await signIn('bob')
+  ).call('POST', '/pairings', { serial: 'SC-UNKNOWN', nonce: '0'.repeat(32) });
+  await anonymous('POST', '/session', { ...(await issuer.signInBody({ sub: 'x' })), idToken: 'x' });
+
+  const { serial } = ada.credentials;
+  const route = '/devices/:id/commands';
+  await until(() => log.some(({ status }) => status === 401));
+  expect(log).toEqual(
+    expect.arrayContaining(
+      [
+        { route: '/devices', status: 201, serial },
+        { route, status: 200, serial, result: 'expired', userId: ada.user.id },
+        { route, status: 409, serial, code: 'robot_offline' },
+        { route: '/pairings', serial: 'SC-UNKNOWN', code: 'unknown_serial' },
+        { route: '/session', code: 'invalid_id_token', reason: expect.any(String) },
+      ].map(line => expect.objectContaining(line)),
+    ),
+  );
 });

@@ -41,7 +41,8 @@ test("a name and a colour are kept, and the owner's phones are told", async () =
   const { body } = await ada.call('PATCH', ada.path, { bodyColor: 'c3' });
   expect(body).toMatchObject({ name: '👨‍👩‍👧'.repeat(24), bodyColor: 'c3', ownerId: ada.user.id });
   expect(body).toEqual(v.parse(Device, body));
-  expect(await live.take('changed')).toEqual({ type: 'changed' });
+  await live.take('changed');
+  expect((await live.take('changed')).account.devices).toEqual([body]);
 });
 
 test('an accessory is owned once, fitted for each robot, and taken off when removed', async () => {

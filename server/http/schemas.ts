@@ -1,6 +1,4 @@
-/** Lets Fastify validate with valibot, and describe the same schemas in OpenAPI. */
-import type { SwaggerTransform } from '@fastify/swagger';
-import { toJsonSchema } from '@valibot/to-json-schema';
+/** Lets Fastify validate with valibot. */
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -12,7 +10,6 @@ import type {
 } from 'fastify';
 import * as v from 'valibot';
 import { Id } from '../../protocol/fields';
-import { RefusalBody } from '../../protocol/http';
 import { Refusal } from '../Refusal';
 
 export interface ValibotTypes extends FastifyTypeProvider {
@@ -43,37 +40,3 @@ export const validatorFor: FastifySchemaCompiler<v.GenericSchema> =
     const where = v.getDotPath(issue) ?? httpPart;
     return { error: new Refusal('invalid_request', `${where}: ${issue.message}`) };
   };
-
-// Rules that JSON Schema cannot express, such as counting graphemes, are left to the docs.
-const convert = (schema: unknown): unknown =>
-  toJsonSchema(schema as v.GenericSchema, { errorMode: 'ignore', target: 'openapi-3.0' });
-
-const convertEach = (schemas: object): object =>
-  Object.fromEntries(
-    Object.entries(schemas)
-      .filter(([, schema]) => schema)
-      .map(([name, schema]) => [name, convert(schema)]),
-  );
-
-/** The success of a route that answers with a file and not with JSON. */
-const fileOf = (type: string): object => ({
-  200: { content: { [type]: { schema: { type: 'string', format: 'binary' } } } },
-});
-
-export const describeRoute: SwaggerTransform = ({ schema = {}, url, route }) => {
-  const { body, params, querystring, response, produces = [], ...prose } = schema;
-  return {
-    url,
-    schema: {
-      ...prose,
-      ...convertEach({ body, params, querystring }),
-      response: {
-        ...convertEach({ ...(response as object), default: RefusalBody }),
-        ...(produces[0] && fileOf(produces[0])),
-        // Swagger's own way to say that there is no body.
-        ...(Object.hasOwn(response ?? {}, 204) && { 204: { type: 'null' } }),
-      },
-      security: route.config?.public ? [] : [{ session: [] }],
-    },
-  };
-};

@@ -33,10 +33,11 @@ export function overBluetooth(robot) {
 }
 
 /** Setup up to the robot's proof. */
-export async function claim(account, robot) {
+export async function claim(account, robot, again?) {
   const link = overBluetooth(robot);
   const { serial, nonce } = await link.hello();
-  const { ticket, proofHash } = (await account.call('POST', '/pairings', { serial, nonce })).body;
+  const { ticket, proofHash } = (await account.call('POST', '/pairings', { serial, nonce, again }))
+    .body;
   const { proof } = await link.ask({ type: 'claim', ticket });
   return {
     link,
@@ -44,7 +45,8 @@ export async function claim(account, robot) {
     proofHash,
     proof,
     join: (credentials = GARAGE) => link.ask({ type: 'wifi_join', ...credentials }),
-    bind: (as = account) => as.call('POST', '/devices', { serial, name: 'Robot', proof }),
+    bind: (as = account, more = {}) =>
+      as.call('POST', '/devices', { serial, name: 'Robot', proof, ...more }),
   };
 }
 

@@ -10,6 +10,7 @@ import { registerRobots } from '../../../server/devices/registerRobots';
 import { StandInRobots } from '../../../standin/StandInRobots';
 import { caller, signIn, watch } from './client';
 import { CLIENT_ID, startIssuer } from './issuer';
+import { loadDescription } from './openApi';
 import { bindPuppet, pair } from './robots';
 
 /** Runs timers a second at a time, with room between for the sockets to keep up. */
@@ -70,6 +71,7 @@ export async function startWorld(settings = {}) {
     write: line => log.push(JSON.parse(line)),
   });
   const url = (await server.listen({ host: '127.0.0.1', port: 0 })) + config.prefix;
+  await loadDescription(server, config.prefix);
   const standIns = new StandInRobots(join(folder, 'robots'), url);
   afterTest(async () => {
     standIns.stop();
@@ -87,7 +89,7 @@ export async function startWorld(settings = {}) {
     log,
     anonymous: caller(url),
     signIn: name => signIn(url, issuer, name),
-    watch: account => watch(url, account),
+    watch: (account, revision?) => watch(url, account, revision),
     register: count => registerRobots(services.db, count),
     newRobot: async (controls?) => standIns.add((await world.register(1))[0], controls),
     /** An account with a stand-in robot that is bound and online. */
