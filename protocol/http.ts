@@ -84,7 +84,12 @@ export const Provider = v.object({
 export type Provider = v.InferOutput<typeof Provider>;
 
 /** The ID token's own nonce is the SHA-256 of this one, so the token alone opens no session. */
-export const SignInBody = v.object({ idToken: text(8192), nonce: Nonce });
+export const SignInBody = v.object({
+  idToken: text(8192),
+  nonce: Nonce,
+  /** Used once, to ask the provider for a name that the ID token lacks. Never stored. */
+  accessToken: v.optional(v.string()),
+});
 export type SignInBody = v.InferOutput<typeof SignInBody>;
 
 export const SignInReply = v.object({ token: v.string(), expiresAt: Timestamp, user: User });

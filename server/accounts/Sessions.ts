@@ -76,11 +76,13 @@ export class Sessions {
           id: randomUUID(),
           realm: this.config.realm,
           providerSubject: subject,
-          displayName,
+          displayName: displayName ?? subject,
           createdAt: isoTime(),
         })
         .onConflict(known =>
-          known.columns(['realm', 'providerSubject']).doUpdateSet({ displayName }),
+          known
+            .columns(['realm', 'providerSubject'])
+            .doUpdateSet({ displayName, providerSubject: subject }),
         )
         .returning(['id', 'providerSubject', 'displayName', 'createdAt'])
         .executeTakeFirstOrThrow();

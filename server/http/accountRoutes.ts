@@ -10,6 +10,7 @@ import {
 import { AccountState } from '../../protocol/records';
 import { deleteAccountRows } from '../accounts/accounts';
 import { fileSupportRequest } from '../accounts/support';
+import { MAX_BODY_BYTES } from '../config';
 import type { Services } from '../services';
 import { sessionOf, userOf } from './hooks';
 import { NO_BODY, type Api } from './schemas';
@@ -33,6 +34,8 @@ export function accountRoutes(api: Api, services: Services): void {
   });
 
   api.post('/session', {
+    // A provider's access token can list hundreds of roles.
+    bodyLimit: 4 * MAX_BODY_BYTES,
     config: { public: true },
     schema: {
       operationId: 'signIn',
