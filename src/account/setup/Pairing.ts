@@ -1,4 +1,4 @@
-/** Adding a robot, or setting one up again: permission, scan, claim, Wi-Fi and bind. Every step can be tried again. */
+/** Adding a robot, or setting one up again. Every step can be retried. */
 import type { Cancel } from '../../../protocol/clock';
 import type { WifiCredentials } from '../../../protocol/input';
 import { SCAN_MS } from '../../../protocol/limits';
@@ -15,17 +15,16 @@ import type { RobotSession } from '../../robot/RobotSession';
 import { observableData, subscribeAll } from '../../utils/Observable';
 import { codeOf, ignore, Problem, type ProblemCode } from '../../utils/problem';
 import { throwIfAborted } from '../../utils/waiting';
-import type { Tasks } from '../tasks/Tasks';
-import { taskKey } from '../tasks/types';
 import type { AccountStore } from '../AccountStore';
 import type { RobotSessions } from '../RobotSessions';
+import type { Tasks } from '../tasks/Tasks';
+import { taskKey } from '../tasks/types';
 import type { WriteQueue } from '../tasks/WriteQueue';
 import type { Toasts } from '../Toasts';
-import { ClaimedRobot } from './ClaimedRobot';
 import type { NetworkScan } from './NetworkScan';
 import { applyPhoneLanguage } from './phoneLanguage';
 import { withScanResult } from './scanResults';
-import { requestTicket } from './tickets';
+import { SetupLink } from './SetupLink';
 import { isLinkProblem, wifiJoin } from './wifiJoin';
 
 export type PairingStep = 'permission' | 'scan' | 'connect' | 'wifi' | 'bind' | 'name' | 'done';
@@ -33,8 +32,7 @@ export type PairingStep = 'permission' | 'scan' | 'connect' | 'wifi' | 'bind' | 
 export type PairingState = {
   step: PairingStep;
   busy: boolean;
-  /** Why the backend cannot be asked for a ticket yet. */
-  waitingFor: ProblemCode | null;
+  /** Why the step failed or, while it is busy, what it is waiting for. */
   problem: ProblemCode | null;
   scanResults: ScanResult[];
   serial: string | null;
@@ -81,7 +79,6 @@ export class Pairing {
   readonly state = observableData<PairingState>({
     step: 'permission',
     busy: true,
-    waitingFor: null,
     problem: null,
     scanResults: [],
     serial: null,
@@ -92,9 +89,9 @@ export class Pairing {
   });
   /** Aborted when the owner starts over or leaves. */
   private attempt = new AbortController();
-  private reach?: (signal: AbortSignal) => Promise<IdentifiedConnection>;
-  private unclaimed?: IdentifiedConnection;
-  private claimed?: ClaimedRobot;
+  /** Connects to the robot that was chosen. */
+  private reach!: (signal: AbortSignal) => Promise<IdentifiedConnection>;
+  private link?: SetupLink;
   private readonly unsubscribe: Cancel;
 
   constructor(
@@ -156,19 +153,19 @@ export class Pairing {
   }
 
   scanNetworks(): void {
-    if (this.claimed) {
-      this.ports.networkScan.scan(this.claimed.getConnection);
+    if (this.link) {
+      this.ports.networkScan.scan(this.link.getConnection);
     }
   }
 
   join(credentials: WifiCredentials): void {
     const { tasks, clock, networkScan } = this.ports;
-    if (this.claimed) {
+    if (this.link) {
       networkScan.clearProblem();
       tasks.run({
         key: SETUP_JOIN_KEY,
         label: { name: 'wifi', robotName: this.robotName },
-        perform: wifiJoin(clock, this.claimed.getConnection, credentials),
+        perform: wifiJoin(clock, this.link.getConnection, credentials),
         announce: () => {
           this.state.update({ joinedWifi: true });
           this.bind();
@@ -179,21 +176,21 @@ export class Pairing {
 
   /** Once it is sent, the bind goes on even if the owner leaves, and a toast tells its outcome. */
   bind(): void {
-    const { tasks, writes, toasts } = this.ports;
-    const { claimed, ownRobot, robotName: name } = this;
-    if (!claimed) {
+    const { clock, sessions, tasks, writes, toasts } = this.ports;
+    const { link, ownRobot, robotName: name } = this;
+    if (!link) {
       return;
     }
-    const { serial } = claimed.identified.identity;
+    const { serial } = link.identified.identity;
     const settings = ownRobot?.settings.confirmed.value ?? undefined;
-    const body = { serial, name, proof: claimed.proof, settings };
+    const body = { serial, name, proof: link.proof, settings };
     const key = taskKey('bind', serial);
     const label = { name: 'bind', robotName: name } as const;
     tasks.cancel(SETUP_JOIN_KEY);
     tasks.clearOutcome(key);
     this.runStep('bind', async signal => {
       // If another phone has taken the robot over, its Wi-Fi is gone. Being out of reach is no bar.
-      if ((await claimed.connect().catch(codeOf)) === 'bad_ticket') {
+      if ((await link.connect().catch(codeOf)) === 'bad_ticket') {
         throw new Problem('bad_ticket');
       }
       throwIfAborted(signal);
@@ -204,7 +201,7 @@ export class Pairing {
           writes.send(task, call => postDevice(call, body), { waitsForConnection: true }),
         announce: ({ deviceId, created }) => {
           if (!signal.aborted) {
-            this.handOver(created ? 'name' : 'done', deviceId, claimed.identified);
+            this.handOver(created ? 'name' : 'done', deviceId, link);
           }
           if (!created) {
             toasts.showNews(taskKey('bind', deviceId), name, 'setUpAgain');
@@ -213,7 +210,9 @@ export class Pairing {
           if (signal.aborted) {
             toasts.show({ key, kind: 'task', label, outcome: 'done' });
           }
-          this.chooseLanguage(deviceId);
+          applyPhoneLanguage(clock, sessions.find(deviceId), this.options.phoneLocale).then(
+            languages => this.state.update({ languages }),
+          );
         },
       });
     });
@@ -225,7 +224,7 @@ export class Pairing {
     if (step === 'permission' || step === 'scan') {
       this.search(permission);
     } else if (step === 'wifi' && isLinkProblem(problem)) {
-      this.claimed?.connect();
+      this.link?.connect();
     } else if (step === 'bind' && !problem && bindProblem !== 'invalid_proof') {
       this.bind();
     } else {
@@ -250,64 +249,40 @@ export class Pairing {
   }
 
   private connect(permission: 'ask' | 'check'): void {
-    const { ports, reach } = this;
-    if (!reach) {
-      return;
-    }
+    const { ports, state } = this;
     this.startOver();
     this.runStep('connect', async signal => {
       await ports.bluetooth.ensureReady(permission, signal);
-      const identified = await reach(signal);
-      const { serial } = identified.identity;
-      this.unclaimed = identified;
-      this.state.update({ serial });
-      const reply = await requestTicket({
-        backend: ports.backend,
-        identified,
-        resetConfirmed: !!this.options.resetConfirmed && !!this.state.value.againName,
-        signal,
-        onWaiting: waitingFor => this.state.update({ waitingFor }),
-      });
-      if (reply.status === 'owned') {
-        if (this.ownRobot?.device.value.binding !== reply.device.binding) {
-          await ports.store.refresh();
-          throwIfAborted(signal);
+      const link = new SetupLink(ports, await this.reach(signal), signal);
+      const { serial } = link.identified.identity;
+      const isAtWifi = (): boolean => this.link === link && state.value.step === 'wifi';
+      this.link = link;
+      state.update({ serial });
+      link.problem.subscribe(problem => {
+        if (this.link === link && state.value.step !== 'bind') {
+          state.update({ problem });
         }
-        ports.toasts.showNews(taskKey('bind', serial), reply.device.name, 'alreadyYours');
-        this.handOver('done', reply.device.id, identified);
-        return;
-      }
-      this.state.update({ againName: this.ownRobot?.device.value.name ?? null });
-      const claimed = new ClaimedRobot(ports, identified, reply, signal);
-      this.claimed = claimed;
-      await claimed.connect();
-      throwIfAborted(signal);
-      this.openWifiStep(claimed);
-    });
-  }
-
-  private openWifiStep(claimed: ClaimedRobot): void {
-    const isOpen = (): boolean => this.claimed === claimed && this.state.value.step === 'wifi';
-    this.state.update({ step: 'wifi' });
-    claimed.problem.subscribe(problem => {
-      if (isOpen()) {
-        this.state.update({ problem });
-        if (!problem && this.ports.networkScan.state.value.problem) {
+        if (isAtWifi() && !problem && ports.networkScan.state.value.problem) {
           this.scanNetworks();
         }
+      });
+      const working = await link.getTicket(
+        !!this.options.resetConfirmed && !!state.value.againName,
+      );
+      if (working) {
+        await ports.store.refresh();
+        throwIfAborted(signal);
+        ports.toasts.showNews(taskKey('bind', serial), working.name, 'alreadyYours');
+        this.handOver('done', working.id, link);
+        return;
       }
+      state.update({ againName: this.ownRobot?.device.value.name ?? null });
+      await link.connect();
+      throwIfAborted(signal);
+      state.update({ step: 'wifi' });
+      link.keepConnected(isAtWifi).catch(ignore);
+      this.scanNetworks();
     });
-    claimed.keepConnected(isOpen).catch(ignore);
-    this.scanNetworks();
-  }
-
-  private async chooseLanguage(deviceId: string): Promise<void> {
-    const { clock, sessions } = this.ports;
-    const robot = sessions.find(deviceId);
-    if (robot) {
-      const languages = await applyPhoneLanguage(clock, robot, this.options.phoneLocale);
-      this.state.update({ languages });
-    }
   }
 
   private async runStep(
@@ -315,21 +290,16 @@ export class Pairing {
     work: (signal: AbortSignal) => Promise<void>,
   ): Promise<void> {
     const { signal } = this.attempt;
-    this.state.update({ step, busy: true, waitingFor: null, problem: null });
+    this.state.update({ step, busy: true, problem: null });
     const problem = await work(signal).then(() => null, codeOf);
     if (!signal.aborted) {
-      this.state.update({ busy: false, waitingFor: null, problem });
+      this.state.update({ busy: false, problem });
     }
   }
 
-  private handOver(
-    step: 'name' | 'done',
-    deviceId: string,
-    identified: IdentifiedConnection,
-  ): void {
-    this.unclaimed = undefined;
-    this.claimed = undefined;
-    this.ports.onBound(deviceId, identified);
+  private handOver(step: 'name' | 'done', deviceId: string, link: SetupLink): void {
+    this.link = undefined;
+    this.ports.onBound(deviceId, link.identified);
     this.state.update({ step, deviceId, againName: null });
   }
 
@@ -338,9 +308,8 @@ export class Pairing {
     this.attempt = new AbortController();
     this.ports.tasks.cancel(SETUP_JOIN_KEY);
     this.ports.networkScan.reset();
-    (this.claimed?.identified ?? this.unclaimed)?.connection.close();
-    this.unclaimed = undefined;
-    this.claimed = undefined;
+    this.link?.identified.connection.close();
+    this.link = undefined;
     this.state.update({ joinedWifi: false });
   }
 }

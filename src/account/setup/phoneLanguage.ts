@@ -9,9 +9,12 @@ import { wait } from '../../utils/waiting';
  */
 export async function applyPhoneLanguage(
   clock: Clock,
-  robot: RobotSession,
+  robot: RobotSession | undefined,
   phoneLocale: string,
 ): Promise<string[]> {
+  if (!robot) {
+    return [];
+  }
   const { capabilities, settings, connection, presence } = robot;
   await wait(clock, {
     signal: new AbortController().signal,

@@ -6,6 +6,7 @@
  * that was cut short goes on at the next launch, and never overrides the owner. A phone that did
  * not see revision 0 leaves the work to the one that did.
  */
+import type { Device } from '../../../protocol/records';
 import {
   fieldOf,
   Settings,
@@ -13,10 +14,12 @@ import {
   type Patch,
   type Snapshot,
 } from '../../../protocol/settings';
+import type { BackendConnection } from '../../api/BackendConnection';
+import { deleteSettingsToRestore } from '../../api/routes';
 import type { RobotSession } from '../../robot/RobotSession';
 import type { SaveState } from '../../robot/settings/SettingsSync';
 import { subscribeAll } from '../../utils/Observable';
-import type { ProblemCode } from '../../utils/problem';
+import { codeOf, ignore, type ProblemCode } from '../../utils/problem';
 
 const KEYS = Object.keys(Settings.entries) as (keyof Settings)[];
 const FIELDS = [...new Set(KEYS.map(fieldOf))];
@@ -34,8 +37,21 @@ const agree = (a: Snapshot, b: Snapshot, field: Field): boolean =>
 const has = (snapshot: Snapshot, field: Field): boolean =>
   keysIn(field).every(key => snapshot[key] !== undefined && snapshot[key] !== null);
 
-/** `onDone` is called once nothing is left to put back. */
-export function restoreSettings(robot: RobotSession, onDone: () => void): void {
+/** It is safe to repeat, and the owner need not hear of it. */
+async function reportRestored({ id, binding }: Device, backend: BackendConnection): Promise<void> {
+  for (let failures = 0; ; failures += 1) {
+    const problem = await deleteSettingsToRestore(backend.call, id, binding).then(
+      () => null,
+      codeOf,
+    );
+    if (!problem || problem === 'not_found') {
+      return;
+    }
+    await backend.waitToRetry(failures);
+  }
+}
+
+export function restoreSettings(robot: RobotSession, backend: BackendConnection): void {
   const { device, settings, remembered, connection, presence } = robot;
   /** A change that got no answer is sent again when a link comes or goes. */
   const sent = new Set<Field>();
@@ -44,19 +60,12 @@ export function restoreSettings(robot: RobotSession, onDone: () => void): void {
   const isIn = (state: SaveState, field: Field): boolean =>
     keysIn(field).some(key => settings.view.value.states[key] === state);
 
-  function defaultsFor(confirmed: Snapshot): Snapshot | undefined {
-    const stored = remembered.value.unrestored;
-    if (stored?.binding === confirmed.binding) {
-      return stored;
-    }
-    return confirmed.revision === 0 ? confirmed : undefined;
-  }
-
   function advance(): void {
     const wanted = device.value.settingsToRestore;
     const confirmed = settings.confirmed.value;
-    const defaults = wanted && confirmed && defaultsFor(confirmed);
-    if (!defaults) {
+    const stored = remembered.value.unrestored;
+    const defaults = stored?.binding === device.value.binding ? stored : confirmed;
+    if (!wanted || !confirmed || defaults?.revision !== 0) {
       return;
     }
     const left = FIELDS.filter(
@@ -68,11 +77,12 @@ export function restoreSettings(robot: RobotSession, onDone: () => void): void {
         !agree(defaults, wanted, field) &&
         !(sent.has(field) && REFUSALS.includes(settings.failures.value[field]?.reason)),
     );
-    const { binding, revision } = defaults;
-    remembered.update({ unrestored: { binding, revision, ...pick(defaults, left) } });
+    remembered.update({
+      unrestored: { binding: defaults.binding, revision: 0, ...pick(defaults, left) },
+    });
     if (left.length === 0) {
       unsubscribe();
-      onDone();
+      reportRestored(device.value, backend).catch(ignore);
       return;
     }
     const linksNow = `${!!connection.value} ${!!presence.value?.online}`;
@@ -89,7 +99,8 @@ export function restoreSettings(robot: RobotSession, onDone: () => void): void {
   }
 
   // A tick later, so that the session has finished with the message that changed these.
-  const advanceSoon = (): void => void Promise.resolve().then(advance);
+  const advanceSoon = (): unknown =>
+    device.value.settingsToRestore && Promise.resolve().then(advance);
   const unsubscribe = subscribeAll(
     [device, settings.view, settings.failures, connection, presence],
     advanceSoon,

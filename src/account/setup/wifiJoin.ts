@@ -5,7 +5,7 @@ import type { WifiCredentials } from '../../../protocol/input';
 import { JOIN_MS } from '../../../protocol/limits';
 import type { Connection } from '../../robot/bluetooth/Connection';
 import { requestId } from '../../robot/requestId';
-import { codeOf, isUncertain, Problem, type ProblemCode } from '../../utils/problem';
+import { codeOf, Problem, type ProblemCode } from '../../utils/problem';
 import { wait } from '../../utils/waiting';
 import type { Task } from '../tasks/types';
 
@@ -16,6 +16,7 @@ const FAILURES = new Map<string | null, ProblemCode>([
   ['wrong_password', 'wrong_password'],
   ['not_found', 'network_not_found'],
   ['no_internet', 'no_internet'],
+  ['unknown_join', 'unconfirmed'],
 ]);
 const LINK_PROBLEMS: ProblemCode[] = [
   'disconnected',
@@ -24,7 +25,7 @@ const LINK_PROBLEMS: ProblemCode[] = [
   'bluetooth_off',
   'robot_silent',
 ];
-const MAX_ASKS = 4;
+const QUICK_ASKS = 4;
 const MIN_WAIT_MS = 2000;
 
 export const isLinkProblem = (code: ProblemCode | null | undefined): boolean =>
@@ -38,65 +39,44 @@ export function wifiJoin(
   const id = requestId();
   const join: PhoneMessage = { type: 'wifi_join', id, ...credentials };
   const askResult: PhoneMessage = { type: 'wifi_result', id };
-  let endsAt: number | undefined;
-
-  /** Resolves with the robot's answer, or with what went wrong with the link. */
-  async function ask(
-    message: PhoneMessage,
-    signal: AbortSignal,
-  ): Promise<'joined' | 'unknown_join' | 'disconnected' | 'robot_silent'> {
-    const connection = await getConnection(signal).catch(error => {
-      // A join goes on without the phone.
-      const mayHaveJoined = endsAt !== undefined && isLinkProblem(codeOf(error));
-      throw new Problem(codeOf(error), mayHaveJoined);
-    });
-    endsAt ??= clock.now() + JOIN_MS;
-    const waitMs = Math.max(MIN_WAIT_MS, endsAt - clock.now());
-    const reply = await connection.request(message, ['wifi_ok', 'wifi_fail'], waitMs).catch(codeOf);
-    if (typeof reply === 'string') {
-      if (!isLinkProblem(reply)) {
-        throw new Problem(reply);
-      }
-      return reply === 'robot_silent' ? reply : 'disconnected';
-    }
-    if (reply.type === 'wifi_ok') {
-      return 'joined';
-    }
-    if (reply.reason !== 'unknown_join') {
-      throw new Problem(FAILURES.get(reply.reason) ?? 'join_failed');
-    }
-    return 'unknown_join';
-  }
-
-  async function askUntilAnswered(first: PhoneMessage, signal: AbortSignal): Promise<void> {
-    let message = first;
-    for (let asks = 1; asks <= MAX_ASKS; asks += 1) {
-      const answer = await ask(message, signal);
-      if (answer === 'joined') {
-        return;
-      }
-      // Silence counts only on a direct question: the first reply may have come while the app slept.
-      if (answer === 'robot_silent' && message === askResult) {
-        throw new Problem('join_timeout');
-      }
-      if (answer === 'unknown_join' && first !== join) {
-        throw new Problem('unconfirmed');
-      }
-      message = answer === 'unknown_join' ? join : askResult;
-    }
-    throw new Problem('disconnected', true);
-  }
 
   return async ({ signal, report }) => {
-    for (let message: PhoneMessage = join; ; message = askResult) {
-      try {
-        return await askUntilAnswered(message, signal);
-      } catch (error) {
-        if (!isUncertain(error)) {
-          throw error;
-        }
-        report('unknown', codeOf(error));
+    let message: PhoneMessage = join;
+    let endsAt: number | undefined;
+    let inDoubt = false;
+    for (let asks = 1; ; asks += 1) {
+      const connection = await getConnection(signal).catch(codeOf);
+      const failed = typeof connection === 'string';
+      if (failed && (endsAt === undefined || !isLinkProblem(connection))) {
+        throw new Problem(connection);
+      }
+      // A join goes on without the phone, so the app asks for its result until the robot answers.
+      if (failed || asks > QUICK_ASKS) {
+        inDoubt = true;
+        message = askResult;
+        report('unknown', failed ? connection : 'disconnected');
         await wait(clock, { signal, ms: MIN_WAIT_MS });
+      }
+      if (failed) {
+        continue;
+      }
+      endsAt ??= clock.now() + JOIN_MS;
+      const ms = Math.max(MIN_WAIT_MS, endsAt - clock.now());
+      const reply = await connection.request(message, ['wifi_ok', 'wifi_fail'], ms).catch(codeOf);
+      // Silence counts only on a direct question: the first reply may have come while the app slept.
+      if (reply === 'robot_silent' && message === askResult) {
+        throw new Problem('join_timeout');
+      } else if (typeof reply === 'string') {
+        if (!isLinkProblem(reply)) {
+          throw new Problem(reply);
+        }
+        message = askResult;
+      } else if (reply.type === 'wifi_ok') {
+        return;
+      } else if (reply.reason === 'unknown_join' && !inDoubt) {
+        message = join;
+      } else {
+        throw new Problem(FAILURES.get(reply.reason) ?? 'join_failed');
       }
     }
   };

@@ -56,13 +56,12 @@ function Failure({
 export function StepStatus({ pairing, bindState }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { search } = usePairingActions();
-  const { step, busy, waitingFor } = pairing;
-  const ticketState = waitingFor ? ({ phase: 'waiting', problem: waitingFor } as const) : undefined;
-  const state = step === 'bind' ? bindState : ticketState;
-  const problem = pairing.problem ?? (state?.phase === 'failed' ? state.problem : null);
+  const { step, busy } = pairing;
+  const stepState = { phase: busy ? 'waiting' : 'failed', problem: pairing.problem } as const;
+  const state = step === 'bind' && !pairing.problem ? bindState : stepState;
 
-  if (problem) {
-    return <Failure pairing={pairing} problem={problem} />;
+  if (state?.problem && state.phase === 'failed') {
+    return <Failure pairing={pairing} problem={state.problem} />;
   }
   if (state?.problem) {
     return <TaskNotice state={state} errorTestID="bind-error" />;

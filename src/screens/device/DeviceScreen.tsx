@@ -12,8 +12,7 @@ import { NameForm } from '../../components/robot/NameForm';
 import { RobotPage } from '../../components/robot/RobotPage';
 import { useDevice, useIsOffline, useLiveStatus } from '../../state/robot';
 import { FirmwareCard } from './FirmwareCard';
-import { SetUpAgainDialog } from './SetUpAgainDialog';
-import { UnbindDialog } from './UnbindDialog';
+import { ResetCard } from './ResetCard';
 
 function DetailsCard({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
@@ -58,40 +57,17 @@ function Firmware({ deviceId }: { deviceId: string }): ReactElement {
   );
 }
 
-function DeviceCards({ deviceId }: { deviceId: string }): ReactElement {
-  const { t } = useTranslation();
-  const [question, setQuestion] = useState<'again' | 'unbind' | null>(null);
-  const close = (): void => setQuestion(null);
-  return (
-    <>
-      <DetailsCard deviceId={deviceId} />
-      <Card>
-        <AppText kind="description">{t('again.lead')}</AppText>
-        <Button
-          kind="secondary"
-          label={t('again.title')}
-          onPress={() => setQuestion('again')}
-          testID="device-set-up-again"
-        />
-        <Button
-          kind="danger"
-          label={t('device.unbind')}
-          onPress={() => setQuestion('unbind')}
-          testID="unbind"
-        />
-      </Card>
-      <Firmware deviceId={deviceId} />
-      {question === 'again' && <SetUpAgainDialog deviceId={deviceId} onClose={close} />}
-      {question === 'unbind' && <UnbindDialog deviceId={deviceId} onClose={close} />}
-    </>
-  );
-}
-
 export function DeviceScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <RobotPage title={t('tile.Device')}>
-      {deviceId => <DeviceCards deviceId={deviceId} />}
+      {deviceId => (
+        <>
+          <DetailsCard deviceId={deviceId} />
+          <ResetCard deviceId={deviceId} />
+          <Firmware deviceId={deviceId} />
+        </>
+      )}
     </RobotPage>
   );
 }
