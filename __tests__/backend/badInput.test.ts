@@ -94,7 +94,7 @@ test.each([
   ['404 not_found', 'GET /catalog/nothing/preview'],
   ['404 not_found', 'PUT /accessories/nothing'],
   ['404 not_found', 'DELETE /devices/nothing'],
-  ['413 body_too_large', 'POST /support', { ...support, padding: 'x'.repeat(16 * 1024) }],
+  ['413 body_too_large', 'PATCH /devices/:id', { name: 'Kit', padding: 'x'.repeat(16 * 1024) }],
   ['415 unsupported_media_type', 'POST /support', support, { 'content-type': 'text/plain' }],
   ['415 unsupported_media_type', 'POST /support', 'a=b', { 'content-type': 'text/xml' }],
 ])('%s answers %s', (refusal, ...request) =>
@@ -109,6 +109,12 @@ test.each(['application/json', 'application/x-www-form-urlencoded'])(
     expect(outcome(await call('DELETE /session', undefined, headers))).toBe('204');
   },
 );
+
+test('the longest support request fits its body', async () => {
+  const errors = Array(10).fill('错'.repeat(500));
+  const longest = { ...support, message: '🤖'.repeat(2000), contact: '🤖'.repeat(200), errors };
+  expect(outcome(await call('POST /support', longest))).toBe('204');
+});
 
 test('a failure inside says nothing of its cause', async () => {
   await world.services.db.schema.dropTable('supportRequests').execute();

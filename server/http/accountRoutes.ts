@@ -85,6 +85,8 @@ export function accountRoutes(api: Api, services: Services): void {
   });
 
   api.post('/support', {
+    // The longest message and errors pass the usual limit, in letters of three bytes.
+    bodyLimit: 4 * MAX_BODY_BYTES,
     config: { writeResult: v.null() },
     schema: {
       operationId: 'sendSupportRequest',
