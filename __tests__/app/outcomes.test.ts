@@ -176,7 +176,7 @@ describe('a Wi-Fi change', () => {
     await joinWifi(HOTSPOT.password, HOTSPOT.ssid);
     await eventually(() => expect(robot.sessions.size).toBe(0));
     await elapse(21_000);
-    await expectShown('finding-out', 'out of Bluetooth reach');
+    await expectShown('finding-out', 'may have joined');
     robot.adjust({ bleInRange: true });
     await expectShown('toast', 'joined the new network');
   });

@@ -12,6 +12,8 @@ type Props = {
   children?: ReactNode;
 };
 
+const LOST_BLUETOOTH = ['disconnected', 'out_of_reach', 'bluetooth_off', 'robot_silent'];
+
 /** True once a request has gone out, after which leaving no longer cancels it. */
 export const isUnderWay = (state: TaskState | undefined): boolean =>
   state?.phase === 'running' || state?.phase === 'unknown';
@@ -19,6 +21,9 @@ export const isUnderWay = (state: TaskState | undefined): boolean =>
 export function taskMessage(state: TaskState | undefined, t: TFunction): string | undefined {
   if (!state?.problem) {
     return undefined;
+  }
+  if (state.phase === 'unknown' && LOST_BLUETOOTH.includes(state.problem)) {
+    return t('task.joinUnknown');
   }
   const reason = t(`problem.${state.problem}`);
   return state.phase === 'waiting' || state.phase === 'unknown'

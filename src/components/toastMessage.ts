@@ -2,32 +2,34 @@
 import type { TFunction } from 'i18next';
 import type { Toast } from '../state/toasts';
 
-function whatHappened(toast: Toast, t: TFunction): string {
+export function toastMessage(toast: Toast, t: TFunction): string {
+  const because = (what: string): string =>
+    'reason' in toast
+      ? t('toast.withReason', { what, reason: t(`problem.${toast.reason}`) })
+      : what;
+  if (toast.kind === 'task') {
+    const { name: task, robotName: name, accessory } = toast.label;
+    if (task === 'wifi' && toast.outcome === 'failed' && toast.reason === 'unconfirmed') {
+      return t('toast.wifiUnconfirmed', { name });
+    }
+    const what = t(`outcome.${toast.outcome}.${task}`, { name, item: accessory?.name });
+    return task === 'wifi' && toast.outcome === 'unknown' ? what : because(what);
+  }
+  const name = toast.robotName;
   switch (toast.kind) {
     case 'news':
-      return t(`toast.${toast.news}`, { name: toast.robotName, item: toast.accessory?.name });
+      return t(`toast.${toast.news}`, { name, item: toast.accessory?.name });
     case 'setting':
-      return t('toast.setting', { name: toast.robotName, setting: t(`setting.${toast.setting}`) });
-    case 'command':
-      return toast.outcome === 'unknown'
-        ? t(`commandUnknown.${toast.command}`, { name: toast.robotName })
-        : t('toast.commandFailed', { name: toast.robotName });
-    case 'task': {
-      const { name, robotName, accessory } = toast.label;
-      if ('reason' in toast && toast.reason === 'unconfirmed') {
-        return t('toast.wifiUnconfirmed', { name: robotName });
-      }
-      return t(`outcome.${toast.outcome}.${name}`, { name: robotName, item: accessory?.name });
+      return because(t('toast.setting', { name, setting: t(`setting.${toast.setting}`) }));
+    case 'command': {
+      const key =
+        toast.outcome === 'failed'
+          ? 'toast.commandFailed'
+          : (`commandUnknown.${toast.command}` as const);
+      // "May not have" already says that the robot did not confirm.
+      return toast.reason === 'unconfirmed' ? t(key, { name }) : because(t(key, { name }));
     }
   }
-}
-
-export function toastMessage(toast: Toast, t: TFunction): string {
-  const what = whatHappened(toast, t);
-  // "May not have" already says that the robot did not confirm.
-  return 'reason' in toast && (toast.kind === 'setting' || toast.reason !== 'unconfirmed')
-    ? t('toast.withReason', { what, reason: t(`problem.${toast.reason}`) })
-    : what;
 }
 
 export const isErrorToast = (toast: Toast): boolean =>

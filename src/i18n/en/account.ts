@@ -89,6 +89,7 @@ export const account = {
     contactTooLong: 'Shorten this to 200 characters or fewer.',
   },
   task: {
+    joinUnknown: 'The robot may have joined. Stay near it with Bluetooth on to find out.',
     waiting: '{{reason}} Waiting for a connection…',
     unknown: '{{reason}} This may have worked; still trying…',
   },
@@ -120,7 +121,7 @@ export const account = {
     unknown: {
       bind: 'Still trying to add {{name}}.',
       unbind: 'Still trying to unbind {{name}}.',
-      wifi: 'Still checking whether {{name}} joined the network.',
+      wifi: '{{name}} may have joined the network. Stay near it with Bluetooth on to find out.',
       rename: 'Still trying to rename {{name}}.',
       color: 'Still trying to save the colour of {{name}}.',
       fit: 'Still trying to change {{item}} on {{name}}.',

@@ -88,6 +88,7 @@ export const account: typeof english = {
     contactTooLong: '联系方式不能超过 200 个字符。',
   },
   task: {
+    joinUnknown: '机器人可能已连上网络。请打开蓝牙并靠近它，以确认结果。',
     waiting: '{{reason}}正在等待连接…',
     unknown: '{{reason}}操作可能已生效，正在重试…',
   },
@@ -119,7 +120,7 @@ export const account: typeof english = {
     unknown: {
       bind: '仍在尝试添加“{{name}}”。',
       unbind: '仍在尝试解绑“{{name}}”。',
-      wifi: '仍在确认“{{name}}”的配网结果。',
+      wifi: '“{{name}}”可能已连上网络。请打开蓝牙并靠近它，以确认结果。',
       rename: '仍在尝试为“{{name}}”改名。',
       color: '仍在尝试保存“{{name}}”的机身颜色。',
       fit: '仍在尝试更改“{{name}}”的{{item}}。',
