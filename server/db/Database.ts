@@ -23,7 +23,14 @@ function configFor(sqlite: Sqlite.Database, probe: Probe): KyselyConfig {
   });
   return {
     dialect: new SharedFileDialect({
-      database: { prepare: sql => statements.memo(sql), close: () => sqlite.close() },
+      database: {
+        prepare: sql => statements.memo(sql),
+        close: () => sqlite.close(),
+        // Tells Kysely when SQLite has rolled back by itself, as on a full disk.
+        get inTransaction() {
+          return sqlite.inTransaction;
+        },
+      },
       onFailure: () => {
         probe.passedAt = -Infinity;
       },

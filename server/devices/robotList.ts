@@ -80,7 +80,7 @@ export function readRobotList(bytes: Buffer): ListedRobot[] {
   const decoded = new TextDecoder(bytes[0] === 0xff ? 'utf-16le' : 'utf-8').decode(bytes);
   const text = decoded.replace(/\r\n?/g, '\n');
   const robots = new Map<string, ListedRobot>();
-  for (const listed of text.trimStart().startsWith('{') ? readJsonLines(text) : readCsv(text)) {
+  for (const listed of /^\s*[{[]/.test(text) ? readJsonLines(text) : readCsv(text)) {
     const { line } = listed;
     const serial = listed.serial.trim().toUpperCase();
     const secret = listed.secret.trim().toLowerCase();
