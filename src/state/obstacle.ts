@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { atomFamily, useRecoilState } from 'recoil';
 import { systemClock } from '../../protocol/clock';
 import { findObstacle, type Need, type Obstacle } from '../utils/obstacle';
-import { useBackendStatus, useDeviceLoad } from './devices';
+import { useBackendStatus } from './devices';
 import { useBluetoothProblem, useLink, useStatus } from './robot';
 import { useCurrentVoice } from './settings';
 
@@ -36,7 +36,6 @@ export function useObstacle(deviceId: string | null, needs?: Need): Obstacle | n
   return findObstacle({
     needs,
     service: useBackendStatus(),
-    loadFailed: !!useDeviceLoad().problem,
     bluetooth: useBluetoothProblem().problem,
     link: deviceId ? link : null,
     batteryPct: status?.batteryPct ?? null,

@@ -27,7 +27,6 @@ const REMEDIES = {
   battery_low: null,
   no_internet: 'changeWifi',
   voice_gone: 'chooseVoice',
-  load_failed: 'reload',
 } as const;
 
 export type Cause = keyof typeof REMEDIES;
@@ -39,7 +38,6 @@ export type Need = 'service' | 'bluetooth';
 
 export type Situation = {
   service: 'connecting' | 'up' | 'no_network' | 'unreachable';
-  loadFailed: boolean;
   /** Why Bluetooth cannot reach the robot, when that is more than distance. */
   bluetooth: ProblemCode | null;
   /** Null for an account with no robot. */
@@ -60,7 +58,6 @@ const isCause = (code: ProblemCode | null): code is ProblemCode & Cause =>
 function rankCauses(situation: Situation): (Cause | false)[] {
   const { service, link, needs, batteryPct } = situation;
   const noService = (service === 'no_network' || service === 'unreachable') && service;
-  const loadFailed = situation.loadFailed && (noService || 'load_failed');
   // "Go online" is wrong advice for a phone that has a network.
   const awaitsKey = situation.bluetooth === 'no_key' && service !== 'no_network';
   const bluetooth = awaitsKey
@@ -70,7 +67,7 @@ function rankCauses(situation: Situation): (Cause | false)[] {
   const fixableBluetooth = bluetooth !== 'bluetooth_unsupported' && bluetooth;
   const batteryAtMost = (percent: number): boolean => batteryPct !== null && batteryPct <= percent;
   if (link === null) {
-    return [loadFailed];
+    return [noService];
   }
 
   const blockingThePage: (Cause | false)[] = [
@@ -96,7 +93,6 @@ function rankCauses(situation: Situation): (Cause | false)[] {
     situation.voiceGone && 'voice_gone',
     fixableBluetooth,
     noService,
-    loadFailed,
   ];
 }
 

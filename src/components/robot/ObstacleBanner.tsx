@@ -8,7 +8,7 @@ import {
   openBluetoothSettings,
   openNetworkSettings,
 } from '../../platform/systemLinks';
-import { useActiveDeviceId, useDeviceLoad, useDevices } from '../../state/devices';
+import { useActiveDeviceId, useDevices } from '../../state/devices';
 import { useObstacle } from '../../state/obstacle';
 import { useBluetoothProblem, useLink, useStatus } from '../../state/robot';
 import { useToasts } from '../../state/toasts';
@@ -22,6 +22,7 @@ const PHONE_OFFLINE = ['cloud-offline-outline', 'phone-offline'] as const;
 
 /** Causes that are not listed are Bluetooth's. */
 const LOOKS: Partial<Record<Cause, readonly [icon: string, testID: string]>> = {
+  bad_key: ['alert-circle-outline', 'bluetooth-problem'],
   no_network: PHONE_OFFLINE,
   unreachable: PHONE_OFFLINE,
   offline: ['cloud-offline-outline', 'robot-offline'],
@@ -30,7 +31,6 @@ const LOOKS: Partial<Record<Cause, readonly [icon: string, testID: string]>> = {
   muted: ['mic-off-outline', 'mic-muted'],
   no_internet: ['wifi', 'robot-no-internet'],
   voice_gone: ['chatbubbles-outline', 'voice-gone'],
-  load_failed: ['alert-circle-outline', 'load-error'],
 };
 
 type RemedyProps = { remedy: Remedy; robot?: { id: string; serial: string } };
@@ -39,7 +39,6 @@ function RemedyButton({ remedy, robot }: RemedyProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { retry } = useBluetoothProblem();
-  const { reload, loading } = useDeviceLoad();
   const support = { screen: 'Settings', params: { supportSerial: robot?.serial ?? '' } } as const;
   const setUpAgain = (): void => robot && navigate('AddDevice', { againDeviceId: robot.id });
   const buttons: Record<Remedy, [icon: string, testID: string, onPress: () => void]> = {
@@ -53,11 +52,9 @@ function RemedyButton({ remedy, robot }: RemedyProps): ReactElement {
     support: ['mail-outline', 'contact-support', () => navigate('Tabs', support, { pop: true })],
     changeWifi: ['wifi', 'choose-wifi', () => navigate('WifiChange', undefined, { pop: true })],
     chooseVoice: ['list', 'choose-voice', () => navigate('Conversation', undefined, { pop: true })],
-    reload: ['refresh', 'reload', reload],
   };
   const [icon, testID, onPress] = buttons[remedy];
-  const busy = remedy === 'reload' && loading;
-  return <BannerButton label={t(`remedy.${remedy}`)} {...{ icon, testID, onPress, busy }} />;
+  return <BannerButton label={t(`remedy.${remedy}`)} {...{ icon, testID, onPress }} />;
 }
 
 const REMEDY_SCREENS: Partial<Record<Remedy, string>> = {

@@ -32,7 +32,6 @@ export const problems = {
     battery_low: '{{name}}’s battery is at {{percent}}%. Keep its base in the sun.',
     no_internet: '{{name}} has not reached the internet on “{{network}}”.',
     voice_gone: '{{name}}’s voice is no longer offered. Choose another.',
-    load_failed: 'Your robots could not be loaded.',
   },
   remedy: {
     setUpAgain: 'Set up again',
@@ -45,7 +44,6 @@ export const problems = {
     support: 'Get help',
     changeWifi: 'Change Wi-Fi',
     chooseVoice: 'Choose',
-    reload: 'Retry',
   },
   problem: {
     // Each of these is one sentence, since it may follow another that says what failed.

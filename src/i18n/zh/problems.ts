@@ -31,7 +31,6 @@ export const problems: typeof english = {
     battery_low: '{{name}}电量仅剩 {{percent}}%，请让底座多晒太阳。',
     no_internet: '{{name}}已连接“{{network}}”，但尚未连上互联网。',
     voice_gone: '{{name}}的当前音色已下架，请重新选择。',
-    load_failed: '设备列表加载失败。',
   },
   remedy: {
     setUpAgain: '重新配置',
@@ -44,7 +43,6 @@ export const problems: typeof english = {
     support: '联系客服',
     changeWifi: '重新配网',
     chooseVoice: '选择音色',
-    reload: '重试',
   },
   problem: {
     no_network: '手机未联网。',

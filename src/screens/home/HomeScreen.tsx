@@ -11,7 +11,7 @@ import { Page } from '../../components/Page';
 import { RobotFigure } from '../../components/robot/RobotFigure';
 import { useShouldAnimate } from '../../components/useShouldAnimate';
 import { useIsSignedIn } from '../../state/auth';
-import { useActiveDeviceId, useDeviceLoad, useDevices } from '../../state/devices';
+import { useActiveDeviceId, useBackendProblem, useDevices } from '../../state/devices';
 import { useDrivingBanner } from '../../state/phone';
 import { RobotCard } from './RobotCard';
 import { RobotSwitcher } from './RobotSwitcher';
@@ -22,7 +22,7 @@ function EmptyCard(): ReactElement {
   const navigation = useNavigation();
   const signedIn = useIsSignedIn();
   // An empty list in the cache may be out of date.
-  const unsure = !!useDeviceLoad().problem;
+  const unsure = !!useBackendProblem();
   return (
     <Card testID={unsure ? undefined : 'home-empty'}>
       <View style={layout.centred}>
