@@ -44,7 +44,7 @@ function forgetPairingInSettings() {
 test('after the reset button, Home leads through the old pairing to Wi-Fi, and nothing is lost', async () => {
   const robot = await startWithRobot();
   await tune(robot);
-  await tap('tile-style', 'color-c3', 'accessory-add-top-hat', 'accessory-top-hat', 'back');
+  await tap('tile-style', 'color-c3', 'accessory-add-top-hat', 'accessory-fitted-top-hat', 'back');
   await expectShown('home-fitted', 'Top hat');
   const before = await deviceRecord();
 

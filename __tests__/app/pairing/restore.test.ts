@@ -24,7 +24,8 @@ import {
   TUNED,
 } from './resetRobot';
 
-const END_RESTORE = 'DELETE /devices/:id/settings-to-restore';
+const endOfRestore = robot =>
+  `DELETE /devices/:id/settings-to-restore?binding=${robot.memory.ownership.binding}`;
 
 async function tunedAndReset() {
   const robot = await startWithRobot();
@@ -75,7 +76,7 @@ test('killed at each step in turn, the settings still come back', async () => {
   expect(robot.memory.revision).toBe(0);
   await quit();
   robot.adjust({ acks: 'normal' });
-  await killedAt(END_RESTORE, 'hang', launch);
+  await killedAt(endOfRestore(robot), 'hang', launch);
   await expectRestoreEnded();
   expect(robot.memory.settings).toMatchObject(TUNED);
 });
@@ -120,8 +121,10 @@ test('settings that got no answer are sent again when a link returns, but not ov
 
 test('a change since the restore stands on every phone, even if the backend never heard of its end', async () => {
   const robot = await tunedAndReset();
-  world.network.faults[END_RESTORE] = 500;
-  await setUpAgainFromHome();
+  await tap('set-up-again');
+  await expectShown('wifi-ssid');
+  world.network.faults[endOfRestore(robot)] = 500;
+  await joinWifi();
   await expectSettings(robot, TUNED);
   await tap('tile-conversation');
   slide('talkativeness', 0.5);
@@ -134,6 +137,7 @@ test('a change since the restore stands on every phone, even if the backend neve
     await elapse(500);
     expect(robot.memory.revision).toBe(revision);
   }
+  expect((await deviceRecord()).settingsToRestore).not.toBeNull();
 });
 
 test('settings that only this phone had confirmed come back too', async () => {
