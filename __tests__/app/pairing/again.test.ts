@@ -1,5 +1,5 @@
 /** Setting a robot up again, after its reset button or from Device. */
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { en } from '../../../src/i18n/en';
 import {
   chooseRobot,
@@ -34,6 +34,10 @@ import {
 } from './resetRobot';
 
 const STALE = Platform.OS === 'ios' ? en.problem.stale_pairing : en.problem.keeps_dropping;
+
+beforeEach(() => {
+  jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
+});
 
 function forgetPairingInSettings() {
   world.moveApp('background');

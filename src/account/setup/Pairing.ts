@@ -262,7 +262,7 @@ export class Pairing {
         if (this.link === link && state.value.step !== 'bind') {
           state.update({ problem });
         }
-        if (isAtWifi() && !problem && ports.networkScan.state.value.problem) {
+        if (isAtWifi() && !problem && !ports.networkScan.state.value.networks) {
           this.scanNetworks();
         }
       });
