@@ -109,7 +109,8 @@ test('a language is found by any of its names, its region, its tag or a voice', 
     ['Spanish (Spain)', ['es-ES']],
     ['ESPANOL', ['es-MX', 'es-ES']],
     ['Turkey', ['tr-TR']],
-    ['tur', ['tr-TR', 'es-ES']],
+    ['ar', ['ar-EG', 'es-ES']],
+    ['erman', ['de-AT', 'de-DE']],
     ['ｄｅ－ａｔ', ['de-AT']],
     ['Greta', ['de-DE']],
     ['.*', []],
@@ -196,14 +197,14 @@ test('past the limits the list says so, keeps the current voice, and draws few r
 test('until the lists arrive, the language has its name and talkativeness works', async () => {
   await start();
   const robot = await addRobotWithoutWifi('Sunny');
-  const hold = jest.spyOn(Object.getPrototypeOf(robot.library), 'page');
-  hold.mockImplementation(() => ({ type: 'not-yet' }));
+  const hold = jest.spyOn(robot, 'sendCapabilities').mockImplementation(() => {});
   robot.adjust({ voiceCount: 200 });
   await tap('tile-conversation');
   await expectShown('lists-pending', en.choices.loading);
   expect(screen.getByRole('progressbar')).toBeTruthy();
   expect(textIn('language-en-US')).toBe('English (United States)');
   expect(textIn('voice-nova')).toBe(en.conversation.currentVoice);
+  await elapse(100);
   slide('talkativeness', 1);
   await expectShown('saved-talkativeness');
 

@@ -79,6 +79,7 @@ export function ChoiceList({
             {...list}
             choices={offered ? [offered] : missing}
             lines={lines}
+            hideRing
             onChange={() => setOpen(!cannotOpen)}
           />
         )}

@@ -1,7 +1,15 @@
 /** A searchable list over the page. It is open for as long as it is rendered. */
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Modal, Pressable, StyleSheet, TextInput, View } from 'react-native';
+import {
+  FlatList,
+  Modal,
+  Pressable,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTROL_RADIUS, GUTTER, TOUCH_SIZE } from '../theme/palette';
 import { paletteStyles, usePalette } from '../theme/usePalette';
@@ -43,6 +51,8 @@ export function ChoiceSheet({
   const styles = useStyles();
   const { quiet } = usePalette();
   const insets = useSafeAreaInsets();
+  // A short window has no room to spare for the page's header.
+  const gap = useWindowDimensions().height > 700 ? 64 : 8;
   const listRef = useRef<FlatList<Choice>>(null);
   const [query, setQuery] = useState('');
   const search = useMemo(
@@ -81,7 +91,7 @@ export function ChoiceSheet({
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          style={{ height: insets.top + 24 }}
+          style={{ height: insets.top + gap }}
         />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]} testID={`${id}-sheet`}>
           <View style={[layout.row, styles.header]}>

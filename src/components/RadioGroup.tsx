@@ -14,6 +14,8 @@ export type RowOptions = {
   disabled?: boolean;
   /** Cuts label and hint to this many lines each. */
   lines?: number;
+  /** For a row that stands alone. */
+  hideRing?: boolean;
   /** A button at the end of each row. */
   renderTrailing?: (choice: Choice) => ReactNode;
   onChange: (value: string) => void;
@@ -27,6 +29,7 @@ export const RadioRow = memo(function RadioRow({
   checked,
   disabled,
   lines,
+  hideRing,
   renderTrailing,
   onChange,
 }: RowOptions & { choice: Choice; checked: boolean }): ReactElement {
@@ -42,9 +45,11 @@ export const RadioRow = memo(function RadioRow({
         onPress={() => onChange(choice.value)}
         style={[layout.row, styles.row]}
       >
-        <View style={[styles.ring, checked && styles.ringChecked]}>
-          {checked && <View style={styles.dot} />}
-        </View>
+        {!hideRing && (
+          <View style={[styles.ring, checked && styles.ringChecked]}>
+            {checked && <View style={styles.dot} />}
+          </View>
+        )}
         <View style={layout.fill}>
           <AppText {...text}>{choice.label}</AppText>
           {!!choice.hint && (

@@ -6,6 +6,8 @@ import {
   findLanguage,
   isVoiceWithdrawn,
   offeredLanguages,
+  offeredVoices,
+  type OfferedVoice,
   type OfferedLanguage,
 } from '../robot/settings/offeredLanguages';
 import type { SaveState } from '../robot/settings/SettingsSync';
@@ -14,7 +16,7 @@ import { retryableSettingsState, settingsState } from './atoms';
 import { useCapabilities, useIsOffline } from './robot';
 import { useRobotCallback } from './useAccountCallback';
 
-export type { OfferedLanguage, SaveState };
+export type { OfferedLanguage, OfferedVoice, SaveState };
 
 export type Setting<K extends keyof Settings> = {
   /** Null if it is not understood; undefined if the robot lacks it or has not been heard yet. */
@@ -58,8 +60,9 @@ export function useVoicePatch(deviceId: string, voiceId: string): VoicePatch | n
 }
 
 type Languages = {
-  /** Null until the robot's list has arrived. */
+  /** Both are null until the robot's list has arrived. */
   languages: OfferedLanguage[] | null;
+  voices: Map<string, OfferedVoice> | null;
   current: OfferedLanguage | undefined;
   /** The robot offers more than the app can list. */
   incomplete: boolean;
@@ -67,9 +70,9 @@ type Languages = {
 
 export function useLanguages(deviceId: string): Languages {
   const capabilities = useCapabilities(deviceId);
-  const languages = capabilities && offeredLanguages(capabilities);
   return {
-    languages,
+    languages: capabilities && offeredLanguages(capabilities),
+    voices: capabilities && offeredVoices(capabilities),
     current: findLanguage(capabilities, useSetting(deviceId, 'language').value),
     incomplete: !!capabilities?.incomplete,
   };

@@ -14,38 +14,57 @@ export type OfferedLanguage = { tag: string; name: string; voices: Voice[] };
 
 export type ListsAndValues = { capabilities: Capabilities | null; values: ReportedSettings | null };
 
-type Entry = { parsed: ParsedTag; language: OfferedLanguage };
-type Index = { languages: OfferedLanguage[]; lookUp: (tag: string) => OfferedLanguage[] };
+/** `language` is the first offered one that the voice lists. */
+export type OfferedVoice = { voice: Voice; language: OfferedLanguage };
 
-function buildIndex({ languages, voices }: Capabilities): Index {
-  const entries = new Map<string, Entry>();
-  for (const { tag, name } of languages) {
+type Listed = { parsed: ParsedTag; language: OfferedLanguage };
+
+type Index = {
+  languages: OfferedLanguage[];
+  voices: Map<string, OfferedVoice>;
+  lookUp: (tag: string) => OfferedLanguage[];
+};
+
+const hasVoices = ({ voices }: OfferedLanguage): boolean => voices.length > 0;
+
+/** The listed locale that is the same. Failing that, `en` means `en-US` and then `en-GB`. */
+function meaningsOf(tag: string, listed: Map<string, Listed>): OfferedLanguage[] {
+  const wanted = parseTag(tag);
+  const same = listed.get(localeKey(wanted));
+  if (same) {
+    return [same.language];
+  }
+  const related = [...listed.values()]
+    .filter(({ parsed }) => includesLocale(wanted, parsed) || includesLocale(parsed, wanted))
+    .map(({ language }) => language);
+  const closest = closestLanguage(related, tag);
+  return closest ? [...new Set([closest, ...related])] : related;
+}
+
+function buildIndex(capabilities: Capabilities): Index {
+  const listed = new Map<string, Listed>();
+  for (const { tag, name } of capabilities.languages) {
     const parsed = parseTag(tag);
-    if (!entries.has(localeKey(parsed))) {
-      entries.set(localeKey(parsed), { parsed, language: { tag, name, voices: [] } });
+    if (!listed.has(localeKey(parsed))) {
+      listed.set(localeKey(parsed), { parsed, language: { tag, name, voices: [] } });
     }
   }
-  const listed = [...entries.values()];
-  const found = new Map<string, OfferedLanguage[]>();
-  // A tag means the listed locale that is the same. Failing that, `en` means `en-US` and `en-GB`.
+  const meanings = new Map<string, OfferedLanguage[]>();
   const lookUp = (tag: string): OfferedLanguage[] => {
-    if (!found.has(tag)) {
-      const wanted = parseTag(tag);
-      const same = entries.get(localeKey(wanted));
-      const overlaps = ({ parsed }: Entry): boolean =>
-        includesLocale(wanted, parsed) || includesLocale(parsed, wanted);
-      found.set(
-        tag,
-        (same ? [same] : listed.filter(overlaps)).map(({ language }) => language),
-      );
-    }
-    return found.get(tag) ?? [];
+    const meant = meanings.get(tag) ?? meaningsOf(tag, listed);
+    meanings.set(tag, meant);
+    return meant;
   };
-  for (const voice of voices) {
-    new Set(voice.languages.flatMap(lookUp)).forEach(language => language.voices.push(voice));
+  const voices = new Map<string, OfferedVoice>();
+  for (const voice of capabilities.voices) {
+    const spoken = [...new Set(voice.languages.flatMap(lookUp))];
+    spoken.forEach(language => language.voices.push(voice));
+    if (spoken[0]) {
+      voices.set(voice.id, { voice, language: spoken[0] });
+    }
   }
-  const spoken = listed.map(({ language }) => language).filter(one => one.voices.length > 0);
-  return { languages: spoken, lookUp };
+  const languages = [...listed.values()].map(({ language }) => language).filter(hasVoices);
+  return { languages, voices, lookUp };
 }
 
 const indexes = new WeakMap<Capabilities, Index>();
@@ -57,18 +76,19 @@ function indexOf(capabilities: Capabilities): Index {
 }
 
 /** Those that have a voice, in the robot's order. */
-export const offeredLanguages = (capabilities: Capabilities | null): OfferedLanguage[] =>
-  capabilities ? indexOf(capabilities).languages : [];
+export const offeredLanguages = (capabilities: Capabilities): OfferedLanguage[] =>
+  indexOf(capabilities).languages;
+
+/** Those that have a language, by id. */
+export const offeredVoices = (capabilities: Capabilities): Map<string, OfferedVoice> =>
+  indexOf(capabilities).voices;
 
 /** The offered language that a tag means, however it is spelled. */
-export function findLanguage(
+export const findLanguage = (
   capabilities: Capabilities | null,
   tag: string | null | undefined,
-): OfferedLanguage | undefined {
-  const meant = capabilities && tag ? indexOf(capabilities).lookUp(tag) : [];
-  const spoken = meant.filter(({ voices }) => voices.length > 0);
-  return tag && spoken.length > 1 ? closestLanguage(spoken, tag) : spoken[0];
-}
+): OfferedLanguage | undefined =>
+  capabilities && tag ? indexOf(capabilities).lookUp(tag).find(hasVoices) : undefined;
 
 /** The robot's closest language to the phone's, unless it already speaks one as close. */
 export function suggestedLanguage(
@@ -76,7 +96,7 @@ export function suggestedLanguage(
   phoneLocale: string,
 ): OfferedLanguage | undefined {
   const current = values?.language;
-  const best = closestLanguage(offeredLanguages(capabilities), phoneLocale);
+  const best = capabilities && closestLanguage(offeredLanguages(capabilities), phoneLocale);
   const distance = (tag: string | null): number =>
     (tag ? bestMatch(phoneLocale, [tag])?.distance : undefined) ?? Infinity;
   return best && current !== undefined && distance(best.tag) < distance(current) ? best : undefined;

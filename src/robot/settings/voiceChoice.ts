@@ -1,6 +1,6 @@
 /** Voice and language are sent together, so choosing one also settles the other. */
 import type { Patch } from '../../../protocol/settings';
-import { findLanguage, offeredLanguages, type ListsAndValues } from './offeredLanguages';
+import { findLanguage, offeredVoices, type ListsAndValues } from './offeredLanguages';
 import type { Failure } from './SettingsSync';
 
 export type VoiceContext = ListsAndValues & {
@@ -50,9 +50,7 @@ export function voicePatch(context: VoiceContext, voiceId: string): VoicePatch |
   if (language && (isInUse || speakersOf(context, language).includes(voiceId))) {
     return { voiceId, language };
   }
-  const spoken = offeredLanguages(capabilities).find(({ voices }) =>
-    voices.some(({ id }) => id === voiceId),
-  );
+  const spoken = capabilities && offeredVoices(capabilities).get(voiceId)?.language;
   return spoken ? { voiceId, language: spoken.tag } : null;
 }
 

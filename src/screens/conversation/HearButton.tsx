@@ -16,7 +16,7 @@ export function HearButton({ sample, ...button }: Props): ReactElement {
   return (
     <CommandButton
       {...button}
-      {...(useIsNarrow() ? { icon: 'volume-high-outline' } : { label: t('conversation.hear') })}
+      {...(useIsNarrow(340) ? { icon: 'volume-high-outline' } : { label: t('conversation.hear') })}
       action={{ name: 'say', ...sample }}
       doneMessage={t('conversation.speaking')}
     />

@@ -38,17 +38,17 @@ export function VoiceCard({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { value, disabled } = useSetting(deviceId, 'voiceId');
-  const { languages, current, incomplete } = useLanguages(deviceId);
+  const { languages, voices, current, incomplete } = useLanguages(deviceId);
   const { voiceName } = useCurrentVoice(deviceId);
   const chooseVoice = useChooseVoice(deviceId);
   const [tapped, setTapped] = useState<{ voiceId: string }>();
 
   // The card is laid out for the robot's longest list, so that a change of language moves nothing.
-  const longest = Math.max(0, ...(languages ?? []).map(({ voices }) => voices.length));
+  const longest = Math.max(0, ...(languages ?? []).map(one => one.voices.length));
   const inline = !!current && longest <= MAX_ROWS_ON_CARD;
   const getSearchable = useCallback(
-    () => searchableVoices(languages ?? [], current),
-    [languages, current],
+    () => searchableVoices(voices?.values() ?? [], current),
+    [voices, current],
   );
   const choices = useMemo(
     () => languages && (current ? voiceChoices(current.voices, !inline) : getSearchable()),

@@ -4,9 +4,8 @@ import type { Voice } from '../../../protocol/settings';
 import type { Choice } from '../../components/RadioGroup';
 import { phoneLocale, pickTranslation } from '../../i18n';
 import { languageKeywords, languageName } from '../../i18n/languageNames';
-import type { OfferedLanguage } from '../../state/settings';
+import type { OfferedLanguage, OfferedVoice } from '../../state/settings';
 import { closestLanguage, parseTag } from '../../utils/languageTags';
-import { fold } from '../../utils/search';
 
 type SearchableChoice = Choice & { keywords: string };
 
@@ -15,7 +14,7 @@ function numberNamesakes<T extends Choice>(choices: T[]): T[] {
   const seen = new Set<string>();
   return choices.map(choice => {
     let { label } = choice;
-    const look = (): string => fold(`${label.trim()}\n${choice.hint ?? ''}`);
+    const look = (): string => `${label}\n${choice.hint}`.toLowerCase();
     for (let count = 2; seen.has(look()); count += 1) {
       label = i18next.t('choices.detailed', { name: choice.label, details: count });
     }
@@ -25,7 +24,7 @@ function numberNamesakes<T extends Choice>(choices: T[]): T[] {
 }
 
 function sortByLabel(choices: Choice[]): Choice[] {
-  const { compare } = new Intl.Collator(i18next.language);
+  const { compare } = new Intl.Collator(i18next.language, { numeric: true });
   return [...choices].sort((a, b) => compare(a.label, b.label));
 }
 
@@ -66,19 +65,34 @@ const voiceRows = (voices: Voice[]): Choice[] =>
 export const voiceChoices = (voices: Voice[], sorted: boolean): Choice[] =>
   sorted ? sortByLabel(voiceRows(voices)) : voiceRows(voices);
 
-/** The current language's voices, then every other voice under the language that it would set. */
+/** The current language's voices, then every other voice with the language that it would set. */
 export function searchableVoices(
-  languages: OfferedLanguage[],
+  voices: Iterable<OfferedVoice>,
   current: OfferedLanguage | undefined,
 ): SearchableChoice[] {
-  const rows = new Map<string, SearchableChoice>();
-  for (const language of current ? [current, ...languages] : languages) {
-    const name = languageName(language.tag, language.name);
-    const keywords = `${name} ${language.name} ${languageKeywords(language.tag)}`;
-    for (const row of voiceRows(language.voices).filter(({ value }) => !rows.has(value))) {
-      const hint = language === current ? row.hint : name;
-      rows.set(row.value, { ...row, hint, keywords: `${keywords} ${row.hint ?? ''}` });
-    }
-  }
-  return numberNamesakes([...rows.values()]);
+  const words = new Map<OfferedLanguage, { hint: string; keywords: string }>();
+  const wordsFor = (language: OfferedLanguage): { hint: string; keywords: string } => {
+    const { tag, name } = language;
+    const found = words.get(language) ?? {
+      hint: languageName(tag, name),
+      keywords: `${name} ${languageKeywords(tag)}`,
+    };
+    words.set(language, found);
+    return found;
+  };
+  const here = new Set(current?.voices);
+  const elsewhere = [...voices].filter(({ voice }) => !here.has(voice));
+  return numberNamesakes([
+    ...(current
+      ? voiceChoices(current.voices, true).map(row => ({
+          ...row,
+          keywords: wordsFor(current).keywords,
+        }))
+      : []),
+    ...elsewhere.map(({ voice, language }) => ({
+      value: voice.id,
+      label: voice.name,
+      ...wordsFor(language),
+    })),
+  ]);
 }
