@@ -49,4 +49,10 @@ export const setup: Tour = async (phone, account, at) => {
   await phone.changeSettings({ bluetoothOn: true });
   await phone.joinWifi();
   await at('again-done', 'toast');
+
+  await phone.tap('tab-settings', 'sign-out');
+  await phone.signIn(`${account}-buyer`);
+  await phone.tap('add-device');
+  await phone.chooseRobot(sunny);
+  await at('second-hand', 'contact-support');
 };

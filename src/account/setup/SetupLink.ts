@@ -142,6 +142,8 @@ export class SetupLink {
         throw new Problem('not_genuine');
       }
       this.proof = proof;
+      // The robot refuses this connection once another phone has finished setting it up.
+      connection.listen(({ type }) => type === 'refused' && this.problem.set('bad_ticket'));
       return connection;
     } catch (error) {
       connection.close();

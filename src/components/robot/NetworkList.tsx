@@ -1,13 +1,14 @@
 /** The networks that the robot sees, strongest first. */
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { WifiSetup } from '../../state/setup';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { CardHeading } from '../Card';
 import { Icon } from '../Icon';
-import { RadioGroup } from '../RadioGroup';
+import { layout } from '../layout';
+import { RadioGroup, ROW_HEIGHT } from '../RadioGroup';
 
 type Props = { setup: WifiSetup; chosen: string; onPick: (ssid: string) => void };
 
@@ -18,7 +19,7 @@ export function NetworkList({ setup, chosen, onPick }: Props): ReactElement {
   const { t } = useTranslation();
   const { networks, scanning } = setup.scan;
   const [showAll, setShowAll] = useState(false);
-  const rowHeight = Math.max(44, 14 + 21 * useWindowDimensions().fontScale);
+  const rowHeight = Math.max(ROW_HEIGHT, 8 + 21 * useWindowDimensions().fontScale);
   const all = networks ?? [];
   const shown = showAll || all.length <= ROWS ? all : all.slice(0, ROWS - 1);
   return (
@@ -42,11 +43,12 @@ export function NetworkList({ setup, chosen, onPick }: Props): ReactElement {
           <RadioGroup
             id="network"
             label={t('wifi.inRange')}
-            choices={shown.map(({ ssid, secured }) => ({
-              value: ssid,
-              label: ssid,
-              trailing: secured && <Icon name="lock-closed" tone="quiet" size={16} />,
-            }))}
+            choices={shown.map(({ ssid }) => ({ value: ssid, label: ssid }))}
+            renderTrailing={({ value }) =>
+              all.some(({ ssid, secured }) => ssid === value && secured) && (
+                <Icon name="lock-closed" tone="quiet" size={16} />
+              )
+            }
             value={chosen}
             onChange={onPick}
           />
@@ -60,11 +62,15 @@ export function NetworkList({ setup, chosen, onPick }: Props): ReactElement {
           />
         )}
         {networks && all.length < ROWS - 1 && (
-          <AppText kind="description">
-            {t(all.length ? 'wifi.notListed' : 'wifi.noNetworks')}
-          </AppText>
+          <View style={styles.advice}>
+            <AppText kind="description" style={layout.centredText}>
+              {t(all.length > 0 ? 'wifi.notListed' : 'wifi.noNetworks')}
+            </AppText>
+          </View>
         )}
       </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ advice: { flexGrow: 1, justifyContent: 'center' } });

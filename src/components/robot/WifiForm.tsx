@@ -14,7 +14,7 @@ import { TaskNotice } from '../TaskNotice';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { layout } from '../layout';
-import { Notice, ProblemNotice } from '../Notice';
+import { Notice } from '../Notice';
 import { PageButtons } from '../PageFooter';
 import { ScrollIntoView } from '../PageScroll';
 import { TextField } from '../TextField';
@@ -25,10 +25,10 @@ type Props = {
   setup: WifiSetup;
   draft: WifiDraft;
   onDraft: (draft: WifiDraft) => void;
-  /** Trouble with Bluetooth, which comes before any other message. */
-  linkNotice?: ReactNode;
-  /** Shown beside Join. */
-  otherButton?: ReactNode;
+  /** While the page has a message of its own. */
+  hidesOutcome?: boolean;
+  /** A button beside Join. */
+  children?: ReactNode;
 };
 
 const NO_AUTOCORRECT = {
@@ -40,7 +40,16 @@ const NO_AUTOCORRECT = {
 
 const increment = (count: number): number => count + 1;
 
-export function WifiForm({ setup, draft, onDraft, linkNotice, otherButton }: Props): ReactElement {
+function Outcome({ scan, joinState }: WifiSetup): ReactNode {
+  const { t } = useTranslation();
+  if (joinState?.phase === 'running') {
+    return <Notice kind="busy" message={t('wifi.joining')} testID="wifi-joining" />;
+  }
+  const state = joinState ?? { phase: 'failed', problem: scan.problem };
+  return <TaskNotice state={state} errorTestID="wifi-error" />;
+}
+
+export function WifiForm({ setup, draft, onDraft, hidesOutcome, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { scan, joinState } = setup;
   const networks = scan.networks ?? [];
@@ -85,27 +94,6 @@ export function WifiForm({ setup, draft, onDraft, linkNotice, otherButton }: Pro
     errorTestID: 'wifi-error',
   });
 
-  const notice = (): ReactNode => {
-    if (invalid) {
-      return (
-        invalid === 'network_secured' && (
-          <Notice kind="error" message={t('wifi.network_secured')} testID="wifi-error" />
-        )
-      );
-    }
-    if (linkNotice) {
-      return linkNotice;
-    }
-    if (joining) {
-      return <Notice kind="busy" message={t('wifi.joining')} testID="wifi-joining" />;
-    }
-    return joinState ? (
-      <TaskNotice state={joinState} errorTestID="wifi-error" />
-    ) : (
-      scan.problem && <ProblemNotice problem={scan.problem} testID="wifi-error" />
-    );
-  };
-
   return (
     <Card>
       <NetworkList setup={setup} chosen={draft.ssid} onPick={pick} />
@@ -145,8 +133,11 @@ export function WifiForm({ setup, draft, onDraft, linkNotice, otherButton }: Pro
         />
       )}
       {/* Messages come last, so that they move no field. */}
-      <ScrollIntoView trigger={!!linkNotice || (joinState?.problem ?? joining)}>
-        {notice()}
+      <ScrollIntoView trigger={joinState?.problem ?? joining}>
+        {invalid === 'network_secured' && (
+          <Notice kind="error" message={t('wifi.network_secured')} testID="wifi-error" />
+        )}
+        {!invalid && !hidesOutcome && <Outcome {...setup} />}
         {suggestion && (
           <Button
             kind="secondary"
@@ -158,7 +149,7 @@ export function WifiForm({ setup, draft, onDraft, linkNotice, otherButton }: Pro
       </ScrollIntoView>
       <PageButtons>
         <View style={layout.row}>
-          {otherButton}
+          {children}
           <View style={layout.fill}>
             <Button label={t('wifi.join')} disabled={joining} onPress={join} testID="wifi-join" />
           </View>

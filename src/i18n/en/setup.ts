@@ -19,6 +19,7 @@ export const setup = {
     serial: 'Serial number {{serial}}',
     chooseAnother: 'Choose another robot',
     support: 'Contact support',
+    openSettings: 'Open settings',
     openDevice: 'Open Device',
     wifi: 'Choose a Wi-Fi network',
     wifiLead: 'In a car, a phone’s hotspot will do.',
@@ -38,7 +39,7 @@ export const setup = {
   },
   again: {
     title: 'Set up again',
-    lead: 'Set the robot up again if it misbehaves or you lose a phone. Unbind it before you give it away.',
+    lead: 'Set the robot up again if it misbehaves. Unbind it before you give it away.',
     ask: 'Set up {{name}} again?',
     warning:
       'It keeps its name, style and settings, but forgets its Wi-Fi networks and every phone’s Bluetooth key. Stay near it, with this phone online.',
@@ -54,7 +55,7 @@ export const setup = {
     change: 'Change Wi-Fi',
     changeLead: 'The robot remembers up to five networks.',
     needsBluetooth: 'Changing Wi-Fi needs Bluetooth. Move near the robot.',
-    inRange: 'Networks nearby',
+    inRange: 'Nearby',
     refresh: 'Look again',
     showAll: 'Show all {{n}}',
     noNetworks:

@@ -20,6 +20,7 @@ export const setup: typeof english = {
     serial: '序列号 {{serial}}',
     chooseAnother: '选择其他机器人',
     support: '联系客服',
+    openSettings: '去设置',
     openDevice: '管理设备',
     wifi: '为机器人配网',
     wifiLead: '在车内可使用手机热点。',
@@ -38,7 +39,7 @@ export const setup: typeof english = {
   },
   again: {
     title: '重新配置',
-    lead: '机器人异常或手机丢失时，可重新配置。转让他人前请先解绑。',
+    lead: '机器人异常时可重新配置。转让他人前请先解绑。',
     ask: '重新配置“{{name}}”？',
     warning:
       '名称、外观和设置都会保留，已存的 Wi-Fi 和各手机的蓝牙密钥将失效。请靠近机器人，并保持手机联网。',

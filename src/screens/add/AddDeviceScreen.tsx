@@ -1,21 +1,19 @@
 /** Adds a robot, or sets one up again. Leaving stops the scan and lets the robot go. */
-import { StackActions, useNavigation } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isUnderWay } from '../../components/TaskNotice';
 import { Button } from '../../components/Button';
 import { CardHeading } from '../../components/Card';
 import { Page } from '../../components/Page';
 import { ProgressBar } from '../../components/ProgressBar';
-import type { StackScreens } from '../../navigation/routes';
+import { isUnderWay } from '../../components/TaskNotice';
 import { useDevices } from '../../state/devices';
 import { useBindState, usePairing, type PairingState, type PairingStep } from '../../state/setup';
 import { BLANK_DRAFT } from '../../utils/wifiDraft';
 import { NameStep } from './NameStep';
 import { ScanResults } from './ScanResults';
 import { StepStatus } from './StepStatus';
-import { WifiStep } from './WifiStep';
+import { WifiStep, WifiStepBanner } from './WifiStep';
 
 /** The owner sees three steps. The others pass by themselves, as part of one of those. */
 const SHOWN_STEP: Record<PairingStep, number> = {
@@ -69,6 +67,7 @@ function Steps({ pairing }: { pairing: PairingState }): ReactElement | null {
       title={t(againName ? 'again.title' : 'common.addDevice')}
       subtitle={againName ?? progress}
       action={close}
+      banner={step === 'wifi' && problem && <WifiStepBanner pairing={pairing} problem={problem} />}
     >
       {!againName && (
         <ProgressBar label={progress} percent={Math.round((SHOWN_STEP[step] / 3) * 100)} />
@@ -78,7 +77,7 @@ function Steps({ pairing }: { pairing: PairingState }): ReactElement | null {
         description={hasLead ? t(`add.${step}Lead`) : undefined}
       />
       {step === 'scan' && <ScanResults results={pairing.scanResults} />}
-      {step === 'wifi' && <WifiStep pairing={pairing} draft={draft} onDraft={setDraft} />}
+      {step === 'wifi' && <WifiStep connected={!problem} draft={draft} onDraft={setDraft} />}
       {deviceId && <NameStep deviceId={deviceId} pairing={pairing} onFinished={goHome} />}
       {step !== 'wifi' && step !== 'name' && <StepStatus pairing={pairing} bindState={bindState} />}
     </Page>
@@ -87,7 +86,7 @@ function Steps({ pairing }: { pairing: PairingState }): ReactElement | null {
 
 export function AddDeviceScreen({
   route,
-}: NativeStackScreenProps<StackScreens, 'AddDevice'>): ReactElement | null {
+}: StaticScreenProps<ReactNavigation.RootParamList['AddDevice']>): ReactElement | null {
   const pairing = usePairing(route.params);
   return pairing && <Steps pairing={pairing} />;
 }

@@ -1,12 +1,12 @@
 /** What a step without a form is waiting for, or why it failed and what to do next. */
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TaskNotice } from '../../components/TaskNotice';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Notice, ProblemNotice } from '../../components/Notice';
 import { PageButtons } from '../../components/PageFooter';
 import { ScrollIntoView } from '../../components/PageScroll';
+import { TaskNotice } from '../../components/TaskNotice';
 import type { TaskState } from '../../state/tasks';
 import { usePairingActions, type PairingState } from '../../state/setup';
 import type { ProblemCode } from '../../utils/problem';

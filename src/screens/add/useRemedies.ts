@@ -4,50 +4,52 @@ import { openAppSettings, openBluetoothSettings } from '../../platform/systemLin
 import { usePairingActions, type PairingState } from '../../state/setup';
 import type { ProblemCode } from '../../utils/problem';
 
-export type Remedy = { label: string; onPress: () => void; testID: string };
+type Remedy = { label: string; icon: string; testID: string; onPress: () => void };
 
 /** The buttons for a problem in setup, the likeliest to help first. */
 export function useRemedies(
   { step, serial }: PairingState,
-  problem: ProblemCode | null,
+  problem: ProblemCode,
 ): [Remedy, Remedy?] {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const retry = {
-    label: t(step === 'scan' ? 'add.rescan' : 'common.retry'),
-    onPress: usePairingActions().retry,
-    testID: 'retry',
-  };
+  const { dispatch } = useNavigation();
+  const label = t(step === 'scan' ? 'add.rescan' : 'common.retry');
+  const retry = { label, icon: 'refresh', testID: 'retry', onPress: usePairingActions().retry };
   const settings = {
-    label: t('common.openSettings'),
-    onPress: openAppSettings,
+    label: t('add.openSettings'),
+    icon: 'settings-outline',
     testID: 'open-settings',
   };
-  const openSupport = (): void =>
-    navigation.dispatch(
-      StackActions.popTo('Tabs', { screen: 'Settings', params: { supportSerial: serial ?? '' } }),
-    );
-  // Setup must close, or it would keep Bluetooth from the robot that is to be unbound and reset.
-  const openDevice = (): void => navigation.dispatch(StackActions.replace('Device'));
+  const support = { label: t('add.support'), icon: 'mail-outline', testID: 'contact-support' };
+  const device = {
+    label: t('add.openDevice'),
+    icon: 'hardware-chip-outline',
+    testID: 'open-device',
+  };
+  const supportForm = { screen: 'Settings', params: { supportSerial: serial ?? '' } };
 
   switch (problem) {
     case 'permission_denied':
-      return [{ ...retry, label: t('link.allowBluetooth') }, settings];
+      return [
+        { ...retry, label: t('add.permission') },
+        { ...settings, onPress: openAppSettings },
+      ];
     case 'permission_blocked':
-      return [settings, retry];
+      return [{ ...settings, onPress: openAppSettings }, retry];
     case 'bluetooth_off':
     case 'stale_pairing':
     case 'keeps_dropping':
-      return [
-        { ...settings, label: t('link.openBluetoothSettings'), onPress: openBluetoothSettings },
-        retry,
-      ];
+      return [{ ...settings, onPress: openBluetoothSettings }, retry];
     case 'already_bound':
     case 'unknown_serial':
     case 'unreadable':
-      return [{ label: t('add.support'), onPress: openSupport, testID: 'contact-support' }, retry];
+      return [
+        { ...support, onPress: () => dispatch(StackActions.popTo('Tabs', supportForm)) },
+        retry,
+      ];
     case 'device_limit':
-      return [{ label: t('add.openDevice'), onPress: openDevice, testID: 'open-device' }, retry];
+      // Setup must close, or it would keep Bluetooth from the robot that is to be unbound.
+      return [{ ...device, onPress: () => dispatch(StackActions.replace('Device')) }, retry];
     default:
       return [retry];
   }
