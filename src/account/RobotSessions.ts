@@ -11,6 +11,7 @@ import { Observable } from '../utils/Observable';
 import type { AccountCache, CachedAccount } from './AccountCache';
 import type { AccountStore } from './AccountStore';
 import { showSettingToasts } from './settingToasts';
+import { restoreSettings } from './setup/restoreSettings';
 import type { Toasts } from './Toasts';
 
 type Ports = {
@@ -140,6 +141,7 @@ export class RobotSessions {
     });
     robot.handlePresence(this.presences.get(id) ?? null);
     showSettingToasts(robot, toasts);
+    restoreSettings(robot, backend);
     return robot;
   }
 }
