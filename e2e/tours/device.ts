@@ -34,6 +34,9 @@ export const device: Tour = async (phone, account, at) => {
   await mend();
   await at('unbound', 'home-empty');
 
+  const away = await phone.addRobot('Bolt');
+  await demo.adjust(away, { powered: false });
+  await phone.dismissToasts();
   await phone.tap('tab-settings');
   await phone.get('privacy-policy').scrollIntoViewIfNeeded();
   await at('privacy-link');
@@ -44,6 +47,11 @@ export const device: Tour = async (phone, account, at) => {
   await at('support-sent');
   await phone.tap('delete-account');
   await at('delete-account', 'delete-account-confirm');
+  const mendDeletion = await phone.breakRequests('/account');
   await phone.tap('delete-account-confirm');
+  await at('delete-finding-out', 'finding-out');
+  await phone.tap('dialog-close');
+  await at('delete-pinned', 'toast', /delete|注销/);
+  await mendDeletion();
   await at('account-deleted', 'welcome-sign-in');
 };
