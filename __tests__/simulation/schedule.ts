@@ -1,12 +1,21 @@
 /** One schedule: a busy spell of taps and faults, then calm, in which everything must agree. */
 import { checkAtRest } from './checks/atRest';
 import type { Tally } from './checks/cases';
-import { changeColor, rename, startUpdate, unbind } from './happenings/actions';
-import { changeStatus, changeWeather, forgeUpload, limitRate, mishap } from './happenings/mishaps';
-import { changeSetting, retrySetting } from './happenings/settings';
+import {
+  changeStatus,
+  changeWeather,
+  forgeUpload,
+  limitRate,
+  mishap,
+  revokeSession,
+} from './happenings/mishaps';
+import { changeSetting, retrySetting, switchRobot } from './happenings/settings';
+import { deleteAccount, rename, restyle, startUpdate, unbind } from './happenings/writes';
 import type { Ending, Happening, Stage } from './stage';
 import { Backend } from './world/Backend';
+import { openHousehold } from './world/database';
 import { bindGlobals } from './world/globals';
+import { PHONE_NAMES, UNITS } from './world/household';
 import { CLEAR, WEATHERS } from './world/Path';
 import { Phone } from './world/Phone';
 import { Robot } from './world/Robot';
@@ -19,8 +28,8 @@ const CALM_MS = 65_000;
 /** Long enough for the backend to fail a job that has stalled. */
 const STALL_MS = 130_000;
 const BLUETOOTH_ONLY_SHARE = 0.12;
+const SECOND_ROBOT_SHARE = 0.35;
 const FORGED_SHARE = 0.1;
-const UNBIND_SHARE = 0.2;
 
 const times = (count: number, happening: Happening): Happening[] => Array(count).fill(happening);
 
@@ -29,7 +38,14 @@ const HAPPENINGS = [
   ...times(3, changeWeather),
   ...times(2, changeStatus),
   ...times(2, retrySetting),
-  ...[rename, changeColor, startUpdate, mishap],
+  ...[rename, restyle, switchRobot, startUpdate, mishap],
+];
+
+/** These end much else, so each comes only in a share of the schedules. */
+const PARTINGS: [Happening, number][] = [
+  [unbind, 0.2],
+  [deleteAccount, 0.2],
+  [revokeSession, 0.04],
 ];
 
 const ENDINGS: Ending[] = [
@@ -46,45 +62,45 @@ const ENDINGS: Ending[] = [
 ];
 
 function plan(stage: Stage): void {
-  const { world, robot, phones, paths, later } = stage;
+  const { world, robots, phones, paths, later } = stage;
   const { random } = world;
+  const bluetoothOnly = robots.some(robot => robot.bluetoothOnly);
   // Commands prefer Bluetooth, so the other link is tried only where there is none.
-  phones.forEach(({ radio }) => radio.setUp(random.chance(robot.bluetoothOnly ? 0.8 : 0.6)));
-  robot.wifi.setUp(random.chance(0.9));
+  phones.forEach(({ radio }) => radio.setUp(random.chance(bluetoothOnly ? 0.8 : 0.6)));
+  robots.forEach(({ wifi }) => wifi.setUp(random.chance(0.9)));
   later(WARM_UP_MS, () => paths.forEach(path => (path.weather = random.pick(WEATHERS))));
   const sometime = (happening: Happening): void =>
     later(WARM_UP_MS + random.between(0, BUSY_MS), () => happening(stage, random.pick(phones)));
   for (let left = random.between(8, 30); left > 0; left -= 1) {
     sometime(random.pick(HAPPENINGS));
   }
-  if (robot.bluetoothOnly) {
+  if (bluetoothOnly) {
     world.count('robot on Bluetooth only');
     // Here the backend depends on the phones' uploads, so those must fail often.
     phones.forEach(phone => later(random.between(0, BUSY_MS), () => limitRate(stage, phone)));
   } else if (random.chance(FORGED_SHARE)) {
     sometime(forgeUpload);
   }
-  if (random.chance(UNBIND_SHARE)) {
-    sometime(unbind);
-  }
+  PARTINGS.filter(([, share]) => random.chance(share)).forEach(([parting]) => sometime(parting));
 }
 
-function calm({ world, backend, robot, phones, paths }: Stage): Ending {
+function calm({ world, backend, robots, phones, paths }: Stage): Ending {
   // Only the robot's own connection heals a backend that holds a false snapshot.
-  const ending = world.random.pick(
-    ENDINGS.filter(({ wifi }) => (wifi ? !robot.bluetoothOnly : !robot.ledger.forged)),
-  );
+  const isForged = robots.some(({ ledger }) => ledger.forged);
+  const ending = world.random.pick(ENDINGS.filter(({ wifi }) => wifi || !isForged));
   world.trace('calm', () => `must end ${ending.name}`);
   paths.forEach(path => (path.weather = CLEAR));
-  robot.wifi.setUp(ending.wifi);
   backend.start();
-  robot.start();
-  if (robot.standIn.controls.wifiUp !== ending.wifi) {
-    robot.adjust({ wifiUp: ending.wifi });
+  for (const robot of robots) {
+    robot.wifi.setUp(ending.wifi);
+    robot.start();
+    if (robot.standIn.controls.wifiUp !== ending.wifi) {
+      robot.adjust({ wifiUp: ending.wifi });
+    }
   }
   phones.forEach((phone, index) => {
     phone.isRateLimited = false;
-    phone.setNetwork(ending.internet);
+    phone.setNetwork(ending.internet ? 'wifi' : 'none');
     phone.radio.setUp(!!ending.radios[index]);
     phone.open();
   });
@@ -97,14 +113,18 @@ export async function runSchedule(
   trace?: string[],
 ): Promise<Violation | undefined> {
   const world = new World(seed, tally, trace);
+  const units = UNITS.slice(0, world.random.chance(SECOND_ROBOT_SHARE) ? 2 : 1);
   bindGlobals(world);
-  const backend = new Backend(world);
-  const robot = new Robot(world, backend, world.random.chance(BLUETOOTH_ONLY_SHARE));
-  const phones: Stage['phones'] = [
-    new Phone('A', world, backend, robot),
-    new Phone('B', world, backend, robot),
+  const sqlite = await openHousehold(units);
+  const backend = new Backend(world, sqlite);
+  const robots = units.map(
+    unit => new Robot(world, backend, unit, world.random.chance(BLUETOOTH_ONLY_SHARE)),
+  );
+  const phones = PHONE_NAMES.map(name => new Phone(name, world, backend, robots));
+  const paths = [
+    ...robots.map(({ wifi }) => wifi),
+    ...phones.flatMap(({ internet, radio }) => [internet, radio]),
   ];
-  const paths = [robot.wifi, ...phones.flatMap(({ internet, radio }) => [internet, radio])];
   let ending: Ending | undefined;
   const later: Stage['later'] = (ms, run) =>
     world.after(ms, () => {
@@ -112,8 +132,11 @@ export async function runSchedule(
         run();
       }
     });
-  const stage = { world, backend, robot, phones, paths, later };
-  const check = (): void => phones.forEach(({ app }) => app?.audit.check());
+  const stage = { world, backend, robots, phones, paths, later };
+  const check = (): void => {
+    backend.check();
+    phones.forEach(({ app }) => app?.audit.check());
+  };
 
   plan(stage);
   world.after(WARM_UP_MS + BUSY_MS, () => (ending = calm(stage)));
@@ -125,5 +148,6 @@ export async function runSchedule(
     await checkAtRest(stage, ending);
     world.count(ending.name);
   }
+  sqlite.close();
   return world.violation;
 }

@@ -47,6 +47,7 @@ async function bundle(mutation?: Mutation): Promise<string> {
     write: false,
     platform: 'node',
     target: 'node20',
+    external: ['better-sqlite3'],
     define: { __DEV__: 'false' },
     plugins: mutation ? [mutate(mutation)] : [],
   });

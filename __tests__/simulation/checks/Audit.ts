@@ -1,110 +1,87 @@
 /**
  * Holds one run of the app to the promises after every event. The audits read only what a screen
- * reads, and judge it by the ledger, the store and the messages that entered and left the app.
+ * reads, and judge it by the ledgers, the store and the messages that entered and left the app.
  */
 import type { PhoneMessage, RobotMessage } from '../../../protocol/bluetooth';
-import type { Ack, Report } from '../../../protocol/commands';
-import type { Device } from '../../../protocol/records';
-import type { LiveEvent, Presence } from '../../../protocol/sockets';
+import { ACCOUNT_DELETED, type LiveEvent } from '../../../protocol/sockets';
 import type { CachedAccount } from '../../../src/account/AccountCache';
 import type { App } from '../world/App';
-import { ROUTES } from '../world/Backend';
-import { DEVICE } from '../world/household';
-import type { Reply, Witness } from '../world/http';
-import type { Store } from '../world/Store';
+import type { Backend } from '../world/Backend';
+import type { Witness } from '../world/http';
+import type { Robot } from '../world/Robot';
+import type { Reply, Request } from '../world/Router';
 import type { World } from '../world/World';
-import { ActionAudit } from './ActionAudit';
-import type { Ledger } from './Ledger';
+import { LeavingAudit } from './LeavingAudit';
 import { LinkAudit } from './LinkAudit';
-import { RecordAudit } from './RecordAudit';
-import { SettingsAudit } from './SettingsAudit';
-import { StatusAudit } from './StatusAudit';
+import { RevisionAudit } from './RevisionAudit';
+import { RobotAudit } from './RobotAudit';
+import { WriteAudit } from './WriteAudit';
 
 export class Audit {
-  readonly settings: SettingsAudit;
-  readonly status: StatusAudit;
+  /** By device id. */
+  readonly robots: Record<string, RobotAudit> = {};
   readonly link: LinkAudit;
-  readonly record: RecordAudit;
-  readonly actions: ActionAudit;
+  readonly revision: RevisionAudit;
+  readonly writes: WriteAudit;
+  readonly leaving: LeavingAudit;
 
   constructor(
     private readonly world: World,
     private readonly app: App,
-    ledger: Ledger,
-    store: Store,
+    backend: Backend,
+    robots: Robot[],
   ) {
-    this.settings = new SettingsAudit(world, app, ledger);
-    this.status = new StatusAudit(world, app, ledger);
+    robots.forEach(({ id, ledger }) => (this.robots[id] = new RobotAudit(world, app, ledger)));
     this.link = new LinkAudit(world, app);
-    this.record = new RecordAudit(world, app, ledger, store);
-    this.actions = new ActionAudit(world, app, ledger, store);
+    this.revision = new RevisionAudit(world, app);
+    this.writes = new WriteAudit(world, app, backend.store);
+    this.leaving = new LeavingAudit(world, app, backend, robots);
   }
 
-  launched({ robots }: CachedAccount): void {
-    const { deviceList, sessions } = this.app.account;
-    const cached = robots.get(DEVICE.id);
-    this.settings.heardSnapshot(cached?.snapshot);
-    this.status.launched(cached);
-    // A list that an edit has outdated is rightly dropped, so only those that are taken count.
-    let held: Device | undefined;
-    const hearRecord = (): void => {
-      const [device] = deviceList.devices;
-      this.settings.heardSnapshot(device?.settings);
-      this.status.toldSeen(device?.lastSeenAt);
-      this.actions.recordChanged(held, device);
-      held = device;
-    };
-    hearRecord();
-    deviceList.data.subscribe(hearRecord);
-    // A presence that came before the first list waits for it.
-    sessions.all.subscribe(([robot]) => this.heardPresence(robot?.presence.value));
+  launched(cached: CachedAccount): void {
+    const { store } = this.app.account;
+    this.revision.heard(cached.data);
+    Object.entries(this.robots).forEach(([id, audit]) => audit.launched(cached.robots.get(id)));
+    // A state with a lower revision is rightly dropped, with the settings in it.
+    const hearRecords = (): void =>
+      store.devices.forEach(device => this.robots[device.id].heardRecord(device));
+    hearRecords();
+    store.data.subscribe(hearRecords);
   }
 
   check(): void {
-    const { process, robot } = this.app;
+    const { process } = this.app;
     if (!process.hasRun) {
       return;
     }
     process.hasRun = false;
-    if (robot) {
-      this.settings.check(robot);
-      this.status.check(robot);
+    for (const id in this.robots) {
+      this.robots[id].check();
     }
     this.link.check();
-    this.record.check();
-    this.actions.check();
-  }
-
-  left(): void {
-    this.link.left();
+    this.revision.check();
+    this.leaving.check();
+    this.writes.check();
   }
 
   resumed(): void {
-    this.settings.resumed();
+    Object.values(this.robots).forEach(({ settings }) => settings.resumed());
     this.link.resumed();
   }
 
-  sentOverBluetooth(message: PhoneMessage): void {
+  sentOverBluetooth(robot: Robot, message: PhoneMessage): void {
     if (message.type === 'set' || message.type === 'query') {
-      this.link.sentOverBluetooth();
-      this.settings.sent(message, 'bluetooth');
+      this.link.sentOverBluetooth(robot.id);
+      this.robots[robot.id].settings.sent(message, 'bluetooth');
     } else if (message.type === 'factory_reset') {
-      this.actions.sentReset();
+      this.leaving.sentReset(robot);
     }
   }
 
-  heardOverBluetooth(message: RobotMessage, isTaken: boolean): void {
-    this.link.heardOverBluetooth();
-    if (!isTaken) {
-      return;
-    }
-    if (message.type === 'unlocked') {
-      this.world.trace(this.app.name, () => 'Bluetooth is up');
-      this.heardReport(message.report, 0);
-    } else if (message.type === 'report') {
-      this.heardReport(message, 0);
-    } else if (message.type === 'ack') {
-      this.heardAck(message);
+  heardOverBluetooth({ id }: Robot, message: RobotMessage, isTaken: boolean): void {
+    this.link.heardOverBluetooth(id);
+    if (isTaken) {
+      this.robots[id].heardOverBluetooth(message);
     }
   }
 
@@ -112,66 +89,40 @@ export class Audit {
     this.world.trace(this.app.name, () => `← live ${event.type}`);
     this.link.heard(event);
     if (event.type === 'ready') {
-      event.robots.forEach(presence => this.heardPresence(presence));
+      event.robots.forEach(presence => this.robots[presence.deviceId].heardPresence(presence));
     } else if (event.type === 'presence') {
-      this.heardPresence(event.presence);
-    } else if (event.type === 'firmware') {
-      this.record.heardJob(event.job);
+      this.robots[event.presence.deviceId].heardPresence(event.presence);
+    }
+    this.revision.heard('account' in event ? event.account : null);
+  }
+
+  socketClosed(code?: number, reason?: string): void {
+    this.world.trace(this.app.name, () => `← live closed ${code ?? ''} ${reason ?? ''}`);
+    if (reason === ACCOUNT_DELETED) {
+      this.leaving.heardOfDeletion();
     }
   }
 
-  requested(route: string, body: any): Witness {
-    const action = this.actions.requested(route, body);
-    if (route === ROUTES.command) {
-      this.settings.sent(body, 'internet');
-    } else if (route === ROUTES.settings) {
-      this.world.count('snapshot uploaded');
-    } else if (route === ROUTES.robotInfo) {
-      this.status.uploaded(body);
-    }
+  requested(request: Request): Witness {
+    const { path, body } = request;
+    const [, , deviceId, part] = path.split('/');
+    const robot: RobotAudit | undefined = this.robots[deviceId];
+    const write = this.writes.requested(request);
+    robot?.requested(part, body);
     const ended = (reply: Reply): void => {
       const { status, data } = reply;
-      action?.ended(reply);
+      robot?.answered(part, body, reply);
+      if (write) {
+        this.writes.answered(write, reply);
+      }
       if (status === 0 || status === 502) {
         this.link.requestFailed();
-      } else if (route === ROUTES.command && status === 200) {
-        this.heardAck(data);
-      } else if (route === ROUTES.command && status === 429) {
-        this.settings.turnedAway(body);
-      } else if (route.includes('/firmware') && status === 200) {
-        this.record.heardJob(data);
+      } else if (data?.accountDeleted || (status === 200 && write?.kind === 'deleteAccount')) {
+        this.leaving.heardOfDeletion();
+      } else if (status === 200) {
+        this.revision.heard(path === '/account' ? data : data?.account);
       }
     };
-    return { landed: action?.landed, ended };
-  }
-
-  private heardAck(ack: Ack): void {
-    this.status.toldSeen(this.world.wallTime);
-    this.settings.heardAck(ack);
-  }
-
-  private heardReport(report: Report, ageMs: number): void {
-    this.status.heardReport(report, ageMs);
-    this.settings.heardSnapshot(report.snapshot);
-  }
-
-  private heardPresence(presence: Presence | null | undefined): void {
-    if (!presence || !this.app.robot) {
-      return;
-    }
-    const { online, lastReport, snapshot, lastSeenAt } = presence;
-    this.world.trace(
-      this.app.name,
-      () => `is told: robot ${online ? 'online' : 'offline'}, revision ${snapshot?.revision}`,
-    );
-    if (lastReport && this.status.isNews(lastReport.report)) {
-      this.world.count("offline robot's status from the backend");
-    }
-    const aged = online ?? lastReport;
-    if (aged) {
-      this.heardReport(aged.report, aged.ageMs);
-    }
-    this.status.toldSeen(lastSeenAt);
-    this.settings.heardSnapshot(snapshot);
+    return { write, ended };
   }
 }

@@ -25,7 +25,6 @@ export class Ledger {
   readonly tapsById = new Map<string, Tap>();
   firmwareVersion = '';
   wasReset = false;
-  taps = 0;
   /** Once the backend has taken a false snapshot, a phone can hold what the robot never did. */
   forged = false;
   private readonly reports = new Map<number, Reported>();
@@ -35,6 +34,7 @@ export class Ledger {
 
   constructor(
     private readonly world: World,
+    readonly id: string,
     first: Memory,
   ) {
     this.history = [first.settings];
@@ -72,9 +72,9 @@ export class Ledger {
       return;
     }
     const { id, result, snapshot } = message as Ack;
-    this.world.trace('robot', () => `answers ${this.nameOf(id)}: ${result}`);
+    this.world.trace(this.id, () => `answers ${this.nameOf(id)}: ${result}`);
     if (result === 'applied' && !(this.storedIds.has(id) && snapshot.revision <= this.revision)) {
-      this.world.violate(2, `the robot acknowledged ${this.nameOf(id)} before storing it`);
+      this.world.violate(2, `${this.id} acknowledged ${this.nameOf(id)} before storing it`);
     }
     if (id === this.cause) {
       this.countArrival(id);
@@ -85,7 +85,7 @@ export class Ledger {
     const { world, cause = '' } = this;
     this.firmwareVersion = firmwareVersion;
     if (ownership.phase === 'free' && !this.wasReset) {
-      world.trace('robot', () => 'resets');
+      world.trace(this.id, () => 'resets');
       this.wasReset = true;
     }
     if (this.wasReset || (revision === this.revision && settings === this.history[revision])) {
@@ -93,17 +93,17 @@ export class Ledger {
     }
     const tap = this.tapsById.get(cause);
     if (!tap || revision !== this.revision + 1 || !agree(tap.control, tap.patch, settings)) {
-      world.violate(6, `the robot stored a revision ${revision} that nobody asked for`);
+      world.violate(6, `${this.id} stored a revision ${revision} that nobody asked for`);
       return;
     }
     const { name, control } = tap;
-    world.trace('robot', () => `stores ${valueOf(control, settings)} as revision ${revision}`);
+    world.trace(this.id, () => `stores ${valueOf(control, settings)} as revision ${revision}`);
     const later = laterTaps(tap);
     // A rollback also takes back the changes that were in flight under it.
     if ([tap, ...later].some(({ ending }) => ending === 'rolledBack')) {
-      world.violate(4, `the robot stored ${name} after the control was rolled back`);
+      world.violate(4, `${this.id} stored ${name} after the control was rolled back`);
     } else if (later.some(({ stored }) => stored)) {
-      world.violate(6, `the robot stored ${name} over a newer change from the same phone`);
+      world.violate(6, `${this.id} stored ${name} over a newer change from the same phone`);
     }
     this.history.push(settings);
     this.storedIds.add(cause);

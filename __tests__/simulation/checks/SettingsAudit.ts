@@ -42,7 +42,7 @@ export class SettingsAudit {
     const earlier = this.newest[control];
     const overtakes = !!earlier && !earlier.ending;
     const tap: Tap = {
-      name: `${app.name}${++this.ledger.taps}`,
+      name: `${app.name}${++world.taps}`,
       control,
       patch,
       at: app.process.now(),
@@ -53,14 +53,17 @@ export class SettingsAudit {
       links: new Set(),
       answers: new Set(),
     };
-    world.trace(app.name, () => `taps ${tap.name}: ${control} ${valueOf(control, patch)}`);
+    world.trace(
+      app.name,
+      () => `taps ${tap.name}: ${this.ledger.id} ${control} ${valueOf(control, patch)}`,
+    );
     world.count(overtakes ? 'tap over a change in flight' : 'tap');
     if (earlier) {
       earlier.next = tap;
     }
     this.newest[control] = tap;
     press();
-    const { state, values } = readControl(app, control);
+    const { state, values } = readControl(app, this.ledger.id, control);
     if (state !== 'saving' || !agree(control, values, patch)) {
       this.broken(1, tap, 'did not show in the frame of its tap');
     }
@@ -102,7 +105,7 @@ export class SettingsAudit {
     world.trace(this.app.name, () => `sends ${command.type} ${ledger.nameOf(command.id)}, ${link}`);
   }
 
-  readonly heardSnapshot = (snapshot: Snapshot | null | undefined): void => {
+  heardSnapshot(snapshot: Snapshot | null | undefined): void {
     if (snapshot && snapshot.revision < this.heardRevision) {
       this.world.count('stale snapshot reached a phone');
     }
@@ -111,7 +114,7 @@ export class SettingsAudit {
     for (const tap of Object.values(this.newest)) {
       tap.seenOnRobot ||= this.showsOnRobot(tap);
     }
-  };
+  }
 
   heardAck({ id, result, snapshot }: Ack): void {
     const tap = this.ledger.tapsById.get(id);
@@ -134,7 +137,7 @@ export class SettingsAudit {
     }
     this.isOffline = link === 'offline';
     for (const control of CONTROLS) {
-      const shown = readControl(this.app, control);
+      const shown = readControl(this.app, this.ledger.id, control);
       const tap = this.newest[control];
       this.traceChange(control, shown);
       if (tap && shown.state === 'saving') {
@@ -267,7 +270,7 @@ export class SettingsAudit {
       const text = [control, valueOf(control, values), state, toast?.reason].join(' ').trim();
       if (text !== this.traced[control]) {
         this.traced[control] = text;
-        this.world.trace(this.app.name, () => `SHOWS ${text}`);
+        this.world.trace(this.app.name, () => `SHOWS ${this.ledger.id} ${text}`);
       }
     }
   }

@@ -90,7 +90,8 @@ export class StatusAudit {
     const name = ({ boot, uptime }: Stamp): string => `${boot}/${uptime}`;
     world.trace(
       this.app.name,
-      () => `SHOWS status ${name(stamp)} ${status.firmwareVersion}, ${world.wallTime - at} ms old`,
+      () =>
+        `SHOWS ${this.ledger.id} at ${name(stamp)} ${status.firmwareVersion}, ${world.wallTime - at} ms old`,
     );
     if (isAfter(newest.stamp, stamp) || !statuses.some(made => sameStatus(made, status))) {
       this.broken(`shows the status of ${name(stamp)}, though ${name(newest.stamp)} reached it`);
@@ -102,6 +103,6 @@ export class StatusAudit {
   }
 
   private broken(what: string): void {
-    this.world.violate('A', `${this.app.name} ${what}`);
+    this.world.violate('A', `${this.app.name} ${what} (${this.ledger.id})`);
   }
 }

@@ -8,12 +8,14 @@ import type { Control } from './Tap';
 export type SettingToast = Extract<Toast, { kind: 'setting' }>;
 export type Shown = { values?: ReportedSettings | null; state?: SaveState; toast?: SettingToast };
 
-export function readControl({ robot, account }: App, control: Control): Shown {
-  const { values, states } = robot?.settings.view.value ?? {};
+export function readControl(app: App, deviceId: string, control: Control): Shown {
+  const { values, states } = app.robot(deviceId)?.settings.view.value ?? {};
   const isVoice = control === 'voice';
-  const toast = account.toasts.queue.value.find(
+  const toast = app.account.toasts.queue.value.find(
     (shown): shown is SettingToast =>
-      shown.kind === 'setting' && (shown.setting !== 'talkativeness') === isVoice,
+      shown.kind === 'setting' &&
+      shown.deviceId === deviceId &&
+      (shown.setting !== 'talkativeness') === isVoice,
   );
   const state = isVoice ? (states?.language ?? states?.voiceId) : states?.talkativeness;
   return { values, state, toast };

@@ -1,6 +1,5 @@
 /** What befalls the links, the phones, the robot and the backend. */
-import type { Happening, Stage } from '../stage';
-import { DEVICE, OWNER } from '../world/household';
+import { robotOf, type Happening, type Stage } from '../stage';
 import { WEATHERS } from '../world/Path';
 
 const OUTAGE_MS = 12_000;
@@ -11,12 +10,12 @@ export const changeWeather: Happening = ({ world, paths }) => {
   world.trace(path.name, () => path.weather.name);
 };
 
-export const changeStatus: Happening = ({ world: { random }, robot }) =>
-  robot.adjust({ batteryPct: random.between(20, 100), micMuted: random.chance(0.3) });
+export const changeStatus: Happening = ({ world: { random }, robots }) =>
+  random.pick(robots).adjust({ batteryPct: random.between(20, 100), micMuted: random.chance(0.3) });
 
 /** Neither end is told. */
-const losePath: Happening = ({ world: { random }, robot, later }, phone) => {
-  const path = random.pick([phone.radio, phone.radio, phone.internet, robot.wifi]);
+const losePath: Happening = ({ world: { random }, robots, later }, phone) => {
+  const path = random.pick([phone.radio, phone.radio, phone.internet, random.pick(robots).wifi]);
   path.setUp(false);
   later(random.between(100, OUTAGE_MS), () =>
     path.setUp(path !== phone.internet || phone.hasNetwork),
@@ -24,11 +23,18 @@ const losePath: Happening = ({ world: { random }, robot, later }, phone) => {
 };
 
 export const loseNetwork: Happening = ({ world: { random }, later }, phone) => {
-  phone.setNetwork(false);
-  later(random.between(100, OUTAGE_MS), () => phone.setNetwork(true));
+  phone.setNetwork('none');
+  later(random.between(100, OUTAGE_MS), () => phone.setNetwork('wifi'));
 };
 
-export const loseWifi: Happening = ({ world, backend, robot, later }) => {
+const switchNetwork: Happening = ({ world }, phone) => {
+  world.count('network switched');
+  phone.setNetwork(phone.network === 'wifi' ? 'cellular' : 'wifi');
+};
+
+export const loseWifi: Happening = (stage, phone) => {
+  const { world, backend, later } = stage;
+  const robot = robotOf(stage, phone);
   if (backend.store.isUpdating) {
     world.count('update cut by lost Wi-Fi');
   }
@@ -41,7 +47,8 @@ export const loseWifi: Happening = ({ world, backend, robot, later }) => {
   });
 };
 
-const silenceBluetooth: Happening = ({ robot }) => robot.adjust({ bleSilent: true });
+const silenceBluetooth: Happening = (stage, phone) =>
+  robotOf(stage, phone).adjust({ bleSilent: true });
 
 export const limitRate: Happening = ({ world: { random }, later }, phone) => {
   phone.isRateLimited = true;
@@ -64,7 +71,9 @@ const restartApp: Happening = ({ world: { random }, later }, phone) => {
   later(random.between(300, 3000), () => phone.open());
 };
 
-const restartRobot: Happening = ({ world, robot, later }) => {
+const restartRobot: Happening = (stage, phone) => {
+  const { world, later } = stage;
+  const robot = robotOf(stage, phone);
   robot.losePower();
   later(world.random.between(50, 3000), () => robot.start());
 };
@@ -74,8 +83,10 @@ const restartBackend: Happening = ({ world, backend, later }) => {
   later(world.random.between(50, 4000), () => backend.start());
 };
 
+export const revokeSession: Happening = ({ backend }, phone) => backend.revoke(phone.name);
+
 const MISHAPS = [
-  ...[losePath, losePath, losePath, loseNetwork, loseWifi, silenceBluetooth],
+  ...[losePath, losePath, losePath, loseNetwork, switchNetwork, loseWifi, silenceBluetooth],
   ...[limitRate, leaveApp, leaveApp, restartApp, restartRobot, restartBackend],
 ];
 
@@ -90,19 +101,21 @@ export const mishapSoon: Happening = (stage, phone) => {
 };
 
 /** A faulty client uploads values that the robot never had, under a revision that it has not reached. */
-export function forgeUpload({ world, backend, robot: { ledger, standIn } }: Stage): void {
+export function forgeUpload({ world, backend, robots }: Stage): void {
+  const [{ id, ledger, standIn }] = robots;
   const { random } = world;
   const snapshot = {
     ...standIn.snapshot,
     revision: ledger.revision + random.pick([1, 2, 1000]),
     talkativeness: random.between(1, 5),
   };
-  if (!backend.store.bound) {
-    return;
-  }
   backend.process.run(async () => {
-    await backend.relay.offline.uploadSettings(OWNER.id, DEVICE.id, snapshot);
-    if (backend.store.devices[0]?.settings === snapshot) {
+    const { status, data } = await backend.handle('B', {
+      method: 'PUT',
+      path: `/devices/${id}/settings`,
+      body: snapshot,
+    });
+    if (status === 200 && data.revision === snapshot.revision) {
       world.trace('backend', () => `was given a false revision ${snapshot.revision}`);
       world.count('false snapshot accepted by the backend');
       ledger.forged = true;

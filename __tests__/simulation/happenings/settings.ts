@@ -1,10 +1,7 @@
 /** The owner changes voice, language and talkativeness. */
-import { voicesFor, type Patch } from '../../../protocol/settings';
-import {
-  languagePatch,
-  retryPatch,
-  type VoiceContext,
-} from '../../../src/robot/settings/voiceChoice';
+import type { Patch } from '../../../protocol/settings';
+import type { RobotSession } from '../../../src/robot/RobotSession';
+import { languagePatch, retryPatch, voicePatch } from '../../../src/robot/settings/voiceChoice';
 import { CAPABILITIES } from '../../../standin/robot/firmwareData';
 import { agree, controlOf } from '../checks/Tap';
 import type { Happening, Stage } from '../stage';
@@ -12,36 +9,53 @@ import type { Phone } from '../world/Phone';
 import type { World } from '../world/World';
 import { mishapSoon } from './mishaps';
 
-type Choice = (world: World, context: VoiceContext) => Patch | null;
+/** The change that a tap stands for, and what the screen does on it. */
+type Choice = (world: World, robot: RobotSession) => [Patch | null, () => void];
 
-const chooseLevel: Choice = ({ random }) => ({ talkativeness: random.between(1, 5) });
-
-const chooseVoice: Choice = ({ random }, { values }) => {
-  const language = values?.language ?? '';
-  // A voice that cannot speak the language stands for a list that an update has outdated.
-  const voices = random.chance(0.15) ? CAPABILITIES.voices : voicesFor(CAPABILITIES, language);
-  return { language, voiceId: random.pick(voices).id };
+const chooseLevel: Choice = ({ random }, { settings }) => {
+  const patch = { talkativeness: random.between(1, 5) };
+  return [patch, () => settings.change(patch)];
 };
 
-const chooseLanguage: Choice = (world, context) => {
-  const patch = languagePatch(context, world.random.pick(CAPABILITIES.languages).tag);
-  if (patch?.voiceId !== context.values?.voiceId) {
+const chooseVoice: Choice = ({ random }, { settings, voices }) => {
+  const voiceId = random.pick(CAPABILITIES.voices).id;
+  // A voice that cannot speak the language stands for a list that an update has outdated.
+  const unchecked = { language: voices.context.values?.language ?? '', voiceId };
+  return random.chance(0.15)
+    ? [unchecked, () => settings.change(unchecked)]
+    : [voicePatch(voices.context, voiceId), () => voices.chooseVoice(voiceId)];
+};
+
+const chooseLanguage: Choice = (world, { voices }) => {
+  const { tag } = world.random.pick(CAPABILITIES.languages);
+  const patch = languagePatch(voices.context, tag);
+  if (patch && patch.voiceId !== voices.context.values?.voiceId) {
     world.count('language forced another voice');
   }
-  return patch;
+  return [patch, () => voices.chooseLanguage(tag)];
 };
 
 function tap({ world }: Stage, { app }: Phone, choose: Choice): void {
-  const robot = app?.robot;
+  const robot = app?.active;
+  const values = robot?.settings.view.value.values;
   // The controls are disabled while the robot is offline.
-  if (!app?.isUsable || !robot?.voices.context.values || robot.link === 'offline') {
+  if (!app?.isUsable || !robot || !values || robot.link === 'offline') {
     return;
   }
-  const patch = choose(world, robot.voices.context);
-  if (patch && !agree(controlOf(patch), patch, robot.voices.context.values)) {
-    app.process.run(() => app.audit.settings.tap(patch, () => robot.settings.change(patch)));
+  const [patch, press] = choose(world, robot);
+  if (patch && !agree(controlOf(patch), patch, values)) {
+    app.process.run(() => app.audit.robots[robot.id].settings.tap(patch, press));
   }
 }
+
+/** Bluetooth follows the robot that the owner looks at, and leaves what is in flight behind. */
+export const switchRobot: Happening = ({ world }, { app }) => {
+  if (app?.isUsable && app.account.sessions.all.value.length > 1) {
+    world.trace(app.name, () => 'switches robot');
+    world.count('robot switched');
+    app.process.run(() => app.account.sessions.selectNeighbour(1));
+  }
+};
 
 /** A burst of taps, often with a mishap while they are in flight. */
 export const changeSetting: Happening = (stage, phone) => {
@@ -53,11 +67,15 @@ export const changeSetting: Happening = (stage, phone) => {
     const hand = random.chance(0.2) ? random.pick(stage.phones) : phone;
     stage.later(ms, () => tap(stage, hand, choose));
   }
+  if (random.chance(0.15)) {
+    stage.later(random.between(0, random.pick([100, 3000])), () => switchRobot(stage, phone));
+  }
   mishapSoon(stage, phone);
 };
 
-export const retrySetting: Happening = ({ world }, { app }) => {
-  const robot = app?.robot;
+/** A toast's Retry works whichever robot shows. */
+export const retrySetting: Happening = ({ world, robots }, { app }) => {
+  const robot = app?.robot(world.random.pick(robots).id);
   if (!app?.isUsable || !robot) {
     return;
   }
@@ -66,7 +84,7 @@ export const retrySetting: Happening = ({ world }, { app }) => {
     if (patch && robot.retryableSettings.includes(failure.setting)) {
       world.count('tap on Retry');
       app.process.run(() =>
-        app.audit.settings.tap(patch, () => robot.retrySetting(failure.setting)),
+        app.audit.robots[robot.id].settings.tap(patch, () => robot.retrySetting(failure.setting)),
       );
     }
   }

@@ -1,7 +1,10 @@
 /** One run of the app: the real `Account`, on ports that lead into the simulated world. */
-import type { Dial } from '../../../protocol/sockets';
+import type { Dial, PeerEvents } from '../../../protocol/sockets';
 import { Account } from '../../../src/account/Account';
 import type { AccountCache, CachedAccount } from '../../../src/account/AccountCache';
+import type { News } from '../../../src/account/Toasts';
+import type { NetworkType } from '../../../src/platform/connectivity';
+import type { Secrets } from '../../../src/platform/keychain';
 import type { RobotSession } from '../../../src/robot/RobotSession';
 import { Observable } from '../../../src/utils/Observable';
 import { Audit } from '../checks/Audit';
@@ -14,12 +17,14 @@ import type { Robot } from './Robot';
 import { openSocket } from './socket';
 import type { World } from './World';
 
+type Launch = { secrets: Secrets; cache: AccountCache; cached: CachedAccount };
+
 export class App {
   readonly name: string;
   readonly process: Process;
   readonly account: Account;
   readonly audit: Audit;
-  readonly hasNetwork: Observable<boolean>;
+  readonly network: Observable<NetworkType>;
   private readonly foreground = new Observable(true);
   private readonly radio: Radio;
   private away?: { cancelSuspension: () => void };
@@ -28,65 +33,69 @@ export class App {
     private readonly world: World,
     phone: Phone,
     backend: Backend,
-    robot: Robot,
-    { cache, cached }: { cache: AccountCache; cached: CachedAccount },
+    robots: Robot[],
+    { secrets, cache, cached }: Launch,
   ) {
     const process = new Process(world);
     this.name = phone.name;
     this.process = process;
-    this.hasNetwork = new Observable(phone.hasNetwork);
-    const audit = new Audit(world, this, robot.ledger, backend.store);
+    this.network = new Observable(phone.network);
+    const audit = new Audit(world, this, backend, robots);
     this.audit = audit;
     this.radio = new Radio(world, {
       path: phone.radio,
       process,
-      robot,
-      sent: message => audit.sentOverBluetooth(message),
-      heard: (message, isTaken) => audit.heardOverBluetooth(message, isTaken),
+      robots,
+      sent: (robot, message) => audit.sentOverBluetooth(robot, message),
+      heard: (robot, message, isTaken) => audit.heardOverBluetooth(robot, message, isTaken),
     });
     const dial: Dial = ({ receive, closed }) => {
-      const hear = (json: string): void => {
-        audit.heardLive(JSON.parse(json));
-        receive(json);
+      const events: PeerEvents = {
+        receive: json => {
+          audit.heardLive(JSON.parse(json));
+          receive(json);
+        },
+        closed: (code, reason) => {
+          audit.socketClosed(code, reason);
+          closed(code, reason);
+        },
       };
-      return openSocket(
-        world,
-        phone.internet,
-        { process, events: { receive: hear, closed } },
-        () => ({
-          process: backend.process,
-          accept: peer => backend.relay.phones.accept(peer),
-        }),
-      );
+      return openSocket(world, phone.internet, { process, events }, () => ({
+        process: backend.process,
+        accept: peer => backend.acceptPhone(phone.name, peer),
+      }));
     };
 
-    this.account = new Account(phone.secrets, cached, {
+    this.account = new Account(secrets, cached, {
       clock: process,
       transport: httpTransport(world, {
         phone,
         caller: process,
         backend,
-        witness: (route, body) => audit.requested(route, body),
+        witness: request => audit.requested(request),
       }),
       dial,
       bluetooth: this.radio,
       foreground: this.foreground,
-      hasNetwork: this.hasNetwork,
+      network: this.network,
       cache,
-      saveSecrets: secrets => (phone.secrets = secrets),
+      saveSecrets: saved => (phone.secrets = saved),
+      clearSecrets: () => (phone.secrets = null),
       defaultName: serial => serial,
       notify: () => undefined,
-      onEnded: () => {
-        throw new Error('No schedule ends the sign-in');
+      // The process runs on, so that whatever it still stores or sends is seen.
+      onEnded: end => {
+        audit.leaving.ended(end);
+        phone.app = undefined;
       },
     });
     audit.launched(cached);
     this.account.start();
   }
 
-  /** Undefined until the device list has loaded, and after an unbind. */
-  get robot(): RobotSession | undefined {
-    return this.account.sessions.all.value[0];
+  /** The robot whose screens show. Null until the account has loaded, and once none is left. */
+  get active(): RobotSession | null {
+    return this.account.sessions.active.value;
   }
 
   get inFront(): boolean {
@@ -98,10 +107,21 @@ export class App {
     return this.inFront && !this.process.suspended;
   }
 
+  robot(deviceId: string): RobotSession | undefined {
+    return this.account.sessions.find(deviceId);
+  }
+
+  /** What the toasts say of the robot with this id or serial. */
+  news(about: string): News[] {
+    return this.account.toasts.queue.value.flatMap(toast =>
+      toast.kind === 'news' && toast.key.endsWith(about) ? toast.news : [],
+    );
+  }
+
   leave(): void {
     const { world, process } = this;
     world.trace(this.name, () => 'goes to the background');
-    this.audit.left();
+    this.audit.link.left();
     process.run(() => this.foreground.set(false));
     const cancelSuspension = process.after(world.random.between(1, 8000), () => {
       world.trace(this.name, () => 'is suspended');

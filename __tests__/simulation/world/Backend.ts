@@ -1,107 +1,132 @@
-/** The real relay and firmware jobs, behind a thin copy of the routes that the app calls. */
-import type { Command } from '../../../protocol/commands';
-import type { RobotInfoBody } from '../../../protocol/http';
-import type { Device } from '../../../protocol/records';
-import type { Snapshot } from '../../../protocol/settings';
-import { Refusal } from '../../../server/Refusal';
-import { createRelay, type Relay } from '../../../server/relay/createRelay';
-import { BOUND, DEVICE, OWNER, OWNER_KEY } from './household';
+/** The real services, hooks and routes, on a database in memory. */
+import type Sqlite from 'better-sqlite3';
+import { systemClock } from '../../../protocol/clock';
+import { REQUEST_ID_HEADER } from '../../../protocol/http';
+import type { Peer, PeerEvents } from '../../../protocol/sockets';
+import { DEFAULTS } from '../../../server/config';
+import { Database } from '../../../server/db/Database';
+import { accountRoutes } from '../../../server/http/accountRoutes';
+import { deviceRoutes } from '../../../server/http/deviceRoutes';
+import { firmwareRoutes } from '../../../server/http/firmwareRoutes';
+import { addHooks } from '../../../server/http/hooks';
+import { ownershipRoutes } from '../../../server/http/ownershipRoutes';
+import { styleRoutes } from '../../../server/http/styleRoutes';
+import { createServices, type Services } from '../../../server/services';
+import { BackendAudit } from '../checks/BackendAudit';
+import type { Write } from '../checks/Write';
+import { REALM } from './database';
+import { tokenHash, UNITS } from './household';
 import { Process } from './Process';
-import { Store, type Details } from './Store';
+import { Router, type Reply, type Request } from './Router';
+import { Store } from './Store';
 import type { World } from './World';
 
-export const ROUTES = {
-  list: 'GET /devices',
-  edit: `PATCH /devices/${DEVICE.id}`,
-  unbind: `DELETE /devices/${DEVICE.id}`,
-  key: `GET /devices/${DEVICE.id}/key`,
-  command: `POST /devices/${DEVICE.id}/commands`,
-  settings: `PUT /devices/${DEVICE.id}/settings`,
-  robotInfo: `PUT /devices/${DEVICE.id}/robot-info`,
-  update: `POST /devices/${DEVICE.id}/firmware`,
-};
+const CONFIG = { ...DEFAULTS, issuer: 'https://accounts.invalid', clientId: 'app', realm: REALM };
+const ROUTES = [accountRoutes, ownershipRoutes, deviceRoutes, styleRoutes, firmwareRoutes];
+const POLL_MS = 250;
 
 export class Backend {
   readonly store: Store;
+  readonly audit: BackendAudit;
   process!: Process;
-  relay!: Relay;
+  services!: Services;
+  private readonly db: Database;
+  private polledAt = 0;
+  private router!: Router;
 
-  constructor(private readonly world: World) {
-    this.store = new Store(world);
+  constructor(
+    private readonly world: World,
+    sqlite: Sqlite.Database,
+  ) {
+    this.store = new Store(world, sqlite);
+    this.db = new Database(sqlite);
+    this.audit = new BackendAudit(world, this.store);
     this.start();
   }
 
   start(): void {
+    const { world } = this;
     if (this.process?.alive) {
       return;
     }
-    this.world.trace('backend', () => 'starts');
-    this.process = new Process(this.world);
-    this.relay = createRelay({
-      clock: this.process,
-      devices: this.store.deviceStore(this.process),
-      jobs: this.store.jobStore(),
-      authenticate: async tokenHash => ({ userId: OWNER.id, tokenHash }),
-      warn: (_fields, message) => this.world.trace('backend', () => message),
-      onError: error => {
-        throw error;
-      },
-    });
+    world.trace('backend', () => 'starts');
+    const process = new Process(world);
+    // The app and the robots are given their clocks, so only the backend uses this one.
+    systemClock.now = () => process.now();
+    systemClock.after = (ms, run) => process.after(ms, run);
+    const log: any = {
+      info: () => undefined,
+      warn: (_fields: object, message: string) => world.trace('backend', () => message),
+      error: ({ err }: { err: unknown }) => Promise.reject(err),
+    };
+    this.process = process;
+    this.services = createServices(CONFIG, this.db, log);
+    // Its idle polls would take a third of the run, so `check` polls only after a write.
+    this.services.changes.stop();
+    this.poll();
+    this.router = new Router();
+    for (const add of [addHooks, ...ROUTES]) {
+      add(this.router as any, this.services);
+    }
   }
 
   crash(): void {
-    this.world.trace('backend', () => 'crashes');
-    this.world.count('backend crash');
-    this.store.loseUnwritten();
+    const { world } = this;
+    world.trace('backend', () => 'crashes');
+    world.count('backend crash');
+    if (UNITS.some(({ id }) => this.hasUnwrittenSettings(id))) {
+      world.count('backend crash lost a snapshot');
+    }
     this.process.kill();
+    this.audit.crashed();
   }
 
-  async handle(route: string, body: unknown): Promise<unknown> {
-    const { relay, store } = this;
-    switch (route) {
-      case 'GET /health':
-        return {};
-      case 'GET /catalog':
-      case 'GET /accessories':
-        return [];
-      case ROUTES.list:
-        return store.devices;
-      case ROUTES.command:
-        return relay.robots.sendCommand(OWNER.id, DEVICE.id, body as Command);
-      case ROUTES.settings:
-        return relay.offline.uploadSettings(OWNER.id, DEVICE.id, body as Snapshot);
-      case ROUTES.robotInfo:
-        return relay.offline.uploadRobotInfo(OWNER.id, DEVICE.id, body as RobotInfoBody);
-      default:
-        return this.handleOwned(route, body);
+  /** As the operator's command does, from outside the backend. */
+  async revoke(token: string): Promise<void> {
+    if (this.store.hasSession(token)) {
+      this.world.trace('backend', () => `revokes ${token}'s session`);
+      this.audit.revoked.add(token);
+      this.process.hasRun = true;
+      await this.db.deleteFrom('sessions').where('tokenHash', '=', tokenHash(token)).execute();
     }
   }
 
-  private async handleOwned(route: string, body: unknown): Promise<unknown> {
-    const { relay, store } = this;
-    if (!store.bound) {
-      throw new Refusal('not_found');
+  acceptPhone(token: string, peer: Peer): PeerEvents {
+    return this.services.relay.phones.accept(this.audit.watch(token, peer));
+  }
+
+  async handle(token: string, request: Request, write?: Write): Promise<Reply> {
+    if (request.path === '/health') {
+      return { status: 200, data: { status: 'ok' } };
     }
-    switch (route) {
-      case ROUTES.key:
-        return { key: OWNER_KEY };
-      case ROUTES.edit:
-        store.edit(body as Partial<Details>);
-        relay.phones.publish(OWNER.id, { type: 'changed' });
-        return store.devices[0];
-      case ROUTES.unbind: {
-        store.bound = false;
-        const robotReset = relay.deviceRemoved(DEVICE.id);
-        relay.phones.publish(OWNER.id, { type: 'changed' });
-        return { robotReset: await robotReset };
+    this.process.hasRun = true;
+    const answered = this.audit.arrived(token, write, request.headers?.[REQUEST_ID_HEADER]);
+    const headers = { ...request.headers, authorization: `Bearer ${token}` };
+    const reply = await this.router.handle({ ...request, headers });
+    answered(reply);
+    return reply;
+  }
+
+  /** Call after each event. */
+  check(): void {
+    const { process, store } = this;
+    if (process.hasRun) {
+      process.hasRun = false;
+      this.audit.storeChanged();
+      if (store.writes !== this.polledAt) {
+        this.polledAt = store.writes;
+        this.poll();
       }
-      case ROUTES.update:
-        return relay.firmware.start(BOUND);
-      case `GET /firmware/${store.job?.id}`:
-        return (store.devices[0] as Device).firmwareJob;
     }
-    throw route.startsWith('GET /firmware/')
-      ? new Refusal('not_found')
-      : new Error(`The simulation has no route ${route}`);
+  }
+
+  private hasUnwrittenSettings(deviceId: string): boolean {
+    const held = this.services.relay.robots.findOnline(deviceId)?.state.snapshot;
+    return !!held && held.revision !== this.store.reported(deviceId).settings?.revision;
+  }
+
+  private poll(): void {
+    const { process, services, world } = this;
+    process.after(world.random.between(1, POLL_MS), () => services.changes.apply());
   }
 }

@@ -1,11 +1,12 @@
 /** What outlasts a run of the app: the phone's storage, its keychain and its two paths. */
 import { parseJson } from '../../../protocol/fields';
 import { AccountCache } from '../../../src/account/AccountCache';
+import type { NetworkType } from '../../../src/platform/connectivity';
 import type { Secrets } from '../../../src/platform/keychain';
 import type { PhoneStorage } from '../../../src/platform/storage';
 import { App } from './App';
 import type { Backend } from './Backend';
-import { DEVICE, OWNER, OWNER_KEY } from './household';
+import { OWNER, OWNER_KEYS } from './household';
 import { Path } from './Path';
 import type { Robot } from './Robot';
 import type { World } from './World';
@@ -13,25 +14,29 @@ import type { World } from './World';
 export class Phone {
   readonly internet: Path;
   readonly radio: Path;
-  secrets: Secrets;
+  readonly stored = new Map<string, unknown>();
+  secrets: Secrets | null;
   /** What the system says. A network that it believes in can still carry nothing. */
-  hasNetwork = true;
+  network: NetworkType = 'wifi';
   /** The backend turns away all but its reads, while its live socket stays up. */
   isRateLimited = false;
+  /** Undefined while it is not running, and once the sign-in has ended. */
   app?: App;
-  private readonly stored = new Map<string, unknown>();
 
   constructor(
     readonly name: string,
     private readonly world: World,
     private readonly backend: Backend,
-    private readonly robot: Robot,
+    private readonly robots: Robot[],
   ) {
     this.internet = new Path(`net ${name}`, 'internet', world);
     this.radio = new Path(`ble ${name}`, 'bluetooth', world);
-    this.secrets = { token: name, user: OWNER, ownerKeys: { [DEVICE.id]: OWNER_KEY } };
-    this.openCache().writeData({ devices: [DEVICE], accessories: [] });
+    this.secrets = { token: name, user: OWNER, ownerKeys: OWNER_KEYS };
     world.after(0, () => this.open());
+  }
+
+  get hasNetwork(): boolean {
+    return this.network !== 'none';
   }
 
   openCache(): AccountCache {
@@ -49,21 +54,26 @@ export class Phone {
 
   /** The owner taps the app's icon. */
   async open(): Promise<void> {
-    if (this.app) {
-      this.app.resume();
+    const { app, secrets, world } = this;
+    if (app || !secrets) {
+      app?.resume();
       return;
     }
-    this.world.trace(this.name, () => 'starts the app');
+    world.trace(this.name, () => 'starts the app');
     const cache = this.openCache();
     const cached = await cache.read();
-    this.app = new App(this.world, this, this.backend, this.robot, { cache, cached });
+    this.app = new App(world, this, this.backend, this.robots, { secrets, cache, cached });
   }
 
-  setNetwork(hasNetwork: boolean): void {
+  /** A socket does not outlive the network that it was opened on. */
+  setNetwork(network: NetworkType): void {
     const { app } = this;
-    this.hasNetwork = hasNetwork;
-    this.internet.setUp(hasNetwork);
-    app?.process.run(() => app.hasNetwork.set(hasNetwork));
+    if (network !== this.network) {
+      this.internet.setUp(false);
+    }
+    this.network = network;
+    this.internet.setUp(this.hasNetwork);
+    app?.process.run(() => app.network.set(network));
   }
 
   killApp(loseCache: boolean): void {
@@ -77,6 +87,6 @@ export class Phone {
   }
 
   forgetKeys(): void {
-    this.secrets = { ...this.secrets, ownerKeys: {} };
+    this.secrets &&= { ...this.secrets, ownerKeys: {} };
   }
 }

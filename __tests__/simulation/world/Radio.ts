@@ -10,7 +10,6 @@ import type {
 import { Observable } from '../../../src/utils/Observable';
 import { Problem } from '../../../src/utils/problem';
 import { wait } from '../../../src/utils/waiting';
-import { FACTORY } from './household';
 import type { Path } from './Path';
 import type { Process } from './Process';
 import type { Robot } from './Robot';
@@ -19,13 +18,12 @@ import type { World } from './World';
 type Ends = {
   path: Path;
   process: Process;
-  robot: Robot;
+  robots: Robot[];
   /** For the checks: each message that the app writes, and each that it gets. */
-  sent: (message: PhoneMessage) => void;
-  heard: (message: RobotMessage, isTaken: boolean) => void;
+  sent: (robot: Robot, message: PhoneMessage) => void;
+  heard: (robot: Robot, message: RobotMessage, isTaken: boolean) => void;
 };
 
-const PERIPHERAL_ID = 'peripheral';
 const MTUS = [23, 185, 185, 185, 517, 517];
 const CONNECT_MS = 8000;
 const ADVERTISING_MS = 1500;
@@ -45,7 +43,7 @@ function gather<T>(onMessage: (message: T, packets: Buffer[]) => void): (packet:
 
 export class Radio implements BluetoothAdapter {
   readonly state = new Observable('on');
-  private channel?: BluetoothChannel;
+  private readonly channels: BluetoothChannel[] = [];
 
   constructor(
     private readonly world: World,
@@ -55,26 +53,32 @@ export class Radio implements BluetoothAdapter {
   async ensureReady(): Promise<void> {}
 
   async scan({ ms, signal, onResult }: ScanOptions): Promise<void> {
-    if (await this.waitForRobot(ms, signal)) {
-      onResult({ peripheralId: PERIPHERAL_ID, name: FACTORY.serial, rssi: -50 });
-    }
+    await Promise.all(
+      this.ends.robots.map(async robot => {
+        if (await this.waitForRobot(robot, ms, signal)) {
+          onResult({ peripheralId: robot.id, name: robot.serial, rssi: -50 });
+        }
+      }),
+    );
   }
 
-  async connect(_peripheralId: string, signal: AbortSignal): Promise<BluetoothChannel> {
-    if (!(await this.waitForRobot(CONNECT_MS, signal))) {
+  async connect(peripheralId: string, signal: AbortSignal): Promise<BluetoothChannel> {
+    const robot = this.ends.robots.find(({ id }) => id === peripheralId) as Robot;
+    if (!(await this.waitForRobot(robot, CONNECT_MS, signal))) {
       throw new Problem('out_of_reach');
     }
-    this.channel = this.open();
-    return this.channel;
+    const channel = this.open(robot);
+    this.channels.push(channel);
+    return channel;
   }
 
-  /** The system ends a dead app's connection. */
+  /** The system ends a dead app's connections. */
   release(): void {
-    this.channel?.close();
+    this.channels.forEach(channel => channel.close());
   }
 
-  private async waitForRobot(ms: number, signal: AbortSignal): Promise<boolean> {
-    const { path, process, robot } = this.ends;
+  private async waitForRobot(robot: Robot, ms: number, signal: AbortSignal): Promise<boolean> {
+    const { path, process } = this.ends;
     for (let left = ms, pause = this.world.random.between(50, ADVERTISING_MS); left > 0;) {
       await wait(process, { signal, ms: pause });
       if (path.up && robot.process.alive) {
@@ -86,13 +90,14 @@ export class Radio implements BluetoothAdapter {
     return false;
   }
 
-  private open(): BluetoothChannel {
+  private open(robot: Robot): BluetoothChannel {
     const { world } = this;
-    const { path, process, robot, sent, heard } = this.ends;
+    const { path, process, sent, heard } = this.ends;
     const { ledger, process: robotProcess } = robot;
     const mtu = world.random.pick(MTUS);
     let listener: ChannelListener | undefined;
     let unlocked = false;
+    let isClosed = false;
 
     const dropped = (): void => {
       path.onDown.delete(dropped);
@@ -105,7 +110,7 @@ export class Radio implements BluetoothAdapter {
       const isTaken = message.type === 'unlocked' ? !unlocked : unlocked;
       if (listener) {
         unlocked ||= isTaken;
-        heard(message, isTaken);
+        heard(robot, message, isTaken);
       }
       packets.forEach(packet => listener?.onPacket(packet));
     };
@@ -122,7 +127,7 @@ export class Radio implements BluetoothAdapter {
         robotProcess.run(() =>
           ledger.receiving(message, () => arrived.forEach(packet => robotEnd.write(packet))),
         );
-      sent(message);
+      sent(robot, message);
       // A lost message is one that breaks off, which leaves the robot with its beginning.
       path.carry(
         () => deliver(packets),
@@ -132,12 +137,16 @@ export class Radio implements BluetoothAdapter {
     path.onDown.add(dropped);
 
     return {
-      peripheralId: PERIPHERAL_ID,
+      peripheralId: robot.id,
       mtu,
       listen: given => (listener = given),
       write: async packet => write(packet),
       close: () => {
-        world.trace(path.name, () => 'is closed');
+        if (isClosed) {
+          return;
+        }
+        isClosed = true;
+        world.trace(path.name, () => `to ${robot.id} is closed`);
         if (listener && robotEnd.silent) {
           world.count('silent Bluetooth closed');
         }

@@ -7,7 +7,7 @@ import { StandInRobot } from '../../../standin/robot/StandInRobot';
 import type { Download } from '../../../standin/robot/Updater';
 import { Ledger } from '../checks/Ledger';
 import type { Backend } from './Backend';
-import { DEVICE, FACTORY, IMAGE } from './household';
+import { BINDING, IMAGE, type Unit } from './household';
 import { Path } from './Path';
 import { Process } from './Process';
 import { openSocket } from './socket';
@@ -16,6 +16,8 @@ import type { World } from './World';
 const HOME_NETWORK = { ssid: 'Garage', password: 'open-sesame' };
 
 export class Robot {
+  readonly id: string;
+  readonly serial: string;
   process!: Process;
   standIn!: StandInRobot;
   readonly wifi: Path;
@@ -26,16 +28,19 @@ export class Robot {
   constructor(
     private readonly world: World,
     private readonly backend: Backend,
+    { id, serial, secret }: Unit,
     readonly bluetoothOnly: boolean,
   ) {
     const downloadMs = world.random.between(200, 6000);
+    this.id = id;
+    this.serial = serial;
     this.flash = {
-      ...newMemory(FACTORY, { networks: [HOME_NETWORK], downloadMs }),
-      ownership: { binding: DEVICE.binding, phase: 'owned', ticketId: null },
+      ...newMemory({ serial, secret }, { networks: [HOME_NETWORK], downloadMs }),
+      ownership: { binding: BINDING, phase: 'owned', ticketId: null },
       knownNetworks: bluetoothOnly ? [] : [HOME_NETWORK],
     };
-    this.wifi = new Path('wifi', 'internet', world);
-    this.ledger = new Ledger(world, this.flash);
+    this.wifi = new Path(`wifi ${id.at(-1)}`, 'internet', world);
+    this.ledger = new Ledger(world, id, this.flash);
     this.start();
   }
 
@@ -43,16 +48,13 @@ export class Robot {
     if (this.process?.alive) {
       return;
     }
-    this.world.trace('robot', () => 'starts');
+    this.world.trace(this.id, () => 'starts');
     this.process = new Process(this.world);
     const standIn = new StandInRobot(this.flash, {
       clock: this.process,
       dial: this.dial,
       download: this.download,
-      save: memory => {
-        this.flash = memory;
-        this.ledger.saved(memory);
-      },
+      save: memory => this.save(memory),
     });
     const report = standIn.report.bind(standIn);
     standIn.report = () => this.ledger.reported(report());
@@ -61,17 +63,25 @@ export class Robot {
 
   adjust(change: Partial<Controls>): void {
     this.process.run(() => {
-      this.world.trace('robot', () => JSON.stringify(change));
+      this.world.trace(this.id, () => JSON.stringify(change));
       this.standIn.adjust(change);
     });
   }
 
   losePower(): void {
-    this.world.trace('robot', () => 'loses power');
+    this.world.trace(this.id, () => 'loses power');
     this.world.count('robot restart');
     this.process.kill();
     // The phones' radios find out after a while. The backend is told nothing.
     this.standIn.dropBluetooth();
+  }
+
+  private save(memory: Memory): void {
+    this.flash = memory;
+    this.ledger.saved(memory);
+    if (this.ledger.wasReset && this.backend.store.isBound(this.id)) {
+      this.world.violate('B', `${this.id} was wiped while it is still bound`);
+    }
   }
 
   private readonly dial: Dial = ({ receive, closed }) => {
@@ -82,7 +92,7 @@ export class Robot {
     };
     const peer = openSocket(world, this.wifi, { process, events }, () => ({
       process: backend.process,
-      accept: socket => backend.relay.robots.accept(socket),
+      accept: socket => backend.services.relay.robots.accept(socket),
     }));
     return {
       close: peer.close,
@@ -99,7 +109,7 @@ export class Robot {
     new Promise((resolve, reject) => {
       const { backend, wifi } = this;
       this.process.after(wifi.delay(), () => {
-        const { job } = backend.store;
+        const job = backend.store.job(this.id);
         if (wifi.up && backend.process.alive && job?.id === jobId && isRunning(job)) {
           resolve(IMAGE.subarray(offset));
         } else {

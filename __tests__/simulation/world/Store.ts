@@ -1,105 +1,125 @@
-/** The backend's database in memory. Like the real one, it writes what robots report a second late. */
-import type { Clock } from '../../../protocol/clock';
-import { isRunning, needsUpdate, type Device } from '../../../protocol/records';
-import { toFirmwareJob } from '../../../server/relay/FirmwareJobs';
-import type { DeviceStore, DeviceUpdate, JobStore, StoredJob } from '../../../server/relay/ports';
-import { BOUND, DEVICE, FACTORY, RELEASE } from './household';
+/** The truth about the account: what the backend's database holds, and has held. */
+import type Sqlite from 'better-sqlite3';
+import type { AccountState, FirmwareJob } from '../../../protocol/records';
+import type { Snapshot } from '../../../protocol/settings';
+import { taskKey } from '../../../src/account/tasks/types';
+import { tokenHash } from './household';
 import type { World } from './World';
 
-export type Details = Pick<Device, 'name' | 'bodyColor'>;
+/**
+ * All that an owner can change, under the key of the control that changes it. An accessory, a
+ * binding or the account is `on` while it exists, and an update's value is its job's id.
+ */
+export type Facts = Record<string, string | undefined>;
 
-const FLUSH_MS = 1000;
+export const ON = 'on';
+
+const READ_FACTS = `
+  select json_group_object(key, value) from (
+    select 'deleteAccount' as key, 'on' as value from users
+    union all select 'unbind/' || id, 'on' from devices
+    union all select 'rename/' || id, name from devices
+    union all select 'color/' || id, body_color from devices
+    union all select 'own/' || id, 'on' from accessories
+    union all select 'fit/' || device_id || '/' || accessory_id, 'on' from fitted_accessories
+    union all select 'update/' || device_id, id from firmware_jobs)`;
+
+export function factsOf({ devices, accessories }: AccountState): Facts {
+  const facts: Facts = { deleteAccount: ON };
+  accessories.forEach(({ id }) => (facts[taskKey('own', id)] = ON));
+  for (const { id, name, bodyColor, fittedAccessoryIds, firmwareJob } of devices) {
+    facts[taskKey('unbind', id)] = ON;
+    facts[taskKey('rename', id)] = name;
+    facts[taskKey('color', id)] = bodyColor ?? undefined;
+    facts[taskKey('update', id)] = firmwareJob?.id;
+    fittedAccessoryIds.forEach(accessoryId => (facts[taskKey('fit', id, accessoryId)] = ON));
+  }
+  return facts;
+}
+
+export const differences = (a: Facts, b: Facts): string[] =>
+  Object.keys({ ...a, ...b }).filter(key => a[key] !== b[key]);
 
 export class Store {
-  bound = true;
-  /** Every state that the owner's edits have left, oldest first. */
-  readonly details: Details[] = [{ name: DEVICE.name, bodyColor: DEVICE.bodyColor }];
-  /** Every job, oldest first. The backend sees only the last. */
-  readonly jobs: StoredJob[] = [];
-  /** What a crash leaves. */
-  written: DeviceUpdate = {};
-  private waiting?: DeviceUpdate;
+  /** Oldest first. */
+  readonly history: Facts[] = [];
+  /** How many rows have been written. */
+  writes = -1;
+  private readonly statements = new Map<string, Sqlite.Statement>();
+  private json = '';
 
-  constructor(private readonly world: World) {}
+  constructor(
+    private readonly world: World,
+    private readonly sqlite: Sqlite.Database,
+  ) {
+    this.look();
+  }
 
-  get job(): StoredJob | null {
-    return (this.bound && this.jobs.at(-1)) || null;
+  get now(): Facts {
+    return this.history.at(-1) as Facts;
+  }
+
+  get isDeleted(): boolean {
+    return !this.now.deleteAccount;
   }
 
   get isUpdating(): boolean {
-    return !!this.job && isRunning(this.job);
+    return !!this.value("select 1 from firmware_jobs where state not in ('done', 'failed')");
   }
 
-  get devices(): Device[] {
-    const { job } = this;
-    const device = { ...DEVICE, ...this.details.at(-1), ...this.written, ...this.waiting };
-    const { version, notes } = RELEASE;
-    if (device.lastSeenAt && device.firmwareVersion !== version) {
-      device.update = { version, notes };
+  isBound(deviceId: string): boolean {
+    return !!this.now[taskKey('unbind', deviceId)];
+  }
+
+  hasSession(token: string): boolean {
+    return !!this.value('select 1 from sessions where token_hash = ?', tokenHash(token));
+  }
+
+  job(deviceId: string): Pick<FirmwareJob, 'id' | 'state' | 'error'> | undefined {
+    return this.prepare('select * from firmware_jobs where device_id = ?').get(deviceId) as never;
+  }
+
+  /** What the backend has written of the robot's own reports. */
+  reported(deviceId: string): { settings: Snapshot | null; firmwareVersion: string | null } {
+    const row: any = this.prepare('select * from devices where id = ?').get(deviceId);
+    return { settings: JSON.parse(row?.settings ?? null), firmwareVersion: row?.firmware_version };
+  }
+
+  /** Every row of every table, as text. */
+  dump(): string {
+    const tables = this.prepare("select name from sqlite_schema where type = 'table'").pluck();
+    return JSON.stringify(tables.all().map(name => this.prepare(`select * from ${name}`).all()));
+  }
+
+  /** Catches up with the database. */
+  look(): void {
+    const writes = this.value('select total_changes()') as number;
+    if (writes === this.writes || this.sqlite.inTransaction) {
+      return;
     }
-    device.firmwareJob = job && toFirmwareJob(job);
-    return this.bound ? [device] : [];
-  }
-
-  edit(change: Partial<Details>): void {
-    this.details.push({ ...(this.details.at(-1) as Details), ...change });
-  }
-
-  loseUnwritten(): void {
-    if (this.waiting?.settings) {
-      this.world.count('backend crash lost a snapshot');
+    this.writes = writes;
+    const json = this.value(READ_FACTS) as string;
+    if (json !== this.json) {
+      const [before = {}, after] = [this.now, JSON.parse(json)];
+      this.json = json;
+      this.history.push(after);
+      this.world.trace('backend', () =>
+        differences(before, after)
+          .map(key => `stores ${key} ${after[key] ?? 'gone'}`)
+          .join(', '),
+      );
     }
-    this.waiting = undefined;
   }
 
-  deviceStore(clock: Clock): DeviceStore {
-    return {
-      findRobot: async () => ({
-        secret: FACTORY.secret,
-        binding: DEVICE.binding,
-        device: this.bound ? BOUND : null,
-        capabilitiesId: this.devices[0]?.capabilities?.id ?? null,
-      }),
-      recordOwnership: async () => undefined,
-      listDevices: async () => this.devices,
-      updateDevice: (_deviceId, update) => {
-        if (update.settings) {
-          this.world.trace('backend', () => `keeps revision ${update.settings?.revision}`);
-        }
-        if (!this.waiting) {
-          clock.after(this.world.random.between(1, FLUSH_MS), () => this.flush());
-        }
-        this.waiting = { ...this.waiting, ...update };
-      },
-    };
+  private value(sql: string, ...parameters: unknown[]): unknown {
+    return this.prepare(sql)
+      .pluck()
+      .get(...parameters);
   }
 
-  jobStore(): JobStore {
-    return {
-      findJob: async () => this.job,
-      createJob: async job => {
-        this.world.trace('backend', () => `creates ${job.id}`);
-        this.jobs.push(job);
-      },
-      updateJob: async (job, fromState) => {
-        if (this.job?.id !== job.id || this.job.state !== fromState) {
-          return false;
-        }
-        this.world.trace('backend', () => `${job.id} ${job.state} ${job.error ?? job.progressPct}`);
-        if (job.error === 'stalled') {
-          this.world.count('update stalled');
-        }
-        this.jobs[this.jobs.length - 1] = job;
-        return true;
-      },
-      listUpdatingDevices: async () => (this.isUpdating ? [BOUND] : []),
-      findUpdate: async installed => (needsUpdate(installed, RELEASE.version) ? RELEASE : null),
-      findRelease: async () => RELEASE,
-    };
-  }
-
-  private flush(): void {
-    this.written = { ...this.written, ...this.waiting };
-    this.waiting = undefined;
+  private prepare(sql: string): Sqlite.Statement {
+    const statement = this.statements.get(sql) ?? this.sqlite.prepare(sql);
+    this.statements.set(sql, statement);
+    return statement;
   }
 }

@@ -2,7 +2,9 @@
 import type { Case, Tally } from '../checks/cases';
 import { Random } from './Random';
 
-export type PromiseName = 1 | 2 | 3 | 4 | 5 | 6 | 'A' | 'B';
+/** The six promises for settings, the two for every screen, and the four for the account. */
+export type PromiseName =
+  1 | 2 | 3 | 4 | 5 | 6 | 'A' | 'B' | 'revision' | 'repeat' | 'order' | 'ending';
 export type Violation = { seed: number; at: number; promise: PromiseName; what: string };
 
 /** Taking `run` away cancels it. */
@@ -15,6 +17,8 @@ const settled = (): Promise<void> => new Promise(resolve => process.nextTick(res
 
 export class World {
   now = 0;
+  /** Numbers the owner's taps, for their names in a trace. */
+  taps = 0;
   readonly random: Random;
   /** The first one ends the schedule. */
   violation?: Violation;

@@ -1,4 +1,4 @@
-/** Replaces what the product takes from its runtime and not from a port: wall time and chance. */
+/** Replaces what the product takes from its runtime and not from a port: time and chance. */
 import nodeCrypto from 'node:crypto';
 import type { World } from './World';
 
@@ -41,6 +41,7 @@ class PlainAbortController {
 
 Object.assign(globalThis, { Date: VirtualDate, AbortController: PlainAbortController });
 Object.defineProperty(globalThis, 'crypto', { value: { getRandomValues: fill } });
+Object.assign(Math, { random: () => world.random.fraction() });
 Object.assign(nodeCrypto, {
   randomBytes: (length: number) => fill(Buffer.alloc(length)),
   randomUUID: () => `job-${++draws}`,

@@ -22,11 +22,11 @@ export function openSocket(
   const server: End = { closed: false, busyUntil: 0 };
   let broken = false;
 
-  const tellClosed = (end: End, code?: number): void =>
+  const tellClosed = (end: End, code?: number, reason?: string): void =>
     end.process?.run(() => {
       if (!end.closed) {
         end.closed = true;
-        end.events?.closed(code);
+        end.events?.closed(code, reason);
       }
     });
 
@@ -75,10 +75,10 @@ export function openSocket(
         travel(to, () => tellReceived(to, json));
       }
     },
-    close: code => {
+    close: (code, reason) => {
       if (!from.closed) {
         from.closed = true;
-        travel(to, () => tellClosed(to, code));
+        travel(to, () => tellClosed(to, code, reason));
       }
     },
   });
