@@ -78,8 +78,7 @@ export class LeavingAudit {
 
   checkAtRest(): void {
     for (const [{ id }, { news }] of this.listed) {
-      const isInDoubt = this.app.audit.writes.stateOf(taskKey('unbind', id))?.phase === 'unknown';
-      if (!this.app.robot(id) && !news && !isInDoubt) {
+      if (!this.app.robot(id) && !news) {
         this.world.violate('B', `${this.app.name} dropped ${id}, and told nothing`);
       }
     }

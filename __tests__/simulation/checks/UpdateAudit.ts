@@ -29,7 +29,7 @@ export class UpdateAudit {
       this.broken('shows an update as done that the robot has not installed');
     } else if (job.state !== 'done' && status?.firmwareVersion === NEW_VERSION) {
       this.broken(`shows an update as ${job.state} beside the version that it installed`);
-    } else if (result && result !== (job.state === 'done' ? 'updateDone' : 'updateFailed')) {
+    } else if (result && (result === 'updateDone') !== (job.state === 'done')) {
       this.broken(`says ${result} of a job that it shows as ${job.state}`);
     } else if (result && isRunning(job)) {
       this.broken(`says ${result} of a job that still runs`);
