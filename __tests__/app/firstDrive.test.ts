@@ -67,8 +67,8 @@ describe.each([
     await expectShown('device-network', text.common.unknown);
   });
 
-  test('own robots are listed by name and marked, and the step says where the serial is', async () => {
-    await startWithRobot();
+  test('Add device marks own robots, and Home and the switcher show how each is reached', async () => {
+    const first = await startWithRobot();
     await world.newRobot({ rssi: -90 });
     await tap('add-device');
     await eventually(() => expect(screen.getAllByTestId('scan-result')).toHaveLength(2));
@@ -77,6 +77,18 @@ describe.each([
       text.add.yours.replace('{{advertised}}', 'Companion'),
     );
     expect(screen.getByText(text.add.scanLead)).toBeTruthy();
+
+    await tap('back');
+    const second = await addRobot('Bolt');
+    await expectShown('home-near', text.link.near);
+    first.adjust({ wifiUp: false });
+    second.adjust({ bleInRange: false });
+    await expectShown('home-afar', text.link.afar);
+    await eventually(() =>
+      expect(
+        screen.getAllByTestId('robot-choice-link').map(node => node.children.join('')),
+      ).toEqual([text.link.offline, text.link.wifi]),
+    );
   });
 
   test('Change Wi-Fi out of range says why at once, and goes on when the robot is near', async () => {
@@ -88,20 +100,6 @@ describe.each([
     expect(shows('wifi-ssid')).toBe(false);
     robot.adjust({ bleInRange: true });
     await expectShown('network-Garage');
-  });
-
-  test("Home says when the active robot is reached from afar, and the switcher shows each robot's link", async () => {
-    const first = await startWithRobot();
-    const second = await addRobot('Bolt');
-    await expectShown('home-near', text.link.near);
-    first.adjust({ wifiUp: false });
-    second.adjust({ bleInRange: false });
-    await expectShown('home-afar', text.link.afar);
-    await eventually(() =>
-      expect(
-        screen.getAllByTestId('robot-choice-link').map(node => node.children.join('')),
-      ).toEqual([text.link.offline, text.link.wifi]),
-    );
   });
 
   test('each level of talkativeness can be heard, in the current voice and language', async () => {

@@ -22,33 +22,26 @@ const LINKS = [
   ['Wi-Fi', 'wifi', { wifiUp: true, bleInRange: false }],
 ];
 
-describe.each(LINKS)('over %s', (label, _, only) => {
-  async function startOnThisLink(controls) {
-    const robot = await startWithRobot(null, controls);
+test.each(LINKS)(
+  'over %s, an odd value costs only itself, and the rest stays live',
+  async (label, _, only) => {
+    const playback = { state: 'playing', title: 'x'.repeat(201), artist: null };
+    const robot = await startWithRobot(null, { rawStatus: { playback } });
     robot.adjust(only);
     await expectShown('home-link', label);
     await expectShown(only.bleInRange ? 'home-near' : 'home-afar');
-    return robot;
-  }
+    robot.adjust({ micMuted: true });
+    await expectShown('home-mic', 'Muted');
 
-  test('a value that is not understood shows as unknown, and the rest stays live', async () => {
-    const robot = await startOnThisLink();
-    robot.adjust({ rawStatus: { charging: 'usb', micMuted: 'half' }, batteryPct: 42 });
+    robot.adjust({ rawStatus: { playback, charging: 'usb', micMuted: 'half' }, batteryPct: 42 });
     await expectShown('home-battery', '42%');
     expect([textIn('home-charging'), textIn('home-mic')]).toEqual(['Unknown', 'Unknown']);
     expect(textIn('home-link')).toBe(label);
-  });
-
-  test('a long title is cut, a null artist is left out, and the mute key still reaches Home', async () => {
-    const playback = { state: 'playing', title: 'x'.repeat(201), artist: null };
-    const robot = await startOnThisLink({ rawStatus: { playback } });
-    robot.adjust({ micMuted: true });
-    await expectShown('home-mic', 'Muted');
     await tap('tile-music');
     await expectShown('music-title', /^x{200}$/);
     expect(textIn('music-artist')).toBe('');
-  });
-});
+  },
+);
 
 test('a robot with a prerelease version shows it, updates, and can be unbound', async () => {
   await world.publish('1.1.0');
@@ -81,7 +74,7 @@ test('a setting that the robot lacks hides its card, also from the cache', async
   expect(shows('face-happy')).toBe(false);
 });
 
-test('a robot with the released firmware works, and is offered no sample of talkativeness', async () => {
+test('a robot with the first firmware works, and is offered no sample of talkativeness', async () => {
   await startWithRobot('conversation', { pagedCapabilities: false });
   await tap('voice-atlas');
   await expectShown('saved-voice');
@@ -106,8 +99,17 @@ test('over Bluetooth, a trimmed field is logged once, and a refused greeting is 
 
 test('values from a newer backend do not fail the device list', async () => {
   await startWithRobot();
-  world.network.faults['GET /devices'] = devices =>
-    devices.map(device => ({ ...device, name: 'Newer', bodyColor: 'c5', update: 7, wings: 2 }));
+  world.network.faults['GET /account'] = ({ revision, devices, accessories }) => ({
+    revision: revision + 1,
+    devices: devices.map(device => ({
+      ...device,
+      name: 'Newer',
+      bodyColor: 'c5',
+      update: 7,
+      wings: 2,
+    })),
+    accessories,
+  });
   await relaunch();
   await expectShown('home-name', 'Newer');
   expect([shows('load-error'), shows('home-robot-c1')]).toEqual([false, false]);

@@ -23,7 +23,7 @@ const timesSpoken = text => announce.mock.calls.filter(([said]) => said.includes
 
 beforeEach(() => announce.mockClear());
 
-test('the page makes room for the keyboard, and takes all of it back', async () => {
+test('a form makes room for the keyboard, takes it back, and speaks each error once', async () => {
   await start();
   await reachWifiStep();
   const page = () => screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1).children[0];
@@ -42,11 +42,7 @@ test('the page makes room for the keyboard, and takes all of it back', async () 
     keyboard('Hide', 728, 0);
     await expectPadding(0);
   }
-});
 
-test("a form's errors are spoken once each", async () => {
-  await start();
-  await reachWifiStep();
   await joinWifi('short');
   await expectShown('wifi-error', 'at least 8');
   await joinWifi('not-the-one');

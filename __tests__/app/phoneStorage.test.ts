@@ -1,4 +1,6 @@
-/** What a released app stored must open, whole, in every later one. Never edit a sample. */
+/** What a released app stored opens whole, and a sign-out leaves nothing. Never edit a sample. */
+import { AccountCache } from '../../src/account/AccountCache';
+import { phoneStorage } from '../../src/platform/storage';
 import withLists from '../formats/samples/phone-1-lists.json';
 import sample from '../formats/samples/phone-1.json';
 import {
@@ -9,10 +11,11 @@ import {
   relaunch,
   screen,
   shows,
+  startWithRobot,
   tap,
   textIn,
 } from './support/owner';
-import { eventually } from './support/time';
+import { elapse, eventually } from './support/time';
 import { world } from './support/world';
 
 function launchOffline({ storage, keychain }) {
@@ -75,4 +78,39 @@ test('a guess that format 1 stored no longer keeps Bluetooth off, and its lists 
   launchOffline(withLists);
   await expectShown('home-link', 'Bluetooth');
   await eventually(() => expect(storedUnder('/lists/').at(-1).voices).toHaveLength(9));
+});
+
+const accountKeys = () => [...world.phone.storage.keys()].filter(key => key.startsWith('account/'));
+
+test('a robot that leaves the account takes its status and its key with it', async () => {
+  await startWithRobot('device');
+  await tap('unbind', 'unbind-confirm');
+  await eventually(() => expect(storedUnder('/robot/')).toEqual([]));
+  const [{ password }] = world.phone.keychain.values();
+  expect(JSON.parse(password).ownerKeys).toEqual({});
+});
+
+test('a closed cache takes no write', async () => {
+  const cache = new AccountCache(phoneStorage, 'user');
+  cache.writeActiveDevice('device');
+  expect(accountKeys()).toHaveLength(1);
+  cache.close();
+  await cache.erase();
+  cache.writeData({ revision: 1, devices: [], accessories: [] });
+  cache.writeActiveDevice('device');
+  cache.writeRobot('device', {});
+  cache.writeLists('hash', {});
+  expect(accountKeys()).toEqual([]);
+});
+
+test('a sign-out takes the lists too, and an answer that comes after it is not stored', async () => {
+  const robot = await startWithRobot();
+  const [session] = robot.sessions;
+  const write = session.write.bind(session);
+  await eventually(() => expect(accountKeys().join()).toMatch('/lists/'));
+  session.write = packet => setTimeout(write, 1000, packet);
+  await tap('tile-conversation', 'voice-atlas', 'back', 'tab-settings', 'sign-out');
+  await expectShown('welcome-sign-in');
+  await elapse(6000);
+  expect([accountKeys(), world.phone.keychain.size]).toEqual([[], 0]);
 });

@@ -11,11 +11,11 @@ import {
   startWithRobot,
   tap,
   textIn,
-} from '../support/owner';
-import { elapse, eventually } from '../support/time';
-import { world } from '../support/world';
+} from './support/owner';
+import { elapse, eventually } from './support/time';
+import { world } from './support/world';
 
-test('commands fall back to Wi-Fi, and return to Bluetooth when it reconnects by itself', async () => {
+test('commands fall back to Wi-Fi, and Bluetooth returns by itself from afar and from the background', async () => {
   const robot = await startWithRobot('conversation');
   const changeTo = async voice => {
     await tap(`voice-${voice}`);
@@ -29,10 +29,7 @@ test('commands fall back to Wi-Fi, and return to Bluetooth when it reconnects by
   robot.adjust({ bleInRange: true });
   await expectBluetooth(robot);
   expect(await changeTo('nova')).toBe('ble');
-});
 
-test('Bluetooth is let go in the background, and taken up again in front', async () => {
-  const robot = await startWithRobot();
   world.moveApp('background');
   await eventually(() => expect(robot.sessions.size).toBe(0));
   world.moveApp('active');
@@ -81,4 +78,44 @@ test('a swipe on the card switches robots, Bluetooth follows, and the choice is 
   await expectShown('home-name', 'Bolt');
   await relaunch();
   await expectShown('home-name', 'Bolt');
+});
+
+describe('when Bluetooth stays connected but does not answer', () => {
+  const applied = robot =>
+    robot.commands.entries.filter(command => command.applied).map(({ type, via }) => [type, via]);
+
+  test('a setting and Hear it go by Wi-Fi too, and are done within 1.2 s', async () => {
+    const robot = await startWithRobot('conversation');
+    await tap('voice-pip');
+    await elapse(1000);
+    expect(world.network.count('POST /devices/:id/commands')).toBe(0);
+
+    const [session] = robot.sessions;
+    session.silent = true;
+    await tap('voice-atlas', 'hear-talkativeness');
+    await elapse(1200);
+    expect(shows('saved-voice')).toBe(true);
+    expect(applied(robot)).toEqual([
+      ['set', 'ble'],
+      ['set', 'wifi'],
+      ['act', 'wifi'],
+    ]);
+    await elapse(6000);
+    expect([shows('toast'), robot.sessions.has(session)]).toEqual([false, false]);
+  });
+
+  test('a copy that arrives after a restart does not make the robot act twice', async () => {
+    const robot = await startWithRobot('music');
+    robot.tamper = (message, via) =>
+      via === 'ble' && message.type === 'ack' ? undefined : message;
+    const release = world.network.hold('POST /devices/:id/commands');
+    await tap('music-next');
+    await eventually(() => expect(world.network.count('POST /devices/:id/commands')).toBe(1));
+    robot.restart();
+    await elapse(1000);
+    release();
+    await expectShown('toast');
+    expect(robot.commands.entries.map(({ via }) => via)).toEqual(['ble', 'wifi']);
+    expect(applied(robot)).toEqual([['act', 'ble']]);
+  });
 });
