@@ -61,7 +61,7 @@ test('a skip with an unknown outcome says so, and is not repeated on the other l
   await eventually(() => expect(robot.commands.entries).toHaveLength(1));
   robot.adjust({ bleInRange: false });
   await elapse(5200);
-  expect(textIn('toast')).toMatch('did not confirm');
+  expect(textIn('toast')).toMatch('Sunny may not have skipped');
   robot.adjust({ acks: 'normal', bleInRange: true });
   await elapse(10_000);
   expect(robot.commands.entries).toHaveLength(1);
