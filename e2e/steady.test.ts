@@ -109,6 +109,16 @@ for (const [size, options] of Object.entries(SIZES)) {
     );
   });
 
+  test(`no control moves during an update: ${size}`, async () => {
+    const { phone } = await newOwnerWithRobot(options);
+    await phone.tap('tile-device', 'firmware-update');
+    await phone.sees('firmware-progress');
+    await scrollToEnd(phone);
+    const before = await phone.page.evaluate(PLACES);
+    await phone.sees('firmware-progress', 'Done');
+    assert.deepEqual(await phone.page.evaluate(PLACES), before);
+  });
+
   test(`turning speaker mode on shows the way to Bluetooth settings: ${size}`, async () => {
     const { phone } = await newOwnerWithRobot(options);
     await phone.tap('tile-music', 'speaker-mode');

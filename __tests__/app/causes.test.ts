@@ -101,7 +101,7 @@ describe('when two accounts set up one robot at once', () => {
     const { serial, nonce } = robot.memory;
     const asOther = await signInElsewhere('rival');
     const { ticket } = await asOther('POST', '/pairings', { serial, nonce });
-    const session = robot.acceptBluetooth({ mtu: () => 185, notify(x) {console.log(Buffer.from(x).toString())}, dropped() {} });
+    const session = robot.acceptBluetooth({ mtu: () => 185, notify() {}, dropped() {} });
     const write = message =>
       toPackets(JSON.stringify(message), 185).forEach(packet => session.write(packet));
     write({ type: 'claim', id: 'claim', ticket });
@@ -145,10 +145,7 @@ describe('when two accounts set up one robot at once', () => {
 test('Style is disabled with the reason when only Bluetooth is up', async () => {
   await startWithRobot('style');
   world.network.setUp(false);
-  await expectShown(
-    'phone-offline',
-    /no network\. Go online to change Sunny’s style/,
-  );
+  await expectShown('phone-offline', /no network\. Go online to change Sunny’s style/);
   await expectDisabled('color-c2');
   await expectDisabled('accessory-add-top-hat');
   world.network.setUp(true);

@@ -1,6 +1,9 @@
 /** The plain controls: wake word, music, faces, style and the name. */
 import { act } from '@testing-library/react-native/pure';
+import i18next from 'i18next';
 import { AccessibilityInfo, FlatList } from 'react-native';
+import { catalogName } from '../../src/i18n';
+import { Shapes } from '../../src/components/robot/Shapes';
 import {
   expectChecked,
   expectGone,
@@ -19,6 +22,8 @@ import {
 } from './support/owner';
 import { elapse, eventually } from './support/time';
 import { world } from './support/world';
+
+afterEach(() => i18next.changeLanguage('en'));
 
 test('the wake word and speaking volume are saved, and the test hears or does not', async () => {
   const robot = await startWithRobot('conversation');
@@ -51,6 +56,8 @@ test('music plays, skips and pauses as the robot reports it', async () => {
   await tap('speaker-mode');
   await expectShown('saved-speaker-mode');
   expect(textIn('speaker-help')).toMatch(robot.memory.serial.slice(-4));
+  await tap('speaker-settings');
+  expect(world.phone.settingsOpened).toBe(1);
   expect(robot.memory.settings).toMatchObject({ volume: 15, speakerMode: true });
 });
 
@@ -79,12 +86,13 @@ test.each([
   [false, 1],
   [true, 0],
 ])(
-  'with reduced motion %s, %d of the rows in view moves, and no other',
+  'with reduced motion %s, %d of the rows in view moves, and none is mounted anew',
   async (reduced, moving) => {
     AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(reduced);
     launch();
     await tap('welcome-browse', 'tile-faces');
     await elapse(100);
+    const drawings = screen.UNSAFE_getAllByType(Shapes);
     act(() =>
       screen
         .UNSAFE_getByType(FlatList)
@@ -94,6 +102,8 @@ test.each([
     expect(screen.queryAllByTestId('moving', { includeHiddenElements: true })).toHaveLength(
       2 * moving,
     );
+    // A drawing that was mounted anew would be another instance.
+    expect(screen.UNSAFE_getAllByType(Shapes).every((one, n) => one === drawings[n])).toBe(true);
   },
 );
 
@@ -135,4 +145,12 @@ test('a name is counted as a person counts it, and stays text', async () => {
   expect(shows('device-name-error')).toBe(false);
   await relaunch();
   await expectShown('home-name', '<b>{{name}} $t(app.name)');
+});
+
+test('an item shows in the interface language, or else with the name that it came with', async () => {
+  await i18next.changeLanguage('zh');
+  launch();
+  await tap('welcome-browse', 'tile-faces');
+  await expectShown('face-starry', '星星眼');
+  expect(catalogName('face', 'new.face', 'Brand new')).toBe('Brand new');
 });

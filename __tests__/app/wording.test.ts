@@ -1,4 +1,8 @@
 /** Rules that all interface text follows. */
+import { ACCESSORIES } from '../../protocol/catalog/accessories';
+import { DANCES } from '../../protocol/catalog/dances';
+import { FACES } from '../../protocol/catalog/faces';
+import { LANGUAGES } from '../../src/i18n';
 import { en } from '../../src/i18n/en';
 import { zh } from '../../src/i18n/zh';
 
@@ -28,4 +32,13 @@ test('both languages fill in the same values', () => {
       entriesOf(texts).map(([key, text]) => [key, text.match(/{{.*?}}/g)?.sort()]),
     );
   expect(valuesOf(zh)).toEqual(valuesOf(en));
+});
+
+test('each translation names every bundled catalogue item', () => {
+  const keys = Object.entries({ face: FACES, dance: DANCES, accessory: ACCESSORIES }).flatMap(
+    ([type, items]) => items.map(({ id }) => `${type}/${id}`),
+  );
+  for (const { catalog } of LANGUAGES.slice(1)) {
+    expect(Object.keys(catalog).sort()).toEqual(keys.sort());
+  }
 });
