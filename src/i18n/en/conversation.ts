@@ -44,7 +44,6 @@ export const conversation = {
     speaking: 'The robot is speaking.',
     wakeLead: 'Say this to start a conversation.',
     test: 'Test the wake word',
-    testMuted: 'The test needs the microphone, which is off.',
   },
   talk: {
     level1: '1 · Quiet: only short answers',
@@ -57,8 +56,8 @@ export const conversation = {
     listening: 'Listening for 10 seconds. Say “{{word}}”.',
     heard: 'The robot heard you say “{{word}}”.',
     not_heard: 'The robot did not hear “{{word}}”. Move closer and try again.',
-    muted: 'The microphone was muted during the test. Unmute it and try again.',
+    muted: 'The microphone was turned off during the test.',
     restarted: 'The robot restarted during the test. Try again.',
-    no_result: 'No result came from the robot. Try again.',
+    no_result: 'The robot gave no result. Try again.',
   },
 };

@@ -44,7 +44,6 @@ export const conversation: typeof english = {
     speaking: '机器人正在播放试听。',
     wakeLead: '说出唤醒词即可开始对话。',
     test: '测试唤醒词',
-    testMuted: '麦克风已关闭，暂时无法测试。',
   },
   talk: {
     level1: '1 · 安静：只作简短回答',
@@ -57,7 +56,7 @@ export const conversation: typeof english = {
     listening: '请在 10 秒内说出“{{word}}”。',
     heard: '唤醒成功，机器人听到了“{{word}}”。',
     not_heard: '机器人没有听到“{{word}}”。请靠近一些再试。',
-    muted: '测试期间麦克风被关闭。请打开后重试。',
+    muted: '测试期间麦克风已关闭。',
     restarted: '测试期间机器人已重启，请重试。',
     no_result: '未收到机器人的测试结果，请重试。',
   },

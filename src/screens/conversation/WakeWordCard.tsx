@@ -1,6 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { ChoiceList } from '../../components/ChoiceList';
 import { Notice } from '../../components/Notice';
 import { ScrollIntoView } from '../../components/PageScroll';
@@ -29,11 +28,6 @@ function WakeWordTest({ deviceId }: { deviceId: string }): ReactElement {
         disabled={muted || state === 'saving'}
         testID="wake-test"
       />
-      {muted && (
-        <AppText kind="hint" testID="wake-test-blocked">
-          {t('conversation.testMuted')}
-        </AppText>
-      )}
       {result && (
         <Notice
           kind={result === 'listening' ? 'busy' : 'info'}
