@@ -41,7 +41,7 @@ export const everyday: Tour = async (phone, account, at) => {
   await phone.tap('voice-atlas');
   await at('rollback', 'toast');
   await demo.adjust(serial, { acks: 'normal', batteryPct: 20 });
-  await phone.tap('language-more', 'language-zh-CN');
+  await phone.tap('language-more', 'language-es-ES');
   await at('forced-voice', 'forced-voice');
   await phone.tap('back', 'tile-music', 'music-play', 'speaker-mode');
   await at('music', 'saved-speaker-mode');
