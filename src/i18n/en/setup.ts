@@ -5,7 +5,7 @@ export const setup = {
     permission: 'Allow Bluetooth',
     permissionLead: 'The app finds your robot over Bluetooth.',
     scan: 'Choose your robot',
-    scanLead: 'Its name ends like the serial number under its base.',
+    scanLead: 'Match its name to the end of the serial number under its base.',
     scanning: 'Looking for robots…',
     rescan: 'Scan again',
     unnamed: 'Unnamed robot',
@@ -20,7 +20,7 @@ export const setup = {
     chooseAnother: 'Choose another robot',
     support: 'Contact support',
     openSettings: 'Open settings',
-    openDevice: 'Open Device',
+    openDevice: 'Unbind a robot',
     wifi: 'Choose a Wi-Fi network',
     wifiLead: 'In a car, a phone’s hotspot will do.',
     skipWifi: 'Skip',
@@ -42,7 +42,7 @@ export const setup = {
     lead: 'Set the robot up again if it misbehaves. Unbind it before you give it away.',
     ask: 'Set up {{name}} again?',
     warning:
-      'It keeps its name, style and settings, but forgets its Wi-Fi networks and every phone’s Bluetooth key. Stay near it, with this phone online.',
+      'It keeps its name, style and settings, but forgets its Wi-Fi networks and its paired phones. Stay near it, with this phone online.',
   },
   name: {
     label: 'Name',
