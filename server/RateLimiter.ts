@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import type { Clock } from '../protocol/clock';
+import { systemClock } from '../protocol/clock';
 
 type Window = { count: number; endsAt: number };
 
@@ -13,14 +13,11 @@ export class RateLimiter {
     sizeCalculation: () => 1,
   });
 
-  constructor(
-    private readonly clock: Clock,
-    private readonly perMinute: number,
-  ) {}
+  constructor(private readonly perMinute: number) {}
 
   /** Counts a hit. Returns 0 if it is allowed, or else the milliseconds until one will be. */
   hit(key: string): number {
-    const now = this.clock.now();
+    const now = systemClock.now();
     let window = this.windows.get(key);
     if (!window || window.endsAt <= now) {
       window = { count: 0, endsAt: now + WINDOW_MS };

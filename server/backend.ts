@@ -14,6 +14,7 @@ import { firmwareRoutes } from './http/firmwareRoutes';
 import { addHooks } from './http/hooks';
 import { openApiOptions } from './http/openApi';
 import { ownershipRoutes } from './http/ownershipRoutes';
+import { reportedRoutes } from './http/reportedRoutes';
 import { validatorFor, type Api } from './http/schemas';
 import { socketRoutes } from './http/socketRoutes';
 import { styleRoutes } from './http/styleRoutes';
@@ -30,6 +31,7 @@ export const ROUTES = [
   accountRoutes,
   ownershipRoutes,
   deviceRoutes,
+  reportedRoutes,
   styleRoutes,
   firmwareRoutes,
   socketRoutes,
@@ -43,7 +45,6 @@ async function addRoutes(api: Api, services: Services): Promise<void> {
   api.get('/health', {
     config: { public: true, skipRateLimit: true },
     schema: {
-      operationId: 'getHealth',
       summary: 'Check that the server can write to its database',
       response: { 200: v.object({ status: v.literal('ok') }) },
     },

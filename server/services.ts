@@ -7,23 +7,27 @@ import { Writes } from './accounts/Writes';
 import { ChangeWatcher } from './ChangeWatcher';
 import type { BackendConfig } from './config';
 import type { Database } from './db/Database';
-import { createDeviceStore } from './devices/deviceStore';
+import { Devices } from './devices/Devices';
 import { DeviceWriteBuffer } from './devices/DeviceWriteBuffer';
 import { Downloads } from './firmware/Downloads';
 import { createJobStore } from './firmware/jobStore';
 import { RateLimiter } from './RateLimiter';
-import { createRelay, type Relay } from './relay/createRelay';
-import type { DeviceStore } from './relay/ports';
+import { AccountStates } from './relay/AccountStates';
+import { FirmwareJobs } from './relay/FirmwareJobs';
+import type { RobotServices } from './relay/OnlineDevice';
+import { PhoneGateway } from './relay/PhoneGateway';
+import { Presences } from './relay/Presences';
+import { RobotGateway } from './relay/RobotGateway';
+import { robotLog } from './relay/robotLog';
 
-export type Services = {
+export type Services = RobotServices & {
   config: BackendConfig;
   db: Database;
-  relay: Relay;
   sessions: Sessions;
-  changes: ChangeWatcher;
   writes: Writes;
-  devices: DeviceStore;
-  writeBuffer: DeviceWriteBuffer;
+  robots: RobotGateway;
+  phones: PhoneGateway;
+  changes: ChangeWatcher;
   downloads: Downloads;
   /** Keyed by account, by firmware job, or by address for a stranger. */
   requestLimiter: RateLimiter;
@@ -35,7 +39,7 @@ const LOG_CONNECTIONS_MS = 60_000;
 
 /** A full disk fails every background write, so each kind of error is logged once a minute. */
 function errorLogger(log: FastifyBaseLogger): (error: unknown) => void {
-  const repeats = new RateLimiter(systemClock, 1);
+  const repeats = new RateLimiter(1);
   return error => {
     if (repeats.hit(String(error)) === 0) {
       log.error({ err: error }, 'background task failed');
@@ -49,39 +53,53 @@ export function createServices(
   log: FastifyBaseLogger,
 ): Services {
   const onError = errorLogger(log);
-  const writeBuffer = new DeviceWriteBuffer(db, onError);
   const sessions = new Sessions(db, config, onError);
-  const devices = createDeviceStore(db, writeBuffer);
-  const relay = createRelay({
-    clock: systemClock,
-    devices,
+  const writeBuffer = new DeviceWriteBuffer(db, onError);
+  const devices = new Devices(db, writeBuffer);
+  const presences = new Presences();
+  const accounts = new AccountStates(devices, presences, onError);
+  const shared = { db, writeBuffer, devices, presences, accounts, onError, warn: robotLog(log) };
+  const firmware = new FirmwareJobs({
+    ...shared,
     jobs: createJobStore(db),
-    authenticate: token => sessions.require(token),
-    log: (fields, message) => log.info(fields, message),
-    warn: (fields, message) => log.warn(fields, message),
-    onError,
+    /*COMPAT*/ clock: systemClock,
+    findOnline: id => presences.findOnline(id),
+    log: Object.assign((fields, message) => log.info(fields, message), {
+      info: log.info.bind(log),
+    }) /*END*/,
   });
+  const robots = new RobotGateway({ ...shared, firmware });
+  const phones = new PhoneGateway(sessions, accounts, onError);
+  const relay = {
+    accounts,
+    firmware,
+    phones,
+    robots,
+    presences,
+    deviceRemoved: id => robots.tellUnbound(id),
+  };
   const changes = new ChangeWatcher(db, sessions, relay, onError);
   const downloads = new Downloads(db);
   const stopConnectionLog = every(systemClock, LOG_CONNECTIONS_MS, () =>
-    log.info({ robots: relay.robots.count, phones: relay.phones.count }, 'connected'),
+    log.info({ robots: robots.count, phones: phones.count }, 'connected'),
   );
 
   return {
-    config,
-    db,
+    ...shared,
     relay,
+    config,
     sessions,
+    firmware,
+    robots,
+    phones,
     changes,
-    writeBuffer,
     downloads,
-    devices,
     writes: new Writes(db),
-    requestLimiter: new RateLimiter(systemClock, config.requestsPerMinute),
+    requestLimiter: new RateLimiter(config.requestsPerMinute),
     verifyIdToken: idTokenVerifier(config),
     close: async () => {
       stopConnectionLog();
-      [relay, changes, downloads, writeBuffer].forEach(service => service.stop());
+      [robots, phones, firmware, changes, downloads, writeBuffer].forEach(part => part.stop());
       await writeBuffer.flush().catch(onError);
       await db.destroy();
     },

@@ -90,8 +90,8 @@ test("the backend's robot socket stores only valid records, and keeps nothing of
       await sendAndLeave(uplink, []);
     }),
   );
-  const { robots, bySerial, byDevice } = world.services.relay.robots;
-  await until(() => robots.size + bySerial.size + byDevice.size === 0);
+  const { robots, bySerial } = world.services.robots;
+  await until(() => robots.size + bySerial.size + world.services.presences.online.size === 0);
   expect(live.inbox.filter(event => !v.is(LiveEvent, event))).toEqual([]);
   expect(logged).not.toHaveBeenCalled();
 });
@@ -111,8 +111,8 @@ test("the backend's live socket goes on answering, and keeps nothing of a peer",
       },
     ),
   );
-  const { phones, byUser } = world.services.relay.phones;
-  await until(() => phones.size + byUser.size === 0);
+  const { phones, accounts } = world.services;
+  await until(() => phones.phones.size + accounts.subscribers.size === 0);
   expect(logged).not.toHaveBeenCalled();
 });
 

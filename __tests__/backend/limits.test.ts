@@ -100,16 +100,16 @@ describe('sockets', () => {
     const world = await startWorld();
     const ada = await world.signIn('ada');
     const live = await world.watch(ada);
-    const { phones } = world.services.relay;
+    const { accounts } = world.services;
     live.socket.pause();
     const [serverSide] = world.server.websocketServer.clients;
     let most = 0;
     await until(() => {
       for (let n = 0; n < 100 && serverSide.readyState === serverSide.OPEN; n++) {
-        phones.publishPresence(ada.user.id, { padding: 'x'.repeat(8000) });
+        accounts.publishPresence({ ownerId: ada.user.id, id: 'x'.repeat(8000) });
         most = Math.max(most, serverSide.bufferedAmount);
       }
-      return !phones.hasPhones(ada.user.id);
+      return accounts.countPhones(ada.user.id) === 0;
     });
     expect(most).toBeLessThan(1024 * 1024 + 8192);
     live.socket.terminate();

@@ -9,20 +9,15 @@ import { Refusal } from '../Refusal';
 import { KeyedQueue } from '../relay/KeyedQueue';
 import { sessionEnded, type Session } from './Sessions';
 
-/**
- * Runs `change` in a transaction that also stores its result as the receipt. That is what a repeat
- * gets if the backend stops before the write has finished.
- */
-export type Commit<Result> = (change: (transaction: Db) => Promise<Result>) => Promise<Result>;
-export type Write<Result> = (commit: Commit<Result>) => Promise<Result>;
+type Write<Result> = {
+  /** Runs in the transaction that stores its result, which a repeat gets if the backend stops. */
+  change?: (transaction: Db) => Promise<Result>;
+  /** For what must not hold the write lock, such as waiting for a robot. Gives the final result. */
+  finish?: (changed: Result) => Promise<Result>;
+};
 
 type Answer = { result: unknown } | { code: RefusalCode; message: string };
 type Receipt = WriteNumber & Answer;
-
-function failureOf(error: unknown): Answer {
-  const { code, message } = error instanceof Refusal ? error : new Refusal('internal');
-  return { code, message };
-}
 
 /** Refuses if the session has ended. */
 async function lastReceipt(db: Db, { tokenHash }: Session): Promise<Receipt | null> {
@@ -37,14 +32,6 @@ async function lastReceipt(db: Db, { tokenHash }: Session): Promise<Receipt | nu
   return fromJson<Receipt>(row.receipt);
 }
 
-async function saveReceipt(db: Db, { tokenHash }: Session, receipt: Receipt): Promise<void> {
-  await db
-    .updateTable('sessions')
-    .set({ receipt: JSON.stringify(receipt) })
-    .where('tokenHash', '=', tokenHash)
-    .execute();
-}
-
 export class Writes {
   private readonly turns = new KeyedQueue();
 
@@ -52,7 +39,7 @@ export class Writes {
 
   run<Result>(session: Session, number: WriteNumber | null, write: Write<Result>): Promise<Result> {
     if (!number) {
-      return write(change => this.transaction(session, change));
+      return this.apply(session, write, async () => undefined);
     }
     return this.turns.run(session.tokenHash, async () => {
       const last = await lastReceipt(this.db, session);
@@ -65,7 +52,13 @@ export class Writes {
       if (last && number.number <= last.number) {
         throw new Refusal('overtaken', undefined, { extra: { lastNumber: last.number } });
       }
-      return this.runOnce(session, number, write);
+      return this.apply(session, write, (db, answer) =>
+        db
+          .updateTable('sessions')
+          .set({ receipt: JSON.stringify({ ...number, ...answer }) })
+          .where('tokenHash', '=', session.tokenHash)
+          .execute(),
+      );
     });
   }
 
@@ -77,30 +70,30 @@ export class Writes {
     });
   }
 
-  private async runOnce<Result>(
+  private async apply<Result>(
     session: Session,
-    number: WriteNumber,
-    write: Write<Result>,
+    { change, finish }: Write<Result>,
+    saveReceipt: (db: Db, answer: Answer) => Promise<unknown>,
   ): Promise<Result> {
-    let committed: { result: Result } | undefined;
-    const commit: Commit<Result> = async change => {
-      committed = await this.transaction(session, async transaction => {
-        const result = await change(transaction);
-        await saveReceipt(transaction, session, { ...number, result });
-        return { result };
-      });
-      return committed.result;
-    };
-    const result = await write(commit).catch(async error => {
-      // A refusal is an answer too: a late copy of the request must not succeed instead.
-      if (!committed && !isStorageFailure(error)) {
-        await saveReceipt(this.db, session, { ...number, ...failureOf(error) });
+    // A refusal is an answer too: a late copy of the request must not succeed instead.
+    const saveFailure = async (error: unknown): Promise<never> => {
+      const { code, message } = error instanceof Refusal ? error : new Refusal('internal');
+      if (!isStorageFailure(error)) {
+        await saveReceipt(this.db, { code, message });
       }
       throw error;
-    });
-    if (result !== committed?.result) {
+    };
+    let result = undefined as Result;
+    if (change) {
+      await this.transaction(session, async transaction => {
+        result = await change(transaction);
+        await saveReceipt(transaction, { result });
+      }).catch(saveFailure);
+    }
+    if (finish) {
+      result = await (change ? finish(result) : finish(result).catch(saveFailure));
       // The change has been made, so it is answered even if the disk takes no more.
-      await saveReceipt(this.db, session, { ...number, result }).catch(() => undefined);
+      await saveReceipt(this.db, { result }).catch(() => undefined);
     }
     return result;
   }

@@ -8,14 +8,15 @@ import { every, systemClock, type Cancel } from '../../protocol/clock';
 import type { Snapshot } from '../../protocol/settings';
 import type { Database } from '../db/Database';
 import { fromJson, type Db, type Tables } from '../db/tables';
-import type { DeviceUpdate } from '../relay/ports';
 
+/** What the backend stores of a robot for the times when it is offline. */
+type DeviceUpdate = {
+  settings?: Snapshot;
+  /** Null if the robot's version was not understood. */
+  firmwareVersion?: string | null;
+  lastSeenAt?: string;
+};
 type PendingUpdate = DeviceUpdate & { settingsAt?: number };
-
-type ReportedColumns = Pick<
-  Tables['devices'],
-  'id' | 'binding' | 'settings' | 'settingsUpdatedAt' | 'firmwareVersion' | 'lastSeenAt'
->;
 
 export type CurrentDevice<Row> = Omit<Row, 'settings'> & { settings: Snapshot | null };
 
@@ -66,6 +67,7 @@ export class DeviceWriteBuffer {
     });
   }
 
+  /** Written a moment later, but seen by every read from now on. */
   add(deviceId: string, update: DeviceUpdate): void {
     this.pending.set(deviceId, merge(this.pending.get(deviceId), update));
   }
@@ -78,7 +80,7 @@ export class DeviceWriteBuffer {
   }
 
   /** Lays what is still unwritten over a stored row, so that a read never needs a write. */
-  overlay<Row extends ReportedColumns>(row: Row): CurrentDevice<Row> {
+  overlay<Row extends Tables['devices']>(row: Row): CurrentDevice<Row> {
     const { settings, settingsAt, firmwareVersion, lastSeenAt } = this.pending.get(row.id) ?? {};
     const settingsChanged = settingsAt && JSON.stringify(settings) !== row.settings;
     const latest = settings ?? fromJson<Snapshot>(row.settings);

@@ -1,17 +1,18 @@
 /** Tickets, binding and unbinding. Each runs in a transaction with the write lock, so none race. */
 import { randomUUID } from 'node:crypto';
-import type { Selectable } from 'kysely';
 import type { Ticket } from '../../protocol/bluetooth';
 import type { BindBody, BindResult, KeyReply, PairingBody } from '../../protocol/http';
 import { claimProof, hashText, ownerKey, randomHex, ticketMac } from '../../protocol/keys';
 import { MAX_DEVICES, TICKET_MS } from '../../protocol/limits';
 import { supersedes, type Snapshot } from '../../protocol/settings';
+import type { Ownership } from '../../protocol/sockets';
 import { MAX_OPEN_PAIRINGS } from '../config';
 import { isoTime, type Db, type Tables } from '../db/tables';
 import { Refusal } from '../Refusal';
-import type { CurrentDevice, DeviceWriteBuffer } from './DeviceWriteBuffer';
+import type { OwnedDevice, StoredDevice } from './Devices';
+import type { DeviceWriteBuffer } from './DeviceWriteBuffer';
 
-type DeviceRow = Selectable<Tables['devices']>;
+type DeviceRow = Tables['devices'];
 
 /** Returns the device if the user already owns it, and refuses if they cannot. */
 async function checkBindable(db: Db, userId: string, serial: string): Promise<DeviceRow | null> {
@@ -30,17 +31,21 @@ async function checkBindable(db: Db, userId: string, serial: string): Promise<De
   return bound ?? null;
 }
 
-/** No later ticket has this number, and an unbind resets a robot that holds it. */
-async function useUpBinding(db: Db, serial: string, binding: number): Promise<void> {
-  await db
+/** No later ticket has this number, and an unbind resets a robot that holds it. True if it is new. */
+async function useUpBinding(db: Db, serial: string, binding: number): Promise<boolean> {
+  const { numUpdatedRows } = await db
     .updateTable('robots')
     .set({ binding })
     .where('serial', '=', serial)
     .where('binding', '<', binding)
-    .execute();
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
 }
 
-export type Pairing = { ownedId: string } | { ticket: Ticket; proofHash: string };
+const voidTickets = (db: Db, serial: string): Promise<unknown> =>
+  db.deleteFrom('pairings').where('serial', '=', serial).execute();
+
+type Pairing = { ownedId: string } | { ticket: Ticket; proofHash: string };
 
 export async function issueTicket(
   transaction: Db,
@@ -88,7 +93,7 @@ export async function issueTicket(
 }
 
 /** Settings that were never put back stay, since the robot has had only its defaults since. */
-function settingsToRestore(device: CurrentDevice<DeviceRow>, phones?: Snapshot): string | null {
+function settingsToRestore(device: StoredDevice, phones?: Snapshot): string | null {
   const { settings, binding } = device;
   const latest = phones && supersedes(phones, settings, binding) ? phones : settings;
   return device.settingsToRestore ?? (latest && JSON.stringify(latest));
@@ -127,7 +132,7 @@ export async function bind(
   }
   const { binding } = pairing;
   const id = owned?.id ?? randomUUID();
-  await transaction.deleteFrom('pairings').where('serial', '=', serial).execute();
+  await voidTickets(transaction, serial);
   await useUpBinding(transaction, serial, binding);
   if (owned) {
     const toRestore = settingsToRestore(buffer.overlay(owned), settings);
@@ -146,22 +151,67 @@ export async function bind(
   return { deviceId: id, created: !owned };
 }
 
-/** Removes the device with its settings, and any ticket for setting it up again. */
-export async function unbind(transaction: Db, ownerId: string, id: string): Promise<void> {
-  const { serial } = await transaction
-    .deleteFrom('devices')
-    .where(row => row.and({ id, ownerId }))
-    .returning('serial')
+/** A late call about an earlier `binding` leaves the settings of a later setup alone. */
+export async function clearSettingsToRestore(
+  db: Db,
+  device: OwnedDevice,
+  binding?: string,
+): Promise<void> {
+  const stored = await db
+    .selectFrom('devices')
+    .select('binding')
+    .where(row => row.and(device))
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-  await transaction.deleteFrom('pairings').where('serial', '=', serial).execute();
+  if (!binding || Number(binding) === stored.binding) {
+    await db
+      .updateTable('devices')
+      .set({ settingsToRestore: null })
+      .where('id', '=', device.id)
+      .execute();
+  }
 }
 
-export async function keyOf(db: Db, ownerId: string, id: string): Promise<KeyReply> {
+/** Removes the device with its settings, and any ticket for setting it up again. */
+export async function unbind(transaction: Db, device: OwnedDevice): Promise<void> {
+  const { serial } = await transaction
+    .deleteFrom('devices')
+    .where(row => row.and(device))
+    .returning('serial')
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  await voidTickets(transaction, serial);
+}
+
+export async function keyOf(db: Db, device: OwnedDevice): Promise<KeyReply> {
   const robot = await db
     .selectFrom('devices')
     .innerJoin('robots', 'robots.serial', 'devices.serial')
     .select(['robots.serial', 'secret', 'devices.binding'])
-    .where(row => row.and({ id, ownerId }))
+    .where(row => row.and(device))
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
   return { key: ownerKey(robot, robot.binding), binding: robot.binding };
+}
+
+/** Takes the word of a connecting robot that holds a ticket, or a later binding than is stored. */
+export async function applyOwnership(db: Db, serial: string, held: Ownership): Promise<void> {
+  if (held.phase === 'owned' || held.phase === 'free') {
+    // Only a restored backup can be behind a robot, and the owner that it names is out of date.
+    await db.transaction().execute(async transaction => {
+      if (await useUpBinding(transaction, serial, held.binding)) {
+        await transaction.deleteFrom('devices').where('serial', '=', serial).execute();
+        await voidTickets(transaction, serial);
+      }
+    });
+  } else if (held.ticketId) {
+    // The robot has taken this ticket, so the proofs of earlier ones lapse.
+    const taken = db.selectFrom('pairings').select('sequence').where('id', '=', held.ticketId);
+    const earlier = db
+      .selectFrom('pairings')
+      .select('id')
+      .where('serial', '=', serial)
+      .where('sequence', '<', taken);
+    // Usually there are none, and the greeting then needs no write lock.
+    if (await earlier.executeTakeFirst()) {
+      await db.deleteFrom('pairings').where('id', 'in', earlier).execute();
+    }
+  }
 }

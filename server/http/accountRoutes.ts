@@ -13,19 +13,15 @@ import { fileSupportRequest } from '../accounts/support';
 import { MAX_BODY_BYTES } from '../config';
 import type { Services } from '../services';
 import { sessionOf, userOf } from './hooks';
-import { NO_BODY, type Api } from './schemas';
-import { answerWrite, writeNumberOf } from './writes';
+import type { Api } from './schemas';
+import { addWriteRoute } from './writeRoute';
 
 export function accountRoutes(api: Api, services: Services): void {
-  const { config, sessions, changes, relay, writes, verifyIdToken } = services;
+  const { config, sessions, changes, accounts, robots, verifyIdToken } = services;
 
   api.get('/provider', {
     config: { public: true },
-    schema: {
-      operationId: 'getProvider',
-      summary: 'Name the account provider',
-      response: { 200: Provider },
-    },
+    schema: { summary: 'Name the account provider', response: { 200: Provider } },
     handler: async () => ({
       issuer: config.issuer,
       clientId: config.clientId,
@@ -38,7 +34,6 @@ export function accountRoutes(api: Api, services: Services): void {
     bodyLimit: 4 * MAX_BODY_BYTES,
     config: { public: true },
     schema: {
-      operationId: 'signIn',
       summary: 'Exchange an ID token for a session',
       body: SignInBody,
       response: { 200: SignInReply },
@@ -47,7 +42,7 @@ export function accountRoutes(api: Api, services: Services): void {
   });
 
   api.delete('/session', {
-    schema: { operationId: 'signOut', summary: 'Sign out', response: NO_BODY },
+    schema: { summary: 'Sign out', response: { 204: v.null() } },
     handler: async (request, reply) => {
       await sessions.revoke(sessionOf(request));
       await changes.apply();
@@ -57,46 +52,31 @@ export function accountRoutes(api: Api, services: Services): void {
 
   api.get('/account', {
     schema: {
-      operationId: 'getAccount',
       summary: "Get the account's robots and accessories, with their revision",
       response: { 200: AccountState },
     },
-    handler: request => relay.accounts.read(userOf(request)),
+    handler: request => accounts.read(userOf(request)),
   });
 
-  api.delete('/account', {
-    config: { writeResult: DeletionResult },
-    schema: {
-      operationId: 'deleteAccount',
-      summary: 'Delete the account and unbind its robots',
-      response: NO_BODY,
-    },
-    handler: async (request, reply) => {
-      const number = writeNumberOf(request);
-      // The receipt goes with the session, so a repeat gets a 401 that says what happened.
-      const deviceIds = await writes.run<string[]>(sessionOf(request), number, commit =>
-        commit(transaction => deleteAccountRows(transaction, userOf(request))),
-      );
-      const resets = Promise.all(deviceIds.map(relay.deviceRemoved));
+  addWriteRoute(api, services, 'DELETE /account', {
+    summary: 'Delete the account and unbind its robots',
+    result: DeletionResult,
+    // The receipt goes with the session, so a repeat gets a 401 and never this list of every robot.
+    change: async (transaction, { ownerId }) => ({
+      resetDeviceIds: await deleteAccountRows(transaction, ownerId),
+    }),
+    finish: async (_call, { resetDeviceIds: ids }) => {
+      const resets = Promise.all(ids.map(id => robots.tellUnbound(id)));
       const [didReset] = await Promise.all([resets, changes.apply()]);
-      const result = { resetDeviceIds: deviceIds.filter((_, index) => didReset[index]) };
-      return number ? reply.send({ result, account: null } as never) : reply.code(204).send(null);
+      return { resetDeviceIds: ids.filter((_, index) => didReset[index]) };
     },
   });
 
-  api.post('/support', {
+  addWriteRoute(api, services, 'POST /support', {
+    summary: 'Send a support request',
+    body: SupportBody,
     // The longest message and errors pass the usual limit, in letters of three bytes.
     bodyLimit: 4 * MAX_BODY_BYTES,
-    config: { writeResult: v.null() },
-    schema: {
-      operationId: 'sendSupportRequest',
-      summary: 'Send a support request',
-      body: SupportBody,
-      response: NO_BODY,
-    },
-    handler: (request, reply) =>
-      answerWrite(services, reply, commit =>
-        commit(transaction => fileSupportRequest(transaction, userOf(request), request.body)),
-      ),
+    change: (transaction, { ownerId, body }) => fileSupportRequest(transaction, ownerId, body),
   });
 }

@@ -1,9 +1,9 @@
 /** What every request passes through: who is asking, how often, and what is logged. */
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { GenericSchema } from 'valibot';
+import * as v from 'valibot';
+import { Serial } from '../../protocol/fields';
 import type { Session } from '../accounts/Sessions';
-import type { OwnedDevice } from '../devices/edits';
 import type { RateLimiter } from '../RateLimiter';
 import { Refusal } from '../Refusal';
 import type { Services } from '../services';
@@ -23,10 +23,12 @@ declare module 'fastify' {
     /** The route has no rate limit, or applies one itself. */
     skipRateLimit?: boolean;
     isSocket?: boolean;
-    /** The route takes numbered writes, and this describes their `result`. */
-    writeResult?: GenericSchema;
+    /** The route takes the headers of a numbered write. */
+    numbered?: boolean;
   }
 }
+
+const WithSerial = v.object({ serial: Serial });
 
 export const bearerOf = (request: FastifyRequest): string =>
   /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
@@ -43,12 +45,6 @@ export function sessionOf(request: FastifyRequest): Session {
 
 export const userOf = (request: FastifyRequest): string => sessionOf(request).userId;
 
-/** The device that a route under `/devices/:id` is about, which may not be the user's. */
-export const ownedDeviceOf = (request: FastifyRequest): OwnedDevice => ({
-  ownerId: userOf(request),
-  id: (request.params as { id: string }).id,
-});
-
 export function enforceLimit(limiter: RateLimiter, key: string, reply: FastifyReply): void {
   const waitMs = limiter.hit(key);
   if (waitMs > 0) {
@@ -57,7 +53,10 @@ export function enforceLimit(limiter: RateLimiter, key: string, reply: FastifyRe
   }
 }
 
-export function addHooks(api: Api, { sessions, requestLimiter, relay, devices }: Services): void {
+export function addHooks(
+  api: Api,
+  { sessions, requestLimiter, presences, devices }: Services,
+): void {
   api.decorateRequest('session', null);
   api.decorateRequest('logFields');
   api.removeContentTypeParser('text/plain');
@@ -96,10 +95,12 @@ export function addHooks(api: Api, { sessions, requestLimiter, relay, devices }:
       await sessions.require(bearerOf(request));
     }
     if (url?.includes('/devices/:id')) {
-      const { ownerId, id } = ownedDeviceOf(request);
+      const { id } = request.params as { id: string };
       request.logFields.serial =
-        relay.robots.findOnline(id)?.state.serial ??
-        (await devices.findDevice(ownerId, id).catch(() => undefined))?.serial;
+        presences.findOnline(id)?.state.serial ??
+        (await devices.findDevice(userOf(request), id).catch(() => undefined))?.serial;
+    } else if (v.is(WithSerial, request.body)) {
+      request.logFields.serial = request.body.serial;
     }
   });
 

@@ -1,11 +1,11 @@
 /** Describes the routes in OpenAPI, from the schemas that validate them. */
 import type { FastifyDynamicSwaggerOptions, SwaggerTransform } from '@fastify/swagger';
 import { toJsonSchema, type OverrideSchemaContext } from '@valibot/to-json-schema';
+import type { RouteOptions } from 'fastify';
 import * as v from 'valibot';
 import { version } from '../../package.json';
 import { Ack } from '../../protocol/commands';
 import {
-  numberedReply,
   RefusalBody,
   REQUEST_ID_HEADER,
   REQUEST_NUMBER_HEADER,
@@ -57,18 +57,25 @@ const fileOf = (type: string): object => ({
   content: { [type]: { schema: { type: 'string', format: 'binary' } } },
 });
 
+/** `GET /devices/:id/key` gives `getDevicesByIdKey`. */
+const operationIdOf = (method: string, path: string): string =>
+  method.toLowerCase() +
+  path
+    .replaceAll(':', 'by-')
+    .replace(/[/-](\w)/g, (_match, letter: string) => letter.toUpperCase());
+
 const describeRoute: SwaggerTransform = ({ schema = {}, url, route }) => {
   const { body, params, querystring, response, produces: [fileType] = [], ...prose } = schema;
-  const { public: isPublic, writeResult } = route.config ?? {};
+  const { public: isPublic, numbered } = route.config ?? {};
   const replies: Schemas = { ...(response as Schemas), '4xx': RefusalBody, '5xx': RefusalBody };
-  if (writeResult) {
-    const numbered = numberedReply(writeResult);
-    replies[200] = replies[200] ? v.union([replies[200], numbered]) : numbered;
-  }
-  const headers = writeResult && WriteHeaders;
+  const headers = numbered && WriteHeaders;
   return {
     url,
     schema: {
+      operationId: operationIdOf(
+        `${route.method}`,
+        (route as RouteOptions & { routePath: string }).routePath,
+      ),
       security: isPublic ? [] : [{ session: [] }],
       ...prose,
       ...convertEach({ body, params, querystring, headers } as Schemas),

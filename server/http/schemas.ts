@@ -27,8 +27,6 @@ export type Api = FastifyInstance<
 
 export const ById = v.object({ id: Id });
 
-export const NO_BODY = { 204: v.null() };
-
 export const validatorFor: FastifySchemaCompiler<v.GenericSchema> =
   ({ schema, httpPart }) =>
   data => {

@@ -1,7 +1,6 @@
 /** Hands the two WebSockets to the relay, within limits on what a peer may cost. */
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { WebSocket } from 'ws';
-import { systemClock } from '../../protocol/clock';
 import {
   CLOSE_TOO_FAST,
   CLOSE_UNAUTHORIZED,
@@ -24,16 +23,16 @@ type SocketRoute = {
   accept: (socket: WebSocket, request: FastifyRequest) => PeerEvents;
 };
 
-function robotRoute({ config, relay }: Services): SocketRoute {
-  const connects = new RateLimiter(systemClock, config.robotConnectsPerMinute);
+function robotRoute({ config, robots }: Services): SocketRoute {
+  const connects = new RateLimiter(config.robotConnectsPerMinute);
   return {
     check: (request, reply) => enforceLimit(connects, addressOf(request), reply),
-    accept: socket => relay.robots.accept(peerOf(socket)),
+    accept: socket => robots.accept(peerOf(socket)),
   };
 }
 
 /** A phone shows its token only after the upgrade, so only a wrong one counts against its address. */
-function liveRoute({ relay, requestLimiter }: Services): SocketRoute {
+function liveRoute({ phones, requestLimiter }: Services): SocketRoute {
   const unauthenticated = new Map<string, Set<WebSocket>>();
   return {
     check: (request, reply) => {
@@ -58,7 +57,12 @@ function liveRoute({ relay, requestLimiter }: Services): SocketRoute {
         const isGuess = code === CLOSE_UNAUTHORIZED && waiting.has(socket);
         peer.close(isGuess && requestLimiter.hit(address) > 0 ? CLOSE_TOO_FAST : code, reason);
       };
-      return relay.phones.accept({ send: peer.send, close }, stopWaiting);
+      // Only a phone that has shown its token is sent anything.
+      const send: Peer['send'] = json => {
+        stopWaiting();
+        peer.send(json);
+      };
+      return phones.accept({ send, close });
     },
   };
 }

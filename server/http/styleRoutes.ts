@@ -1,21 +1,18 @@
 /** The catalogue, and owning and fitting its accessories. */
 import * as v from 'valibot';
-import { Id } from '../../protocol/fields';
-import { Accessory, CatalogItem, CatalogType, Device } from '../../protocol/records';
+import { Accessory, CatalogItem, CatalogType } from '../../protocol/records';
 import { listCatalog, previewSvg } from '../catalog';
-import { deviceIn } from '../devices/accountData';
 import { setFitted, setOwned } from '../devices/accessories';
 import { Refusal } from '../Refusal';
 import type { Services } from '../services';
 import { userOf } from './hooks';
 import { ById, type Api } from './schemas';
-import { answerWrite } from './writes';
+import { addWriteRoute, THE_DEVICE } from './writeRoute';
 
 export function styleRoutes(api: Api, services: Services): void {
   api.get('/catalog', {
     config: { public: true, cacheable: true },
     schema: {
-      operationId: 'listCatalog',
       summary: 'List faces, dances and accessories',
       querystring: v.object({ type: v.optional(CatalogType) }),
       response: { 200: v.array(CatalogItem) },
@@ -26,7 +23,6 @@ export function styleRoutes(api: Api, services: Services): void {
   api.get('/catalog/:id/preview', {
     config: { public: true, cacheable: true },
     schema: {
-      operationId: 'getPreview',
       summary: 'Get a still SVG picture of a catalogue item',
       params: ById,
       produces: ['image/svg+xml'],
@@ -42,54 +38,25 @@ export function styleRoutes(api: Api, services: Services): void {
 
   const response = { 200: v.array(Accessory) };
   api.get('/accessories', {
-    schema: { operationId: 'listAccessories', summary: "List the account's accessories", response },
-    handler: async request => (await services.relay.accounts.read(userOf(request))).accessories,
+    schema: { summary: "List the account's accessories", response },
+    handler: async request => (await services.accounts.read(userOf(request))).accessories,
   });
 
   for (const method of ['PUT', 'DELETE'] as const) {
     const adding = method === 'PUT';
 
-    api.route({
-      method,
-      url: '/accessories/:id',
-      config: { writeResult: v.null() },
-      schema: {
-        operationId: adding ? 'addAccessory' : 'removeAccessory',
-        summary: `${adding ? 'Add' : 'Remove'} an accessory`,
-        params: ById,
-        response,
-      },
-      handler: (request, reply) => {
-        const accessory = { ownedByUserId: userOf(request), id: request.params.id };
-        return answerWrite(
-          services,
-          reply,
-          commit => commit(transaction => setOwned(transaction, accessory, adding)),
-          account => account.accessories,
-        );
-      },
+    addWriteRoute(api, services, `${method} /accessories/:id`, {
+      summary: `${adding ? 'Add' : 'Remove'} an accessory`,
+      change: (transaction, { ownerId, id }) =>
+        setOwned(transaction, { ownedByUserId: ownerId, id }, adding),
+      plain: { schemas: response, body: account => account.accessories },
     });
 
-    api.route({
-      method,
-      url: '/devices/:id/accessories/:accessoryId',
-      config: { writeResult: v.null() },
-      schema: {
-        operationId: adding ? 'fitAccessory' : 'takeOffAccessory',
-        summary: `Mark an accessory as ${adding ? 'fitted' : 'taken off'}`,
-        params: v.object({ id: Id, accessoryId: Id }),
-        response: { 200: Device },
-      },
-      handler: (request, reply) => {
-        const { id: deviceId, accessoryId } = request.params;
-        const fit = { deviceId, ownedByUserId: userOf(request), accessoryId };
-        return answerWrite(
-          services,
-          reply,
-          commit => commit(transaction => setFitted(transaction, fit, adding)),
-          account => deviceIn(account, deviceId),
-        );
-      },
+    addWriteRoute(api, services, `${method} /devices/:id/accessories/:accessoryId`, {
+      summary: `Mark an accessory as ${adding ? 'fitted' : 'taken off'}`,
+      change: (transaction, { ownerId, id, accessoryId }) =>
+        setFitted(transaction, { deviceId: id, ownedByUserId: ownerId, accessoryId }, adding),
+      plain: THE_DEVICE,
     });
   }
 }

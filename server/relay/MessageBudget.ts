@@ -1,4 +1,4 @@
-import type { Clock } from '../../protocol/clock';
+import { systemClock } from '../../protocol/clock';
 import { MAX_COMMANDS_IN_FLIGHT, MAX_SOCKET_MESSAGES_PER_SECOND } from '../config';
 
 // A robot answers a command with an acknowledgement, and often a report.
@@ -9,8 +9,6 @@ const MAX_BUDGET = MAX_SOCKET_MESSAGES_PER_SECOND + REPLIES_PER_REQUEST * MAX_CO
 export class MessageBudget {
   private second = -1;
   private left = 0;
-
-  constructor(private readonly clock: Clock) {}
 
   /** Returns false if the message is one too many. */
   spend(): boolean {
@@ -25,7 +23,7 @@ export class MessageBudget {
   }
 
   private refill(): void {
-    const second = Math.floor(this.clock.now() / 1000);
+    const second = Math.floor(systemClock.now() / 1000);
     if (second !== this.second) {
       this.second = second;
       this.left = Math.max(this.left, MAX_SOCKET_MESSAGES_PER_SECOND);

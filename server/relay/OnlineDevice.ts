@@ -1,35 +1,26 @@
 /** A bound robot while it is connected: passes what it says on to storage and its owner's phones. */
 import { fetchCapabilities, type CapabilitiesPage } from '../../protocol/capabilities';
-import type { Clock } from '../../protocol/clock';
-import type { Report } from '../../protocol/commands';
+import { systemClock } from '../../protocol/clock';
 import { HEARTBEAT_MS, REQUEST_MS } from '../../protocol/limits';
-import type { Capabilities, Snapshot } from '../../protocol/settings';
-import type { Presence } from '../../protocol/sockets';
+import type { Db } from '../db/tables';
+import { saveCapabilities } from '../devices/capabilityLists';
+import type { BoundDevice, Devices } from '../devices/Devices';
+import type { DeviceWriteBuffer } from '../devices/DeviceWriteBuffer';
 import type { AccountStates } from './AccountStates';
-import type { PhoneGateway } from './PhoneGateway';
-import type { BoundDevice, DeviceStore, DeviceUpdate } from './ports';
-import type { RobotConnection } from './RobotConnection';
-import type { RobotLog } from './RobotLog';
+import type { FirmwareJobs } from './FirmwareJobs';
+import type { Presences } from './Presences';
+import type { RobotConnection, RobotState } from './RobotConnection';
+import type { RobotLog } from './robotLog';
 
-/** The newest that an authenticated robot has said. */
-export type RobotState = {
-  serial: string;
-  /** Its reset button has been pressed, so its settings are the factory's and not its owner's. */
-  wasReset: boolean;
-  report: Report;
-  reportedAt: number;
-  snapshot: Snapshot;
-  /** Held only until they are stored. A robot that has no pages sends them in its greeting. */
-  capabilities?: Capabilities;
-  capabilitiesId?: string;
-};
-
-export type OnlineDevicePorts = {
-  clock: Clock;
-  devices: DeviceStore;
-  phones: Pick<PhoneGateway, 'publishPresence' | 'hasPhones'>;
-  accounts: Pick<AccountStates, 'refresh'>;
-  log: RobotLog;
+export type RobotServices = {
+  db: Db;
+  devices: Devices;
+  writeBuffer: DeviceWriteBuffer;
+  presences: Presences;
+  accounts: AccountStates;
+  firmware: FirmwareJobs;
+  warn: RobotLog;
+  onError: (error: unknown) => void;
 };
 
 const SAVE_LAST_SEEN_MS = 60_000;
@@ -42,85 +33,91 @@ export class OnlineDevice {
 
   constructor(
     readonly device: BoundDevice,
-    readonly connection: RobotConnection,
-    readonly state: RobotState,
-    private readonly ports: OnlineDevicePorts,
+    private readonly connection: RobotConnection,
+    private readonly state: RobotState,
+    private readonly services: RobotServices,
   ) {
     this.lastSeenSavedAt = connection.heardAt;
   }
 
-  get lastSeenAt(): string {
-    return new Date(Date.now() - (this.ports.clock.now() - this.connection.heardAt)).toISOString();
-  }
-
-  get presence(): Presence {
-    const { report, reportedAt, snapshot } = this.state;
-    const online = { report, ageMs: Math.floor(this.ports.clock.now() - reportedAt) };
-    return { deviceId: this.device.id, lastSeenAt: this.lastSeenAt, snapshot, online };
-  }
-
   start(storedCapabilitiesId: string | null): void {
-    const { snapshot, report, capabilities, capabilitiesId } = this.state;
+    const { device, connection, state, services } = this;
+    services.presences.setOnline(device.id, { ownerId: device.ownerId, connection, state });
     // The robot's own snapshot replaces the stored one outright, so that a bad upload heals.
-    this.save({
-      settings: snapshot,
-      firmwareVersion: report.status.firmwareVersion,
-      lastSeenAt: this.lastSeenAt,
+    services.writeBuffer.add(device.id, {
+      settings: state.snapshot,
+      lastSeenAt: connection.lastSeenAt,
     });
+    this.handleVersion();
     this.publishPresence();
-    if (capabilities || capabilitiesId !== storedCapabilitiesId) {
+    if (state.capabilities || state.capabilitiesId !== storedCapabilitiesId) {
       this.capabilitiesAttemptsLeft = MAX_CAPABILITIES_ATTEMPTS;
       this.loadCapabilities();
     }
   }
 
+  stop(): void {
+    const { device, connection, state, services } = this;
+    services.presences.setOffline(device.id, state);
+    services.writeBuffer.add(device.id, { lastSeenAt: connection.lastSeenAt });
+    this.publishPresence();
+  }
+
   /** Call after each acknowledgement or report has been merged into `state`. */
   handleMessage(isReport: boolean, settingsChanged: boolean): void {
-    const { heardAt } = this.connection;
+    const { device, connection, state, services } = this;
     if (settingsChanged) {
-      this.save({ settings: this.state.snapshot });
+      services.writeBuffer.add(device.id, { settings: state.snapshot });
     }
-    if (heardAt - this.lastSeenSavedAt > SAVE_LAST_SEEN_MS) {
-      this.lastSeenSavedAt = heardAt;
-      this.save({ lastSeenAt: this.lastSeenAt });
+    if (connection.heardAt - this.lastSeenSavedAt > SAVE_LAST_SEEN_MS) {
+      this.lastSeenSavedAt = connection.heardAt;
+      services.writeBuffer.add(device.id, { lastSeenAt: connection.lastSeenAt });
     }
     if (isReport || settingsChanged) {
       this.publishPresence();
     }
-    if (this.capabilitiesAttemptsLeft > 0 && heardAt >= this.retryCapabilitiesAt) {
+    if (this.capabilitiesAttemptsLeft > 0 && connection.heardAt >= this.retryCapabilitiesAt) {
       this.loadCapabilities();
     }
   }
 
-  save(update: DeviceUpdate): void {
-    this.ports.devices.saveDeviceSoon(this.device.id, update);
+  /** Call when the robot has come online, or has reported another firmware version. */
+  handleVersion(): void {
+    const { device, state } = this;
+    const { writeBuffer, firmware, accounts, onError } = this.services;
+    writeBuffer.add(device.id, { firmwareVersion: state.report.status.firmwareVersion });
+    firmware
+      .handleReport(device, state.report)
+      .catch(onError)
+      .then(() => accounts.refresh(device.ownerId));
   }
 
   private publishPresence(): void {
-    const { phones } = this.ports;
-    if (phones.hasPhones(this.device.ownerId)) {
-      phones.publishPresence(this.device.ownerId, this.presence);
+    const { device, connection, state, services } = this;
+    if (services.accounts.countPhones(device.ownerId) > 0) {
+      const { lastSeenAt } = connection;
+      services.accounts.publishPresence({ ...device, lastSeenAt, settings: state.snapshot });
     }
   }
 
   private async loadCapabilities(): Promise<void> {
-    const { clock, devices, accounts, log } = this.ports;
+    const { db, accounts, warn } = this.services;
     const fault = { serial: this.state.serial, type: 'capabilities' };
     this.capabilitiesAttemptsLeft -= 1;
     this.retryCapabilitiesAt = Infinity;
     try {
       this.state.capabilities ??= await fetchCapabilities(
         page => this.requestPage(page),
-        list => log.warn('robot message trimmed', { ...fault, fields: [list] }),
+        list => warn('robot message trimmed', { ...fault, fields: [list] }),
       );
-      await devices.saveCapabilities(this.device.id, this.state.capabilities);
+      await saveCapabilities(db, this.device.id, this.state.capabilities);
       this.state.capabilities = undefined;
       this.capabilitiesAttemptsLeft = 0;
       accounts.refresh(this.device.ownerId);
     } catch (error) {
-      this.retryCapabilitiesAt = clock.now() + HEARTBEAT_MS;
+      this.retryCapabilitiesAt = systemClock.now() + HEARTBEAT_MS;
       if (this.connection.open) {
-        log.warn('robot capabilities not read', { ...fault, reason: (error as Error).message });
+        warn('robot capabilities not read', { ...fault, reason: (error as Error).message });
       }
     }
   }

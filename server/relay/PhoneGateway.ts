@@ -1,66 +1,53 @@
-/** The app's live socket: pushes each account's events to its signed-in phones. */
-import { every, type Cancel } from '../../protocol/clock';
+/** The app's live socket: checks each phone's session, and subscribes it to its account. */
+import { every, systemClock, type Cancel } from '../../protocol/clock';
 import { parseJson } from '../../protocol/fields';
 import { REQUEST_MS, SILENCE_MS } from '../../protocol/limits';
-import type { AccountState, Device } from '../../protocol/records';
 import {
   ACCOUNT_DELETED,
   CLOSE_TOO_FAST,
   CLOSE_UNAUTHORIZED,
   LiveUpstream,
-  type LiveEvent,
   type Peer,
   type PeerEvents,
-  type Presence,
 } from '../../protocol/sockets';
+import type { Session, Sessions } from '../accounts/Sessions';
 import { MAX_LIVE_SOCKETS_PER_ACCOUNT } from '../config';
 import { Refusal } from '../Refusal';
+import type { AccountStates, Subscriber } from './AccountStates';
 import { MessageBudget } from './MessageBudget';
-import type { RelayPorts, SignedInUser } from './ports';
 
-export type PhoneGatewayPorts = Pick<RelayPorts, 'clock' | 'authenticate' | 'onError'> & {
-  presenceOf: (device: Device) => Presence;
-  /** Leads to a call of `publishAccount`. */
-  readAccount: (userId: string, heldRevision: number) => Promise<unknown>;
-};
-
-type Phone = {
-  peer: Peer;
+type Phone = Subscriber & {
+  close: Peer['close'];
   budget: MessageBudget;
-  onAuthenticated?: () => void;
   heardAt: number;
   token?: string;
-  user?: SignedInUser;
-  /** Of the account state that the phone holds. */
-  revision: number;
-  hasReady?: boolean;
+  session?: Session;
 };
 
 const SWEEP_MS = 5000;
 
-const send = ({ peer }: Phone, event: LiveEvent): void => peer.send(JSON.stringify(event));
-
 export class PhoneGateway {
   private readonly phones = new Set<Phone>();
-  private readonly byUser = new Map<string, Set<Phone>>();
-  readonly stop: Cancel;
+  readonly stop: Cancel = every(systemClock, SWEEP_MS, () => this.dropSilent());
 
-  constructor(private readonly ports: PhoneGatewayPorts) {
-    this.stop = every(ports.clock, SWEEP_MS, () => this.dropSilent());
-  }
+  constructor(
+    private readonly sessions: Sessions,
+    private readonly accounts: AccountStates,
+    private readonly onError: (error: unknown) => void,
+  ) {}
 
   get count(): number {
-    return [...this.byUser.values()].reduce((sum, phones) => sum + phones.size, 0);
+    return [...this.phones].filter(phone => phone.session).length;
   }
 
-  get userIds(): string[] {
-    return [...this.byUser.keys()];
-  }
-
-  accept(peer: Peer, onAuthenticated?: () => void): PeerEvents {
-    const { clock } = this.ports;
-    const budget = new MessageBudget(clock);
-    const phone: Phone = { peer, budget, onAuthenticated, heardAt: clock.now(), revision: 0 };
+  accept({ send, close }: Peer): PeerEvents {
+    const phone: Phone = {
+      send: event => send(JSON.stringify(event)),
+      close,
+      revision: 0,
+      budget: new MessageBudget(),
+      heardAt: systemClock.now(),
+    };
     this.phones.add(phone);
     return {
       receive: json => {
@@ -70,35 +57,11 @@ export class PhoneGateway {
     };
   }
 
-  hasPhones(userId: string): boolean {
-    return this.byUser.has(userId);
-  }
-
-  publishPresence(userId: string, presence: Presence): void {
-    const json = JSON.stringify({ type: 'presence', presence } satisfies LiveEvent);
-    this.byUser.get(userId)?.forEach(phone => phone.hasReady && phone.peer.send(json));
-  }
-
-  /** Sends the state to each phone that holds an earlier one, in `ready` if it has just come. */
-  publishAccount(userId: string, account: AccountState): void {
-    for (const phone of this.byUser.get(userId) ?? []) {
-      const isNews = account.revision > phone.revision;
-      phone.revision = Math.max(phone.revision, account.revision);
-      if (!phone.hasReady) {
-        phone.hasReady = true;
-        const robots = account.devices.map(this.ports.presenceOf);
-        send(phone, { type: 'ready', robots, account: isNews ? account : undefined });
-      } else if (isNews) {
-        send(phone, { type: 'changed', account });
-      }
-    }
-  }
-
   /** Call for sessions that have ended. Asking about each tells whether its account is gone. */
   closeSessions(tokenHashes: Set<string>): void {
     for (const phone of this.phones) {
-      if (phone.token && phone.user && tokenHashes.has(phone.user.tokenHash)) {
-        this.ports.authenticate(phone.token).catch(error => this.handleFailure(phone, error));
+      if (phone.token && phone.session && tokenHashes.has(phone.session.tokenHash)) {
+        this.sessions.require(phone.token).catch(error => this.handleFailure(phone, error));
       }
     }
   }
@@ -112,52 +75,41 @@ export class PhoneGateway {
       return;
     }
     const message = parseJson(LiveUpstream, json);
-    const isFirst = message?.type === 'auth' && phone.token === undefined;
-    if (isFirst) {
+    if (message?.type === 'auth' && phone.token === undefined) {
       phone.token = message.token;
       phone.revision = message.revision ?? 0;
-    } else if (message?.type !== 'ping') {
-      return;
-    }
-    // Checked on every ping too, so that a socket does not outlive its session.
-    const user = await this.ports.authenticate(phone.token ?? '');
-    phone.heardAt = this.ports.clock.now();
-    if (isFirst) {
-      phone.user = user;
-      phone.onAuthenticated?.();
-      await this.subscribe(phone, user.userId);
-    } else {
-      send(phone, { type: 'pong' });
+      await this.subscribe(phone, await this.sessions.require(message.token));
+    } else if (message?.type === 'ping') {
+      // A socket must not outlive its session.
+      await this.sessions.require(phone.token ?? '');
+      phone.heardAt = systemClock.now();
+      phone.send({ type: 'pong' });
     }
   }
 
-  private async subscribe(phone: Phone, userId: string): Promise<void> {
-    if (!this.phones.has(phone)) {
-      return;
-    }
-    const siblings = this.byUser.get(userId) ?? new Set();
-    if (siblings.size >= MAX_LIVE_SOCKETS_PER_ACCOUNT) {
+  private async subscribe(phone: Phone, session: Session): Promise<void> {
+    if (this.accounts.countPhones(session.userId) >= MAX_LIVE_SOCKETS_PER_ACCOUNT) {
       this.drop(phone, CLOSE_TOO_FAST, 'too many sockets for this account');
-      return;
+    } else if (this.phones.has(phone)) {
+      phone.session = session;
+      phone.heardAt = systemClock.now();
+      await this.accounts.subscribe(session.userId, phone);
     }
-    // Before the read, so that no change falls between the two.
-    this.byUser.set(userId, siblings.add(phone));
-    await this.ports.readAccount(userId, phone.revision);
   }
 
   private handleFailure(phone: Phone, error: unknown): void {
     if (error instanceof Refusal && error.code === 'unauthorized') {
       this.drop(phone, CLOSE_UNAUTHORIZED, error.extra?.accountDeleted ? ACCOUNT_DELETED : '');
     } else {
-      this.ports.onError(error);
+      this.onError(error);
       this.drop(phone);
     }
   }
 
   private dropSilent(): void {
-    const now = this.ports.clock.now();
+    const now = systemClock.now();
     for (const phone of this.phones) {
-      if (now - phone.heardAt > (phone.user ? SILENCE_MS : REQUEST_MS)) {
+      if (now - phone.heardAt > (phone.session ? SILENCE_MS : REQUEST_MS)) {
         this.drop(phone);
       }
     }
@@ -165,16 +117,11 @@ export class PhoneGateway {
 
   private drop(phone: Phone, code?: number, reason?: string): void {
     this.remove(phone);
-    phone.peer.close(code, reason);
+    phone.close(code, reason);
   }
 
   private remove(phone: Phone): void {
     this.phones.delete(phone);
-    const userId = phone.user?.userId ?? '';
-    const siblings = this.byUser.get(userId);
-    siblings?.delete(phone);
-    if (siblings?.size === 0) {
-      this.byUser.delete(userId);
-    }
+    this.accounts.unsubscribe(phone.session?.userId ?? '', phone);
   }
 }

@@ -1,13 +1,28 @@
 /** One robot's socket: checks who is on it, then matches its replies to what was asked. */
 import { randomBytes, timingSafeEqual } from 'node:crypto';
-import type { Cancel, Clock } from '../../protocol/clock';
+import { systemClock, type Cancel } from '../../protocol/clock';
+import type { Report } from '../../protocol/commands';
 import { socketAnswer } from '../../protocol/keys';
 import { REQUEST_MS, SILENCE_MS } from '../../protocol/limits';
+import type { Capabilities, Snapshot } from '../../protocol/settings';
 import type { Peer, RobotDownstream, RobotHello, RobotUpstream } from '../../protocol/sockets';
 import { MessageBudget } from './MessageBudget';
 
+/** The newest that an authenticated robot has said. */
+export type RobotState = {
+  serial: string;
+  /** Its reset button has been pressed, so its settings are the factory's and not its owner's. */
+  wasReset: boolean;
+  report: Report;
+  reportedAt: number;
+  snapshot: Snapshot;
+  /** Held only until they are stored. A robot that has no pages sends them in its greeting. */
+  capabilities?: Capabilities;
+  capabilitiesId?: string;
+};
+
 type Request = Extract<RobotDownstream, { id: string }>;
-export type Reply = Extract<RobotUpstream, { id: string }>;
+type Reply = Extract<RobotUpstream, { id: string }>;
 type Pending = { id: string; resolve: (reply: Reply | null) => void; cancelTimeout: Cancel };
 
 export class RobotConnection {
@@ -15,18 +30,17 @@ export class RobotConnection {
   /** A challenge allows one greeting. */
   greeted = false;
   authenticated = false;
-  heardAt: number;
-  readonly budget: MessageBudget;
+  heardAt = systemClock.now();
+  readonly budget = new MessageBudget();
   private readonly challenge = randomBytes(16).toString('hex');
   private pending: Pending[] = [];
 
-  constructor(
-    private readonly peer: Peer,
-    private readonly clock: Clock,
-  ) {
-    this.heardAt = clock.now();
-    this.budget = new MessageBudget(clock);
+  constructor(readonly peer: Peer) {
     this.send({ type: 'challenge', challenge: this.challenge, paged: true });
+  }
+
+  get lastSeenAt(): string {
+    return new Date(Date.now() - (systemClock.now() - this.heardAt)).toISOString();
   }
 
   get pendingCount(): number {
@@ -52,7 +66,7 @@ export class RobotConnection {
       const entry: Pending = {
         id: message.id,
         resolve,
-        cancelTimeout: this.clock.after(timeoutMs, () => this.settle(one => one === entry, null)),
+        cancelTimeout: systemClock.after(timeoutMs, () => this.settle(one => one === entry, null)),
       };
       this.pending.push(entry);
       this.budget.allowReplies();
@@ -66,10 +80,6 @@ export class RobotConnection {
 
   isSilent(now: number): boolean {
     return now - this.heardAt > (this.authenticated ? SILENCE_MS : REQUEST_MS);
-  }
-
-  close(code?: number, reason?: string): void {
-    this.peer.close(code, reason);
   }
 
   handleClosed(): void {

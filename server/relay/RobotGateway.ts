@@ -1,6 +1,6 @@
 /** The robots' socket: authenticates each robot, tells it who owns it, and relays its commands. */
 import * as v from 'valibot';
-import { every, type Cancel } from '../../protocol/clock';
+import { every, systemClock, type Cancel } from '../../protocol/clock';
 import { isAfter, type Ack, type Command, type Report } from '../../protocol/commands';
 import { parseJson, Serial } from '../../protocol/fields';
 import { ROLLBACK_MS } from '../../protocol/limits';
@@ -10,24 +10,16 @@ import {
   CLOSE_TOO_FAST,
   CLOSE_UNAUTHORIZED,
   RobotUpstream,
-  type InstallProgress,
   type Peer,
   type PeerEvents,
   type RobotHello,
 } from '../../protocol/sockets';
 import { CLOSE_TOO_LONG, MAX_COMMANDS_IN_FLIGHT } from '../config';
+import type { StoredRobot } from '../devices/Devices';
+import { applyOwnership } from '../devices/ownership';
 import { Refusal } from '../Refusal';
-import { OnlineDevice, type OnlineDevicePorts, type RobotState } from './OnlineDevice';
-import type { BoundDevice, StoredRobot } from './ports';
-import { RobotConnection } from './RobotConnection';
-
-export type RobotGatewayPorts = OnlineDevicePorts & {
-  /** The robot has come online, or has reported another firmware version. */
-  onVersion: (device: BoundDevice, report: Report) => Promise<void>;
-  onProgress: (device: BoundDevice, progress: InstallProgress) => Promise<void>;
-  onOffline: (online: OnlineDevice) => void;
-  onError: (error: unknown) => void;
-};
+import { OnlineDevice, type RobotServices } from './OnlineDevice';
+import { RobotConnection, type RobotState } from './RobotConnection';
 
 type Robot = {
   connection: RobotConnection;
@@ -46,19 +38,16 @@ const WithSerial = v.object({ serial: Serial });
 export class RobotGateway {
   private readonly robots = new Set<Robot>();
   private readonly bySerial = new Map<string, Robot>();
-  private readonly byDevice = new Map<string, Robot>();
-  readonly stop: Cancel;
+  readonly stop: Cancel = every(systemClock, SWEEP_MS, () => this.dropSilent());
 
-  constructor(private readonly ports: RobotGatewayPorts) {
-    this.stop = every(ports.clock, SWEEP_MS, () => this.dropSilent());
-  }
+  constructor(private readonly services: RobotServices) {}
 
   get count(): number {
     return this.bySerial.size;
   }
 
   accept(peer: Peer): PeerEvents {
-    const robot: Robot = { connection: new RobotConnection(peer, this.ports.clock) };
+    const robot: Robot = { connection: new RobotConnection(peer) };
     this.robots.add(robot);
     return {
       receive: json => this.receive(robot, json),
@@ -71,15 +60,11 @@ export class RobotGateway {
     };
   }
 
-  findOnline(deviceId: string): OnlineDevice | undefined {
-    return this.byDevice.get(deviceId)?.online;
-  }
-
   /** Answers with the robot's own acknowledgement. Nothing is queued for an offline robot. */
   async sendCommand(ownerId: string, deviceId: string, command: Command): Promise<Ack> {
-    const online = this.findOnline(deviceId);
-    if (online?.device.ownerId !== ownerId) {
-      await this.ports.devices.findDevice(ownerId, deviceId);
+    const online = this.services.presences.findOnline(deviceId);
+    if (online?.ownerId !== ownerId) {
+      await this.services.devices.findDevice(ownerId, deviceId);
       throw new Refusal('robot_offline');
     }
     if (online.connection.pendingCount >= MAX_COMMANDS_IN_FLIGHT) {
@@ -92,13 +77,17 @@ export class RobotGateway {
     return reply;
   }
 
-  async tellBound(serial: string): Promise<void> {
+  async tellBound(serial: string, deviceId: string): Promise<void> {
     await this.tellOwnership(this.bySerial.get(serial));
+    if (!this.services.presences.findOnline(deviceId)) {
+      this.services.presences.forget(deviceId);
+    }
   }
 
   /** Resolves true if the robot was connected and has reset. */
   tellUnbound(deviceId: string): Promise<boolean> {
-    return this.tellOwnership(this.byDevice.get(deviceId));
+    this.services.presences.forget(deviceId);
+    return this.tellOwnership([...this.robots].find(robot => robot.deviceId === deviceId));
   }
 
   private async tellOwnership(robot: Robot | undefined): Promise<boolean> {
@@ -106,7 +95,7 @@ export class RobotGateway {
     if (!state) {
       return false;
     }
-    return this.syncOwnership(robot, state, await this.ports.devices.findRobot(state.serial));
+    return this.syncOwnership(robot, state, await this.services.devices.findRobot(state.serial));
   }
 
   private receive(robot: Robot, json: string): void {
@@ -124,7 +113,7 @@ export class RobotGateway {
       this.handleMessage(robot, state, parsed);
     } else if (parsed.message?.type === 'robot_hello') {
       this.greet(robot, parsed.message, parsed.faults).catch(error => {
-        this.ports.onError(error);
+        this.services.onError(error);
         this.drop(robot);
       });
     } else if (parsed.type === 'robot_hello' || (parsed.type === null && !connection.greeted)) {
@@ -140,12 +129,12 @@ export class RobotGateway {
   ): void {
     const { connection, online } = robot;
     // Even a refused message shows that the robot is there.
-    connection.heardAt = this.ports.clock.now();
+    connection.heardAt = systemClock.now();
     if (type === 'report') {
       connection.send({ type: 'heartbeat' });
     }
     if (faults.length > 0) {
-      this.ports.log.warn(message ? 'robot message trimmed' : 'robot message refused', {
+      this.services.warn(message ? 'robot message trimmed' : 'robot message refused', {
         serial: state.serial,
         // An unknown type is the robot's own text, which stays out of the log.
         type: type === null || faults.includes('type') ? undefined : type,
@@ -158,7 +147,7 @@ export class RobotGateway {
     if (message?.type === 'ack' || message?.type === 'report') {
       this.merge(state, message, online);
     } else if (message?.type === 'install_progress' && online) {
-      this.ports.onProgress(online.device, message).catch(this.ports.onError);
+      this.services.firmware.handleProgress(online.device, message).catch(this.services.onError);
     }
   }
 
@@ -170,18 +159,16 @@ export class RobotGateway {
     }
     if (message.type === 'report' && !isAfter(state.report, message)) {
       state.report = message;
-      state.reportedAt = this.ports.clock.now();
+      state.reportedAt = systemClock.now();
     }
     online?.handleMessage(message.type === 'report', settingsChanged);
-    const { firmwareVersion } = state.report.status;
-    if (online && firmwareVersion !== versionBefore) {
-      online.save({ firmwareVersion });
-      this.ports.onVersion(online.device, state.report).catch(this.ports.onError);
+    if (state.report.status.firmwareVersion !== versionBefore) {
+      online?.handleVersion();
     }
   }
 
   private async greet(robot: Robot, hello: RobotHello, faults: string[]): Promise<void> {
-    const { devices, clock, log } = this.ports;
+    const { db, devices, warn } = this.services;
     const { connection } = robot;
     const { serial, ownership, report, capabilities, capabilitiesId } = hello;
     if (connection.greeted) {
@@ -189,7 +176,7 @@ export class RobotGateway {
       return;
     }
     connection.greeted = true;
-    const reportedAt = clock.now();
+    const reportedAt = systemClock.now();
     let stored = await devices.findRobot(serial);
     if (!stored || !connection.authenticate(hello, stored.secret)) {
       const [reason, field] = stored ? ['wrong', 'answer'] : ['unknown', 'serial'];
@@ -197,10 +184,10 @@ export class RobotGateway {
       return;
     }
     if (faults.length > 0) {
-      log.warn('robot message trimmed', { serial, type: hello.type, fields: faults });
+      warn('robot message trimmed', { serial, type: hello.type, fields: faults });
     }
     if (ownership.ticketId || ownership.binding > stored.binding) {
-      await devices.recordOwnership(serial, ownership);
+      await applyOwnership(db, serial, ownership);
       stored = await devices.findRobot(serial);
     }
     if (!connection.open) {
@@ -230,7 +217,7 @@ export class RobotGateway {
     const { binding } = device ?? stored;
     const notice = { type: 'ownership', id: 'ownership', binding, bound: !!device } as const;
     if (robot.deviceId && robot.deviceId !== device?.id) {
-      this.byDevice.delete(robot.deviceId);
+      this.services.presences.forget(robot.deviceId);
       robot.deviceId = undefined;
       robot.online = undefined;
       return (await connection.request(notice, RESET_WAIT_MS))?.type === 'reset_done';
@@ -241,14 +228,10 @@ export class RobotGateway {
       return false;
     }
     connection.send(notice);
-    if (device) {
-      robot.deviceId = device.id;
-      this.byDevice.set(device.id, robot);
-    }
+    robot.deviceId = device?.id;
     if (device?.binding === state.snapshot.binding && !state.wasReset && !robot.online) {
-      robot.online = new OnlineDevice(device, connection, state, this.ports);
+      robot.online = new OnlineDevice(device, connection, state, this.services);
       robot.online.start(stored.capabilitiesId);
-      this.ports.onVersion(device, state.report).catch(this.ports.onError);
     }
     return false;
   }
@@ -260,16 +243,16 @@ export class RobotGateway {
     fields?: string[],
   ): void {
     const reason = fields ? `${why} ${fields.join(', ')}` : why;
-    this.ports.log.warn('robot greeting refused', { serial, fields, reason });
+    this.services.warn('robot greeting refused', { serial, fields, reason });
     this.drop(robot, CLOSE_UNAUTHORIZED, reason);
   }
 
   private logDropped({ state }: Robot, reason: string): void {
-    this.ports.log.warn('robot dropped', { serial: state?.serial ?? null, reason });
+    this.services.warn('robot dropped', { serial: state?.serial ?? null, reason });
   }
 
   private dropSilent(): void {
-    const now = this.ports.clock.now();
+    const now = systemClock.now();
     for (const robot of this.robots) {
       if (robot.connection.isSilent(now)) {
         this.drop(robot);
@@ -279,18 +262,14 @@ export class RobotGateway {
 
   private drop(robot: Robot, code?: number, reason?: string): void {
     this.remove(robot);
-    robot.connection.close(code, reason);
+    robot.connection.peer.close(code, reason);
   }
 
   private remove(robot: Robot): void {
     robot.connection.handleClosed();
-    if (!this.robots.delete(robot) || !robot.state) {
-      return;
-    }
-    this.bySerial.delete(robot.state.serial);
-    this.byDevice.delete(robot.deviceId ?? '');
-    if (robot.online) {
-      this.ports.onOffline(robot.online);
+    if (this.robots.delete(robot) && robot.state) {
+      this.bySerial.delete(robot.state.serial);
+      robot.online?.stop();
     }
   }
 }
