@@ -35,10 +35,15 @@ export const everyday: Tour = async (phone, account, at) => {
   await at('style', 'color-c3');
   await phone.tap('back');
   await at('home', 'home-fitted');
-  await phone.tap('tile-conversation', 'voice-pip');
+  await phone.tap('tile-conversation');
+  // Setup gave the robot the phone's language.
+  if ((await demo.robot(serial)).settings.language !== 'en-US') {
+    await phone.tap('language-more', 'language-en-US');
+  }
+  await phone.tap('voice-atlas');
   await at('conversation', 'saved-voice');
   await demo.adjust(serial, { acks: 'drop-command' });
-  await phone.tap('voice-atlas');
+  await phone.tap('voice-pip');
   await at('rollback', 'toast');
   await demo.adjust(serial, { acks: 'normal', batteryPct: 20 });
   await phone.tap('language-more', 'language-es-ES');
