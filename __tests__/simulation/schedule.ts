@@ -13,7 +13,7 @@ import { changeSetting, retrySetting, switchRobot } from './happenings/settings'
 import { deleteAccount, rename, restyle, startUpdate, unbind } from './happenings/writes';
 import type { Ending, Happening, Stage } from './stage';
 import { Backend } from './world/Backend';
-import { openHousehold } from './world/database';
+import { resetDatabase } from './world/database';
 import { bindGlobals } from './world/globals';
 import { PHONE_NAMES, UNITS } from './world/household';
 import { CLEAR, WEATHERS } from './world/Path';
@@ -115,8 +115,8 @@ export async function runSchedule(
   const world = new World(seed, tally, trace);
   const units = UNITS.slice(0, world.random.chance(SECOND_ROBOT_SHARE) ? 2 : 1);
   bindGlobals(world);
-  const sqlite = await openHousehold(units);
-  const backend = new Backend(world, sqlite);
+  await resetDatabase(units);
+  const backend = new Backend(world);
   const robots = units.map(
     unit => new Robot(world, backend, unit, world.random.chance(BLUETOOTH_ONLY_SHARE)),
   );
@@ -148,6 +148,5 @@ export async function runSchedule(
     await checkAtRest(stage, ending);
     world.count(ending.name);
   }
-  sqlite.close();
   return world.violation;
 }

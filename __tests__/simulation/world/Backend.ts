@@ -1,10 +1,8 @@
 /** The real services, hooks and routes, on a database in memory. */
-import type Sqlite from 'better-sqlite3';
 import { systemClock } from '../../../protocol/clock';
 import { REQUEST_ID_HEADER } from '../../../protocol/http';
 import type { Peer, PeerEvents } from '../../../protocol/sockets';
 import { DEFAULTS } from '../../../server/config';
-import { Database } from '../../../server/db/Database';
 import { accountRoutes } from '../../../server/http/accountRoutes';
 import { deviceRoutes } from '../../../server/http/deviceRoutes';
 import { firmwareRoutes } from '../../../server/http/firmwareRoutes';
@@ -14,7 +12,7 @@ import { styleRoutes } from '../../../server/http/styleRoutes';
 import { createServices, type Services } from '../../../server/services';
 import { BackendAudit } from '../checks/BackendAudit';
 import type { Write } from '../checks/Write';
-import { REALM } from './database';
+import { db, REALM } from './database';
 import { tokenHash, UNITS } from './household';
 import { Process } from './Process';
 import { Router, type Reply, type Request } from './Router';
@@ -30,16 +28,11 @@ export class Backend {
   readonly audit: BackendAudit;
   process!: Process;
   services!: Services;
-  private readonly db: Database;
   private polledAt = 0;
   private router!: Router;
 
-  constructor(
-    private readonly world: World,
-    sqlite: Sqlite.Database,
-  ) {
-    this.store = new Store(world, sqlite);
-    this.db = new Database(sqlite);
+  constructor(private readonly world: World) {
+    this.store = new Store(world);
     this.audit = new BackendAudit(world, this.store);
     this.start();
   }
@@ -60,7 +53,7 @@ export class Backend {
       error: ({ err }: { err: unknown }) => Promise.reject(err),
     };
     this.process = process;
-    this.services = createServices(CONFIG, this.db, log);
+    this.services = createServices(CONFIG, db, log);
     // Its idle polls would take a third of the run, so `check` polls only after a write.
     this.services.changes.stop();
     this.poll();
@@ -87,7 +80,7 @@ export class Backend {
       this.world.trace('backend', () => `revokes ${token}'s session`);
       this.audit.revoked.add(token);
       this.process.hasRun = true;
-      await this.db.deleteFrom('sessions').where('tokenHash', '=', tokenHash(token)).execute();
+      await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash(token)).execute();
     }
   }
 

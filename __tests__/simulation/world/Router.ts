@@ -51,23 +51,13 @@ class ReplyBuilder {
   }
 }
 
-function paramsOf(url: string, path: string): object | undefined {
-  const [pattern, parts] = [url.split('/'), path.split('/')];
-  const matches =
-    pattern.length === parts.length &&
-    pattern.every((each, index) => each.startsWith(':') || each === parts[index]);
-  return matches
-    ? Object.fromEntries(pattern.map((each, index) => [each.slice(1), parts[index]]))
-    : undefined;
-}
-
 export class Router {
   readonly get = this.adder('GET');
   readonly post = this.adder('POST');
   readonly put = this.adder('PUT');
   readonly patch = this.adder('PATCH');
   readonly delete = this.adder('DELETE');
-  private readonly routes: Route[] = [];
+  private readonly routes: (Route & { pattern: RegExp })[] = [];
   private readonly hooks: Record<string, Hook[]> = {};
 
   decorateRequest(): void {}
@@ -79,11 +69,12 @@ export class Router {
   }
 
   route(route: Route): void {
-    this.routes.push(route);
+    const pattern = new RegExp(`^${route.url.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
+    this.routes.push({ config: {}, ...route, pattern });
   }
 
   async handle({ method, path, headers = {}, body }: Request): Promise<Reply> {
-    const route = this.routes.find(each => each.method === method && paramsOf(each.url, path));
+    const route = this.routes.find(each => each.method === method && each.pattern.test(path));
     if (!route) {
       throw new Error(`The backend has no route ${method} ${path}`);
     }
@@ -93,8 +84,8 @@ export class Router {
       headers: Object.fromEntries(
         Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]),
       ),
-      routeOptions: { config: {}, ...route },
-      params: paramsOf(route.url, path),
+      routeOptions: route,
+      params: route.pattern.exec(path)?.groups,
       query: {},
       body: body && JSON.parse(JSON.stringify(body)),
     };

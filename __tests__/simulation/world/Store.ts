@@ -1,8 +1,8 @@
 /** The truth about the account: what the backend's database holds, and has held. */
-import type Sqlite from 'better-sqlite3';
 import type { AccountState, FirmwareJob } from '../../../protocol/records';
 import type { Snapshot } from '../../../protocol/settings';
 import { taskKey } from '../../../src/account/tasks/types';
+import { prepare, sqlite, TABLES } from './database';
 import { tokenHash } from './household';
 import type { World } from './World';
 
@@ -23,6 +23,11 @@ const READ_FACTS = `
     union all select 'own/' || id, 'on' from accessories
     union all select 'fit/' || device_id || '/' || accessory_id, 'on' from fitted_accessories
     union all select 'update/' || device_id, id from firmware_jobs)`;
+
+const valueOf = (sql: string, ...parameters: unknown[]): any =>
+  prepare(sql)
+    .pluck()
+    .get(...parameters);
 
 export function factsOf({ devices, accessories }: AccountState): Facts {
   const facts: Facts = { deleteAccount: ON };
@@ -45,13 +50,9 @@ export class Store {
   readonly history: Facts[] = [];
   /** How many rows have been written. */
   writes = -1;
-  private readonly statements = new Map<string, Sqlite.Statement>();
   private json = '';
 
-  constructor(
-    private readonly world: World,
-    private readonly sqlite: Sqlite.Database,
-  ) {
+  constructor(private readonly world: World) {
     this.look();
   }
 
@@ -64,7 +65,7 @@ export class Store {
   }
 
   get isUpdating(): boolean {
-    return !!this.value("select 1 from firmware_jobs where state not in ('done', 'failed')");
+    return !!valueOf("select 1 from firmware_jobs where state not in ('done', 'failed')");
   }
 
   isBound(deviceId: string): boolean {
@@ -72,33 +73,32 @@ export class Store {
   }
 
   hasSession(token: string): boolean {
-    return !!this.value('select 1 from sessions where token_hash = ?', tokenHash(token));
+    return !!valueOf('select 1 from sessions where token_hash = ?', tokenHash(token));
   }
 
   job(deviceId: string): Pick<FirmwareJob, 'id' | 'state' | 'error'> | undefined {
-    return this.prepare('select * from firmware_jobs where device_id = ?').get(deviceId) as never;
+    return prepare('select * from firmware_jobs where device_id = ?').get(deviceId);
   }
 
   /** What the backend has written of the robot's own reports. */
   reported(deviceId: string): { settings: Snapshot | null; firmwareVersion: string | null } {
-    const row: any = this.prepare('select * from devices where id = ?').get(deviceId);
+    const row = prepare('select * from devices where id = ?').get(deviceId);
     return { settings: JSON.parse(row?.settings ?? null), firmwareVersion: row?.firmware_version };
   }
 
   /** Every row of every table, as text. */
   dump(): string {
-    const tables = this.prepare("select name from sqlite_schema where type = 'table'").pluck();
-    return JSON.stringify(tables.all().map(name => this.prepare(`select * from ${name}`).all()));
+    return JSON.stringify(TABLES.map(table => prepare(`select * from ${table}`).all()));
   }
 
   /** Catches up with the database. */
   look(): void {
-    const writes = this.value('select total_changes()') as number;
-    if (writes === this.writes || this.sqlite.inTransaction) {
+    const writes = valueOf('select total_changes()');
+    if (writes === this.writes || sqlite.inTransaction) {
       return;
     }
     this.writes = writes;
-    const json = this.value(READ_FACTS) as string;
+    const json = valueOf(READ_FACTS);
     if (json !== this.json) {
       const [before = {}, after] = [this.now, JSON.parse(json)];
       this.json = json;
@@ -109,17 +109,5 @@ export class Store {
           .join(', '),
       );
     }
-  }
-
-  private value(sql: string, ...parameters: unknown[]): unknown {
-    return this.prepare(sql)
-      .pluck()
-      .get(...parameters);
-  }
-
-  private prepare(sql: string): Sqlite.Statement {
-    const statement = this.statements.get(sql) ?? this.sqlite.prepare(sql);
-    this.statements.set(sql, statement);
-    return statement;
   }
 }

@@ -1,4 +1,4 @@
-/** Gives each schedule its own copy of the household's database, in memory. */
+/** The backend's database, in memory. Schedules share it, since preparing statements is slow. */
 import Sqlite from 'better-sqlite3';
 import { DAY_MS, DEFAULTS } from '../../../server/config';
 import { Database } from '../../../server/db/Database';
@@ -13,47 +13,76 @@ import {
   OWNER,
   PHONE_NAMES,
   tokenHash,
+  UNITS,
   type Unit,
 } from './household';
 
 export const REALM = 'simulation';
 
-const images = new Map<number, Buffer>();
+export const sqlite = new Sqlite(':memory:');
+migrate(sqlite);
 
-async function createImage(units: Unit[]): Promise<Buffer> {
-  const sqlite = new Sqlite(':memory:');
-  migrate(sqlite);
-  const db = new Database(sqlite);
-  await db
-    .insertInto('users')
-    .values({ ...OWNER, realm: REALM })
-    .execute();
-  for (const name of PHONE_NAMES) {
-    const expiresAt = isoTime(DEFAULTS.sessionDays * DAY_MS);
-    const session = { tokenHash: tokenHash(name), userId: OWNER.id, expiresAt };
-    await db.insertInto('sessions').values(session).execute();
-  }
-  for (const [index, { id, serial, secret, name }] of units.entries()) {
-    const robot = { serial, binding: BINDING };
-    const boundAt = isoTime(index - DAY_MS);
-    await db
-      .insertInto('robots')
-      .values({ ...robot, secret, ticketsIssued: 1 })
-      .execute();
-    await db
-      .insertInto('devices')
-      .values({ ...robot, id, name, boundAt, ownerId: OWNER.id, bodyColor: 'c1' })
-      .execute();
-  }
-  const hats = HATS.map(id => ({ id, ownedByUserId: OWNER.id }));
-  await db.insertInto('accessories').values(hats).execute();
-  await publishRelease(db, NEW_VERSION, '', IMAGE);
-  await db.deleteFrom('changes').execute();
-  return sqlite.serialize();
+export const db = new Database(sqlite);
+
+export const TABLES = sqlite
+  .prepare<[], string>(
+    "select name from sqlite_schema where type = 'table' and name not like 'sqlite%'",
+  )
+  .pluck()
+  .all();
+
+const statements = new Map<string, Sqlite.Statement>();
+
+export function prepare(sql: string): Sqlite.Statement<unknown[], any> {
+  const statement = statements.get(sql) ?? sqlite.prepare(sql);
+  statements.set(sql, statement);
+  return statement;
 }
 
-export async function openHousehold(units: Unit[]): Promise<Sqlite.Database> {
-  const image = images.get(units.length) ?? (await createImage(units));
-  images.set(units.length, image);
-  return new Sqlite(image);
+async function storeHousehold(): Promise<void> {
+  const ownerId = OWNER.id;
+  const expiresAt = isoTime(DEFAULTS.sessionDays * DAY_MS);
+  const rows = {
+    users: [{ ...OWNER, realm: REALM }],
+    sessions: PHONE_NAMES.map(name => ({ tokenHash: tokenHash(name), userId: ownerId, expiresAt })),
+    robots: UNITS.map(({ serial, secret }) => ({
+      serial,
+      secret,
+      binding: BINDING,
+      ticketsIssued: 1,
+    })),
+    devices: UNITS.map(({ id, serial, name }, index) => ({
+      ...{ id, serial, name, ownerId, binding: BINDING },
+      ...{ bodyColor: 'c1', boundAt: isoTime(index - DAY_MS) },
+    })),
+    accessories: HATS.map(id => ({ id, ownedByUserId: ownerId })),
+  };
+  for (const [table, values] of Object.entries(rows)) {
+    await db
+      .insertInto(table as keyof typeof rows)
+      .values(values as never)
+      .execute();
+  }
+  await publishRelease(db, NEW_VERSION, '', IMAGE);
+  sqlite.exec('delete from changes');
+  TABLES.forEach(table =>
+    sqlite.exec(`create temp table first_${table} as select * from ${table}`),
+  );
+}
+
+let stored: Promise<void> | undefined;
+
+/** Puts every table back to how a schedule starts, with only these robots bound. */
+export async function resetDatabase(units: Unit[]): Promise<void> {
+  await (stored ??= storeHousehold());
+  prepare('begin').run();
+  sqlite.exec('pragma defer_foreign_keys = on');
+  TABLES.forEach(table => prepare(`delete from ${table}`).run());
+  TABLES.forEach(table => prepare(`insert into ${table} select * from first_${table}`).run());
+  UNITS.slice(units.length).forEach(({ id }) =>
+    prepare('delete from devices where id = ?').run(id),
+  );
+  // The triggers have noted all this as changes.
+  prepare('delete from changes').run();
+  prepare('commit').run();
 }
