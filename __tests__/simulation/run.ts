@@ -1,8 +1,9 @@
 /** `npm run simulate`: many schedules in parallel, or one with its trace. */
 import { Command, InvalidArgumentError } from 'commander';
 import { availableParallelism } from 'node:os';
-import { CASES } from './checks/cases';
-import { simulate } from './simulate';
+import { CASES, totalOf } from './checks/cases';
+import { startThread } from './thread';
+import type { Batch, Result } from './worker';
 import type { Violation } from './world/World';
 
 type Flags = { schedules: number; from: number; threads: number; seed?: number };
@@ -21,6 +22,11 @@ function positive(text: string): number {
 const describe = ({ seed, at, promise, what }: Violation): string =>
   `Seed ${seed} breaks promise ${promise} at ${at / 1000} s: ${what}`;
 
+async function simulate(batch: Batch): Promise<Result> {
+  const { run, stop } = await startThread();
+  return run(batch).finally(stop);
+}
+
 async function replay(seed: number): Promise<boolean> {
   const { trace, violations } = await simulate({ schedules: 1, firstSeed: seed, traced: true });
   console.log(trace.join('\n'));
@@ -31,7 +37,17 @@ async function replay(seed: number): Promise<boolean> {
 async function sweep({ schedules, from, threads }: Flags): Promise<boolean> {
   console.log(`Running seeds ${from} to ${from + schedules - 1} on ${threads} threads`);
   const began = performance.now();
-  const { tally, violations } = await simulate({ schedules, firstSeed: from, threads });
+  const size = Math.ceil(schedules / threads);
+  const results = await Promise.all(
+    Array.from({ length: Math.ceil(schedules / size) }, (_, index) =>
+      simulate({
+        firstSeed: from + index * size,
+        schedules: Math.min(size, schedules - index * size),
+      }),
+    ),
+  );
+  const tally = totalOf(results);
+  const violations = results.flatMap(result => result.violations);
   const seconds = Math.round((performance.now() - began) / 1000);
   const missed = CASES.filter(name => schedules >= ENOUGH_FOR_EVERY_CASE && tally[name] === 0);
   CASES.forEach(name => console.log(`${String(tally[name]).padStart(10)}  ${name}`));

@@ -45,7 +45,7 @@ const HAPPENINGS = [
 const PARTINGS: [Happening, number][] = [
   [unbind, 0.2],
   [deleteAccount, 0.2],
-  [revokeSession, 0.04],
+  [revokeSession, 0.08],
 ];
 
 const ENDINGS: Ending[] = [

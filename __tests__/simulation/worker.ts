@@ -1,14 +1,24 @@
-/** Runs its share of the seeds in a thread, and posts one result. */
-import { parentPort, workerData } from 'node:worker_threads';
+/** Runs each batch of seeds that it is sent, and posts its result. */
+import { parentPort } from 'node:worker_threads';
 import { emptyTally, type Tally } from './checks/cases';
 import { runSchedule } from './schedule';
 import type { PromiseName, Violation } from './world/World';
 
-export type Share = { firstSeed: number; schedules: number; traced: boolean; stopAt?: PromiseName };
+export type Batch = {
+  firstSeed: number;
+  schedules: number;
+  traced?: boolean;
+  /** The index of the mutation to switch on. */
+  mutation?: number;
+  /** Ends the batch at the first violation of this promise. */
+  stopAt?: PromiseName;
+};
+
 export type Result = { tally: Tally; violations: Violation[]; trace: string[] };
 
-async function work({ firstSeed, schedules, traced, stopAt }: Share): Promise<Result> {
+async function work({ firstSeed, schedules, traced, mutation, stopAt }: Batch): Promise<Result> {
   const result: Result = { tally: emptyTally(), violations: [], trace: [] };
+  Object.assign(globalThis, { mutation });
   // Stack traces of expected failures are slow, so only a replay has them.
   Error.stackTraceLimit = traced ? 20 : 0;
   for (let seed = firstSeed; seed < firstSeed + schedules; seed += 1) {
@@ -30,4 +40,4 @@ async function work({ firstSeed, schedules, traced, stopAt }: Share): Promise<Re
   return result;
 }
 
-work(workerData).then(result => parentPort?.postMessage(result));
+parentPort?.on('message', async batch => parentPort?.postMessage(await work(batch)));

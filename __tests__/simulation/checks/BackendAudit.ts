@@ -135,6 +135,8 @@ export class BackendAudit {
     }
     if (first && first !== answer) {
       world.violate('repeat', `${write.name} was answered ${first}, and then ${answer}`);
+    } else if (!first && write.accepted) {
+      world.violate('repeat', `${write.name} was run again under another id`);
     } else if (status === 200 && !write.accepted) {
       write.accepted = true;
       if (!write.landed && !store.history.slice(since - 1).some(facts => holdsIn(facts, write))) {

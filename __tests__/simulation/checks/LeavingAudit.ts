@@ -77,6 +77,12 @@ export class LeavingAudit {
   }
 
   checkAtRest(): void {
+    if (this.wasNearAtDeletion) {
+      this.world.violate(
+        'ending',
+        `${this.app.name} heard of the deletion, and is still signed in`,
+      );
+    }
     for (const [{ id }, { news }] of this.listed) {
       if (!this.app.robot(id) && !news) {
         this.world.violate('B', `${this.app.name} dropped ${id}, and told nothing`);

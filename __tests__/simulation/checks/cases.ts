@@ -89,3 +89,9 @@ export type Case = (typeof CASES)[number];
 export type Tally = Record<Case, number>;
 
 export const emptyTally = (): Tally => Object.fromEntries(CASES.map(name => [name, 0])) as Tally;
+
+export function totalOf(results: { tally: Tally }[]): Tally {
+  const total = emptyTally();
+  results.forEach(({ tally }) => CASES.forEach(name => (total[name] += tally[name])));
+  return total;
+}

@@ -43,6 +43,9 @@ export const rename: Happening = (stage, phone) => {
     app.audit.writes.tap('rename', [id], name, () => app.account.edits.rename(device.value, name));
   });
   mishapSoon(stage, phone);
+  if (stage.world.random.chance(0.3)) {
+    stage.later(stage.world.random.between(0, 12_000), () => rename(stage, phone));
+  }
 };
 
 const changeColor: Tap = ({ world }, app, { id, device }) => {
@@ -119,7 +122,7 @@ export const startUpdate: Happening = (stage, phone) =>
 /** Confirms a dialog, perhaps with no network, and perhaps again later from either phone. */
 function confirm(stage: Stage, phone: Phone, tap: Tap): void {
   const { random } = stage.world;
-  if (random.chance(0.2)) {
+  if (random.chance(0.3)) {
     loseNetwork(stage, phone);
   }
   onScreen(stage, phone, tap);
