@@ -129,7 +129,3 @@ export const Capabilities = v.object({
   incomplete: orAbsent(v.boolean()),
 });
 export type Capabilities = v.InferOutput<typeof Capabilities>;
-
-export function voicesFor(capabilities: Capabilities, language: string): Voice[] {
-  return capabilities.voices.filter(voice => voice.languages.includes(language));
-}

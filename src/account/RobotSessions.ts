@@ -1,9 +1,8 @@
-/** A session for each device in the list, and which of them is active. */
+/** A session for each of the account's devices, and which of them is active. */
 import type { Cancel, Clock } from '../../protocol/clock';
 import type { Device } from '../../protocol/records';
 import type { LiveEvent, Presence } from '../../protocol/sockets';
 import type { BackendConnection } from '../api/BackendConnection';
-import { getCapabilities, postCommand, putRobotInfo, putSnapshot } from '../api/routes';
 import { CapabilitiesStore } from '../robot/CapabilitiesStore';
 import type { RobotCache } from '../robot/robotCache';
 import { RobotSession } from '../robot/RobotSession';
@@ -43,9 +42,8 @@ export class RobotSessions {
     const { backend, store, foreground, cache } = ports;
     this.lists = new CapabilitiesStore(
       {
-        download: hash => getCapabilities(backend.call, hash),
+        backend,
         isOnBackend: hash => store.devices.some(device => device.capabilitiesHash === hash),
-        waitToRetry: failures => backend.waitToRetry(failures),
         save: (hash, lists) => cache.writeLists(hash, lists),
       },
       cached.lists,
@@ -132,11 +130,8 @@ export class RobotSessions {
     const { id } = device;
     const robot = new RobotSession(device, known, {
       clock,
+      backend,
       lists: this.lists,
-      backendStatus: backend.status,
-      sendCommand: command => postCommand(backend.call, id, command),
-      uploadSettings: snapshot => putSnapshot(backend.call, id, snapshot),
-      uploadInfo: info => putRobotInfo(backend.call, id, info),
       save: latest => cache.writeRobot(id, latest),
     });
     robot.handlePresence(this.presences.get(id) ?? null);

@@ -19,11 +19,10 @@ export function writeStored(key: string, value: unknown): Promise<void> {
   return AsyncStorage.setItem(key, JSON.stringify(value)).catch(ignore);
 }
 
-export function removeStored(chosen: (key: string) => boolean): Promise<void> {
-  return AsyncStorage.getAllKeys()
-    .then(keys => AsyncStorage.multiRemove(keys.filter(chosen)))
+const removeStored = (isChosen: (key: string) => boolean): Promise<void> =>
+  AsyncStorage.getAllKeys()
+    .then(keys => AsyncStorage.multiRemove(keys.filter(isChosen)))
     .catch(ignore);
-}
 
 export const phoneStorage = { read: readStored, write: writeStored, remove: removeStored };
 export type PhoneStorage = typeof phoneStorage;

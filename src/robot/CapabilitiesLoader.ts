@@ -1,22 +1,15 @@
 /** Which lists one robot has. They cross Bluetooth only if neither phone nor backend has them. */
 import deepEqual from 'fast-deep-equal';
 import type { RobotReply } from '../../protocol/bluetooth';
-import type { Cancel, Clock } from '../../protocol/clock';
+import type { Cancel } from '../../protocol/clock';
 import type { Device } from '../../protocol/records';
 import type { Capabilities } from '../../protocol/settings';
-import type { BackendStatus } from '../api/BackendConnection';
 import { Observable, observableData, subscribeAll } from '../utils/Observable';
 import { ignore } from '../utils/problem';
 import type { Connection } from './bluetooth/Connection';
 import { readCapabilities } from './bluetooth/readCapabilities';
-import type { CapabilitiesStore } from './CapabilitiesStore';
 import type { ListsName } from './robotCache';
-
-export type LoaderPorts = {
-  clock: Clock;
-  backendStatus: Observable<BackendStatus>;
-  lists: CapabilitiesStore;
-};
+import type { SessionPorts } from './RobotSession';
 
 /** What the robot said on a Bluetooth connection. `done` once the radio has nothing to add. */
 type Greeting = { connection: Connection; id?: string; done: boolean; progress: number };
@@ -43,13 +36,13 @@ export class CapabilitiesLoader {
   private greeting?: Greeting;
 
   constructor(
-    private readonly ports: LoaderPorts,
+    private readonly ports: SessionPorts,
     cached: ListsName | undefined,
     device: Device,
   ) {
-    const { lists, backendStatus } = ports;
+    const { lists, backend } = ports;
     this.recorded = recordedName(device);
-    this.stop = subscribeAll([lists.byHash, backendStatus], () => this.publish());
+    this.stop = subscribeAll([lists.byHash, backend.status], () => this.publish());
     this.setName(cached && lists.byHash.value[cached.hash] ? cached : this.recorded);
   }
 
@@ -92,7 +85,7 @@ export class CapabilitiesLoader {
   }
 
   private get backendMayAnswer(): boolean {
-    return ['up', 'connecting'].includes(this.ports.backendStatus.value);
+    return ['up', 'connecting'].includes(this.ports.backend.status.value);
   }
 
   private fitsGreeting(name: ListsName | undefined): boolean {

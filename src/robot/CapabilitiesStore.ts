@@ -2,16 +2,17 @@
 import { hashCapabilities } from '../../protocol/capabilities';
 import { oneAtATime } from '../../protocol/oneAtATime';
 import type { Capabilities } from '../../protocol/settings';
+import type { BackendConnection } from '../api/BackendConnection';
+import { getCapabilities } from '../api/routes';
 import { Observable } from '../utils/Observable';
 import { ignore } from '../utils/problem';
 
 export type CapabilitiesByHash = Record<string, Capabilities>;
 
 type Ports = {
-  download: (hash: string) => Promise<Capabilities>;
+  backend: BackendConnection;
   /** The backend serves only lists that one of the account's devices names. */
   isOnBackend: (hash: string) => boolean;
-  waitToRetry: (failures: number) => Promise<void>;
   save: (hash: string, lists: Capabilities) => void;
 };
 
@@ -44,11 +45,11 @@ export class CapabilitiesStore {
   }
 
   private async download(hash: string): Promise<void> {
-    const { download, isOnBackend, waitToRetry } = this.ports;
+    const { backend, isOnBackend } = this.ports;
     for (let failures = 0; !this.byHash.value[hash] && isOnBackend(hash); failures += 1) {
-      await this.downloadQueue(() => download(hash)).then(
+      await this.downloadQueue(() => getCapabilities(backend.call, hash)).then(
         lists => this.keep(hash, lists),
-        () => waitToRetry(failures),
+        () => backend.waitToRetry(failures),
       );
     }
   }

@@ -1,24 +1,30 @@
 /** One robot as this phone knows it: which link reaches it, and where its messages go. */
 import type { RobotReply } from '../../protocol/bluetooth';
-import type { Ack, Action, Report } from '../../protocol/commands';
+import type { Clock } from '../../protocol/clock';
+import type { Action, Report } from '../../protocol/commands';
 import type { Device, Link } from '../../protocol/records';
 import { fieldOf, type Patch, type Settings, type Snapshot } from '../../protocol/settings';
 import type { Presence } from '../../protocol/sockets';
+import type { BackendConnection } from '../api/BackendConnection';
 import { Observable, observableData, subscribeAll } from '../utils/Observable';
-import { BackendSync, type RobotRoutes } from './BackendSync';
+import { BackendSync } from './BackendSync';
 import type { Connection } from './bluetooth/Connection';
-import { CapabilitiesLoader, type LoaderPorts } from './CapabilitiesLoader';
-import { CommandRouter } from './CommandRouter';
+import { CapabilitiesLoader } from './CapabilitiesLoader';
+import type { CapabilitiesStore } from './CapabilitiesStore';
 import { CommandSender } from './CommandSender';
 import type { Remembered, RobotCache } from './robotCache';
-import { RobotClock } from './settings/RobotClock';
 import { SettingsSync } from './settings/SettingsSync';
 import { retryPatch } from './settings/voiceChoice';
 import { VoiceChooser } from './settings/VoiceChooser';
 import { StatusTracker } from './StatusTracker';
 import { WakeWordTest } from './WakeWordTest';
 
-export type RobotSessionPorts = RobotRoutes & LoaderPorts & { save: (cache: RobotCache) => void };
+export type SessionPorts = {
+  clock: Clock;
+  backend: BackendConnection;
+  lists: CapabilitiesStore;
+  save: (cache: RobotCache) => void;
+};
 
 export class RobotSession {
   readonly device: Observable<Device>;
@@ -34,41 +40,27 @@ export class RobotSession {
   readonly wakeWordTest: WakeWordTest;
   readonly backendSync: BackendSync;
   private readonly commands: CommandSender;
-  private readonly router: CommandRouter;
-  private readonly robotClock = new RobotClock();
   private savePending = false;
   private stopped = false;
 
   constructor(
     device: Device,
     cache: RobotCache | null,
-    private readonly ports: RobotSessionPorts,
+    private readonly ports: SessionPorts,
   ) {
-    this.router = new CommandRouter({
-      ...ports,
-      connection: this.connection,
-      presence: this.presence,
-      onAck: ack => this.handleAck(ack),
-      onFailure: (command, reason) => {
-        this.settings.handleSendFailure(command, reason);
-        this.commands.handleSendFailure(command, reason);
-      },
-    });
-    const commandPorts = { ...ports, robotClock: this.robotClock, send: this.router.send };
+    const { clock, backend } = ports;
     this.device = observableData(device);
     this.remembered = observableData(cache?.remembered ?? {});
-    this.settings = new SettingsSync(device.binding, commandPorts);
-    this.commands = new CommandSender(commandPorts);
+    this.commands = new CommandSender(this, ports);
+    const { robotClock, send } = this.commands;
+    this.settings = new SettingsSync(device.binding, { clock, robotClock, send });
     this.status = new StatusTracker(cache);
     this.capabilities = new CapabilitiesLoader(ports, cache?.lists, device);
-    this.wakeWordTest = new WakeWordTest(ports.clock, this.status, this.settings);
-    const { presence, settings, status, capabilities } = this;
-    this.backendSync = new BackendSync(
-      { device: this.device, presence, capabilities, settings, status },
-      ports,
-    );
-
+    const { settings, status, capabilities } = this;
+    this.wakeWordTest = new WakeWordTest(clock, status, settings);
     this.voices = new VoiceChooser(settings, capabilities.current, this.remembered);
+    this.backendSync = new BackendSync(this, backend.call);
+
     this.addSnapshot(cache?.snapshot);
     subscribeAll(
       [settings.confirmed, status.latest, capabilities.name, capabilities.current, this.remembered],
@@ -107,7 +99,7 @@ export class RobotSession {
     if (action.name === 'wake_test') {
       this.wakeWordTest.clear();
     }
-    const ack = await this.commands.send(action);
+    const ack = await this.commands.act(action);
     if (action.name === 'wake_test') {
       this.wakeWordTest.begin(ack.id, ack, ack.snapshot.wakeWord);
     }
@@ -122,7 +114,7 @@ export class RobotSession {
 
   /** Null when the phone has lost the backend. */
   handlePresence(presence: Presence | null): void {
-    const routeChanged = !this.presence.value?.online !== !presence?.online;
+    const wasOnline = !!this.presence.value?.online;
     const aged = presence?.online ?? presence?.lastReport;
     if (aged) {
       this.handleReport(aged.report, aged.ageMs);
@@ -130,7 +122,7 @@ export class RobotSession {
     this.status.markSeen(presence?.lastSeenAt);
     this.addSnapshot(presence?.snapshot);
     this.presence.set(presence);
-    if (routeChanged && !this.connection.value) {
+    if (wasOnline !== !!presence?.online && !this.connection.value) {
       this.settings.handleRouteChange();
     }
     this.backendSync.upload();
@@ -151,7 +143,7 @@ export class RobotSession {
     connection.watchForSilence();
     connection.listen(message => {
       if (message.type === 'ack') {
-        this.router.receive(message);
+        this.commands.handleAck(message);
       } else if (message.type === 'report') {
         this.handleReport(message);
       }
@@ -190,19 +182,11 @@ export class RobotSession {
 
   private handleReport(report: Report, ageMs: number = 0): void {
     if (report.snapshot.binding === this.device.value.binding) {
+      const { robotClock } = this.commands;
       const now = this.ports.clock.now();
-      this.robotClock.observe(report, now - ageMs);
-      this.status.addReport(report, Math.max(ageMs, this.robotClock.ageOf(report, now)));
+      robotClock.observe(report, now - ageMs);
+      this.status.addReport(report, Math.max(ageMs, robotClock.ageOf(report, now)));
       this.addSnapshot(report.snapshot);
-    }
-  }
-
-  private handleAck(ack: Ack): void {
-    if (ack.snapshot.binding === this.device.value.binding) {
-      this.robotClock.observe(ack, this.ports.clock.now());
-      this.status.markSeen(Date.now());
-      this.settings.handleAck(ack);
-      this.commands.handleAck(ack);
     }
   }
 

@@ -2,7 +2,7 @@
 import { backoffMs } from '../../../protocol/clock';
 import { ROLLBACK_MS } from '../../../protocol/limits';
 import { Observable } from '../../utils/Observable';
-import { codeOf, ignore, Problem, type ProblemCode } from '../../utils/problem';
+import { codeOf, ignore, isUncertain, Problem, type ProblemCode } from '../../utils/problem';
 import { throwIfAborted, wait } from '../../utils/waiting';
 import type { RobotSession } from '../RobotSession';
 import type { Connection } from './Connection';
@@ -10,7 +10,7 @@ import { unlock, type BluetoothPorts, type IdentifiedConnection } from './handsh
 import { RobotFinder } from './RobotFinder';
 
 /** `key` is undefined until the backend has given it. */
-export type Target = { robot: RobotSession; key: string | undefined };
+type Target = { robot: RobotSession; key: string | undefined };
 
 /** The owner puts these right in the system's settings, so the next try is on their return. */
 const PERMISSION_PROBLEMS: ProblemCode[] = [
@@ -35,7 +35,7 @@ export class BluetoothConnector {
   /** Why the robot cannot be reached, when that is more than distance. */
   readonly problem = new Observable<ProblemCode | null>(null);
   private target: Target | null = null;
-  private control = new AbortController();
+  private attempts = new AbortController();
   private fromSetup?: IdentifiedConnection;
 
   constructor(private readonly ports: BluetoothPorts) {}
@@ -82,15 +82,15 @@ export class BluetoothConnector {
 
   private restart(permission: 'ask' | 'check'): void {
     const { target, fromSetup } = this;
-    this.control.abort();
-    this.control = new AbortController();
+    this.attempts.abort();
+    this.attempts = new AbortController();
     if (fromSetup && fromSetup.identity.serial !== target?.robot.device.value.serial) {
       fromSetup.connection.close();
       this.fromSetup = undefined;
     }
     this.problem.set(null);
     if (target?.key) {
-      this.keepConnected(target.robot, target.key, permission, this.control.signal).catch(ignore);
+      this.keepConnected(target.robot, target.key, permission, this.attempts.signal).catch(ignore);
     }
   }
 
@@ -111,7 +111,7 @@ export class BluetoothConnector {
         if (this.problem.value && !ROBOT_PROBLEM_PAUSE_MS[this.problem.value]) {
           this.problem.set(null);
         }
-        await this.use(robot, key, await this.connect(robot, finder, signal), signal);
+        await this.holdOpen(robot, key, await this.connect(robot, finder, signal), signal);
         failures = 0;
         // If Bluetooth was switched off, the owner is told before the pause.
         await bluetooth.ensureReady('check', signal);
@@ -135,7 +135,7 @@ export class BluetoothConnector {
     const code = codeOf(error);
     if (code === 'pairing_refused') {
       this.problem.set(code);
-      if (error instanceof Problem && error.uncertain) {
+      if (isUncertain(error)) {
         return wait(clock, { signal, ms: GUESSED_PROMPT_PAUSE_MS });
       }
       // The phone is not paired, so another try would prompt again. It waits for a tap.
@@ -172,8 +172,8 @@ export class BluetoothConnector {
     return identified;
   }
 
-  /** Resolves when the connection ends. */
-  private async use(
+  /** Unlocks the robot, and resolves when the connection ends. */
+  private async holdOpen(
     robot: RobotSession,
     key: string,
     identified: IdentifiedConnection,
