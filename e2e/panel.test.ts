@@ -47,8 +47,10 @@ test("the robot's lines are spoken in a local voice of their language, or only w
     return page.evaluate<any[]>('spoken');
   };
   const wake = () => page.getByRole('button', { name: 'Hey Buddy' }).click();
-  const choose = async (setting: string, testId: string) => {
-    await app.getByTestId(testId).click();
+  const choose = async (setting: string, ...testIds: string[]) => {
+    for (const testId of testIds) {
+      await app.getByTestId(testId).click();
+    }
     await app.getByTestId(`saved-${setting}`).waitFor();
   };
   await app.getByTestId('tile-conversation').click();
@@ -60,17 +62,17 @@ test("the robot's lines are spoken in a local voice of their language, or only w
   assert.deepEqual([nova.voice, nova.volume, nova.text], ['British', 0.6, atlas.text]);
   assert.notEqual(nova.pitch, atlas.pitch);
 
-  await choose('language', 'language-de-DE');
+  await choose('language', 'language-more', 'language-de-DE');
   await wake();
   await phone.sees('robot-caption', 'Hallo');
   await phone.sees('speak-aloud', 'no voice');
 
-  await choose('language', 'language-es-ES');
+  await choose('language', 'language-more', 'language-es-ES');
   await wake();
   assert.equal((await spoken(3))[2].voice, 'Castilian');
 
   await phone.tap('speak-aloud');
-  await choose('language', 'language-en-US');
+  await choose('language', 'language-more', 'language-en-US');
   await wake();
   await phone.sees('robot-caption', 'Hello');
   assert.equal((await spoken(3)).length, 3);
