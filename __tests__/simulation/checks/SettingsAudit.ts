@@ -121,7 +121,7 @@ export class SettingsAudit {
     if (result === 'applied' && tap) {
       tap.acknowledged = true;
     }
-    this.heardAnswer(id, result);
+    this.heardAnswer(id, result ?? 'unknown');
     this.heardSnapshot(snapshot);
   }
 

@@ -51,7 +51,8 @@ function checkStatus(
   const robot = app.robot(id);
   const shown = robot?.status.latest.value;
   const isOnline = app.account.backend.status.value === 'up';
-  const kept = backend.services.relay.offline.presenceOf({ id } as never).lastReport?.report;
+  const kept = backend.services.presences.of({ id, lastSeenAt: null, settings: null }).lastReport
+    ?.report;
   if (robot?.link !== link) {
     world.violate('A', `${app.name} ends showing ${id} on ${robot?.link} in place of ${link}`);
   } else if (link !== 'offline' && !sameStatus(shown?.status, standIn.report().status)) {

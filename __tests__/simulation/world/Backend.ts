@@ -2,13 +2,9 @@
 import { systemClock } from '../../../protocol/clock';
 import { REQUEST_ID_HEADER } from '../../../protocol/http';
 import type { Peer, PeerEvents } from '../../../protocol/sockets';
+import { ROUTES } from '../../../server/backend';
 import { DEFAULTS } from '../../../server/config';
-import { accountRoutes } from '../../../server/http/accountRoutes';
-import { deviceRoutes } from '../../../server/http/deviceRoutes';
-import { firmwareRoutes } from '../../../server/http/firmwareRoutes';
 import { addHooks } from '../../../server/http/hooks';
-import { ownershipRoutes } from '../../../server/http/ownershipRoutes';
-import { styleRoutes } from '../../../server/http/styleRoutes';
 import { createServices, type Services } from '../../../server/services';
 import { BackendAudit } from '../checks/BackendAudit';
 import type { Write } from '../checks/Write';
@@ -20,7 +16,6 @@ import { Store } from './Store';
 import type { World } from './World';
 
 const CONFIG = { ...DEFAULTS, issuer: 'https://accounts.invalid', clientId: 'app', realm: REALM };
-const ROUTES = [accountRoutes, ownershipRoutes, deviceRoutes, styleRoutes, firmwareRoutes];
 const POLL_MS = 250;
 
 export class Backend {
@@ -85,7 +80,7 @@ export class Backend {
   }
 
   acceptPhone(token: string, peer: Peer): PeerEvents {
-    return this.services.relay.phones.accept(this.audit.watch(token, peer));
+    return this.services.phones.accept(this.audit.watch(token, peer));
   }
 
   async handle(token: string, request: Request, write?: Write): Promise<Reply> {
@@ -114,7 +109,7 @@ export class Backend {
   }
 
   private hasUnwrittenSettings(deviceId: string): boolean {
-    const held = this.services.relay.robots.findOnline(deviceId)?.state.snapshot;
+    const held = this.services.presences.findOnline(deviceId)?.state.snapshot;
     return !!held && held.revision !== this.store.reported(deviceId).settings?.revision;
   }
 

@@ -92,7 +92,7 @@ export class Robot {
     };
     const peer = openSocket(world, this.wifi, { process, events }, () => ({
       process: backend.process,
-      accept: socket => backend.services.relay.robots.accept(socket),
+      accept: socket => backend.services.robots.accept(socket),
     }));
     return {
       close: peer.close,

@@ -17,7 +17,7 @@ class VirtualDate extends Date {
     super(time);
   }
 
-  static now(): number {
+  static override now(): number {
     return world.wallTime;
   }
 }
