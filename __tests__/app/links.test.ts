@@ -119,3 +119,29 @@ describe('when Bluetooth stays connected but does not answer', () => {
     expect(applied(robot)).toEqual([['act', 'ble']]);
   });
 });
+
+test("a robot with the same name is not sent the owner's key, and the right one is found", async () => {
+  const robot = await startWithRobot();
+  await quit();
+  const serial = `SC-0000-0000-${robot.memory.serial.slice(-4)}`;
+  const namesake = world.standIns.add({ serial, secret: '0'.repeat(64) });
+  robot.adjust({ bleInRange: false });
+  launch();
+  await elapse(15_000);
+  expect(namesake.bluetoothRequests.entries).toEqual(['hello']);
+  robot.adjust({ bleInRange: true });
+  await elapse(20_000);
+  await expectBluetooth(robot);
+});
+
+test('a report or an acknowledgement from another binding changes nothing', async () => {
+  const robot = await startWithRobot();
+  robot.tamper = message =>
+    message.snapshot ? { ...message, snapshot: { ...message.snapshot, binding: 2 } } : message;
+  robot.adjust({ wifiUp: false, batteryPct: 9 });
+  await expectShown('home-link', 'Bluetooth');
+  expect(textIn('home-battery')).toBe('80%');
+  await tap('tile-conversation', 'voice-atlas');
+  await elapse(5200);
+  expect([shows('saved-voice'), shows('toast')]).toEqual([false, true]);
+});

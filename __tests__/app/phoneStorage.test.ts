@@ -1,9 +1,12 @@
 /** What a released app stored opens whole, and a sign-out leaves nothing. Never edit a sample. */
 import { AccountCache } from '../../src/account/AccountCache';
+import { clearSecrets, writeSecrets } from '../../src/platform/keychain';
 import { phoneStorage } from '../../src/platform/storage';
 import withLists from '../formats/samples/phone-1-lists.json';
 import sample from '../formats/samples/phone-1.json';
+import { keychain as keychainModule } from './support/nativeFakes';
 import {
+  expectBluetooth,
   expectChecked,
   expectShown,
   expectSlider,
@@ -12,6 +15,7 @@ import {
   screen,
   shows,
   startWithRobot,
+  switchToNewPhone,
   tap,
   textIn,
 } from './support/owner';
@@ -113,4 +117,24 @@ test('a sign-out takes the lists too, and an answer that comes after it is not s
   await expectShown('welcome-sign-in');
   await elapse(6000);
   expect([accountKeys(), world.phone.keychain.size]).toEqual([[], 0]);
+});
+
+test('a slow keychain write does not land after the sign-out that follows it', async () => {
+  const { setGenericPassword } = keychainModule;
+  jest
+    .spyOn(keychainModule, 'setGenericPassword')
+    .mockImplementationOnce((...args) => elapse(100).then(() => setGenericPassword(...args)));
+  await Promise.all([writeSecrets({ user: { id: 'user' } }), clearSecrets()]);
+  expect(world.phone.keychain.size).toBe(0);
+});
+
+test("a key of another binding is not kept as the robot's", async () => {
+  const robot = await startWithRobot();
+  world.network.faults['GET /devices/:id/key'] = () => ({ key: '0'.repeat(64), binding: 2 });
+  await switchToNewPhone();
+  await eventually(() => expect(world.network.count('GET /devices/:id/key')).toBe(2));
+  await elapse(200);
+  delete world.network.faults['GET /devices/:id/key'];
+  await elapse(2000);
+  await expectBluetooth(robot);
 });
