@@ -15,7 +15,7 @@ export function Banner({ icon, children, testID, ...text }: Props): ReactElement
     <View testID={testID} style={[styles.banner, text.kind === 'error' && styles.error]}>
       {showsIcon && <NoticeIcon kind={text.kind} icon={icon} />}
       <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={styles.text}>
-        <NoticeText {...text} maxFontSizeMultiplier={1.4} />
+        <NoticeText {...text} maxFontSizeMultiplier={1.3} />
       </ScrollView>
       <View style={styles.buttons}>{children}</View>
     </View>
@@ -38,8 +38,8 @@ const useStyles = paletteStyles(palette =>
     },
     error: { backgroundColor: palette.errorWell },
     scroller: { flex: 1, alignSelf: 'stretch' },
-    text: { flexGrow: 1, justifyContent: 'center', paddingVertical: 8 },
+    text: { flexGrow: 1, justifyContent: 'center', paddingVertical: 5 },
     // The footer grows upwards, so buttons at its foot stay put when the text changes.
-    buttons: { flexDirection: 'row', alignSelf: 'flex-end', paddingVertical: 6 },
+    buttons: { flexDirection: 'row', alignSelf: 'flex-end', paddingVertical: 4 },
   }),
 );

@@ -15,6 +15,7 @@ import { useToasts } from '../../state/toasts';
 import type { Cause, Need, Remedy } from '../../utils/obstacle';
 import { Banner } from '../Banner';
 import { BannerButton } from '../BannerButton';
+import { layout } from '../layout';
 import { useIsNarrow } from '../useIsNarrow';
 
 const BLUETOOTH = ['bluetooth', 'bluetooth-problem'] as const;
@@ -71,23 +72,23 @@ export function ObstacleBanner({ needs }: { needs?: Need }): ReactElement | null
   const status = useStatus(deviceId ?? '');
   const link = useLink(deviceId ?? '');
   const hasToast = useToasts().length > 0;
-  const narrow = useIsNarrow();
+  const linesBesideToast = useIsNarrow() ? 1 : 2;
   if (!obstacle) {
     return null;
   }
   const { cause, remedy } = obstacle;
   const [icon, testID] = LOOKS[cause] ?? BLUETOOTH;
   // The advice can depend on the link, and on what the page needs.
-  const context = needs === 'service' ? needs : robot ? link : undefined;
+  const context = needs === 'service' && link !== 'wifi' ? needs : robot ? link : undefined;
   const values = { name: robot?.name, percent: status?.batteryPct, network: status?.wifi?.ssid };
   return (
-    <View testID="home-problem">
+    <View testID="home-problem" style={!hasToast && layout.shrink}>
       <Banner
         icon={icon}
         testID={testID}
         message={t(`obstacle.${cause}`, { ...values, context })}
-        // With large text there is room for only one message in full, and the toast soon goes.
-        numberOfLines={hasToast && narrow ? 1 : undefined}
+        // A small phone has room for only one message in full, and the toast soon goes.
+        numberOfLines={hasToast ? linesBesideToast : undefined}
       >
         {remedy && REMEDY_SCREENS[remedy] !== screen && (
           <RemedyButton remedy={remedy} robot={robot} />

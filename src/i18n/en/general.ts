@@ -78,6 +78,7 @@ export const general = {
     solar: 'Solar',
     none: 'Not charging',
     microphone: 'Microphone',
+    firmware: 'Firmware',
     micOn: 'On',
     micMuted: 'Muted',
     fitted: 'Wearing: {{list}}',

@@ -82,7 +82,7 @@ export function StatusItems({ deviceId }: { deviceId: string }): ReactElement {
       <StatusItem
         stale={stale}
         icon="hardware-chip-outline"
-        label={t('firmware.title')}
+        label={t('home.firmware')}
         value={useFirmwareVersion(deviceId)}
         testID="home-firmware"
       />
