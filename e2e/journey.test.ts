@@ -62,6 +62,8 @@ test('the slider follows a drag, sends on release, and leaves an upward drag to 
   const serial = await phone.addRobot('Sunny');
   await phone.tap('tile-conversation');
   const slider = phone.get('talkativeness');
+  // The spot where the tile was tapped takes no touches for 400 ms.
+  await phone.page.waitForTimeout(450);
   const box = await slider.boundingBox();
   const touch = await phone.page.context().newCDPSession(phone.page);
   const drag = async (dx, dy) => {

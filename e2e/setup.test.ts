@@ -72,6 +72,8 @@ test('the Wi-Fi fields stay put when the list changes and when Bluetooth goes of
       password: null,
     }));
     await demo.adjust(serial, { networks });
+    // A second tap on one spot within 400 ms is dropped.
+    await phone.page.waitForTimeout(450);
     await phone.tap('wifi-refresh');
     await phone.sees(`network-${count}-0`);
     assert.deepEqual(await phone.get('wifi-ssid').boundingBox(), place);

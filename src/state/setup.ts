@@ -1,28 +1,24 @@
 /** Adding a robot, and putting one on Wi-Fi. */
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useRecoilValue } from 'recoil';
+import type { Network } from '../../protocol/bluetooth';
 import type { WifiCredentials } from '../../protocol/input';
+import type { PairingOptions, PairingState, PairingStep } from '../account/setup/Pairing';
+import { isLinkProblem, joinKey } from '../account/setup/wifi';
 import { taskKey } from '../account/tasks/types';
-import type { NetworkScanState } from '../account/setup/NetworkScan';
-import {
-  SETUP_JOIN_KEY,
-  type PairingOptions,
-  type PairingState,
-  type PairingStep,
-} from '../account/setup/Pairing';
-import { isLinkProblem } from '../account/setup/wifiJoin';
 import { phoneLocale } from '../i18n';
+import { codeOf, type ProblemCode } from '../utils/problem';
+import { pairingState } from './atoms';
 import { useFormTask, type FormTask } from './tasks';
-import { networkScanState, pairingState } from './atoms';
-import { useIsNearby } from './robot';
-import { useAccountCallback, useRobotCallback } from './useAccountCallback';
+import { useAccountCallback } from './useAccountCallback';
 
 export type { PairingState, PairingStep };
 
-export type WifiSetup = {
-  scan: NetworkScanState;
-  joinState: FormTask['state'];
-  clearOutcome: () => void;
+/** `networks` is undefined until the robot has answered. */
+type Scan = { networks?: Network[]; scanning?: boolean; problem?: ProblemCode };
+
+export type WifiSetup = FormTask & {
+  scan: Scan;
   rescan: () => void;
   join: (credentials: WifiCredentials) => void;
 };
@@ -60,47 +56,40 @@ export const usePairingActions = (): PairingActions => ({
 export const useBindState = (serial: string | null): FormTask['state'] =>
   useFormTask(taskKey('bind', serial ?? '')).state;
 
-/** A join that failed for want of a link is forgotten once the link is back. */
-function useJoinState(
-  key: string,
-  connected: boolean,
-): Pick<WifiSetup, 'joinState' | 'clearOutcome'> {
-  const { state, clear } = useFormTask(key);
-  const handleConnected = useEffectEvent(() => isLinkProblem(state?.problem) && clear());
+/** `state` is the join's. A null `deviceId` is the robot that is being set up. */
+export function useWifiSetup(deviceId: string | null, connected: boolean): WifiSetup {
+  const joinTask = useFormTask(joinKey(deviceId));
+  const setup = useAccountCallback(account => account.setup);
+  const [scan, setScan] = useState<Scan>({});
+
+  const rescan = (): void => {
+    setScan({ networks: scan.networks, scanning: true });
+    setup()
+      ?.scanNetworks(deviceId)
+      .then(
+        networks => setScan({ networks }),
+        error => setScan({ networks: scan.networks, problem: codeOf(error) }),
+      );
+  };
+  // What failed for want of a link is no longer true once the link is back.
+  const handleConnected = useEffectEvent(() => {
+    if (isLinkProblem(joinTask.state?.problem)) {
+      joinTask.clear();
+    }
+    if (!scan.scanning && (!scan.networks || scan.problem)) {
+      rescan();
+    }
+  });
   useEffect(() => {
     if (connected) {
       handleConnected();
     }
   }, [connected]);
-  return { joinState: state, clearOutcome: clear };
-}
 
-export const useFirstWifiSetup = (connected: boolean): WifiSetup => ({
-  scan: useRecoilValue(networkScanState),
-  ...useJoinState(SETUP_JOIN_KEY, connected),
-  rescan: useAccountCallback(account => account.setup.pairing?.scanNetworks()),
-  join: useAccountCallback((account, credentials: WifiCredentials) =>
-    account.setup.pairing?.join(credentials),
-  ),
-});
-
-/** Asks the robot for its networks whenever Bluetooth connects. */
-export function useWifiChange(deviceId: string): WifiSetup {
-  const nearby = useIsNearby(deviceId);
-  const rescan = useRobotCallback(deviceId, (robot, account) => account.setup.scanNetworks(robot));
-  const reset = useAccountCallback(account => account.setup.networkScan.reset());
-  useEffect(() => {
-    if (nearby) {
-      rescan();
-    }
-    return reset;
-  }, [nearby, rescan, reset]);
   return {
-    scan: useRecoilValue(networkScanState),
-    ...useJoinState(taskKey('wifi', deviceId), nearby),
+    ...joinTask,
+    scan,
     rescan,
-    join: useRobotCallback(deviceId, (robot, account, credentials: WifiCredentials) =>
-      account.setup.changeWifi(robot, credentials),
-    ),
+    join: credentials => setup()?.joinWifi(deviceId, credentials),
   };
 }

@@ -181,6 +181,8 @@ test('a robot that leaves before it lists its networks is not said to see none, 
   });
   await tap('add-device');
   await chooseRobot(robot);
+  await expectShown('wifi-ssid');
+  await elapse(200);
   await joinWifi();
   await elapse(9000);
   await expectShown('wifi-error', en.problem.out_of_reach);

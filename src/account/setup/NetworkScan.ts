@@ -3,7 +3,7 @@ import type { Network } from '../../../protocol/bluetooth';
 import { requestId } from '../../robot/requestId';
 import { observableData } from '../../utils/Observable';
 import { codeOf, type ProblemCode } from '../../utils/problem';
-import type { GetConnection } from './wifiJoin';
+import type { GetConnection } from './wifi';
 
 export type NetworkScanState = {
   /** Strongest first, each name once. Null until the robot has answered. */

@@ -1,10 +1,10 @@
 /** Adding a robot, or setting one up again. Every step can be retried. */
 import type { Cancel } from '../../../protocol/clock';
-import type { WifiCredentials } from '../../../protocol/input';
 import { SCAN_MS } from '../../../protocol/limits';
 import type { BackendConnection } from '../../api/BackendConnection';
 import { postDevice } from '../../api/routes';
 import type { ScanResult } from '../../platform/bluetooth/BluetoothAdapter';
+import type { BluetoothConnector } from '../../robot/bluetooth/BluetoothConnector';
 import {
   connectAndIdentify,
   type BluetoothPorts,
@@ -21,11 +21,10 @@ import type { Tasks } from '../tasks/Tasks';
 import { taskKey } from '../tasks/types';
 import type { WriteQueue } from '../tasks/WriteQueue';
 import type { Toasts } from '../Toasts';
-import type { NetworkScan } from './NetworkScan';
 import { applyPhoneLanguage } from './phoneLanguage';
 import { withScanResult } from './scanResults';
 import { SetupLink } from './SetupLink';
-import { isLinkProblem, wifiJoin } from './wifiJoin';
+import { isLinkProblem, joinKey, type WifiTarget } from './wifi';
 
 export type PairingStep = 'permission' | 'scan' | 'connect' | 'wifi' | 'bind' | 'name' | 'done';
 
@@ -58,10 +57,8 @@ export type PairingPorts = BluetoothPorts & {
   tasks: Tasks;
   writes: WriteQueue;
   toasts: Toasts;
-  networkScan: NetworkScan;
+  connector: BluetoothConnector;
   defaultName: (serial: string) => string;
-  /** Hands over the robot, with its connection. */
-  onBound: (deviceId: string, identified: IdentifiedConnection) => void;
 };
 
 /** The owner puts these right in the phone's settings, and setup then goes on by itself. */
@@ -72,8 +69,6 @@ const FIXED_IN_SETTINGS: (ProblemCode | null)[] = [
   'stale_pairing',
   'keeps_dropping',
 ];
-
-export const SETUP_JOIN_KEY = taskKey('wifi', 'setup');
 
 export class Pairing {
   readonly state = observableData<PairingState>({
@@ -105,9 +100,14 @@ export class Pairing {
     });
   }
 
-  /** Setup has Bluetooth to itself until the robot is bound. */
-  get usesBluetooth(): boolean {
-    return this.state.value.deviceId === null;
+  get wifiTarget(): WifiTarget | undefined {
+    const onJoined = (): void => {
+      this.state.update({ joinedWifi: true });
+      this.bind();
+    };
+    return (
+      this.link && { robotName: this.robotName, getConnection: this.link.getConnection, onJoined }
+    );
   }
 
   start(): void {
@@ -152,28 +152,6 @@ export class Pairing {
     this.connect('check');
   }
 
-  scanNetworks(): void {
-    if (this.link) {
-      this.ports.networkScan.scan(this.link.getConnection);
-    }
-  }
-
-  join(credentials: WifiCredentials): void {
-    const { tasks, clock, networkScan } = this.ports;
-    if (this.link) {
-      networkScan.clearProblem();
-      tasks.run({
-        key: SETUP_JOIN_KEY,
-        label: { name: 'wifi', robotName: this.robotName },
-        perform: wifiJoin(clock, this.link.getConnection, credentials),
-        announce: () => {
-          this.state.update({ joinedWifi: true });
-          this.bind();
-        },
-      });
-    }
-  }
-
   /** Once it is sent, the bind goes on even if the owner leaves, and a toast tells its outcome. */
   bind(): void {
     const { clock, sessions, tasks, writes, toasts } = this.ports;
@@ -186,7 +164,7 @@ export class Pairing {
     const body = { serial, name, proof: link.proof, settings };
     const key = taskKey('bind', serial);
     const label = { name: 'bind', robotName: name } as const;
-    tasks.cancel(SETUP_JOIN_KEY);
+    tasks.cancel(joinKey(null));
     tasks.clearOutcome(key);
     this.runStep('bind', async signal => {
       // If another phone has taken the robot over, its Wi-Fi is gone. Being out of reach is no bar.
@@ -255,15 +233,11 @@ export class Pairing {
       await ports.bluetooth.ensureReady(permission, signal);
       const link = new SetupLink(ports, await this.reach(signal), signal);
       const { serial } = link.identified.identity;
-      const isAtWifi = (): boolean => this.link === link && state.value.step === 'wifi';
       this.link = link;
       state.update({ serial });
       link.problem.subscribe(problem => {
         if (this.link === link && state.value.step !== 'bind') {
           state.update({ problem });
-        }
-        if (isAtWifi() && !problem && !ports.networkScan.state.value.networks) {
-          this.scanNetworks();
         }
       });
       const working = await link.getTicket(
@@ -280,8 +254,7 @@ export class Pairing {
       await link.connect();
       throwIfAborted(signal);
       state.update({ step: 'wifi' });
-      link.keepConnected(isAtWifi).catch(ignore);
-      this.scanNetworks();
+      link.keepConnected(() => state.value.step === 'wifi').catch(ignore);
     });
   }
 
@@ -299,15 +272,15 @@ export class Pairing {
 
   private handOver(step: 'name' | 'done', deviceId: string, link: SetupLink): void {
     this.link = undefined;
-    this.ports.onBound(deviceId, link.identified);
+    this.ports.sessions.select(deviceId);
+    this.ports.connector.adopt(link.identified);
     this.state.update({ step, deviceId, againName: null });
   }
 
   private startOver(): void {
     this.attempt.abort();
     this.attempt = new AbortController();
-    this.ports.tasks.cancel(SETUP_JOIN_KEY);
-    this.ports.networkScan.reset();
+    this.ports.tasks.cancel(joinKey(null));
     this.link?.identified.connection.close();
     this.link = undefined;
     this.state.update({ joinedWifi: false });

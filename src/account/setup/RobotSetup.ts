@@ -1,18 +1,12 @@
 /** Shares Bluetooth between the active robot, adding a new one, and changing Wi-Fi. */
+import type { Network } from '../../../protocol/bluetooth';
 import type { WifiCredentials } from '../../../protocol/input';
-import type { BluetoothConnector } from '../../robot/bluetooth/BluetoothConnector';
-import type { RobotSession } from '../../robot/RobotSession';
 import { Observable, subscribeAll } from '../../utils/Observable';
-import { taskKey } from '../tasks/types';
+import { codeOf } from '../../utils/problem';
 import type { OwnerKeys } from '../OwnerKeys';
 import { NetworkScan } from './NetworkScan';
 import { Pairing, type PairingOptions, type PairingPorts, type PairingState } from './Pairing';
-import { wifiJoin, type GetConnection } from './wifiJoin';
-
-type Ports = Omit<PairingPorts, 'networkScan' | 'onBound'> & {
-  connector: BluetoothConnector;
-  keys: OwnerKeys;
-};
+import { joinKey, wifiJoin, wifiScan, type WifiTarget } from './wifi';
 
 export class RobotSetup {
   readonly networkScan = new NetworkScan();
@@ -21,7 +15,7 @@ export class RobotSetup {
   pairing: Pairing | null = null;
   private stopped = false;
 
-  constructor(private readonly ports: Ports) {}
+  constructor(private readonly ports: PairingPorts & { keys: OwnerKeys }) {}
 
   start(): void {
     const { sessions, keys } = this.ports;
@@ -36,23 +30,12 @@ export class RobotSetup {
   }
 
   openPairing(options: PairingOptions): void {
-    const { sessions, connector } = this.ports;
     this.closePairing();
-    const pairing = new Pairing(
-      {
-        ...this.ports,
-        networkScan: this.networkScan,
-        onBound: (deviceId, identified) => {
-          sessions.select(deviceId);
-          connector.adopt(identified);
-        },
-      },
-      options,
-    );
-    this.pairing = pairing;
-    pairing.state.subscribe(() => this.pairingState.set(this.pairing?.state.value ?? null));
-    pairing.start();
-    this.pairingState.set(pairing.state.value);
+    const publish = (): void => this.pairingState.set(this.pairing?.state.value ?? null);
+    this.pairing = new Pairing(this.ports, options);
+    this.pairing.state.subscribe(publish);
+    this.pairing.start();
+    publish();
   }
 
   closePairing(): void {
@@ -61,30 +44,49 @@ export class RobotSetup {
     this.pairingState.set(null);
   }
 
-  scanNetworks(robot: RobotSession): void {
-    this.networkScan.scan(this.connectionTo(robot));
+  /** A null `deviceId`, here and below, is the robot that is being set up. */
+  async scanNetworks(deviceId: string | null): Promise<Network[]> {
+    const { signal } = this.ports.backend;
+    const scan = async (): Promise<Network[]> =>
+      (await this.wifiTarget(deviceId)?.getConnection(signal).then(wifiScan)) ?? [];
+    // If the link dropped and is back at once, there is nothing to tell the owner.
+    return scan().catch(error =>
+      codeOf(error) === 'disconnected' ? scan() : Promise.reject(error),
+    );
   }
 
-  changeWifi(robot: RobotSession, credentials: WifiCredentials): void {
-    const { tasks, clock, toasts } = this.ports;
-    const key = taskKey('wifi', robot.id);
+  joinWifi(deviceId: string | null, credentials: WifiCredentials): void {
+    const { tasks, clock } = this.ports;
+    const target = this.wifiTarget(deviceId);
+    if (target) {
+      tasks.run({
+        key: joinKey(deviceId),
+        label: { name: 'wifi', robotName: target.robotName },
+        perform: wifiJoin(clock, target.getConnection, credentials),
+        announce: target.onJoined,
+      });
+    }
+  }
+
+  private wifiTarget(deviceId: string | null): WifiTarget | undefined {
+    const { sessions, connector, toasts } = this.ports;
+    const robot = sessions.find(deviceId);
+    if (!robot) {
+      return this.pairing?.wifiTarget;
+    }
     const robotName = robot.device.value.name;
-    this.networkScan.clearProblem();
-    tasks.run({
-      key,
-      label: { name: 'wifi', robotName },
-      perform: wifiJoin(clock, this.connectionTo(robot), credentials),
-      announce: () => toasts.showNews(key, robotName, 'wifiChanged'),
-    });
+    return {
+      robotName,
+      getConnection: signal => connector.waitForConnection(robot, signal),
+      onJoined: () => toasts.showNews(joinKey(deviceId), robotName, 'wifiChanged'),
+    };
   }
 
-  private connectionTo(robot: RobotSession): GetConnection {
-    return signal => this.ports.connector.waitForConnection(robot, signal);
-  }
-
+  /** Setup has Bluetooth to itself until its robot is bound. */
   private chooseTarget(): void {
     const { sessions, keys, connector } = this.ports;
-    const robot = this.stopped || this.pairing?.usesBluetooth ? null : sessions.active.value;
+    const isTaken = this.stopped || this.pairingState.value?.deviceId === null;
+    const robot = isTaken ? null : sessions.active.value;
     connector.setTarget(robot && { robot, key: keys.keyFor(robot.device.value) });
   }
 }

@@ -21,7 +21,7 @@ import {
   type ProblemCode,
 } from '../../utils/problem';
 import { throwIfAborted, wait } from '../../utils/waiting';
-import { isLinkProblem, type GetConnection } from './wifiJoin';
+import { isLinkProblem, type GetConnection } from './wifi';
 
 const RECONNECT_PAUSE_MS = 2000;
 

@@ -32,7 +32,7 @@ export function NetworkList({ setup, chosen, onPick }: Props): ReactElement {
             icon="refresh"
             accessibilityLabel={t('wifi.refresh')}
             busy={scanning}
-            disabled={setup.joinState?.phase === 'running'}
+            disabled={scanning || setup.state?.phase === 'running'}
             onPress={setup.rescan}
             testID="wifi-refresh"
           />
@@ -64,7 +64,7 @@ export function NetworkList({ setup, chosen, onPick }: Props): ReactElement {
         {networks && all.length < ROWS - 1 && (
           <View style={styles.advice}>
             <AppText kind="description" style={layout.centredText}>
-              {t(all.length > 0 ? 'wifi.notListed' : 'wifi.noNetworks')}
+              {t(all.length > 0 || setup.state ? 'wifi.notListed' : 'wifi.noNetworks')}
             </AppText>
           </View>
         )}

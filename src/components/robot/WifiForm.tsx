@@ -1,5 +1,5 @@
 /** The Wi-Fi step. The caller holds what is typed. It is sent to the robot and never stored. */
-import { useReducer, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import type { WifiSetup } from '../../state/setup';
@@ -38,50 +38,42 @@ const NO_AUTOCORRECT = {
   spellCheck: false,
 } as const;
 
-const increment = (count: number): number => count + 1;
-
-function Outcome({ scan, joinState }: WifiSetup): ReactNode {
+function Outcome({ scan, state }: WifiSetup): ReactNode {
   const { t } = useTranslation();
-  if (joinState?.phase === 'running') {
-    return <Notice kind="busy" message={t('wifi.joining')} testID="wifi-joining" />;
-  }
-  const state = joinState ?? { phase: 'failed', problem: scan.problem };
-  return <TaskNotice state={state} errorTestID="wifi-error" />;
+  return state?.phase === 'running' ? (
+    <Notice kind="busy" message={t('wifi.joining')} testID="wifi-joining" />
+  ) : (
+    <TaskNotice
+      state={state ?? { phase: 'failed', problem: scan.problem ?? null }}
+      errorTestID="wifi-error"
+    />
+  );
 }
 
 export function WifiForm({ setup, draft, onDraft, hidesOutcome, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const { scan, joinState } = setup;
-  const networks = scan.networks ?? [];
-  const joining = joinState?.phase === 'running';
-  const [invalid, setInvalid] = useState<DraftProblem | null>(null);
+  const networks = setup.scan.networks ?? [];
+  const joining = setup.state?.phase === 'running';
+  // A new object for each tap on Join, so that the field with the error is scrolled to each time.
+  const [check, setCheck] = useState<{ problem: DraftProblem | null }>();
   const [revealed, setRevealed] = useState(false);
-  // Raising one of these counters scrolls its field into view.
-  const [ssidPrompts, promptForSsid] = useReducer(increment, 0);
-  const [passwordPrompts, promptForPassword] = useReducer(increment, 0);
+  const invalid = check?.problem;
   const suggestion = nearMatch(draft.ssid, networks);
-  const invalidText = invalid ? t(`wifi.${invalid}`) : undefined;
 
   const edit = (change: Partial<WifiDraft>): void => {
-    setInvalid(null);
-    setup.clearOutcome();
+    setCheck(undefined);
+    setup.clear();
     onDraft({ ...draft, ...change });
   };
-  const pick = (ssid: string): void => {
+  const pick = (ssid: string): void =>
     edit({ ssid, typed: false, open: networks.some(seen => seen.ssid === ssid && !seen.secured) });
-    promptForPassword();
-  };
   const typeSsid = (ssid: string): void =>
     edit({ ssid, typed: true, open: draft.typed && draft.open });
   const join = (): void => {
     const checked = checkDraft(draft, networks);
-    setInvalid(checked.problem);
+    setCheck(checked);
     if (!checked.problem) {
       setup.join(checked.credentials);
-    } else if (checked.problem.startsWith('ssid')) {
-      promptForSsid();
-    } else {
-      promptForPassword();
     }
   };
   const field = (name: 'ssid' | 'password') => ({
@@ -90,17 +82,19 @@ export function WifiForm({ setup, draft, onDraft, hidesOutcome, children }: Prop
     label: t(`wifi.${name}`),
     value: draft[name],
     hint: hasEdgeSpace(draft[name]) ? t('wifi.edgeSpace') : undefined,
-    error: invalid?.startsWith(name) ? invalidText : undefined,
+    error: invalid?.startsWith(name) ? t(`wifi.${invalid}`) : undefined,
     errorTestID: 'wifi-error',
   });
 
   return (
     <Card>
       <NetworkList setup={setup} chosen={draft.ssid} onPick={pick} />
-      <ScrollIntoView trigger={ssidPrompts}>
+      <ScrollIntoView trigger={invalid?.startsWith('ssid') && check}>
         <TextField {...field('ssid')} onChangeText={typeSsid} />
       </ScrollIntoView>
-      <ScrollIntoView trigger={passwordPrompts}>
+      <ScrollIntoView
+        trigger={invalid?.startsWith('password') ? check : !draft.typed && draft.ssid}
+      >
         {!draft.open && (
           <TextField
             {...field('password')}
@@ -133,7 +127,9 @@ export function WifiForm({ setup, draft, onDraft, hidesOutcome, children }: Prop
         />
       )}
       {/* Messages come last, so that they move no field. */}
-      <ScrollIntoView trigger={joinState?.problem ?? joining}>
+      <ScrollIntoView
+        trigger={invalid ? invalid === 'network_secured' : (setup.state?.problem ?? joining)}
+      >
         {invalid === 'network_secured' && (
           <Notice kind="error" message={t('wifi.network_secured')} testID="wifi-error" />
         )}

@@ -1,5 +1,5 @@
 /** Adds a robot, or sets one up again. Leaving stops the scan and lets the robot go. */
-import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -84,9 +84,8 @@ function Steps({ pairing }: { pairing: PairingState }): ReactElement | null {
   );
 }
 
-export function AddDeviceScreen({
-  route,
-}: StaticScreenProps<ReactNavigation.RootParamList['AddDevice']>): ReactElement | null {
-  const pairing = usePairing(route.params);
+export function AddDeviceScreen(): ReactElement | null {
+  const { params } = useRoute<RouteProp<Pick<ReactNavigation.RootParamList, 'AddDevice'>>>();
+  const pairing = usePairing(params);
   return pairing && <Steps pairing={pairing} />;
 }

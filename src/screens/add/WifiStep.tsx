@@ -5,7 +5,7 @@ import { Banner } from '../../components/Banner';
 import { BannerButton } from '../../components/BannerButton';
 import { Button } from '../../components/Button';
 import { WifiForm } from '../../components/robot/WifiForm';
-import { useFirstWifiSetup, usePairingActions, type PairingState } from '../../state/setup';
+import { usePairingActions, useWifiSetup, type PairingState } from '../../state/setup';
 import type { ProblemCode } from '../../utils/problem';
 import type { WifiDraft } from '../../utils/wifiDraft';
 import { useRemedies } from './useRemedies';
@@ -34,7 +34,7 @@ export function WifiStep({ connected, ...form }: Props): ReactElement {
   const { skipWifi } = usePairingActions();
   return (
     <>
-      <WifiForm {...form} setup={useFirstWifiSetup(connected)} hidesOutcome={!connected}>
+      <WifiForm {...form} setup={useWifiSetup(null, connected)} hidesOutcome={!connected}>
         <Button kind="secondary" label={t('add.skipWifi')} onPress={skipWifi} testID="wifi-skip" />
       </WifiForm>
       <AppText kind="hint" testID="wifi-skip-hint">

@@ -1,23 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isUnderWay } from '../../components/TaskNotice';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { RobotPage } from '../../components/robot/RobotPage';
 import { WifiForm } from '../../components/robot/WifiForm';
 import { useBluetoothProblem, useIsNearby } from '../../state/robot';
-import { useWifiChange } from '../../state/setup';
+import { useWifiSetup } from '../../state/setup';
 import { BLANK_DRAFT } from '../../utils/wifiDraft';
 
 function WifiChange({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const setup = useWifiChange(deviceId);
   const nearby = useIsNearby(deviceId);
+  const setup = useWifiSetup(deviceId, nearby);
   const { problem } = useBluetoothProblem();
   const [draft, setDraft] = useState(BLANK_DRAFT);
-  const joined = setup.joinState?.phase === 'done';
+  const joined = setup.state?.phase === 'done';
   useEffect(() => {
     if (joined) {
       navigation.goBack();
@@ -25,7 +24,7 @@ function WifiChange({ deviceId }: { deviceId: string }): ReactElement {
   }, [joined, navigation]);
 
   // A join's progress and outcome stay in view even if Bluetooth drops.
-  const showsForm = nearby || isUnderWay(setup.joinState) || !!setup.joinState?.problem;
+  const showsForm = nearby || !!setup.state;
   return (
     <>
       <AppText kind="description">{t('wifi.changeLead')}</AppText>

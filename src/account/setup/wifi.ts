@@ -1,5 +1,5 @@
-/** Puts a robot on a network, in first setup and in a later change alike. */
-import type { PhoneMessage } from '../../../protocol/bluetooth';
+/** Asks a robot for its networks and puts it on one, in first setup and in a later change alike. */
+import type { Network, PhoneMessage } from '../../../protocol/bluetooth';
 import type { Clock } from '../../../protocol/clock';
 import type { WifiCredentials } from '../../../protocol/input';
 import { JOIN_MS } from '../../../protocol/limits';
@@ -7,10 +7,14 @@ import type { Connection } from '../../robot/bluetooth/Connection';
 import { requestId } from '../../robot/requestId';
 import { codeOf, Problem, type ProblemCode } from '../../utils/problem';
 import { wait } from '../../utils/waiting';
-import type { Task } from '../tasks/types';
+import { taskKey, type Task } from '../tasks/types';
 
 /** Gives a connection on which the robot has proved itself, reconnecting if it must. */
 export type GetConnection = (signal: AbortSignal) => Promise<Connection>;
+
+export type WifiTarget = { robotName: string; getConnection: GetConnection; onJoined: () => void };
+
+export const joinKey = (deviceId: string | null): string => taskKey('wifi', deviceId ?? 'setup');
 
 const FAILURES = new Map<string | null, ProblemCode>([
   ['wrong_password', 'wrong_password'],
@@ -30,6 +34,17 @@ const MIN_WAIT_MS = 2000;
 
 export const isLinkProblem = (code: ProblemCode | null | undefined): boolean =>
   !!code && LINK_PROBLEMS.includes(code);
+
+/** Strongest first, each name once. */
+export async function wifiScan(connection: Connection): Promise<Network[]> {
+  const { networks } = await connection.request({ type: 'wifi_scan', id: requestId() }, [
+    'networks',
+  ]);
+  const sorted = [...networks].sort((a, b) => b.rssi - a.rssi);
+  return sorted.filter(
+    ({ ssid }, index) => ssid && index === sorted.findIndex(other => other.ssid === ssid),
+  );
+}
 
 export function wifiJoin(
   clock: Clock,
