@@ -1,19 +1,19 @@
 /** Each sample was written by the release of its format. Never change one; add another. */
 import { createHmac, randomBytes } from 'node:crypto';
-import { copyFileSync, existsSync } from 'node:fs';
+import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
-import Sqlite from 'better-sqlite3';
 import * as v from 'valibot';
+import { hashCapabilities } from '../../protocol/capabilities';
 import { downloadToken } from '../../protocol/keys';
 import { Device } from '../../protocol/records';
 import { listSupportRequests } from '../../server/accounts/support';
-import { MIGRATIONS } from '../../server/db/migrations';
-import { backUpDatabase, openDatabase } from '../../server/db/open';
+import { CURRENT_FORMAT, migrate } from '../../server/db/migrate';
+import { requireDatabase, withSqlite } from '../../server/db/open';
 import { listReleases } from '../../server/firmware/releases';
-import { caller, until } from '../backend/support/client';
+import { caller } from '../backend/support/client';
 import { bytesOf } from '../backend/support/processes';
 import { asRobot } from '../backend/support/robots';
-import { skip, startWorld, tempFolder } from '../backend/support/world';
+import { startWorld, tempFolder } from '../backend/support/world';
 
 const ROBOT = { serial: 'SC-SAMPLE-0001', secret: '1'.repeat(64) };
 
@@ -23,15 +23,6 @@ function copyOf(format) {
   const database = join(tempFolder(), 'backend.db');
   copyFileSync(sample(format), database);
   return database;
-}
-
-function withSqlite(database, work) {
-  const sqlite = new Sqlite(database);
-  try {
-    return work(sqlite);
-  } finally {
-    sqlite.close();
-  }
 }
 
 const rowsOf = database =>
@@ -58,14 +49,12 @@ async function downloadUpdate(world) {
 }
 
 test('the current format has a sample, with a row in every table of a new database', async () => {
-  const format = Object.keys(MIGRATIONS).length;
-  expect(existsSync(sample(format))).toBe(true);
-  const kept = await (await startWorld({ database: copyOf(format) })).stored();
+  const kept = await (await startWorld({ database: copyOf(CURRENT_FORMAT) })).stored();
   const fresh = await (await startWorld()).stored();
   expect(Object.keys(kept).filter(table => kept[table].length > 0)).toEqual(Object.keys(fresh));
 });
 
-test.each([1, 2])(
+test.each([1, 2, 3])(
   'format %i opens with its account, robot, firmware and support request',
   async format => {
     const world = await startWorld({ database: copyOf(format) });
@@ -79,10 +68,12 @@ test.each([1, 2])(
       bodyColor: 'c3',
       fittedAccessoryIds: ['top-hat'],
       settings: { binding: 1, revision: 3, talkativeness: 4 },
-      capabilities: { wakeWords: expect.arrayContaining(['Hey Buddy']), features: [] },
       update: { version: '1.1.0', notes: 'Sample notes' },
       firmwareJob: { state: 'failed', error: 'bad_hash' },
     });
+    const lists = (await call('GET', `/capabilities/${device.capabilitiesHash}`)).body;
+    expect(lists).toMatchObject({ wakeWords: expect.arrayContaining(['Hey Buddy']), features: [] });
+    expect(hashCapabilities(lists)).toBe(device.capabilitiesHash);
     expect((await world.signIn('ada')).user.id).toBe(device.ownerId);
     expect((await call('GET', '/accessories')).body).toMatchObject([{ id: 'top-hat' }]);
     expect((await listSupportRequests(world.services.db))[0].message).toBe('Sample request');
@@ -104,10 +95,10 @@ test('format 2 keeps its contact and its withdrawn release', async () => {
   });
 });
 
-test('migrating format 1 keeps every value of every row', async () => {
+test('migrating format 1 keeps every value of every row', () => {
   const database = copyOf(1);
   const { devices, firmware_releases, kysely_migration: _, ...unchanged } = rowsOf(database);
-  await openDatabase(database).destroy();
+  withSqlite(database, migrate);
   const migrated = rowsOf(database);
 
   const [{ capabilities, ...device }] = devices;
@@ -118,9 +109,33 @@ test('migrating format 1 keeps every value of every row', async () => {
     firmware_releases: [release],
     firmware_chunks: [{ data: image }],
   });
-  expect(JSON.parse(migrated.device_capabilities[0].capabilities)).toMatchObject(
-    JSON.parse(capabilities),
+  expect(JSON.parse(migrated.capability_lists[0].content)).toMatchObject(JSON.parse(capabilities));
+});
+
+test('migrating format 2 keeps every value of every row, and shares equal lists', () => {
+  const database = copyOf(2);
+  withSqlite(database, sqlite =>
+    sqlite.exec(`
+      insert into robots values ('SC-SAMPLE-0009', '', 1, 1);
+      insert into devices (id, serial, owner_id, binding, name, body_color, bound_at)
+        select 'twin', 'SC-SAMPLE-0009', owner_id, 1, 'Twin', 'c1', '' from devices;
+      insert into device_capabilities
+        select 'twin', 'v7', json_set(capabilities, '$.id', 'v7') from device_capabilities`),
   );
+  const { device_capabilities: lists, ...rest } = rowsOf(database);
+  const { erasures: _, kysely_migration: __, sqlite_sequence: ___, ...unchanged } = rest;
+  withSqlite(database, migrate);
+  const migrated = rowsOf(database);
+
+  expect(migrated).toMatchObject({
+    ...unchanged,
+    capability_lists: [{ content: lists[0].capabilities }],
+  });
+  const [{ hash }] = migrated.capability_lists;
+  expect(migrated.devices).toMatchObject([
+    { capabilities_hash: hash },
+    { capabilities_hash: hash },
+  ]);
 });
 
 test('migrating format 1 keeps a large image, and wipes what was deleted before', async () => {
@@ -136,14 +151,7 @@ test('migrating format 1 keeps a large image, and wipes what was deleted before'
   const world = await startWorld({ database });
 
   expect((await downloadUpdate(world)).equals(image)).toBe(true);
-  await skip(1000);
-  await until(() => !bytesOf(database).includes('Former Owner'));
-});
-
-test('a backup keeps the format that it finds, so the earlier release can still open it', () => {
-  const database = copyOf(1);
-  backUpDatabase(database, `${database}.copy`);
-  expect(rowsOf(`${database}.copy`)).toEqual(rowsOf(copyOf(1)));
+  expect(bytesOf(database).includes('Former Owner')).toBe(false);
 });
 
 test("a later release's database is refused", () => {
@@ -151,5 +159,5 @@ test("a later release's database is refused", () => {
   withSqlite(database, sqlite =>
     sqlite.exec("insert into kysely_migration values ('9999_later', '')"),
   );
-  expect(() => openDatabase(database)).toThrow('a later release may have written it');
+  expect(() => requireDatabase(database)).toThrow('a later release may have written it');
 });

@@ -8,6 +8,7 @@ import {
   type Driver,
   type SqliteDialectConfig,
 } from 'kysely';
+import { systemClock } from '../../protocol/clock';
 import { isBusy } from './errors';
 
 const RETRY_MS = 10;
@@ -35,11 +36,12 @@ class SharedFileDriver extends SqliteDriver {
 
   /** SQLite's own wait blocks the process, and so every owner's commands. */
   private async whenUnlocked<T>(execute: () => Promise<T>): Promise<T> {
-    for (let waitedMs = 0; ; waitedMs += RETRY_MS) {
+    const deadline = systemClock.now() + LOCK_WAIT_MS;
+    for (;;) {
       try {
         return await execute();
       } catch (error) {
-        if (!isBusy(error) || waitedMs >= LOCK_WAIT_MS) {
+        if (!isBusy(error) || systemClock.now() >= deadline) {
           this.config.onFailure();
           throw error;
         }

@@ -44,34 +44,32 @@ function readRows(text: string): { record: string[]; info: Info }[] {
   }
 }
 
+const columnsNamed = (heading: RegExp, cells: string[] = []): number[] =>
+  cells.flatMap((cell, n) => (heading.test(cell.toLowerCase().replace(/\P{L}/gu, '')) ? n : []));
+
+const isHeading = (cells: string[]): boolean =>
+  [SERIAL_HEADING, SECRET_HEADING].every(heading => columnsNamed(heading, cells).length === 1);
+
+/** Rows above the heading are a title. A list with no heading has two columns: serial, secret. */
 function readCsv(text: string): ListedRobot[] {
   const rows = readRows(text);
-  const columnsNamed = (heading: RegExp, cells: string[]): number[] =>
-    cells.flatMap((cell, n) => (heading.test(cell.toLowerCase().replace(/\P{L}/gu, '')) ? n : []));
-  const first = rows.findIndex(({ record }) => record.some(cell => SECRET.test(cell)));
-  const heading = rows
-    .slice(0, first < 0 ? undefined : first)
-    .find(({ record }) =>
-      [SERIAL_HEADING, SECRET_HEADING].every(name => columnsNamed(name, record).length === 1),
-    );
-  const [serialAt = 0] = columnsNamed(SERIAL_HEADING, heading?.record ?? []);
-  const [secretAt = 1] = columnsNamed(SECRET_HEADING, heading?.record ?? []);
-  // Above the heading is a title. Joined files repeat the heading.
+  const start = rows.find(({ record }) => isHeading(record) || SECRET.test(record.join()));
+  const heading = start && isHeading(start.record) ? start.record : undefined;
+  if (rows[0] && !heading && (start !== rows[0] || start.record.slice(2).some(Boolean))) {
+    const cause = 'Expected a CSV row that names one "serial" and one "secret" column.';
+    throw new RobotListError(rows[0].info.lines, cause);
+  }
+  const [serialAt = 0] = columnsNamed(SERIAL_HEADING, heading);
+  const [secretAt = 1] = columnsNamed(SECRET_HEADING, heading);
+  // Files that were joined repeat the heading.
   return rows
-    .slice(heading ? rows.indexOf(heading) : 0)
-    .filter(({ record }) => record.join() !== heading?.record.join())
-    .map(({ record, info }) => {
-      if (
-        !heading &&
-        (record.slice(2).some(Boolean) || (!SECRET.test(record[1] ?? '') && info.records === 1))
-      ) {
-        throw new RobotListError(
-          info.lines,
-          'Expected a CSV row that names one "serial" and one "secret" column.',
-        );
-      }
-      return { serial: record[serialAt] ?? '', secret: record[secretAt] ?? '', line: info.lines };
-    });
+    .slice(rows.findIndex(row => row === start))
+    .filter(({ record }) => record.join() !== heading?.join())
+    .map(({ record, info }) => ({
+      serial: record[serialAt] ?? '',
+      secret: record[secretAt] ?? '',
+      line: info.lines,
+    }));
 }
 
 /** Takes what `robots add` printed, or CSV. Gives each robot once. */

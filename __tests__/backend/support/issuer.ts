@@ -1,4 +1,4 @@
-/** The least of an OpenID Connect provider: discovery, keys, and ID tokens with any claims. */
+/** The least of an OpenID Connect provider: discovery, keys, UserInfo, and ID tokens with any claims. */
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { exportJWK, generateKeyPair, SignJWT } from 'jose';
@@ -17,6 +17,7 @@ export async function startIssuer() {
     const page = {
       '/.well-known/openid-configuration': issuer.discovery,
       [`/keys/${current.kid}`]: { keys: [current.jwk] },
+      '/userinfo': issuer.userInfo[request.headers.authorization?.replace('Bearer ', '')],
     }[request.url];
     const status = page ? 200 : 404;
     response.writeHead(issuer.down ? 503 : status).end(issuer.down ? '' : JSON.stringify(page));
@@ -27,7 +28,9 @@ export async function startIssuer() {
   const issuer = {
     url,
     down: false,
-    discovery: { issuer: url, jwks_uri: `${url}/keys/first` },
+    discovery: { issuer: url, jwks_uri: `${url}/keys/first`, userinfo_endpoint: `${url}/userinfo` },
+    /** The claims to give for each access token. */
+    userInfo: {},
     /** Signs with a new key from now on, which is published at a new address. */
     async moveKeys() {
       current = await newKey(randomHex(4));

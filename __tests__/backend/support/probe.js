@@ -3,7 +3,6 @@ const { subscribe } = require('node:diagnostics_channel');
 const { promisify } = require('node:util');
 const { setFlagsFromString } = require('node:v8');
 const { runInNewContext } = require('node:vm');
-const { isMainThread } = require('node:worker_threads');
 
 let server;
 subscribe('fastify.initialization', ({ fastify }) => {
@@ -14,7 +13,6 @@ const cpuMs = () => {
   const { user, system } = process.cpuUsage();
   return (user + system) / 1000;
 };
-let longestTurnMs = 0;
 
 const commands = {
   port: () => server?.address()?.port,
@@ -45,22 +43,9 @@ const commands = {
     runInNewContext('gc')();
     return process.memoryUsage().external;
   },
-
-  /** In CPU time, which other work on the machine does not stretch. */
-  watchEventLoop() {
-    let last = cpuMs();
-    setInterval(() => {
-      longestTurnMs = Math.max(longestTurnMs, cpuMs() - last);
-      last = cpuMs();
-    }, 1).unref();
-  },
-  longestTurnMs: () => longestTurnMs,
 };
 
-// Worker threads load this too.
-if (isMainThread) {
-  process.on('message', async ({ name, args }) => {
-    process.send({ result: await commands[name](...args) });
-  });
-  process.channel.unref();
-}
+process.on('message', async ({ name, args }) => {
+  process.send({ result: await commands[name](...args) });
+});
+process.channel.unref();

@@ -60,7 +60,7 @@ export function beforeEachWithCli(receive) {
       return { backend, ada: await bindPuppet(backend.url, account, (await addRobots('1'))[0]) };
     }
 
-    receive({
+    await receive({
       cli,
       issuer,
       folder,
