@@ -6,7 +6,6 @@ import type { TaskState } from '../account/tasks/types';
 import type { SignedOut } from '../account/AppController';
 import type { LoadState } from '../account/AccountStore';
 import type { PreferenceValues } from '../account/Preferences';
-import { NO_NETWORK_SCAN } from '../account/setup/NetworkScan';
 import type { PairingState } from '../account/setup/Pairing';
 import type { Toast } from '../account/Toasts';
 import type { BackendStatus } from '../api/BackendConnection';
@@ -49,7 +48,6 @@ export const catalogState = single<CatalogItem[] | null>('catalog', null);
 export const bluetoothProblemState = single<ProblemCode | null>('bluetoothProblem', null);
 export const toastsState = single<Toast[]>('toasts', []);
 export const pairingState = single<PairingState | null>('pairing', null);
-export const networkScanState = single('networkScan', NO_NETWORK_SCAN);
 /** By the task's key. */
 export const taskState = family<TaskState | undefined>('task', undefined);
 

@@ -115,7 +115,6 @@ function connectAccount(set: SetAtom, account: Account): Cancel {
     copy(atoms.catalogState, account.catalog.items),
     copy(atoms.toastsState, account.toasts.queue),
     copy(atoms.pairingState, setup.pairingState),
-    copy(atoms.networkScanState, setup.networkScan.state),
   ]);
 }
 
