@@ -61,7 +61,7 @@ test('music plays, skips and pauses as the robot reports it', async () => {
   expect(robot.memory.settings).toMatchObject({ volume: 15, speakerMode: true });
 });
 
-test('a skip with an unknown outcome says so, and is not repeated on the other link', async () => {
+test('a skip with an unknown outcome says so, and is not sent again when a link returns', async () => {
   const robot = await startWithRobot('music');
   robot.adjust({ acks: 'drop-command' });
   await tap('music-next');
@@ -71,7 +71,12 @@ test('a skip with an unknown outcome says so, and is not repeated on the other l
   expect(textIn('toast')).toMatch('Sunny may not have skipped');
   robot.adjust({ acks: 'normal', bleInRange: true });
   await elapse(10_000);
-  expect(robot.commands.entries).toHaveLength(1);
+  // Only the copy that goes by Wi-Fi at once, under the same id.
+  const [{ id }] = robot.commands.entries;
+  expect(robot.commands.entries).toMatchObject([
+    { id, via: 'ble', applied: false },
+    { id, via: 'wifi', applied: false },
+  ]);
 });
 
 test('a face, a dance and dancing to music reach the robot', async () => {
