@@ -1,6 +1,8 @@
 /** The operator's commands for the database file. They leave its format as it is. */
+import { once } from 'node:events';
 import { existsSync, renameSync, rmSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { Worker } from 'node:worker_threads';
 import { Command } from 'commander';
 import { CURRENT_FORMAT } from '../db/migrate';
 import {
@@ -13,21 +15,30 @@ import {
 import { databaseOption, type DatabaseOptions } from './options';
 import { printRecords } from './output';
 
-/** `target` appears only once it is whole. */
-function backUp(target: string, { database }: DatabaseOptions): void {
+// Left to the end, syncing a 1 GB copy held up the backend's own syncs, and its commands, for 0.5 s.
+const KEEP_SYNCING = `
+  const fs = require('node:fs');
+  const file = fs.openSync(require('node:worker_threads').workerData, 'r+');
+  setInterval(() => fs.fdatasyncSync(file), 10);`;
+
+/** `target` appears only once it is whole. Unlike a copy of the pages, it has no deleted rows. */
+async function backUp(target: string, { database }: DatabaseOptions): Promise<void> {
   requireDatabase(database);
   if (existsSync(target)) {
     throw new Error(`${target} already exists. Name a new file.`);
   }
   const partial = `${target}.${process.pid}.partial`;
+  createPrivateFile(partial);
+  const syncer = new Worker(KEEP_SYNCING, { eval: true, workerData: partial });
   try {
-    createPrivateFile(partial);
+    await once(syncer, 'online');
     withSqlite(database, sqlite => {
       sqlite.pragma('synchronous = FULL');
       sqlite.prepare('vacuum into ?').run(partial);
     });
     renameSync(partial, target);
   } finally {
+    await syncer.terminate();
     rmSync(partial, { force: true });
     rmSync(`${partial}-journal`, { force: true });
   }
