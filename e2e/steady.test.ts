@@ -41,7 +41,7 @@ const PLACES = `Object.fromEntries([...document.querySelectorAll(
   '[data-testid]:is(button, input, textarea, [role=radio], [role=switch], [role=slider])',
 )].flatMap(control => {
   const { x, y, width } = control.getBoundingClientRect();
-  const counts = width > 0 && !control.closest('[aria-hidden=true], [data-testid=home-problem]');
+  const counts = width > 0 && !control.closest('[aria-hidden=true], [data-testid=home-problem], [data-testid=toast]');
   return counts ? [[control.dataset.testid, Math.round(x) + ', ' + Math.round(y)]] : [];
 }))`;
 

@@ -5,7 +5,7 @@ import { paletteStyles } from '../theme/usePalette';
 import { AppText } from './AppText';
 import { layout } from './layout';
 
-export type CardProps = {
+type CardProps = {
   title?: string;
   description?: string;
   /** Shown beside the title. */

@@ -7,7 +7,6 @@ import {
   useRef,
   type ReactElement,
   type ReactNode,
-  type RefObject,
 } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GUTTER } from '../theme/palette';
@@ -64,8 +63,11 @@ export function PageScroll({ children }: { children: ReactNode }): ReactElement 
   );
 }
 
-/** Scrolls the page to a view whenever `trigger` takes a new truthy value. */
-export function useScrollIntoView(ref: RefObject<View | null>, trigger: unknown): void {
+type ScrollIntoViewProps = { trigger: unknown; children: ReactNode };
+
+/** Groups its children, and scrolls the page to them whenever `trigger` takes a new truthy value. */
+export function ScrollIntoView({ trigger, children }: ScrollIntoViewProps): ReactElement {
+  const ref = useRef<View>(null);
   const scrollToView = useContext(ScrollToViewContext);
   useEffect(() => {
     if (!trigger) {
@@ -74,19 +76,7 @@ export function useScrollIntoView(ref: RefObject<View | null>, trigger: unknown)
     // A phone's scroll view learns the new size of its content a frame later.
     const frame = requestAnimationFrame(() => scrollToView?.(ref.current));
     return () => cancelAnimationFrame(frame);
-  }, [ref, trigger, scrollToView]);
-}
-
-/** Groups its children, and scrolls the page to them as `useScrollIntoView` does. */
-export function ScrollIntoView({
-  trigger,
-  children,
-}: {
-  trigger: unknown;
-  children: ReactNode;
-}): ReactElement {
-  const ref = useRef<View>(null);
-  useScrollIntoView(ref, trigger);
+  }, [trigger, scrollToView]);
   return (
     <View ref={ref} collapsable={false} style={styles.group}>
       {children}

@@ -36,7 +36,7 @@ export type Obstacle = { cause: Cause; remedy: Remedy | null };
 /** What a page's controls need, where any link to the robot is not enough. */
 export type Need = 'service' | 'bluetooth';
 
-export type Situation = {
+type Situation = {
   service: 'connecting' | 'up' | 'no_network' | 'unreachable';
   /** Why Bluetooth cannot reach the robot, when that is more than distance. */
   bluetooth: ProblemCode | null;

@@ -62,7 +62,6 @@ export const general = {
     lastSeen: 'Last seen {{age}}',
     readingsFrom: 'Status from {{age}}',
     neverSeen: 'Not seen yet',
-    allowBluetooth: 'Allow Bluetooth',
     openBluetoothSettings: 'Open Bluetooth settings',
   },
   home: {
@@ -77,7 +76,7 @@ export const general = {
     charging: 'Charging',
     solar: 'Solar',
     none: 'Not charging',
-    microphone: 'Microphone',
+    mic: 'Microphone',
     firmware: 'Firmware',
     micOn: 'On',
     micMuted: 'Muted',

@@ -62,7 +62,6 @@ export const general: typeof english = {
     lastSeen: '上次在线：{{age}}',
     readingsFrom: '状态更新于{{age}}',
     neverSeen: '尚未上线',
-    allowBluetooth: '允许使用蓝牙',
     openBluetoothSettings: '打开蓝牙设置',
   },
   home: {
@@ -77,7 +76,7 @@ export const general: typeof english = {
     charging: '充电',
     solar: '太阳能',
     none: '未充电',
-    microphone: '麦克风',
+    mic: '麦克风',
     firmware: '固件版本',
     micOn: '已开启',
     micMuted: '已静音',

@@ -32,20 +32,13 @@ function EmptyCard(): ReactElement {
           {t(signedIn ? 'home.empty' : 'home.browsing')}
         </AppText>
       </View>
-      {signedIn ? (
-        <Button
-          icon="add"
-          label={t('common.addDevice')}
-          onPress={() => navigation.navigate('AddDevice')}
-          testID="add-device"
-        />
-      ) : (
-        <Button
-          label={t('common.signIn')}
-          onPress={() => navigation.navigate('SignIn')}
-          testID="home-sign-in"
-        />
-      )}
+      <Button
+        label={t(signedIn ? 'common.addDevice' : 'common.signIn')}
+        onPress={() =>
+          signedIn ? navigation.navigate('AddDevice') : navigation.navigate('SignIn')
+        }
+        testID={signedIn ? 'add-device' : 'home-sign-in'}
+      />
     </Card>
   );
 }

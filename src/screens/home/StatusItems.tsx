@@ -23,69 +23,55 @@ function batteryIcon(percent: number | null): string {
   return percent > LOW_BATTERY_PCT ? 'battery-half-outline' : 'battery-dead-outline';
 }
 
-type StatusItemProps = {
-  icon: string;
-  label: string;
-  value: string | null;
-  stale: boolean;
-  warning?: boolean;
-  testID: string;
-};
-
-function StatusItem({ icon, label, value, stale, warning, testID }: StatusItemProps): ReactElement {
-  const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  const liveTone = warning ? 'error' : 'text';
-  const tone = stale ? 'quiet' : liveTone;
-  return (
-    <View accessible style={[layout.row, useStyles().reading, { flexBasis: 120 * fontScale }]}>
-      <Icon name={icon} tone={tone} />
-      <View style={layout.fill}>
-        <AppText kind="hint">{label}</AppText>
-        <FixedHeightText kind="strong" tone={tone} testID={testID}>
-          {value ?? t('common.unknown')}
-        </FixedHeightText>
-      </View>
-    </View>
-  );
-}
-
 export function StatusItems({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const flexBasis = 120 * useWindowDimensions().fontScale;
   const stale = useIsOffline(deviceId);
   const { batteryPct = null, charging = null, micMuted = null } = useStatus(deviceId) ?? {};
+  const items = [
+    {
+      id: 'battery',
+      icon: batteryIcon(batteryPct),
+      value: batteryPct === null ? null : `${batteryPct}%`,
+      warning: batteryPct !== null && batteryPct <= LOW_BATTERY_PCT,
+    },
+    {
+      id: 'charging',
+      icon: charging ? CHARGING_ICONS[charging] : UNKNOWN_ICON,
+      value: charging && t(`home.${charging}`),
+      warning: false,
+    },
+    {
+      id: 'mic',
+      icon: micMuted ? 'mic-off-outline' : 'mic-outline',
+      value: micMuted === null ? null : t(micMuted ? 'home.micMuted' : 'home.micOn'),
+      warning: micMuted,
+    },
+    {
+      id: 'firmware',
+      icon: 'hardware-chip-outline',
+      value: useFirmwareVersion(deviceId),
+      warning: false,
+    },
+  ] as const;
   return (
-    <View style={useStyles().readings}>
-      <StatusItem
-        stale={stale}
-        warning={batteryPct !== null && batteryPct <= LOW_BATTERY_PCT}
-        icon={batteryIcon(batteryPct)}
-        label={t('home.battery')}
-        value={batteryPct === null ? null : `${batteryPct}%`}
-        testID="home-battery"
-      />
-      <StatusItem
-        stale={stale}
-        icon={charging ? CHARGING_ICONS[charging] : UNKNOWN_ICON}
-        label={t('home.charging')}
-        value={charging && t(`home.${charging}`)}
-        testID="home-charging"
-      />
-      <StatusItem
-        stale={stale}
-        warning={!!micMuted}
-        icon={micMuted ? 'mic-off-outline' : 'mic-outline'}
-        label={t('home.microphone')}
-        value={micMuted === null ? null : t(micMuted ? 'home.micMuted' : 'home.micOn')}
-        testID="home-mic"
-      />
-      <StatusItem
-        stale={stale}
-        icon="hardware-chip-outline"
-        label={t('home.firmware')}
-        value={useFirmwareVersion(deviceId)}
-        testID="home-firmware"
-      />
+    <View style={styles.readings}>
+      {items.map(({ id, icon, value, warning }) => {
+        const liveTone = warning ? 'error' : 'text';
+        const tone = stale ? 'quiet' : liveTone;
+        return (
+          <View key={id} accessible style={[layout.row, styles.reading, { flexBasis }]}>
+            <Icon name={icon} tone={tone} />
+            <View style={layout.fill}>
+              <AppText kind="hint">{t(`home.${id}`)}</AppText>
+              <FixedHeightText kind="strong" tone={tone} testID={`home-${id}`}>
+                {value ?? t('common.unknown')}
+              </FixedHeightText>
+            </View>
+          </View>
+        );
+      })}
     </View>
   );
 }
