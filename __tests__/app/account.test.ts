@@ -162,6 +162,7 @@ test('phones that lose the backend together come back spread over a second', () 
     new LiveSocket({
       clock: { after: ms => ((pauseMs = ms), () => {}) },
       dial: ({ closed }) => ((drop = closed), { send() {}, close() {} }),
+      network: { value: 'wifi' },
       heldRevision: () => undefined,
     }).connect();
     drop(1006);

@@ -61,7 +61,7 @@ test('it names the robots that have yet to reset', async () => {
   await addRobot('Bolt');
   away.adjust({ wifiUp: false });
   await deleteAccount();
-  await expectShown('account-deleted', 'No reset is confirmed for Sunny;');
+  await expectShown('account-deleted', 'deleted. Sunny may not have reset yet');
   expect(phaseOf(away)).toBe('owned');
 });
 

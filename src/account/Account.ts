@@ -1,7 +1,8 @@
 /** Builds, starts and stops everything that lives from sign-in to sign-out. */
+import type { Cancel } from '../../protocol/clock';
 import type { SupportBody } from '../../protocol/http';
 import { BackendConnection, type BackendPorts } from '../api/BackendConnection';
-import { postSupport } from '../api/routes';
+import { deleteSession, postSupport } from '../api/routes';
 import type { Secrets } from '../platform/keychain';
 import { BluetoothConnector } from '../robot/bluetooth/BluetoothConnector';
 import type { BluetoothPorts } from '../robot/bluetooth/handshake';
@@ -51,6 +52,7 @@ export class Account {
   readonly firmware: FirmwareUpdates;
   readonly setup: RobotSetup;
   private readonly writes: WriteQueue;
+  private readonly stopSavingKeys: Cancel;
 
   constructor(
     secrets: Secrets,
@@ -58,41 +60,42 @@ export class Account {
     private readonly ports: AccountPorts,
   ) {
     const { toasts, tasks } = this;
-    const backend = new BackendConnection({
+    this.user = secrets.user;
+    this.backend = new BackendConnection({
       ...ports,
       token: secrets.token,
       heldRevision: () => this.store.data.value?.revision,
       onUnauthorized: deleted => (deleted ? this.deletion.finish() : this.end({ kind: 'expired' })),
     });
-    const store = new AccountStore(backend, cached.data);
-    const keys = new OwnerKeys(backend, store, secrets.ownerKeys);
-    const connector = new BluetoothConnector(ports);
-    const sessions = new RobotSessions({ ...ports, backend, store, toasts }, cached);
-    const writes = new WriteQueue({ ...ports, backend, store });
-    const parts = { ...ports, backend, store, keys, connector, sessions, tasks, writes, toasts };
-
-    this.user = secrets.user;
-    this.backend = backend;
-    this.store = store;
-    this.keys = keys;
-    this.connector = connector;
-    this.sessions = sessions;
-    this.writes = writes;
-    this.catalog = new Catalog(backend);
+    this.store = new AccountStore(this.backend, cached.data);
+    this.catalog = new Catalog(this.backend);
+    this.keys = new OwnerKeys(this.backend, this.store, secrets.ownerKeys);
+    this.connector = new BluetoothConnector(ports);
+    const { backend, store, keys, connector } = this;
+    const basics = { ...ports, backend, store, keys, connector, tasks, toasts };
+    this.sessions = new RobotSessions(basics, cached);
+    this.writes = new WriteQueue(basics);
+    const parts = { ...basics, sessions: this.sessions, writes: this.writes };
     this.edits = new DeviceEdits(parts);
-    this.deletion = new AccountDeletion(parts, notReset => this.end({ kind: 'deleted', notReset }));
+    this.deletion = new AccountDeletion({
+      ...parts,
+      erase: () => this.erase(),
+      onDeleted: notReset => this.end({ kind: 'deleted', notReset }),
+    });
     this.unbinding = new Unbinding(parts);
     this.firmware = new FirmwareUpdates(parts);
     this.setup = new RobotSetup(parts);
 
-    keys.byDevice.subscribe(ownerKeys => ports.saveSecrets({ ...secrets, ownerKeys }));
+    this.stopSavingKeys = keys.byDevice.subscribe(ownerKeys =>
+      ports.saveSecrets({ ...secrets, ownerKeys }),
+    );
     store.data.subscribe(data => ports.cache.writeData(data));
   }
 
   /** Starts the network and Bluetooth. It is called once the cached Home is on screen. */
   start(): void {
     this.backend.start();
-    this.store.start().catch(ignore);
+    this.store.start(this.ports.clock);
     this.keys.start();
     this.setup.start();
   }
@@ -106,12 +109,17 @@ export class Account {
     });
   }
 
+  /** Revokes the token if the backend can be reached, and ends the sign-in either way. */
+  signOut(): void {
+    deleteSession(this.backend.call).catch(ignore);
+    this.end({ kind: 'signedOut' });
+  }
+
   /** However a sign-in ends, the phone keeps nothing of the account. */
   end(how: SignInEnd): void {
     if (!this.backend.signal.aborted) {
       this.stop();
-      this.ports.cache.erase();
-      this.ports.clearSecrets();
+      this.erase();
       this.ports.onEnded(how);
     }
   }
@@ -119,9 +127,15 @@ export class Account {
   stop(): void {
     this.ports.cache.close();
     this.backend.stop();
-    this.tasks.stop();
-    this.firmware.stop();
+    this.tasks.cancelAll();
     this.sessions.stop();
     this.setup.stop();
+  }
+
+  private erase(): void {
+    this.stopSavingKeys();
+    this.ports.cache.close();
+    this.ports.cache.erase();
+    this.ports.clearSecrets();
   }
 }

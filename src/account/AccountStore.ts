@@ -1,9 +1,13 @@
 /** The account's devices and accessories: the highest revision that the backend has given. */
-import type { AccountState, Device } from '../../protocol/records';
+import { every, type Clock } from '../../protocol/clock';
+import { isRunning, type AccountState, type Device } from '../../protocol/records';
 import type { BackendConnection } from '../api/BackendConnection';
 import { getAccount } from '../api/routes';
 import { observableData, type Observable } from '../utils/Observable';
 import { codeOf, type ProblemCode } from '../utils/problem';
+import { onAbort } from '../utils/waiting';
+
+const POLL_MS = 5000;
 
 export type LoadState = { loading: boolean; problem: ProblemCode | null };
 
@@ -40,19 +44,20 @@ export class AccountStore {
     }
   }
 
-  /** Fetches the account, and keeps trying until it has come by either way. */
-  async start(): Promise<void> {
-    await this.refresh();
-    for (let failures = 0; this.loadState.value.problem; failures += 1) {
-      await this.backend.waitToRetry(failures);
-      if (this.loadState.value.problem) {
-        await this.refresh();
+  /** Fetches the account once, and again only for what the live socket is failing to bring. */
+  start(clock: Clock): void {
+    this.refresh();
+    const stop = every(clock, POLL_MS, () => {
+      const { loading, problem } = this.loadState.value;
+      const isUpdating = this.devices.some(({ firmwareJob: job }) => job && isRunning(job));
+      if (!loading && (problem || (isUpdating && this.backend.status.value === 'unreachable'))) {
+        this.refresh();
       }
-    }
+    });
+    onAbort(this.backend.signal, stop);
   }
 
-  /** Resolves with null, or with why it failed. */
-  async refresh(): Promise<ProblemCode | null> {
+  async refresh(): Promise<void> {
     this.loadState.update({ loading: true });
     const problem = await getAccount(this.backend.call)
       .then(account => this.accept(account))
@@ -60,6 +65,5 @@ export class AccountStore {
     // An open live socket has already brought whatever there was to fetch.
     const isCurrent = this.backend.status.value === 'up' && !!this.data.value;
     this.loadState.set({ loading: false, problem: isCurrent ? null : problem });
-    return problem;
   }
 }

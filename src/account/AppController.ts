@@ -7,7 +7,7 @@ import type { SignInBody } from '../../protocol/http';
 import { axiosTransport } from '../api/axiosTransport';
 import { createClient, type Client } from '../api/client';
 import { dialLive } from '../api/dialLive';
-import { deleteSession, getProvider, postSession } from '../api/routes';
+import { getProvider, postSession } from '../api/routes';
 import { BleAdapter } from '../platform/bluetooth/BleAdapter';
 import { rereadNetwork, watchNetwork, type NetworkType } from '../platform/connectivity';
 import { isInForeground, watchForeground } from '../platform/foreground';
@@ -95,17 +95,12 @@ export class AppController {
     this.bluetooth.destroy();
   }
 
-  signIn(): void {
+  signIn(serverUrl: string): void {
+    if (serverUrl !== this.preferences.serverUrl) {
+      this.preferences.update({ developmentServer: serverUrl });
+    }
     this.auth.set({ ...SIGNED_OUT, busy: true });
     this.finishSignIn(getProvider(this.publicClient()).then(askProvider));
-  }
-
-  /** Revokes the token if the backend can be reached, and erases the account either way. */
-  signOut(): void {
-    if (this.account) {
-      deleteSession(this.account.backend.call).catch(ignore);
-      this.account.end({ kind: 'signedOut' });
-    }
   }
 
   /** Resolves false if the system does not allow them. This is the only place that asks it. */

@@ -27,7 +27,6 @@ export class DeviceEdits {
       key: taskKey('color', id),
       label: { name: 'color', robotName },
       value: bodyColor,
-      quiet: true,
       perform: task => writes.send(task, call => patchDevice(call, id, { bodyColor })),
     });
   }
@@ -38,7 +37,6 @@ export class DeviceEdits {
       key: taskKey('fit', id, accessory.id),
       label: { name: 'fit', robotName, accessory },
       value: fitted,
-      quiet: true,
       perform: task => writes.send(task, call => putFitted(call, id, accessory.id, fitted)),
     });
   }
@@ -57,7 +55,6 @@ export class DeviceEdits {
       key,
       label: { name: 'own', accessory },
       value: owned,
-      quiet: true,
       announce: robotName && !owned ? announce : undefined,
       perform: task => writes.send(task, call => putOwned(call, accessory.id, owned)),
     });

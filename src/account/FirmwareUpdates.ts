@@ -1,12 +1,9 @@
 /** Starts firmware jobs, follows them, and announces how each ends. */
-import { every, type Cancel, type Clock } from '../../protocol/clock';
-import { isRunning, type FirmwareJob } from '../../protocol/records';
-import type { BackendConnection } from '../api/BackendConnection';
+import type { FirmwareJob } from '../../protocol/records';
 import { postFirmwareJob } from '../api/routes';
 import type { RobotSession } from '../robot/RobotSession';
 import { subscribeAll } from '../utils/Observable';
 import { ignore } from '../utils/problem';
-import type { AccountStore } from './AccountStore';
 import type { RobotSessions } from './RobotSessions';
 import type { Tasks } from './tasks/Tasks';
 import { taskKey } from './tasks/types';
@@ -16,17 +13,12 @@ import type { News, Toasts } from './Toasts';
 export type UpdateNews = { deviceId: string; name: string; news: News };
 
 type Ports = {
-  clock: Clock;
-  backend: BackendConnection;
-  store: AccountStore;
   sessions: RobotSessions;
   tasks: Tasks;
   writes: WriteQueue;
   toasts: Toasts;
   notify: (update: UpdateNews) => void;
 };
-
-const POLL_MS = 5000;
 
 const resultKey = (deviceId: string): string => `update-result/${deviceId}`;
 
@@ -39,7 +31,6 @@ export const jobAsKnown = ({ device, status }: RobotSession): FirmwareJob | null
   withVersion(device.value.firmwareJob, status.latest.value?.status.firmwareVersion);
 
 export class FirmwareUpdates {
-  readonly stop: Cancel;
   private readonly followed = new WeakSet<RobotSession>();
 
   constructor(private readonly ports: Ports) {
@@ -48,7 +39,6 @@ export class FirmwareUpdates {
       all.value.filter(robot => !this.followed.has(robot)).forEach(robot => this.follow(robot));
     followNew();
     all.subscribe(followNew);
-    this.stop = every(ports.clock, POLL_MS, () => this.poll());
   }
 
   start({ id, device }: RobotSession): void {
@@ -90,15 +80,6 @@ export class FirmwareUpdates {
       notify({ deviceId: id, name, news });
     } else {
       toasts.dismiss(resultKey(id));
-    }
-  }
-
-  /** Progress is pushed. This covers a network that lets requests through but no socket. */
-  private poll(): void {
-    const { backend, store } = this.ports;
-    const isUpdating = store.devices.some(({ firmwareJob: job }) => job && isRunning(job));
-    if (isUpdating && backend.status.value === 'unreachable') {
-      store.refresh();
     }
   }
 }

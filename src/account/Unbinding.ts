@@ -3,6 +3,7 @@ import { ROLLBACK_MS } from '../../protocol/limits';
 import { deleteDevice } from '../api/routes';
 import { requestId } from '../robot/requestId';
 import type { RobotSession } from '../robot/RobotSession';
+import { codeOf } from '../utils/problem';
 import type { AccountStore } from './AccountStore';
 import type { RobotSessions } from './RobotSessions';
 import type { Tasks } from './tasks/Tasks';
@@ -30,8 +31,7 @@ export async function resetOverBluetooth({ connection }: RobotSession): Promise<
 const newsKey = (serial: string): string => `left/${serial}`;
 
 export class Unbinding {
-  /** For each robot that has left while this phone was unbinding it. */
-  private readonly resets = new Map<string, Promise<boolean>>();
+  private readonly resetOverWifi = new WeakSet<RobotSession>();
 
   constructor(private readonly ports: Ports) {
     const { store, sessions, toasts } = ports;
@@ -42,41 +42,39 @@ export class Unbinding {
   }
 
   unbind(robot: RobotSession): void {
-    const { tasks, writes } = this.ports;
-    const { id } = robot;
+    const { tasks, writes, store } = this.ports;
     tasks.run({
-      key: taskKey('unbind', id),
+      key: taskKey('unbind', robot.id),
       label: { name: 'unbind', robotName: robot.device.value.name },
-      perform: async task => {
-        const resetOverWifi = await writes
-          .send(task, call => deleteDevice(call, id), { waitsForConnection: true })
-          .then(
-            ({ robotReset }) => robotReset,
-            // If another phone got there first, the robot is unbound all the same.
-            error => (this.resets.has(id) ? false : Promise.reject(error)),
-          );
-        return resetOverWifi || this.resets.get(id);
-      },
-      announce: wasReset => this.announce(robot, wasReset ? 'unbound' : 'unboundNotReset'),
+      perform: task =>
+        writes
+          .send(task, call => deleteDevice(call, robot.id), { waitsForConnection: true })
+          .catch(async error => {
+            // Another phone got there first, and this one has not heard.
+            if (codeOf(error) === 'not_found') {
+              await store.refresh();
+            }
+            throw error;
+          }),
+      // The robot has left the store by now, and `handleRemoved` tells the owner.
+      announce: ({ robotReset }) => robotReset && this.resetOverWifi.add(robot),
     });
   }
 
   private async handleRemoved(robot: RobotSession): Promise<void> {
     const { tasks, toasts } = this.ports;
+    const { serial, name } = robot.device.value;
     const key = taskKey('unbind', robot.id);
-    const isOwnDoing = tasks.isUnderWay(key);
+    const phase = tasks.states.value[key]?.phase;
+    const replied = tasks.windUp(key);
     toasts.dismissAbout(robot.id);
-    if (isOwnDoing) {
-      this.resets.set(robot.id, resetOverBluetooth(robot));
+    let news: News = 'removed';
+    if (phase === 'running' || phase === 'unknown') {
+      const wasReset =
+        (await resetOverBluetooth(robot)) ||
+        (await replied.then(() => this.resetOverWifi.has(robot)));
+      news = wasReset ? 'unbound' : 'unboundNotReset';
     }
-    // A confirmed reset leaves nothing to wait for, even if the backend's reply never comes.
-    if (!isOwnDoing || (await this.resets.get(robot.id))) {
-      tasks.cancel(key);
-      this.announce(robot, isOwnDoing ? 'unbound' : 'removed');
-    }
-  }
-
-  private announce({ device }: RobotSession, news: News): void {
-    this.ports.toasts.showNews(newsKey(device.value.serial), device.value.name, news);
+    toasts.showNews(newsKey(serial), name, news);
   }
 }

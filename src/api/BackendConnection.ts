@@ -2,29 +2,26 @@
 import { backoffMs, type Cancel } from '../../protocol/clock';
 import { HEARTBEAT_MS } from '../../protocol/limits';
 import type { LiveEvent } from '../../protocol/sockets';
-import { cancelAll, Observable, subscribeAll } from '../utils/Observable';
+import { cancelAll, type Observable } from '../utils/Observable';
 import { codeOf, isConnectivityProblem } from '../utils/problem';
 import { throwIfAborted, wait } from '../utils/waiting';
 import { createClient, Refusal, type Client, type ClientPorts } from './client';
-import { LiveSocket, type LivePorts } from './LiveSocket';
+import { LiveSocket, type BackendStatus, type LivePorts } from './LiveSocket';
 
-export type BackendStatus = 'connecting' | 'up' | 'no_network' | 'unreachable';
+export type { BackendStatus };
 
-export type BackendPorts = ClientPorts &
-  Omit<LivePorts, 'onEvent'> & { foreground: Observable<boolean> };
+export type BackendPorts = ClientPorts & LivePorts & { foreground: Observable<boolean> };
 
 export class BackendConnection {
-  readonly status = new Observable<BackendStatus>('connecting');
-  private readonly lastEvent = new Observable<LiveEvent | null>(null);
+  readonly status: Observable<BackendStatus>;
   private readonly lifetime = new AbortController();
-  private readonly client: Client;
   private readonly socket: LiveSocket;
   private leftAt = 0;
   private unsubscribe?: Cancel;
 
   constructor(private readonly ports: BackendPorts) {
-    this.client = createClient(ports);
-    this.socket = new LiveSocket({ ...ports, onEvent: event => this.lastEvent.set(event) });
+    this.socket = new LiveSocket(ports);
+    this.status = this.socket.status;
   }
 
   /** Aborted when the sign-in ends. */
@@ -35,7 +32,7 @@ export class BackendConnection {
   /** A reply that comes after the sign-in has ended is dropped. */
   readonly call: Client = async (...request) => {
     try {
-      const result = await this.client(...request);
+      const result = await createClient(this.ports)(...request);
       throwIfAborted(this.signal);
       return result;
     } catch (error) {
@@ -49,7 +46,6 @@ export class BackendConnection {
     const { foreground, network } = this.ports;
     let dialledOn = network.value;
     this.unsubscribe = cancelAll([
-      subscribeAll([this.socket.state, network], () => this.updateStatus()),
       network.subscribe(type => {
         // A socket dies in silence with its network. The system's first report is no change.
         if (dialledOn !== 'unread' || type === 'none') {
@@ -59,8 +55,7 @@ export class BackendConnection {
       }),
       foreground.subscribe(inForeground => this.handleForegroundChange(inForeground)),
     ]);
-    this.updateStatus();
-    this.socket.connect();
+    this.socket.reconnect();
   }
 
   stop(): void {
@@ -70,11 +65,7 @@ export class BackendConnection {
   }
 
   onEvent(listener: (event: LiveEvent) => void): Cancel {
-    return this.lastEvent.subscribe(event => {
-      if (event) {
-        listener(event);
-      }
-    });
+    return this.socket.lastEvent.subscribe(event => event && listener(event));
   }
 
   /** Pauses longer after each failure, and ends early when the live socket comes back. */
@@ -95,15 +86,6 @@ export class BackendConnection {
       this.ports.onUnauthorized(!!error.body.accountDeleted);
     } else if (isConnectivityProblem(codeOf(error))) {
       this.socket.probe();
-    }
-  }
-
-  private updateStatus(): void {
-    const state = this.socket.state.value;
-    if (state !== 'up' && this.ports.network.value === 'none') {
-      this.status.set('no_network');
-    } else {
-      this.status.set(state === 'down' ? 'unreachable' : state);
     }
   }
 

@@ -10,10 +10,11 @@ import {
   type LiveUpstream,
   type Peer,
 } from '../../protocol/sockets';
+import type { NetworkType } from '../platform/connectivity';
 import { Observable } from '../utils/Observable';
 import { recordTraffic } from '../utils/traffic';
 
-export type SocketState = 'connecting' | 'up' | 'down';
+export type BackendStatus = 'connecting' | 'up' | 'no_network' | 'unreachable';
 
 export type LivePorts = {
   clock: Clock;
@@ -21,7 +22,7 @@ export type LivePorts = {
   token: string;
   /** Of the account state that the phone holds, which the backend then need not send. */
   heldRevision: () => number | undefined;
-  onEvent: (event: LiveEvent) => void;
+  network: Observable<NetworkType>;
   onUnauthorized: (accountDeleted: boolean) => void;
 };
 
@@ -29,7 +30,8 @@ const PONG_MS = 5000;
 const MAX_PAUSE_MS = 5000;
 
 export class LiveSocket {
-  readonly state = new Observable<SocketState>('connecting');
+  readonly status = new Observable<BackendStatus>('connecting');
+  readonly lastEvent = new Observable<LiveEvent | null>(null);
   private peer?: Peer;
   private failures = 0;
   private awaitingPong = false;
@@ -41,8 +43,8 @@ export class LiveSocket {
   /** Opens a new socket. What the last one said is no longer current. */
   connect(): void {
     this.close();
-    if (this.state.value === 'up') {
-      this.state.set('connecting');
+    if (this.status.value === 'up') {
+      this.markDown('connecting');
     }
     const peer: Peer = this.ports.dial({
       receive: json => {
@@ -61,16 +63,16 @@ export class LiveSocket {
     this.ask({ type: 'auth', token, revision: heldRevision() }, REQUEST_MS);
   }
 
-  /** For a change of network, after which earlier failures say nothing. */
+  /** For the start or a change of network, after which earlier failures say nothing. */
   reconnect(): void {
     this.failures = 0;
-    this.state.set('connecting');
+    this.markDown('connecting');
     this.connect();
   }
 
   /** Tests the socket now, since one that has died does not always say so. */
   probe(): void {
-    if (this.state.value === 'up' && !this.awaitingPong) {
+    if (this.status.value === 'up' && !this.awaitingPong) {
       this.ask({ type: 'ping' }, PONG_MS);
     }
   }
@@ -98,9 +100,9 @@ export class LiveSocket {
       this.awaitingPong = false;
       this.setTimer(HEARTBEAT_MS, () => this.probe());
     }
-    this.ports.onEvent(event);
+    this.lastEvent.set(event);
     if (event.type === 'ready') {
-      this.state.set('up');
+      this.status.set('up');
     }
   }
 
@@ -114,7 +116,11 @@ export class LiveSocket {
     // A random part of the pause, so that phones do not all return at once after a restart.
     const pauseMs = Math.random() * backoffMs(this.failures + 1, MAX_PAUSE_MS);
     this.setTimer(pauseMs, () => this.connect());
-    this.state.set('down');
+    this.markDown('unreachable');
+  }
+
+  private markDown(status: 'connecting' | 'unreachable'): void {
+    this.status.set(this.ports.network.value === 'none' ? 'no_network' : status);
   }
 
   private setTimer(ms: number, then: () => void): void {

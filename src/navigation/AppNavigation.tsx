@@ -10,6 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { StatusBar, View } from 'react-native';
 import { usePageStyles } from '../components/Page';
 import { AddDeviceScreen } from '../screens/add/AddDeviceScreen';
+import { guardScreen } from '../screens/BrokenScreen';
 import { ConversationScreen } from '../screens/conversation/ConversationScreen';
 import { DeviceScreen } from '../screens/device/DeviceScreen';
 import { WifiChangeScreen } from '../screens/device/WifiChangeScreen';
@@ -20,11 +21,10 @@ import { TrafficScreen } from '../screens/settings/TrafficScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { StyleScreen } from '../screens/style/StyleScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
-import { useAuth, useAuthActions } from '../state/auth';
+import { useAuth, useStartAccount } from '../state/auth';
 import { useDevices } from '../state/devices';
 import { DARK, type Palette } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
-import { guardScreen } from './guardScreen';
 import { MainTabs } from './MainTabs';
 import type { StackScreens } from './routes';
 import { useOpenTappedNotice } from './useOpenTappedNotice';
@@ -49,71 +49,44 @@ const sharedScreens = (
   </>
 );
 
-function VisitorStack(): ReactElement {
-  return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guardScreen}>
-      <Stack.Screen name="Welcome" component={WelcomeScreen} />
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-      {sharedScreens}
-    </Stack.Navigator>
-  );
-}
-
-function OwnerStack(): ReactElement {
-  const loaded = useDevices() !== null;
-  return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guardScreen}>
-      {loaded ? sharedScreens : <Stack.Screen name="FirstLoad" component={FirstLoadScreen} />}
-      <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
-      <Stack.Screen name="WifiChange" component={WifiChangeScreen} />
-    </Stack.Navigator>
-  );
-}
-
 function themeOf(palette: Palette): Theme {
   const { primary, page, card, text, border, error } = palette;
   const colors = { primary, background: page, card, text, border, notification: error };
   return { ...DefaultTheme, dark: palette === DARK, colors };
 }
 
-function Navigation({
-  signedIn,
-  atSignIn,
-}: {
-  signedIn: boolean;
-  atSignIn: boolean;
-}): ReactElement {
+export function AppNavigation(): ReactElement {
+  const auth = useAuth();
+  const signedIn = auth.kind === 'signedIn';
+  const loading = useDevices() === null && signedIn;
   const palette = usePalette();
-  const { startAccount } = useAuthActions();
+  const { page } = usePageStyles();
+  const startAccount = useStartAccount();
   const navigation = useNavigationContainerRef<StackScreens>();
   const [ready, setReady] = useState(false);
   useOpenTappedNotice(ready ? navigation : null);
+  if (auth.kind === 'launching') {
+    return <View style={page} />;
+  }
   return (
     <NavigationContainer
       ref={navigation}
       theme={themeOf(palette)}
       documentTitle={{ enabled: false }}
-      initialState={atSignIn ? AT_SIGN_IN : undefined}
+      initialState={!signedIn && auth.problem ? AT_SIGN_IN : undefined}
       onReady={() => {
         startAccount();
         setReady(true);
       }}
     >
       <StatusBar barStyle={palette === DARK ? 'light-content' : 'dark-content'} />
-      {signedIn ? <OwnerStack /> : <VisitorStack />}
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guardScreen}>
+        {!signedIn && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+        {!signedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        {loading ? <Stack.Screen name="FirstLoad" component={FirstLoadScreen} /> : sharedScreens}
+        {signedIn && <Stack.Screen name="AddDevice" component={AddDeviceScreen} />}
+        {signedIn && <Stack.Screen name="WifiChange" component={WifiChangeScreen} />}
+      </Stack.Navigator>
     </NavigationContainer>
-  );
-}
-
-export function AppNavigation(): ReactElement {
-  const auth = useAuth();
-  const { page } = usePageStyles();
-  return auth.kind === 'launching' ? (
-    <View style={page} />
-  ) : (
-    <Navigation
-      signedIn={auth.kind === 'signedIn'}
-      atSignIn={auth.kind === 'signedOut' && !!auth.problem}
-    />
   );
 }

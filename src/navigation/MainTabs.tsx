@@ -5,10 +5,10 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../components/Icon';
+import { guardScreen } from '../screens/BrokenScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { usePalette } from '../theme/usePalette';
-import { guardScreen } from './guardScreen';
 import type { TabScreens } from './routes';
 
 const Tabs = createBottomTabNavigator<TabScreens>();

@@ -1,7 +1,7 @@
 /** Stands in for a screen that threw. It does without `Page`, which may be what threw. */
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { FallbackProps } from 'react-error-boundary';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
@@ -9,8 +9,9 @@ import { Button } from '../components/Button';
 import { layout } from '../components/layout';
 import { PageScroll } from '../components/PageScroll';
 import { IllustratedMessage } from '../components/robot/IllustratedMessage';
+import { recordError } from '../utils/errorLog';
 
-export function BrokenScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+function BrokenScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -34,3 +35,12 @@ export function BrokenScreen({ resetErrorBoundary }: FallbackProps): ReactElemen
     </SafeAreaView>
   );
 }
+
+type Guarded = { route: { name: string }; children: ReactElement };
+
+/** A navigator's `screenLayout`. An exception while drawing then costs one screen, not the app. */
+export const guardScreen = ({ route, children }: Guarded): ReactElement => (
+  <ErrorBoundary FallbackComponent={BrokenScreen} onError={error => recordError(error, route.name)}>
+    {children}
+  </ErrorBoundary>
+);

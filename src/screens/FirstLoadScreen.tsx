@@ -7,12 +7,12 @@ import { layout } from '../components/layout';
 import { ProblemNotice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { IllustratedMessage } from '../components/robot/IllustratedMessage';
-import { useAuthActions } from '../state/auth';
+import { useSignOut } from '../state/auth';
 import { useDeviceLoad } from '../state/devices';
 
 export function FirstLoadScreen(): ReactElement {
   const { t } = useTranslation();
-  const { signOut } = useAuthActions();
+  const signOut = useSignOut();
   const { loading, problem, reload } = useDeviceLoad();
   return (
     <Page place="first" title={t('common.signIn')}>

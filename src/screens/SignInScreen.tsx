@@ -7,13 +7,13 @@ import { ProblemNotice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { IllustratedMessage } from '../components/robot/IllustratedMessage';
 import { TextField } from '../components/TextField';
-import { useAuth, useAuthActions } from '../state/auth';
+import { useAuth, useSignIn } from '../state/auth';
 import { useServerUrl } from '../state/phone';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const auth = useAuth();
-  const { signIn } = useAuthActions();
+  const signIn = useSignIn();
   const { busy, problem } = auth.kind === 'signedOut' ? auth : { busy: true, problem: null };
   const [server, setServer] = useState(useServerUrl());
   const serverIsValid = !__DEV__ || /^https?:\/\/\S+$/i.test(server.trim());

@@ -69,9 +69,18 @@ export class Tasks {
     }
   }
 
-  /** True while its request has gone out, and could yet prove to have worked. */
-  isUnderWay(key: string): boolean {
-    return this.unsettled.has(key) && this.states.value[key]?.phase !== 'waiting';
+  /** For a task whose outcome is known already: a request that is out may end, but no more is done. */
+  windUp(key: string): Promise<void> {
+    return new Promise<void>(resolve => {
+      const check = (): void => {
+        if (this.states.value[key]?.phase !== 'running') {
+          unsubscribe();
+          resolve();
+        }
+      };
+      const unsubscribe = this.states.subscribe(check);
+      check();
+    }).then(() => this.cancel(key));
   }
 
   cancel(key: string): void {
@@ -81,11 +90,11 @@ export class Tasks {
     this.toasts.dismiss(key);
   }
 
-  stop(): void {
-    [...this.unsettled.keys()].forEach(key => this.cancel(key));
+  cancelAll(exceptKey?: string): void {
+    [...this.unsettled.keys()].filter(key => key !== exceptKey).forEach(key => this.cancel(key));
   }
 
-  private succeed<Result>({ key, label, quiet, announce }: TaskSpec<Result>, result: Result): void {
+  private succeed<Result>({ key, label, value, announce }: TaskSpec<Result>, result: Result): void {
     const inForm = this.openForms.has(key);
     const wasInDoubt = this.states.value[key]?.phase === 'unknown';
     this.unsettled.delete(key);
@@ -93,7 +102,7 @@ export class Tasks {
     this.setState(key, inForm ? { phase: 'done', problem: null } : undefined);
     if (announce) {
       announce(result);
-    } else if (!inForm && (!quiet || wasInDoubt)) {
+    } else if (!inForm && (value === undefined || wasInDoubt)) {
       this.toasts.show({ key, kind: 'task', label, outcome: 'done' });
     }
   }

@@ -44,11 +44,10 @@ export type Task = {
 export type TaskSpec<Result> = {
   key: string;
   label: TaskLabel;
+  /** A task with a value shows its success in the control, and needs no toast. */
   value?: TaskState['value'];
   /** Rejects only once the task is known to have failed. */
   perform: (task: Task) => Promise<Result>;
-  /** Its success shows in the control, and needs no toast. */
-  quiet?: boolean;
   /** Tells of the success in its own words. */
   announce?: (result: Result) => void;
 };

@@ -28,12 +28,9 @@ export const account = {
   },
   device: {
     serial: 'Serial number',
-    wifiLead: 'Your robot remembers up to five networks.',
     unbind: 'Unbind',
-    unbindLead: 'Do this before you give the robot away.',
     unbindAsk: 'Unbind {{name}}?',
     unbindWarning: 'The robot leaves your account and is reset. Its settings are erased.',
-    network: 'Current network',
     noNetwork: 'None',
   },
   firmware: {
@@ -73,7 +70,7 @@ export const account = {
       'Your robots are unbound, and each is reset as soon as it can be reached. This cannot be undone.',
     deleted: 'Your account was deleted.',
     deletedNotReset:
-      'Your account was deleted. No reset is confirmed for {{list}}; it happens when a robot next goes online or is set up.',
+      'Your account was deleted. {{list}} may not have reset yet, and will when next online or set up.',
   },
   support: {
     title: 'Support',

@@ -29,12 +29,9 @@ export const account: typeof english = {
   },
   device: {
     serial: '序列号',
-    wifiLead: '机器人最多可保存 5 个网络。',
     unbind: '解绑',
-    unbindLead: '转让机器人前请先解绑。',
     unbindAsk: '确定解绑“{{name}}”？',
     unbindWarning: '机器人将从账号中移除，并恢复出厂设置。',
-    network: '当前网络',
     noNetwork: '未连接',
   },
   firmware: {

@@ -5,13 +5,13 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { useDeleteAccount } from '../../state/tasks';
-import { useAuth, useAuthActions } from '../../state/auth';
+import { useAuth, useSignOut } from '../../state/auth';
 
 export function AccountCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const auth = useAuth();
-  const { signOut } = useAuthActions();
+  const signOut = useSignOut();
   return auth.kind === 'signedIn' ? (
     <Card
       title={t('settings.account')}
