@@ -40,13 +40,6 @@ async function expectNothingLeft(robots) {
   await expectPhoneEmpty();
 }
 
-/** From now on the phone hears only replies to its own requests. */
-async function loseLiveSocket() {
-  world.network.hold('SOCKET /live');
-  world.network.liveSockets.forEach(socket => socket.destroy());
-  await elapse(100);
-}
-
 test('Delete account asks first, then resets robots over Wi-Fi and over Bluetooth', async () => {
   const onWifi = await startWithRobot();
   const near = await addRobotWithoutWifi('Bolt');
@@ -68,7 +61,7 @@ test('it names the robots that have yet to reset', async () => {
 test('a deletion whose reply is lost with the network is found out when that is back', async () => {
   await start();
   const robot = await addRobotWithoutWifi('Sunny');
-  await loseLiveSocket();
+  await world.network.loseLiveSocket();
   world.network.faults[DELETE] = () => world.network.setUp(false);
   await deleteAccount();
   await expectShown('finding-out');
@@ -77,6 +70,17 @@ test('a deletion whose reply is lost with the network is found out when that is 
   world.network.setUp(true);
   await elapse(5000);
   await expectNothingLeft([robot]);
+});
+
+test('the phone forgets a deleted account at once, though its robot is slow to reset', async () => {
+  await start();
+  const robot = await addRobotWithoutWifi('Sunny');
+  robot.tamper = message => (message.type === 'reset_done' ? undefined : message);
+  await deleteAccount();
+  await expectPhoneEmpty();
+  expect(stateOf('delete-account-confirm').busy).toBe(true);
+  await elapse(5100);
+  await expectShown('account-deleted', 'Sunny may not have reset');
 });
 
 test('a 502 and then a revoked session lead to Sign-in, and leave the robot alone', async () => {

@@ -70,13 +70,15 @@ export class FirmwareUpdates {
   }
 
   private announce({ id, device }: RobotSession, job: FirmwareJob | null): void {
-    const { toasts, notify } = this.ports;
+    const { tasks, toasts, notify } = this.ports;
     const { name } = device.value;
     if (job?.state === 'done' || job?.state === 'failed') {
       // A stalled job may still turn out to be done.
       const failure = job.error === 'stalled' ? 'updateStalled' : 'updateFailed';
       const news = job.state === 'done' ? 'updateDone' : failure;
-      toasts.showNews(resultKey(id), name, news);
+      if (!tasks.openForms.has(taskKey('update', id))) {
+        toasts.showNews(resultKey(id), name, news);
+      }
       notify({ deviceId: id, name, news });
     } else {
       toasts.dismiss(resultKey(id));

@@ -24,7 +24,7 @@ export function toastMessage(toast: Toast, t: TFunction): string {
     case 'command': {
       const key =
         toast.outcome === 'failed'
-          ? 'toast.commandFailed'
+          ? (`commandFailed.${toast.command}` as const)
           : (`commandUnknown.${toast.command}` as const);
       // "May not have" already says that the robot did not confirm.
       return toast.reason === 'unconfirmed' ? t(key, { name }) : because(t(key, { name }));

@@ -36,7 +36,7 @@ export function useFormTask(key: string): FormTask {
 
 function usePending<Value>(key: string): Value | undefined {
   const state = useRecoilValue(taskState(key));
-  return state?.phase === 'running' ? ((state.value ?? true) as Value) : undefined;
+  return state?.phase === 'running' ? (state.value as Value) : undefined;
 }
 
 export const useRename = (deviceId: string): Form<[name: string]> => ({
@@ -87,7 +87,7 @@ export const useSetOwned = (deviceId: string, accessoryId: string): AccessoryCon
   ),
 });
 
-export const useStartUpdate = (deviceId: string): Control<true, []> => ({
-  pending: usePending(taskKey('update', deviceId)),
+export const useStartUpdate = (deviceId: string): Form<[]> => ({
+  ...useFormTask(taskKey('update', deviceId)),
   run: useRobotCallback(deviceId, (robot, account) => account.firmware.start(robot)),
 });

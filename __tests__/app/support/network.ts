@@ -5,6 +5,7 @@ import { connect } from 'node:net';
 import { buffer, json } from 'node:stream/consumers';
 import { current } from './handset';
 import { netInfo } from './nativeFakes';
+import { elapse } from './time';
 
 export async function startNetwork(port) {
   const sockets = new Set();
@@ -38,6 +39,12 @@ export async function startNetwork(port) {
         delete network.faults[line];
         release();
       };
+    },
+    /** From now on the phone hears only the replies to its own requests. */
+    async loseLiveSocket() {
+      network.hold('SOCKET /live');
+      network.liveSockets.forEach(socket => socket.destroy());
+      await elapse(100);
     },
     count: line => network.log.filter(entry => entry.line === line).length,
     close() {

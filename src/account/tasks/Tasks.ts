@@ -8,8 +8,8 @@ import type { TaskLabel, TaskSpec, TaskState } from './types';
 
 export class Tasks {
   readonly states = new Observable<Record<string, TaskState | undefined>>({});
+  readonly openForms = new Set<string>();
   private readonly unsettled = new Map<string, { label: TaskLabel; control: AbortController }>();
-  private readonly openForms = new Set<string>();
 
   constructor(private readonly toasts: Toasts) {}
 

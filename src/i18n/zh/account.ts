@@ -127,6 +127,15 @@ export const account: typeof english = {
       deleteAccount: '仍在尝试注销账号。',
     },
   },
+  commandFailed: {
+    play: '“{{name}}”播放失败。',
+    pause: '“{{name}}”暂停失败。',
+    next: '“{{name}}”未能切到下一首。',
+    previous: '“{{name}}”未能切到上一首。',
+    dance: '“{{name}}”未能跳舞。',
+    say: '“{{name}}”试听失败。',
+    wake_test: '“{{name}}”未能开始测试。',
+  },
   commandUnknown: {
     play: '“{{name}}”可能没有开始播放。',
     pause: '“{{name}}”可能没有暂停。',
@@ -140,7 +149,6 @@ export const account: typeof english = {
     withReason: '{{what}}{{reason}}',
     more: '{{message}}（还有 {{n}} 条）',
     setting: '“{{name}}”的{{setting}}未保存。',
-    commandFailed: '“{{name}}”未能执行。',
     alreadyYours: '“{{name}}”已在你的账号中。',
     setUpAgain: '“{{name}}”已重新配置。',
     wifiUnconfirmed: '“{{name}}”可能没有连上网络。',

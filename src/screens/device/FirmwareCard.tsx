@@ -10,6 +10,7 @@ import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { ScrollIntoView } from '../../components/PageScroll';
 import { ProgressBar } from '../../components/ProgressBar';
+import { TaskNotice } from '../../components/TaskNotice';
 import { useBackendStatus } from '../../state/devices';
 import { useFirmware } from '../../state/firmware';
 import { useDevice, useLink, useLiveStatus } from '../../state/robot';
@@ -60,7 +61,7 @@ export function FirmwareCard({ deviceId }: { deviceId: string }): ReactElement {
   const { version, update, job: firmwareJob } = useFirmware(deviceId);
   const link = useLink(deviceId);
   const [blocker] = updateBlockers(link, useLiveStatus(deviceId)?.batteryPct);
-  const { pending, run } = useStartUpdate(deviceId);
+  const { state, run } = useStartUpdate(deviceId);
   const [startedHere, setStartedHere] = useState(false);
   const backendIsUp = useBackendStatus() === 'up';
   // "No update" is true only if the backend has just said so, about this version.
@@ -96,7 +97,7 @@ export function FirmwareCard({ deviceId }: { deviceId: string }): ReactElement {
       {update && !running && (
         <Button
           label={t(job?.state === 'failed' ? 'common.retry' : 'firmware.update')}
-          busy={pending}
+          busy={state?.phase === 'running'}
           disabled={!!blocker}
           onPress={() => {
             setStartedHere(true);
@@ -106,8 +107,9 @@ export function FirmwareCard({ deviceId }: { deviceId: string }): ReactElement {
         />
       )}
       {/* These come and go with the robot's reports, so they are below the button. */}
+      {!running && <TaskNotice state={state} errorTestID="firmware-error" />}
       {job && (
-        <ScrollIntoView trigger={startedHere && job.id}>
+        <ScrollIntoView trigger={startedHere && `${job.id}/${running}`}>
           <Progress job={job} onWifi={link === 'wifi'} />
         </ScrollIntoView>
       )}
