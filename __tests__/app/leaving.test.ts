@@ -75,7 +75,7 @@ test('a deletion whose reply is lost with the network is found out when that is 
 test('the phone forgets a deleted account at once, though its robot is slow to reset', async () => {
   await start();
   const robot = await addRobotWithoutWifi('Sunny');
-  robot.tamper = message => (message.type === 'reset_done' ? undefined : message);
+  robot.sessions.forEach(session => (session.silent = true));
   await deleteAccount();
   await expectPhoneEmpty();
   expect(stateOf('delete-account-confirm').busy).toBe(true);
