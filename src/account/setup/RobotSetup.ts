@@ -4,12 +4,10 @@ import type { WifiCredentials } from '../../../protocol/input';
 import { Observable, subscribeAll } from '../../utils/Observable';
 import { codeOf } from '../../utils/problem';
 import type { OwnerKeys } from '../OwnerKeys';
-import { NetworkScan } from './NetworkScan';
 import { Pairing, type PairingOptions, type PairingPorts, type PairingState } from './Pairing';
 import { joinKey, wifiJoin, wifiScan, type WifiTarget } from './wifi';
 
 export class RobotSetup {
-  readonly networkScan = new NetworkScan();
   /** Null while Add device is closed. */
   readonly pairingState = new Observable<PairingState | null>(null);
   pairing: Pairing | null = null;
