@@ -31,8 +31,8 @@ const BY_FILE: Record<string, Row[]> = {
   'src/robot/settings/Delivery.ts': [
     [5, 'the repeated question', 'backoffMs(2 + this.queries++, HEARTBEAT_MS)', '1e9'],
   ],
-  'src/robot/CommandRouter.ts': [
-    ['A', 'the watch for silent Bluetooth', 'connection.value.expectReply()'],
+  'src/robot/CommandSender.ts': [
+    ['A', 'the watch for silent Bluetooth', 'connection.expectReply()'],
   ],
   'src/robot/StatusTracker.ts': [
     ['A', 'the order of reports', 'isAfter(held.stamp, stamp)'],

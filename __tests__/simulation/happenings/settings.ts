@@ -49,11 +49,15 @@ function tap({ world }: Stage, { app }: Phone, choose: Choice): void {
 }
 
 /** Bluetooth follows the robot that the owner looks at, and leaves what is in flight behind. */
-export const switchRobot: Happening = ({ world }, { app }) => {
+export const switchRobot: Happening = (stage, phone) => {
+  const [{ world }, { app }] = [stage, phone];
   if (app?.isUsable && app.account.sessions.all.value.length > 1) {
     world.trace(app.name, () => 'switches robot');
     world.count('robot switched');
     app.process.run(() => app.account.sessions.selectNeighbour(1));
+    if (world.random.chance(0.4)) {
+      stage.later(world.random.between(0, 1500), () => switchRobot(stage, phone));
+    }
   }
 };
 
