@@ -118,7 +118,7 @@ test('a language is found by any of its names, its region, its tag or a voice', 
     await type('language-search', query);
     await expectRows('language', found);
   }
-  expect(textIn('language-no-match')).toBe(en.choices.noMatch);
+  expect(textIn('language-note')).toBe(en.choices.noMatch);
   await tap('language-cancel');
   await expectRows('language', ['en-US']);
 });

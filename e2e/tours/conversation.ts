@@ -15,7 +15,7 @@ export const conversation: Tour = async (phone, account, at) => {
   await phone.tap('voice-more');
   await at('voices-open', 'voice-search');
   await phone.get('voice-search').fill('qq');
-  await at('no-match', 'voice-no-match');
+  await at('no-match', 'voice-note');
   await phone.get('voice-search').fill('at');
   await phone.tap('hear-atlas');
   await at('voice-heard', 'done-hear-atlas');

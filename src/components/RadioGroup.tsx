@@ -1,14 +1,22 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { paletteStyles } from '../theme/usePalette';
 import { AppText } from './AppText';
 import { layout } from './layout';
 import { Touchable } from './Touchable';
 
-export type Choice = { value: string; label: string; hint?: string };
+export type Choice = {
+  value: string;
+  label: string;
+  hint?: string;
+  /** Other words that find it in a search. */
+  keywords?: string;
+  /** It is listed only when a search finds it. */
+  searchOnly?: boolean;
+};
 
 /** What the rows of one list share. */
-export type RowOptions = {
+type RowOptions = {
   /** Begins each row's test id, as in `voice-nova`. */
   id: string;
   disabled?: boolean;
@@ -23,7 +31,7 @@ export type RowOptions = {
 
 export const ROW_HEIGHT = 48;
 
-export const RadioRow = memo(function RadioRow({
+export function RadioRow({
   id,
   choice,
   checked,
@@ -62,11 +70,15 @@ export const RadioRow = memo(function RadioRow({
       {renderTrailing?.(choice)}
     </View>
   );
-});
+}
 
-type Props = RowOptions & { label: string; choices: Choice[]; value: string | null | undefined };
+export type RadioGroupProps = RowOptions & {
+  label: string;
+  choices: Choice[];
+  value: string | null | undefined;
+};
 
-export function RadioGroup({ label, choices, value, ...row }: Props): ReactElement {
+export function RadioGroup({ label, choices, value, ...row }: RadioGroupProps): ReactElement {
   return (
     <View role="radiogroup" aria-label={label}>
       {choices.map(choice => (

@@ -1,37 +1,28 @@
 /** A robot's settings: the confirmed values under the optimistic changes, and how to change them. */
 import { useRecoilValue } from 'recoil';
-import type { Patch, ReportedSettings, Settings } from '../../protocol/settings';
+import type { Patch, Settings } from '../../protocol/settings';
 import { languageName } from '../i18n/languageNames';
-import {
-  findLanguage,
-  isVoiceWithdrawn,
-  offeredLanguages,
-  offeredVoices,
-  type OfferedVoice,
-  type OfferedLanguage,
-} from '../robot/settings/offeredLanguages';
 import type { SaveState } from '../robot/settings/SettingsSync';
-import { voicePatch, type VoicePatch } from '../robot/settings/voiceChoice';
+import type { VoicePatch } from '../robot/settings/VoiceChooser';
+import { voiceIndex, type VoiceIndex } from '../robot/settings/voiceIndex';
 import { retryableSettingsState, settingsState } from './atoms';
 import { useCapabilities, useIsOffline } from './robot';
 import { useRobotCallback } from './useAccountCallback';
 
-export type { OfferedLanguage, OfferedVoice, SaveState };
+export type { SaveState, VoiceIndex, VoicePatch };
 
-export type Setting<K extends keyof Settings> = {
-  /** Null if it is not understood; undefined if the robot lacks it or has not been heard yet. */
-  value: ReportedSettings[K];
-  state: SaveState | undefined;
-  disabled: boolean;
-  /** The robot's firmware has no such setting. */
-  lacking: boolean;
-};
-
-export function useSetting<K extends keyof Settings>(deviceId: string, key: K): Setting<K> {
+export function useSetting<K extends keyof Settings>(deviceId: string, key: K) {
   const { values, states } = useRecoilValue(settingsState(deviceId));
+  const retryable = useRecoilValue(retryableSettingsState(deviceId)).includes(key);
   const value = values?.[key];
   const disabled = useIsOffline(deviceId) || !values;
-  return { value, state: states[key], disabled, lacking: !!values && value === undefined };
+  return {
+    value,
+    state: states[key],
+    disabled,
+    retryable,
+    lacking: !!values && value === undefined,
+  };
 }
 
 export const useChangeSetting = (deviceId: string): ((patch: Patch) => void) =>
@@ -42,59 +33,39 @@ export function useRetrySetting(deviceId: string, key: keyof Settings): (() => v
   const retry = useRobotCallback(deviceId, (robot, _, setting: keyof Settings) =>
     robot.retrySetting(setting),
   );
-  const retryable = useRecoilValue(retryableSettingsState(deviceId)).includes(key);
-  return retryable ? () => retry(key) : undefined;
+  return useSetting(deviceId, key).retryable ? () => retry(key) : undefined;
 }
 
 /** The voice goes with it: the owner's last pick, if that speaks the language. */
 export const useChooseLanguage = (deviceId: string): ((tag: string) => void) =>
   useRobotCallback(deviceId, (robot, _, tag: string) => robot.voices.chooseLanguage(tag));
 
-export const useChooseVoice = (deviceId: string): ((voiceId: string) => void) =>
-  useRobotCallback(deviceId, (robot, _, voiceId: string) => robot.voices.chooseVoice(voiceId));
+export const useChooseVoice = (deviceId: string): ((patch: VoicePatch) => void) =>
+  useRobotCallback(deviceId, (robot, _, patch: VoicePatch) => robot.voices.chooseVoice(patch));
 
-/** The voice with the language that choosing it would set. Null if it cannot be chosen. */
-export function useVoicePatch(deviceId: string, voiceId: string): VoicePatch | null {
-  const { values } = useRecoilValue(settingsState(deviceId));
-  return voicePatch({ capabilities: useCapabilities(deviceId), values }, voiceId);
-}
+/** Undefined until the robot's lists have arrived. */
+export const useVoiceIndex = (deviceId: string): VoiceIndex | undefined =>
+  voiceIndex(useCapabilities(deviceId));
 
-type Languages = {
-  /** Both are null until the robot's list has arrived. */
-  languages: OfferedLanguage[] | null;
-  voices: Map<string, OfferedVoice> | null;
-  current: OfferedLanguage | undefined;
-  /** The robot offers more than the app can list. */
-  incomplete: boolean;
-};
-
-export function useLanguages(deviceId: string): Languages {
-  const capabilities = useCapabilities(deviceId);
-  return {
-    languages: capabilities && offeredLanguages(capabilities),
-    voices: capabilities && offeredVoices(capabilities),
-    current: findLanguage(capabilities, useSetting(deviceId, 'language').value),
-    incomplete: !!capabilities?.incomplete,
-  };
-}
-
-export type CurrentVoice = {
+type CurrentVoice = {
   /** Undefined while no list names the voice. Its id is not for owners to read. */
   voiceName: string | undefined;
   /** In the interface language. It needs no list. */
   languageName: string | undefined;
-  /** The robot's firmware no longer offers the voice. */
+  /** The robot's whole list is known, and no longer has the voice in that language. */
   withdrawn: boolean;
 };
 
 export function useCurrentVoice(deviceId: string): CurrentVoice {
-  const capabilities = useCapabilities(deviceId);
-  const { values } = useRecoilValue(settingsState(deviceId));
-  const tag = values?.language;
+  const index = useVoiceIndex(deviceId);
+  const voiceId = useSetting(deviceId, 'voiceId').value;
+  const tag = useSetting(deviceId, 'language').value;
+  const voice = index?.lists.voices.find(({ id }) => id === voiceId);
+  const isOffered = !!voice && (!tag || !!index?.find(tag)?.voices.includes(voice));
   return {
-    voiceName: capabilities?.voices.find(({ id }) => id === values?.voiceId)?.name,
-    languageName: tag ? languageName(tag, findLanguage(capabilities, tag)?.name) : undefined,
-    withdrawn: isVoiceWithdrawn({ capabilities, values }),
+    voiceName: voice?.name,
+    languageName: tag ? languageName(tag, index?.find(tag)?.name) : undefined,
+    withdrawn: !!voiceId && !!index && !index.lists.incomplete && !isOffered,
   };
 }
 

@@ -2,7 +2,7 @@
 import { LanguageResolver } from '@phensley/locale';
 import { LocaleMatcher } from '@phensley/locale-matcher';
 
-export type ParsedTag = {
+type ParsedTag = {
   language: string;
   script?: string;
   region?: string;
@@ -13,8 +13,6 @@ export type ParsedTag = {
 };
 
 const UP_TO_REGION = /^[a-z]{2,8}(-[a-z]{3})?(-[a-z]{4})?(-[a-z]{2}|-\d{3})?(-|$)/;
-/** CLDR counts languages this far apart as unrelated. */
-const NO_MATCH_DISTANCE = 50;
 
 /** Takes any spelling, such as `en_us` or the retired `iw`, and never throws. */
 export function parseTag(text: string): ParsedTag {
@@ -32,38 +30,29 @@ export function parseTag(text: string): ParsedTag {
 export const localeKey = ({ language, likelyScript, region, variant }: ParsedTag): string =>
   [language, likelyScript, region, variant].join();
 
-/** True if `wide` names no region and includes `narrow`, as `en` includes `en-GB`. */
-export const includesLocale = (wide: ParsedTag, narrow: ParsedTag): boolean =>
-  wide.language === narrow.language &&
-  wide.variant === narrow.variant &&
-  !wide.region &&
-  (!wide.script || wide.script === narrow.likelyScript);
+const includes = (wide: ParsedTag, narrow: ParsedTag): boolean =>
+  !wide.region && (!wide.script || wide.script === narrow.likelyScript);
 
-function isMainLocale(text: string): boolean {
-  const { language, likelyScript, region, variant } = parseTag(text);
-  return !variant && region === LanguageResolver.resolve(`${language}-${likelyScript}`).region();
+/** True if one names no region and includes the other, as `en` includes `en-GB`. */
+export const overlaps = (a: ParsedTag, b: ParsedTag): boolean =>
+  a.language === b.language && a.variant === b.variant && (includes(a, b) || includes(b, a));
+
+/** Puts `de-DE` before `de-AT`, and otherwise keeps the order. */
+export function mainLocalesFirst<T extends { tag: string }>(locales: T[]): T[] {
+  const main = locales.filter(({ tag }) => {
+    const { language, likelyScript, region, variant } = parseTag(tag);
+    return !variant && region === LanguageResolver.resolve(`${language}-${likelyScript}`).region();
+  });
+  return [...new Set([...main, ...locales])];
 }
 
-/** The closest of `tags`. Of equally close ones, a language's main locale wins, then the first. */
-export function bestMatch(
+/** The first of the closest locales. There is none unless it is closer than `toBeat`. */
+export function bestMatch<T extends { tag: string }>(
   wanted: string,
-  tags: string[],
-): { tag: string; distance: number } | null {
-  // The matcher falls back on its first entry, and `und` matches nothing.
-  const matcher = new LocaleMatcher(['und', ...tags.filter(isMainLocale), ...tags]);
-  const { locale, distance } = matcher.match(wanted);
-  return distance < NO_MATCH_DISTANCE && tags.includes(locale.id)
-    ? { tag: locale.id, distance }
-    : null;
-}
-
-/** The same among a robot's languages, where the one with most voices comes first. */
-export function closestLanguage<T extends { tag: string; voices: unknown[] }>(
-  languages: T[],
-  wanted: string,
+  locales: T[],
+  toBeat: string = 'und',
 ): T | undefined {
-  const ranked = [...languages].sort((a, b) => b.voices.length - a.voices.length);
-  const tags = ranked.map(({ tag }) => tag);
-  const best = bestMatch(wanted, tags);
-  return ranked.find(({ tag }) => tag === best?.tag);
+  // The matcher's first entry wins ties, and is what it falls back on.
+  const { id } = new LocaleMatcher([toBeat, ...locales.map(({ tag }) => tag)]).match(wanted).locale;
+  return id === toBeat ? undefined : locales.find(({ tag }) => tag === id);
 }

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { PrivacyCard } from '../../components/GuidanceCards';
 import { RobotPage } from '../../components/robot/RobotPage';
 import { SliderCard } from '../../components/robot/SettingCards';
-import { LanguageCard } from './LanguageCard';
 import { TalkativenessCard } from './TalkativenessCard';
-import { VoiceCard } from './VoiceCard';
+import { VoiceCards } from './VoiceCards';
 import { WakeWordCard } from './WakeWordCard';
 
 export function ConversationScreen(): ReactElement {
@@ -14,8 +13,7 @@ export function ConversationScreen(): ReactElement {
     <RobotPage title={t('tile.Conversation')}>
       {deviceId => (
         <>
-          <LanguageCard deviceId={deviceId} />
-          <VoiceCard deviceId={deviceId} />
+          <VoiceCards deviceId={deviceId} />
           <TalkativenessCard deviceId={deviceId} />
           <SliderCard deviceId={deviceId} setting="speechVolume" id="speech-volume" />
           <WakeWordCard deviceId={deviceId} />

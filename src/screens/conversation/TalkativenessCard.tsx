@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SliderCard } from '../../components/robot/SettingCards';
 import { useCapabilities } from '../../state/robot';
 import { useSetting } from '../../state/settings';
-import { HearButton } from './HearButton';
+import { useHearButton } from './useHearButton';
 
 type Level = 1 | 2 | 3 | 4 | 5;
 
@@ -14,15 +14,15 @@ export function TalkativenessCard({ deviceId }: { deviceId: string }): ReactElem
   const language = useSetting(deviceId, 'language').value;
   // Other firmware would say the same line at every level.
   const hasSamples = useCapabilities(deviceId)?.features.includes('say_talkativeness');
+  const renderHear = useHearButton(deviceId);
   const hear =
-    hasSamples && talkativeness && voiceId && language ? (
-      <HearButton
-        deviceId={deviceId}
-        sample={{ voiceId, language, talkativeness }}
-        accessibilityLabel={t('conversation.hearLevel')}
-        testID="hear-talkativeness"
-      />
-    ) : null;
+    hasSamples && talkativeness && voiceId && language
+      ? renderHear('talkativeness', t('setting.talkativeness'), {
+          voiceId,
+          language,
+          talkativeness,
+        })
+      : null;
   return (
     <SliderCard
       deviceId={deviceId}

@@ -55,7 +55,7 @@ export function WakeWordCard({ deviceId }: { deviceId: string }): ReactElement {
       <ChoiceList
         id="wake-word"
         label={t('setting.wakeWord')}
-        choices={words?.map(word => ({ value: word, label: word })) ?? null}
+        choices={words?.map(word => ({ value: word, label: word }))}
         inline={!words || words.length <= MAX_ROWS_ON_CARD}
         value={value}
         disabled={disabled}

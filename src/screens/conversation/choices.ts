@@ -1,13 +1,13 @@
 /** The rows of the language and voice lists: their words, their order, and what finds them. */
 import i18next from 'i18next';
-import type { Voice } from '../../../protocol/settings';
 import type { Choice } from '../../components/RadioGroup';
 import { phoneLocale, pickTranslation } from '../../i18n';
 import { languageKeywords, languageName } from '../../i18n/languageNames';
-import type { OfferedLanguage, OfferedVoice } from '../../state/settings';
-import { closestLanguage, parseTag } from '../../utils/languageTags';
+import type { VoiceIndex } from '../../state/settings';
+import { parseTag } from '../../utils/languageTags';
 
-type SearchableChoice = Choice & { keywords: string };
+/** `language` is the one that choosing the voice sets. */
+export type VoiceChoice = Choice & { language: string };
 
 /** Numbers the rows that would look the same as an earlier one, as in "Amy (2)". */
 function numberNamesakes<T extends Choice>(choices: T[]): T[] {
@@ -23,76 +23,48 @@ function numberNamesakes<T extends Choice>(choices: T[]): T[] {
   });
 }
 
-function sortByLabel(choices: Choice[]): Choice[] {
+function sortByLabel<T extends Choice>(choices: T[]): T[] {
   const { compare } = new Intl.Collator(i18next.language, { numeric: true });
   return [...choices].sort((a, b) => compare(a.label, b.label));
 }
 
 /** The best match for the phone comes first, then that language's other regions, then the rest. */
-export function languageChoices(languages: OfferedLanguage[]): Choice[] {
-  const bestTag = closestLanguage(languages, phoneLocale)?.tag;
-  const phoneLanguage = parseTag(bestTag ?? phoneLocale).language;
-  const rows = languages.map(({ tag, name }) => {
+export function languageChoices(index: VoiceIndex): Choice[] {
+  const best = index.closestTo(phoneLocale)?.tag;
+  const phoneLanguage = parseTag(best ?? phoneLocale).language;
+  const rows = index.languages.map(({ tag, name, voices }) => {
     const label = languageName(tag, name);
-    return { value: tag, label, hint: name === tag || name === label ? undefined : name };
+    const keywords = [tag, languageKeywords(tag), ...voices.map(voice => voice.name)].join(' ');
+    return { value: tag, label, hint: name === tag || name === label ? undefined : name, keywords };
   });
-  const groups: [Choice[], Choice[], Choice[]] = [[], [], []];
-  for (const row of sortByLabel(numberNamesakes(rows))) {
-    const isRelated = parseTag(row.value).language === phoneLanguage;
-    groups[row.value === bestTag ? 0 : isRelated ? 1 : 2].push(row);
+  const sorted = sortByLabel(numberNamesakes(rows));
+  const related = sorted.filter(({ value }) => parseTag(value).language === phoneLanguage);
+  return [...new Set([...related.filter(({ value }) => value === best), ...related, ...sorted])];
+}
+
+/** The voices of the language in use. A search also finds the rest, each with its own language. */
+export function voiceChoices(
+  index: VoiceIndex,
+  languages: Choice[],
+  inUse: string | null | undefined,
+): VoiceChoice[] {
+  const names = new Map(languages.map(({ value, label }) => [value, label]));
+  const speakers = new Set(index.find(inUse)?.voices);
+  const here: VoiceChoice[] = [];
+  const elsewhere: VoiceChoice[] = [];
+  for (const voice of index.lists.voices) {
+    const row = { value: voice.id, label: voice.name };
+    const own = voice.languages.map(tag => index.find(tag)?.tag).find(Boolean);
+    if (inUse && speakers.has(voice)) {
+      here.push({ ...row, language: inUse, hint: pickTranslation(voice.about) });
+    } else if (own) {
+      elsewhere.push({
+        ...row,
+        language: own,
+        hint: names.get(own),
+        searchOnly: speakers.size > 0,
+      });
+    }
   }
-  return groups.flat();
-}
-
-/** A language is also found by its other names, its tag and its voices. */
-export function searchableLanguages(
-  choices: Choice[],
-  languages: OfferedLanguage[],
-): SearchableChoice[] {
-  const voiceNames = new Map(languages.map(one => [one.tag, one.voices.map(({ name }) => name)]));
-  return choices.map(choice => {
-    const { value: tag } = choice;
-    return { ...choice, keywords: [tag, languageKeywords(tag), voiceNames.get(tag)].join(' ') };
-  });
-}
-
-const voiceRows = (voices: Voice[]): Choice[] =>
-  numberNamesakes(
-    voices.map(({ id, name, about }) => ({ value: id, label: name, hint: pickTranslation(about) })),
-  );
-
-/** A short list keeps the robot's own order. */
-export const voiceChoices = (voices: Voice[], sorted: boolean): Choice[] =>
-  sorted ? sortByLabel(voiceRows(voices)) : voiceRows(voices);
-
-/** The current language's voices, then every other voice with the language that it would set. */
-export function searchableVoices(
-  voices: Iterable<OfferedVoice>,
-  current: OfferedLanguage | undefined,
-): SearchableChoice[] {
-  const words = new Map<OfferedLanguage, { hint: string; keywords: string }>();
-  const wordsFor = (language: OfferedLanguage): { hint: string; keywords: string } => {
-    const { tag, name } = language;
-    const found = words.get(language) ?? {
-      hint: languageName(tag, name),
-      keywords: `${name} ${languageKeywords(tag)}`,
-    };
-    words.set(language, found);
-    return found;
-  };
-  const here = new Set(current?.voices);
-  const elsewhere = [...voices].filter(({ voice }) => !here.has(voice));
-  return numberNamesakes([
-    ...(current
-      ? voiceChoices(current.voices, true).map(row => ({
-          ...row,
-          keywords: wordsFor(current).keywords,
-        }))
-      : []),
-    ...elsewhere.map(({ voice, language }) => ({
-      value: voice.id,
-      label: voice.name,
-      ...wordsFor(language),
-    })),
-  ]);
+  return numberNamesakes([...sortByLabel(here), ...elsewhere]);
 }
