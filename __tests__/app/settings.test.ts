@@ -62,6 +62,9 @@ describe.each([
     await expectShown('saved-voice');
     expect(appliedBy(robot).map(command => command.via)).toEqual([via, via]);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Voice: Saved');
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
+      expect.stringMatching('The voice is now'),
+    );
   });
 
   test('a change that is never answered rolls back at 5 s, and Retry saves it', async () => {

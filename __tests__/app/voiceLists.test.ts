@@ -156,6 +156,10 @@ test.each([
   await expectShown('done-hear-ines');
   expect(robot.behaviour.saying).toMatchObject({ voice: 'Inés', language: 'es-MX' });
   expect(robot.memory.settings).toMatchObject({ voiceId: 'wren', language: 'en-US' });
+  await type('voice-search', 'lupe');
+  await expectShown('hear-lupe');
+  expect(shows('done-hear-lupe')).toBe(false);
+  await type('voice-search', 'ines');
 
   await tap('voice-ines');
   await expectShown('saved-voice');
