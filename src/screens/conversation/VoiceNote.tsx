@@ -14,7 +14,7 @@ export function VoiceNote({ deviceId, news }: { deviceId: string; news?: string 
   const progress = useCapabilitiesProgress(deviceId);
   useAnnouncement(news);
 
-  let [testID, text] = ['voice-lead', t('conversation.voiceLead') as string];
+  let [testID, text] = ['hear-tip', t('conversation.voiceLead') as string];
   if (news) {
     [testID, text] = ['forced-voice', news];
   } else if (!lists) {
