@@ -1,3 +1,4 @@
+import deepEqual from 'fast-deep-equal';
 import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 import { systemClock } from '../../../protocol/clock';
 import type { Action } from '../../../protocol/commands';
@@ -25,23 +26,26 @@ export function CommandButton({
 }: Props): ReactElement {
   const send = useCommand(deviceId);
   const offline = useIsOffline(deviceId);
-  const [unanswered, setUnanswered] = useState(0);
-  const [done, setDone] = useState(false);
+  // Spinner and tick belong to the action, since a list reuses the button for other rows.
+  const [unanswered, setUnanswered] = useState<Action[]>([]);
+  const [lastDone, setLastDone] = useState<Action>();
+  const done = deepEqual(lastDone, action);
   useAnnouncement(done ? doneMessage : null);
-  useEffect(() => (done ? systemClock.after(DONE_MS, () => setDone(false)) : undefined), [done]);
+  useEffect(() => lastDone && systemClock.after(DONE_MS, () => setLastDone(undefined)), [lastDone]);
 
   const press = async (): Promise<void> => {
-    setDone(false);
-    setUnanswered(count => count + 1);
-    const worked = await send(action);
-    setUnanswered(count => count - 1);
-    setDone(!!worked && !!doneMessage);
+    const sent = { ...action };
+    setLastDone(undefined);
+    setUnanswered(list => [...list, sent]);
+    const worked = await send(sent);
+    setUnanswered(list => list.filter(one => one !== sent));
+    setLastDone(worked && doneMessage ? sent : undefined);
   };
   return (
     <Button
       kind="secondary"
       {...button}
-      busy={unanswered > 0}
+      busy={unanswered.some(sent => deepEqual(sent, action))}
       done={done}
       disabled={disabled || offline}
       onPress={press}
