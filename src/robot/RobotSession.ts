@@ -14,7 +14,6 @@ import type { CapabilitiesStore } from './CapabilitiesStore';
 import { CommandSender } from './CommandSender';
 import type { Remembered, RobotCache } from './robotCache';
 import { SettingsSync } from './settings/SettingsSync';
-import { retryPatch } from './settings/voiceChoice';
 import { VoiceChooser } from './settings/VoiceChooser';
 import { StatusTracker } from './StatusTracker';
 import { WakeWordTest } from './WakeWordTest';
@@ -80,15 +79,15 @@ export class RobotSession {
     return this.connection.value ? 'ble' : 'offline';
   }
 
-  /** The settings that were rolled back, and for which Retry can work now. */
-  get retryableSettings(): (keyof Settings)[] {
-    return Object.values(this.settings.failures.value)
-      .map(({ setting }) => setting)
-      .filter(setting => this.retryPatchFor(setting));
+  /** Null unless the setting was rolled back, and Retry can work now. */
+  retryPatch(setting: keyof Settings): Patch | null {
+    const failure = this.settings.failures.value[fieldOf(setting)];
+    const canRetry = failure?.setting === setting && this.link !== 'offline';
+    return canRetry ? this.voices.retryPatch(failure) : null;
   }
 
   retrySetting(setting: keyof Settings): void {
-    const patch = this.retryPatchFor(setting);
+    const patch = this.retryPatch(setting);
     if (patch) {
       this.settings.change(patch);
     }
@@ -168,11 +167,6 @@ export class RobotSession {
     this.commands.stop();
     this.capabilities.stop();
     this.wakeWordTest.clear();
-  }
-
-  private retryPatchFor(setting: keyof Settings): Patch | null {
-    const failure = this.settings.failures.value[fieldOf(setting)];
-    return failure && this.link !== 'offline' ? retryPatch(this.voices.context, failure) : null;
   }
 
   private setConnection(connection: Connection | null): void {

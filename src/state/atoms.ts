@@ -1,7 +1,7 @@
 /** Everything that the screens show, as plain data. Only the bridge writes to these. */
 import { atom, atomFamily } from 'recoil';
 import type { Accessory, CatalogItem, Device, Link, RobotStatus } from '../../protocol/records';
-import type { Capabilities, Settings } from '../../protocol/settings';
+import type { Capabilities, ReportedSettings, Settings } from '../../protocol/settings';
 import type { TaskState } from '../account/tasks/types';
 import type { SignedOut } from '../account/AppController';
 import type { LoadState } from '../account/AccountStore';
@@ -9,7 +9,7 @@ import type { PreferenceValues } from '../account/Preferences';
 import type { PairingState } from '../account/setup/Pairing';
 import type { Toast } from '../account/Toasts';
 import type { BackendStatus } from '../api/BackendConnection';
-import type { SettingsView } from '../robot/settings/SettingsSync';
+import type { SaveState } from '../robot/settings/SettingsSync';
 import type { WakeTestResult } from '../robot/WakeWordTest';
 import type { ProblemCode } from '../utils/problem';
 import type { TrafficLine } from '../utils/traffic';
@@ -26,6 +26,16 @@ export type DeviceDetails = Omit<Device, 'settings' | 'lastSeenAt'>;
 export type LinkState = { link: Link; nearby: boolean };
 
 export type LastSeen = { robotAt: number | null; statusAt: number | null };
+
+export type SettingState<K extends keyof Settings = keyof Settings> = {
+  /** Null if it is not understood; undefined if the robot lacks it or has not been heard yet. */
+  value?: ReportedSettings[K];
+  state?: SaveState;
+  disabled: boolean;
+  /** The robot's firmware has no such setting. */
+  lacking?: boolean;
+  retryable?: boolean;
+};
 
 const single = <T>(key: string, initial: T) => atom<T>({ key, default: initial });
 const family = <T>(key: string, initial: T) => atomFamily<T, string>({ key, default: initial });
@@ -58,7 +68,6 @@ export const statusState = family<RobotStatus | null>('status', null);
 export const lastSeenState = family<LastSeen>('lastSeen', { robotAt: null, statusAt: null });
 export const capabilitiesState = family<Capabilities | null>('capabilities', null);
 export const capabilitiesProgressState = family<number | null>('capabilitiesProgress', null);
-/** The confirmed values under the optimistic changes. */
-export const settingsState = family<SettingsView>('settings', { values: null, states: {} });
-export const retryableSettingsState = family<(keyof Settings)[]>('retryableSettings', []);
+/** By `{device id}/{setting}`, so that a change to one setting redraws no other. */
+export const settingState = family<SettingState>('setting', { disabled: true });
 export const wakeTestState = family<WakeTestResult | null>('wakeTest', null);

@@ -2,6 +2,7 @@
 import deepEqual from 'fast-deep-equal';
 import type { CallbackInterface, RecoilState } from 'recoil';
 import type { Cancel } from '../../protocol/clock';
+import { Settings } from '../../protocol/settings';
 import type { Account } from '../account/Account';
 import type { AppController } from '../account/AppController';
 import type { RobotSession } from '../robot/RobotSession';
@@ -51,6 +52,13 @@ function connectEach<T>(
 function connectRobot(set: SetAtom, robot: RobotSession): Cancel {
   const { derive, copy } = copier(set);
   const { id, device, presence, connection, status, settings, capabilities } = robot;
+  const settingSources = [
+    settings.view,
+    settings.failures,
+    capabilities.current,
+    presence,
+    connection,
+  ];
   return cancelAll([
     derive(atoms.deviceState(id), [device], () => {
       const { settings: _, lastSeenAt: __, ...details } = device.value;
@@ -67,11 +75,17 @@ function connectRobot(set: SetAtom, robot: RobotSession): Cancel {
     })),
     copy(atoms.capabilitiesState(id), capabilities.current),
     copy(atoms.capabilitiesProgressState(id), capabilities.progress),
-    copy(atoms.settingsState(id), settings.view),
-    derive(
-      atoms.retryableSettingsState(id),
-      [settings.failures, settings.view, capabilities.current, presence, connection],
-      () => robot.retryableSettings,
+    ...(Object.keys(Settings.entries) as (keyof Settings)[]).map(key =>
+      derive(atoms.settingState(`${id}/${key}`), settingSources, () => {
+        const { values, states } = settings.view.value;
+        return {
+          value: values?.[key],
+          state: states[key],
+          disabled: robot.link === 'offline' || !values,
+          lacking: !!values && values[key] === undefined,
+          retryable: !!robot.retryPatch(key),
+        };
+      }),
     ),
     copy(atoms.wakeTestState(id), robot.wakeWordTest.result),
   ]);
