@@ -5,25 +5,14 @@ import { languageName } from '../i18n/languageNames';
 import type { SaveState } from '../robot/settings/SettingsSync';
 import type { VoicePatch } from '../robot/settings/VoiceChooser';
 import { voiceIndex, type VoiceIndex } from '../robot/settings/voiceIndex';
-import { retryableSettingsState, settingsState } from './atoms';
-import { useCapabilities, useIsOffline } from './robot';
+import { settingState, type SettingState } from './atoms';
+import { useCapabilities } from './robot';
 import { useRobotCallback } from './useAccountCallback';
 
 export type { SaveState, VoiceIndex, VoicePatch };
 
-export function useSetting<K extends keyof Settings>(deviceId: string, key: K) {
-  const { values, states } = useRecoilValue(settingsState(deviceId));
-  const retryable = useRecoilValue(retryableSettingsState(deviceId)).includes(key);
-  const value = values?.[key];
-  const disabled = useIsOffline(deviceId) || !values;
-  return {
-    value,
-    state: states[key],
-    disabled,
-    retryable,
-    lacking: !!values && value === undefined,
-  };
-}
+export const useSetting = <K extends keyof Settings>(deviceId: string, key: K) =>
+  useRecoilValue(settingState(`${deviceId}/${key}`)) as SettingState<K>;
 
 export const useChangeSetting = (deviceId: string): ((patch: Patch) => void) =>
   useRobotCallback(deviceId, (robot, _, patch: Patch) => robot.settings.change(patch));
