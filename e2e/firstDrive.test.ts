@@ -1,12 +1,14 @@
 /** A new owner in a car park, with no router near. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { en } from '../src/i18n/en';
+import { zh } from '../src/i18n/zh';
 import { HOTSPOT } from './support/demo';
 import { demo, newOwner } from './support/suite';
 
 for (const { locale, advice, bluetooth, none } of [
-  { locale: 'de-DE', advice: 'hotspot', bluetooth: 'Bluetooth', none: 'None' },
-  { locale: 'zh-CN', advice: '热点', bluetooth: '蓝牙', none: '无' },
+  { locale: 'de-DE', advice: 'hotspot', bluetooth: 'Bluetooth', none: en.device.noNetwork },
+  { locale: 'zh-CN', advice: '热点', bluetooth: '蓝牙', none: zh.device.noNetwork },
 ]) {
   test(`setup finishes on Bluetooth in ${locale}, and the hotspot is added later`, async () => {
     const phone = await newOwner({ locale });
