@@ -1,6 +1,5 @@
 import type { Clock } from '../../../protocol/clock';
 import type { RobotSession } from '../../robot/RobotSession';
-import { suggestedLanguage } from '../../robot/settings/offeredLanguages';
 import { wait } from '../../utils/waiting';
 
 /**
@@ -23,7 +22,7 @@ export async function applyPhoneLanguage(
       robot.link !== 'offline' && !!capabilities.current.value && !!settings.view.value.values,
   });
   const before = settings.view.value.values?.language;
-  const language = suggestedLanguage(robot.voices.context, phoneLocale);
+  const language = robot.voices.suggest(phoneLocale);
   if (!language) {
     return [];
   }
