@@ -102,6 +102,12 @@ export class BluetoothConnector {
   ): Promise<void> {
     const { bluetooth, clock, foreground } = this.ports;
     const finder = new RobotFinder(this.ports, robot.device.value.serial);
+    // After a switch away and back, the last connection may still be finishing a change.
+    await wait(clock, {
+      signal,
+      watching: [robot.connection],
+      until: () => !robot.connection.value,
+    });
     for (let failures = 0, mode = permission; ; mode = 'check') {
       await wait(clock, { signal, watching: [foreground], until: () => foreground.value });
       try {
@@ -183,10 +189,14 @@ export class BluetoothConnector {
     const { connection } = identified;
     try {
       const heldWhenAsked = robot.settings.confirmed.value;
-      robot.attachBluetooth(connection, await unlock(identified, key), heldWhenAsked);
-      if (!signal.aborted) {
+      const unlocked = await unlock(identified, key);
+      if (signal.aborted) {
+        // Its report still counts, but it must not take the place of a later connection.
+        connection.close();
+      } else {
         this.problem.set(null);
       }
+      robot.attachBluetooth(connection, unlocked, heldWhenAsked);
       const watching = [connection.closeReason, foreground];
       const isWanted = (): boolean => connection.isOpen && foreground.value && !signal.aborted;
       do {
