@@ -58,15 +58,18 @@ export class Audit {
     for (const id in this.robots) {
       this.robots[id].check();
     }
-    this.link.check();
-    this.revision.check();
     this.leaving.check();
-    this.writes.check();
+    if (!this.leaving.isEnding) {
+      this.link.check();
+      this.revision.check();
+      this.writes.check();
+    }
   }
 
   resumed(): void {
     Object.values(this.robots).forEach(({ settings }) => settings.resumed());
     this.link.resumed();
+    this.leaving.resumed();
   }
 
   sentOverBluetooth(robot: Robot, message: PhoneMessage): void {

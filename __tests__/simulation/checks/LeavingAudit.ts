@@ -9,9 +9,13 @@ import type { World } from '../world/World';
 /** A robot as the app last listed it, and what has followed. */
 type Listed = { name: string; nearby: boolean; resetSent?: boolean; news?: string };
 
+/** Time for a request that is out, and for a robot's answer to its reset. */
+const ENDING_MS = 15_000;
+
 export class LeavingAudit {
   private readonly listed = new Map<Robot, Listed>();
-  private wasNearAtDeletion?: Robot[];
+  /** On the phone's clock, and the robots that Bluetooth then reached. */
+  private deletion?: { heardAt: number; near: Robot[] };
 
   constructor(
     private readonly world: World,
@@ -30,8 +34,19 @@ export class LeavingAudit {
     }
   }
 
+  /** The sign-in is about to end, and only the robots' resets still matter. */
+  get isEnding(): boolean {
+    return !!this.deletion;
+  }
+
+  resumed(): void {
+    this.deletion &&= { ...this.deletion, heardAt: this.app.process.now() };
+  }
+
   heardOfDeletion(): void {
-    this.wasNearAtDeletion ??= this.robots.filter(({ id }) => this.app.robot(id)?.connection.value);
+    const { app } = this;
+    const near = this.robots.filter(({ id }) => app.robot(id)?.connection.value);
+    this.deletion ??= { heardAt: app.process.now(), near };
   }
 
   ended(end: SignInEnd): void {
@@ -57,19 +72,23 @@ export class LeavingAudit {
           broken(`does not say that ${robot.id} has yet to reset`);
         }
       }
-      if (this.wasNearAtDeletion?.includes(robot) && !resetSent) {
+      if (this.deletion?.near.includes(robot) && !resetSent) {
         broken(`heard of the deletion beside ${robot.id}, and did not reset it`);
       }
     }
   }
 
   check(): void {
+    const { name, process, isUsable } = this.app;
+    if (this.deletion && isUsable && process.now() > this.deletion.heardAt + ENDING_MS) {
+      this.world.violate('ending', `${name} heard of the deletion, and is still signed in`);
+    }
     for (const robot of this.robots) {
       const session = this.app.robot(robot.id);
       const listed = this.listed.get(robot);
       if (session) {
-        const [name, nearby] = [session.device.value.name, !!session.connection.value];
-        this.listed.set(robot, Object.assign(listed ?? {}, { name, nearby }));
+        const seen = { name: session.device.value.name, nearby: !!session.connection.value };
+        this.listed.set(robot, Object.assign(listed ?? {}, seen));
       } else if (listed) {
         this.checkRemoval(robot, listed);
       }
@@ -77,12 +96,6 @@ export class LeavingAudit {
   }
 
   checkAtRest(): void {
-    if (this.wasNearAtDeletion) {
-      this.world.violate(
-        'ending',
-        `${this.app.name} heard of the deletion, and is still signed in`,
-      );
-    }
     for (const [{ id }, { news }] of this.listed) {
       if (!this.app.robot(id) && !news) {
         this.world.violate('B', `${this.app.name} dropped ${id}, and told nothing`);

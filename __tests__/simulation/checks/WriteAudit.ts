@@ -9,7 +9,8 @@ import { factSetBy, holdsIn, isDestructive, type Write } from './Write';
 
 type Phase = TaskState['phase'];
 
-const WITH_FORM: TaskName[] = ['rename', 'unbind', 'deleteAccount'];
+/** Their success shows in the control or the job's progress, and needs no word. */
+const QUIET: TaskName[] = ['color', 'fit', 'own', 'update'];
 
 export class WriteAudit {
   /** The newest write to each control, until it has ended. */
@@ -124,8 +125,7 @@ export class WriteAudit {
     if (phase === 'running' || this.openForms.has(write.key)) {
       return phase;
     }
-    // Style and Update have no form: their control shows a success, and only a toast anything else.
-    return WITH_FORM.includes(write.kind) || phase ? undefined : 'done';
+    return QUIET.includes(write.kind) && !phase ? 'done' : undefined;
   }
 
   private checkWrite(write: Write): void {

@@ -106,6 +106,7 @@ export const startUpdate: Happening = (stage, phone) =>
     if (!isOffered || isBusy || updateBlockers(robot.link, status?.batteryPct).length > 0) {
       return;
     }
+    openForm(stage, app, taskKey('update', robot.id));
     app.audit.writes.tap('update', [robot.id], undefined, () => app.account.firmware.start(robot));
     const real = robotOf(stage, phone);
     if (random.chance(0.25)) {
