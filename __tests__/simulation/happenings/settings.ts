@@ -1,7 +1,6 @@
 /** The owner changes voice, language and talkativeness. */
 import type { Patch } from '../../../protocol/settings';
 import type { RobotSession } from '../../../src/robot/RobotSession';
-import { languagePatch, retryPatch, voicePatch } from '../../../src/robot/settings/voiceChoice';
 import { CAPABILITIES } from '../../../standin/robot/firmwareData';
 import { agree, controlOf } from '../checks/Tap';
 import type { Happening, Stage } from '../stage';
@@ -18,18 +17,17 @@ const chooseLevel: Choice = ({ random }, { settings }) => {
 };
 
 const chooseVoice: Choice = ({ random }, { settings, voices }) => {
-  const voiceId = random.pick(CAPABILITIES.voices).id;
+  const { id: voiceId, languages } = random.pick(CAPABILITIES.voices);
+  const inUse = settings.view.value.values?.language ?? '';
   // A voice that cannot speak the language stands for a list that an update has outdated.
-  const unchecked = { language: voices.context.values?.language ?? '', voiceId };
-  return random.chance(0.15)
-    ? [unchecked, () => settings.change(unchecked)]
-    : [voicePatch(voices.context, voiceId), () => voices.chooseVoice(voiceId)];
+  const language = random.chance(0.15) || languages.includes(inUse) ? inUse : languages[0];
+  return [{ voiceId, language }, () => voices.chooseVoice({ voiceId, language })];
 };
 
-const chooseLanguage: Choice = (world, { voices }) => {
+const chooseLanguage: Choice = (world, { settings, voices }) => {
   const { tag } = world.random.pick(CAPABILITIES.languages);
-  const patch = languagePatch(voices.context, tag);
-  if (patch && patch.voiceId !== voices.context.values?.voiceId) {
+  const patch = voices.languagePatch(tag);
+  if (patch && patch.voiceId !== settings.view.value.values?.voiceId) {
     world.count('language forced another voice');
   }
   return [patch, () => voices.chooseLanguage(tag)];
@@ -84,8 +82,8 @@ export const retrySetting: Happening = ({ world, robots }, { app }) => {
     return;
   }
   for (const failure of Object.values(robot.settings.failures.value)) {
-    const patch = retryPatch(robot.voices.context, failure);
-    if (patch && robot.retryableSettings.includes(failure.setting)) {
+    const patch = robot.retryPatch(failure.setting);
+    if (patch) {
       world.count('tap on Retry');
       app.process.run(() =>
         app.audit.robots[robot.id].settings.tap(patch, () => robot.retrySetting(failure.setting)),
