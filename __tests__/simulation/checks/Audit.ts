@@ -3,6 +3,7 @@
  * reads, and judge it by the ledgers, the store and the messages that entered and left the app.
  */
 import type { PhoneMessage, RobotMessage } from '../../../protocol/bluetooth';
+import type { AccountState } from '../../../protocol/records';
 import { ACCOUNT_DELETED, type LiveEvent } from '../../../protocol/sockets';
 import type { CachedAccount } from '../../../src/account/AccountCache';
 import type { App } from '../world/App';
@@ -39,14 +40,8 @@ export class Audit {
   }
 
   launched(cached: CachedAccount): void {
-    const { store } = this.app.account;
-    this.revision.heard(cached.data);
     Object.entries(this.robots).forEach(([id, audit]) => audit.launched(cached.robots.get(id)));
-    // A state with a lower revision is rightly dropped, with the settings in it.
-    const hearRecords = (): void =>
-      store.devices.forEach(device => this.robots[device.id].heardRecord(device));
-    hearRecords();
-    store.data.subscribe(hearRecords);
+    this.heardAccount(cached.data);
   }
 
   check(): void {
@@ -91,12 +86,12 @@ export class Audit {
   heardLive(event: LiveEvent): void {
     this.world.trace(this.app.name, () => `← live ${event.type}`);
     this.link.heard(event);
+    this.heardAccount('account' in event ? event.account : null);
     if (event.type === 'ready') {
       event.robots.forEach(presence => this.robots[presence.deviceId].heardPresence(presence));
     } else if (event.type === 'presence') {
       this.robots[event.presence.deviceId].heardPresence(event.presence);
     }
-    this.revision.heard('account' in event ? event.account : null);
   }
 
   socketClosed(code?: number, reason?: string): void {
@@ -123,9 +118,16 @@ export class Audit {
       } else if (data?.accountDeleted || (status === 200 && write?.kind === 'deleteAccount')) {
         this.leaving.heardOfDeletion();
       } else if (status === 200) {
-        this.revision.heard(path === '/account' ? data : data?.account);
+        this.heardAccount(path === '/account' ? data : data?.account);
       }
     };
     return { write, ended };
+  }
+
+  /** A state with a lower revision is rightly dropped, with the settings in it. */
+  private heardAccount(account: AccountState | null | undefined): void {
+    if (account && this.revision.heard(account)) {
+      account.devices.forEach(device => this.robots[device.id].heardRecord(device));
+    }
   }
 }

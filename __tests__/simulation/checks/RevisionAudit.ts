@@ -21,13 +21,15 @@ export class RevisionAudit {
     return store.data.value && { ...store.data.value, devices };
   }
 
-  heard(account: AccountState | null | undefined): void {
-    if (account && account.revision >= (this.highest?.revision ?? 0)) {
-      this.highest = account;
-      this.isChecked = false;
-    } else if (account) {
+  /** False if the phone has already heard a higher revision. */
+  heard(account: AccountState): boolean {
+    if (account.revision < (this.highest?.revision ?? 0)) {
       this.world.count('stale state reached a phone');
+      return false;
     }
+    this.highest = account;
+    this.isChecked = false;
+    return true;
   }
 
   check(): void {

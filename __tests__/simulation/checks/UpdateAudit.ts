@@ -1,6 +1,7 @@
 /** Promise B for one robot's firmware job: its end is told, and is true. */
 import { isRunning } from '../../../protocol/records';
 import { jobAsKnown } from '../../../src/account/FirmwareUpdates';
+import { taskKey } from '../../../src/account/tasks/types';
 import type { News } from '../../../src/account/Toasts';
 import type { RobotSession } from '../../../src/robot/RobotSession';
 import type { App } from '../world/App';
@@ -25,6 +26,7 @@ export class UpdateAudit {
     }
     const result = this.app.news(robot.id).find(news => news.startsWith('update'));
     const { status } = robot.status.latest.value ?? {};
+    const isCardInView = this.app.audit.writes.isOpen(taskKey('update', robot.id));
     if (job.state === 'done' && this.ledger.firmwareVersion !== NEW_VERSION) {
       this.broken('shows an update as done that the robot has not installed');
     } else if (job.state !== 'done' && status?.firmwareVersion === NEW_VERSION) {
@@ -33,7 +35,7 @@ export class UpdateAudit {
       this.broken(`says ${result} of a job that it shows as ${job.state}`);
     } else if (result && isRunning(job)) {
       this.broken(`says ${result} of a job that still runs`);
-    } else if (this.sawRunning && !isRunning(job) && !result) {
+    } else if (this.sawRunning && !isRunning(job) && !result && !isCardInView) {
       this.broken('saw an update end, and told nothing');
     }
     if (result && result !== this.result) {

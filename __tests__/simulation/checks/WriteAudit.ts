@@ -34,8 +34,12 @@ export class WriteAudit {
     return !!write?.sent && !write.writtenOff;
   }
 
+  isOpen(key: string): boolean {
+    return this.openForms.has(key);
+  }
+
   openForm(key: string): void {
-    if (!this.openForms.has(key)) {
+    if (!this.isOpen(key)) {
       this.openForms.set(key, this.app.account.tasks.showInForm(key));
     }
   }
@@ -44,7 +48,7 @@ export class WriteAudit {
   closeForm(key: string): void {
     const write = this.unsettled.get(key);
     this.world.trace(this.app.name, () => `closes the form ${key}`);
-    if (write && this.openForms.has(key) && this.stateOf(key)?.phase === 'waiting') {
+    if (write && this.isOpen(key) && this.stateOf(key)?.phase === 'waiting') {
       this.world.count('write cancelled');
       this.writeOff(write);
     }
@@ -81,7 +85,7 @@ export class WriteAudit {
       this.world.violate('order', `${this.app.name} sent a ${fact.key} that is no longer wanted`);
       return undefined;
     }
-    const isInView = this.app.inFront && (this.openForms.has(write.key) || this.toastOf(write));
+    const isInView = this.app.inFront && (this.isOpen(write.key) || this.toastOf(write));
     if (write.sent && write.told === 'unknown' && isDestructive(write) && !isInView) {
       this.broken('B', write, 'was sent again out of sight');
     }
@@ -122,7 +126,7 @@ export class WriteAudit {
       return toast.kind === 'task' ? toast.outcome : 'done';
     }
     const phase = this.stateOf(write.key)?.phase;
-    if (phase === 'running' || this.openForms.has(write.key)) {
+    if (phase === 'running' || this.isOpen(write.key)) {
       return phase;
     }
     return QUIET.includes(write.kind) && !phase ? 'done' : undefined;
