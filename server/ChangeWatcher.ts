@@ -7,7 +7,17 @@ import { every, systemClock, type Cancel } from '../protocol/clock';
 import type { Sessions } from './accounts/Sessions';
 import type { Database } from './db/Database';
 import type { Tables } from './db/tables';
-import type { Relay } from './relay/createRelay';
+import type { AccountStates } from './relay/AccountStates';
+import type { FirmwareJobs } from './relay/FirmwareJobs';
+import type { PhoneGateway } from './relay/PhoneGateway';
+import type { RobotGateway } from './relay/RobotGateway';
+
+type Relay = {
+  accounts: AccountStates;
+  firmware: FirmwareJobs;
+  phones: PhoneGateway;
+  robots: RobotGateway;
+};
 
 const POLL_MS = 250;
 
@@ -30,7 +40,7 @@ export class ChangeWatcher {
 
   /** A route calls this after its own write, so that the change holds when it answers. */
   async apply(): Promise<void> {
-    const { accounts, firmware, phones, deviceRemoved } = this.relay;
+    const { accounts, firmware, phones, robots } = this.relay;
     const changes = await this.db
       .selectFrom('changes')
       .selectAll()
@@ -51,7 +61,7 @@ export class ChangeWatcher {
       firmware.cancelWithdrawn().catch(this.onError);
     }
     const removedDevices = ofKind('device_removed');
-    const resets = removedDevices.map(({ subject }) => deviceRemoved(subject));
+    const resets = removedDevices.map(({ subject }) => robots.tellUnbound(subject));
     for (const { ownerId } of removedDevices) {
       if (ownerId) {
         accounts.refresh(ownerId);

@@ -1,7 +1,20 @@
 /** The database's tables. Times are ISO 8601 text in UTC, which sorts as time does. */
 import type { Generated, Kysely } from 'kysely';
-import type { BodyColor } from '../../protocol/records';
-import type { Release, StoredJob } from '../relay/ports';
+import type { BodyColor, FirmwareJob } from '../../protocol/records';
+
+export type Release = { version: string; notes: string; sha256: string; size: number };
+
+export type StoredJob = {
+  id: string;
+  deviceId: string;
+  targetVersion: string;
+  state: NonNullable<FirmwareJob['state']>;
+  progressPct: number;
+  error: string | null;
+  /** The robot's start-up count when the job began. */
+  boot: number;
+  createdAt: string;
+};
 
 export type Tables = {
   users: {

@@ -5,8 +5,7 @@ import { every, systemClock, type Cancel } from '../../protocol/clock';
 import { downloadToken, sameSecret } from '../../protocol/keys';
 import { SILENCE_MS } from '../../protocol/limits';
 import { MAX_DOWNLOADS_PER_JOB } from '../config';
-import type { Db } from '../db/tables';
-import type { StoredJob } from '../relay/ports';
+import type { Db, StoredJob } from '../db/tables';
 import { readImageAt } from './releases';
 
 export type DownloadJob = Pick<StoredJob, 'id' | 'state' | 'error'> & {

@@ -1,56 +1,47 @@
-/** The relay's firmware jobs, in the database. */
-import { isRunning } from '../../protocol/records';
-import type { Database } from '../db/Database';
-import { precompile } from '../db/precompile';
-import { isoTime, type Db } from '../db/tables';
+/** Firmware jobs, in the database. */
+import { isRunning, type FirmwareJob } from '../../protocol/records';
+import { isoTime, type Db, type StoredJob } from '../db/tables';
 import { Refusal } from '../Refusal';
-import type { JobStore, StoredJob } from '../relay/ports';
-import { listReleases, updateFor } from './releases';
 
-export function createJobStore(db: Database): JobStore {
-  const jobsByDevice = precompile(
-    db,
-    db.selectFrom('firmwareJobs').selectAll().where('deviceId', '=', ''),
-  );
+export function toFirmwareJob(job: StoredJob): FirmwareJob {
+  const { id, deviceId, targetVersion, state, progressPct, error, createdAt } = job;
+  return { id, deviceId, targetVersion, state, progressPct, error: error ?? undefined, createdAt };
+}
 
-  return {
-    findJob: async deviceId => (await jobsByDevice(deviceId))[0] ?? null,
+/** Replaces the device's last job. */
+export async function createJob(db: Db, job: StoredJob): Promise<void> {
+  const row = { ...job, updatedAt: isoTime() };
+  await db
+    .insertInto('firmwareJobs')
+    .values(row)
+    .onConflict(earlier => earlier.column('deviceId').doUpdateSet(row))
+    .execute();
+}
 
-    createJob: async job => {
-      const row = { ...job, updatedAt: isoTime() };
-      await db
-        .insertInto('firmwareJobs')
-        .values(row)
-        .onConflict(earlier => earlier.column('deviceId').doUpdateSet(row))
-        .execute();
-    },
+/** Resolves false, and changes nothing, unless the stored job is still in `fromState`. */
+export async function updateJob(
+  db: Db,
+  job: StoredJob,
+  fromState: StoredJob['state'],
+): Promise<boolean> {
+  const { id, state, progressPct, error } = job;
+  // Progress must not wipe the mark of a withdrawal that came meanwhile.
+  const outcome = isRunning(job) ? {} : { error };
+  const { numUpdatedRows } = await db
+    .updateTable('firmwareJobs')
+    .set({ state, progressPct, ...outcome, updatedAt: isoTime() })
+    .where(row => row.and({ id, state: fromState }))
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
 
-    // A change that a power cut loses is found again when the robot reconnects.
-    updateJob: async ({ id, state, progressPct, error }, fromState) => {
-      // Progress must not wipe the mark of a withdrawal that came meanwhile.
-      const outcome = isRunning({ state }) ? {} : { error };
-      const { numUpdatedRows } = await db.unsynced
-        .updateTable('firmwareJobs')
-        .set({ state, progressPct, ...outcome, updatedAt: isoTime() })
-        .where(job => job.and({ id, state: fromState }))
-        .executeTakeFirstOrThrow();
-      return numUpdatedRows > 0;
-    },
-
-    listUpdatingDevices: () =>
-      db
-        .selectFrom('firmwareJobs')
-        .innerJoin('devices', 'devices.id', 'firmwareJobs.deviceId')
-        .select(['devices.id', 'ownerId', 'binding'])
-        .where('state', 'not in', ['done', 'failed'])
-        .execute(),
-
-    findUpdate: async (firmwareVersion, serial) =>
-      updateFor({ serial, firmwareVersion }, await listReleases(db)),
-
-    findRelease: async version =>
-      (await listReleases(db)).find(one => one.version === version && !one.withdrawnAt) ?? null,
-  };
+export function listUpdatingDevices(db: Db): Promise<{ id: string; ownerId: string }[]> {
+  return db
+    .selectFrom('firmwareJobs')
+    .innerJoin('devices', 'devices.id', 'firmwareJobs.deviceId')
+    .select(['devices.id', 'ownerId'])
+    .where('state', 'not in', ['done', 'failed'])
+    .execute();
 }
 
 export function ownedJob(db: Db, ownerId: string, jobId: string): Promise<StoredJob> {

@@ -2,9 +2,8 @@
 import { hash } from 'node:crypto';
 import { isLaterVersion, needsUpdate } from '../../protocol/records';
 import { inBatches } from '../db/inBatches';
-import { fromJson, isoTime, type Db, type Tables } from '../db/tables';
+import { fromJson, isoTime, type Db, type Release, type Tables } from '../db/tables';
 import { Refusal } from '../Refusal';
-import type { Release } from '../relay/ports';
 
 /** `offeredTo` names serials, or is null for every robot. */
 export type StoredRelease = Omit<Tables['firmwareReleases'], 'offeredTo'> & {

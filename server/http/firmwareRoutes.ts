@@ -3,13 +3,12 @@ import type { IncomingHttpHeaders } from 'node:http';
 import parseRange from 'range-parser';
 import { FirmwareJob, isRunning } from '../../protocol/records';
 import type { ByteRange } from '../firmware/Downloads';
-import { ownedJob } from '../firmware/jobStore';
+import { ownedJob, toFirmwareJob } from '../firmware/jobStore';
 import { Refusal } from '../Refusal';
-import { toFirmwareJob } from '../relay/FirmwareJobs';
 import type { Services } from '../services';
 import { addressOf, bearerOf, enforceLimit, userOf } from './hooks';
 import { ById, type Api } from './schemas';
-import { answerWrite } from './writes';
+import { addWriteRoute } from './writeRoute';
 
 /** HTTP lets a server answer a malformed range, or several, with the whole file. */
 function rangeOf(
@@ -29,45 +28,26 @@ function rangeOf(
 }
 
 export function firmwareRoutes(api: Api, services: Services): void {
-  const { db, devices, downloads, relay, requestLimiter } = services;
+  const { db, devices, downloads, firmware, requestLimiter } = services;
 
-  api.post('/devices/:id/firmware', {
-    config: { writeResult: FirmwareJob },
-    schema: {
-      operationId: 'startFirmwareJob',
-      summary: 'Start a firmware update',
-      params: ById,
-      response: { 200: FirmwareJob },
+  addWriteRoute(api, services, 'POST /devices/:id/firmware', {
+    summary: 'Start a firmware update',
+    result: FirmwareJob,
+    finish: async ({ ownerId, id }) => {
+      await devices.findDevice(ownerId, id);
+      return firmware.start({ ownerId, id });
     },
-    handler: (request, reply) =>
-      answerWrite(
-        services,
-        reply,
-        async () => {
-          const { id, ownerId, binding } = await devices.findDevice(
-            userOf(request),
-            request.params.id,
-          );
-          return relay.firmware.start({ id, ownerId, binding });
-        },
-        (_account, job) => job,
-      ),
+    plain: { schemas: { 200: FirmwareJob }, body: (_account, _call, job) => job },
   });
 
   api.get('/firmware/:id', {
-    schema: {
-      operationId: 'getFirmwareJob',
-      summary: 'Get a firmware job',
-      params: ById,
-      response: { 200: FirmwareJob },
-    },
+    schema: { summary: 'Get a firmware job', params: ById, response: { 200: FirmwareJob } },
     handler: async request => toFirmwareJob(await ownedJob(db, userOf(request), request.params.id)),
   });
 
   api.get('/firmware/:id/image', {
     config: { public: true, skipRateLimit: true },
     schema: {
-      operationId: 'downloadImage',
       summary: "Download a job's image",
       security: [{ downloadToken: [] }],
       params: ById,

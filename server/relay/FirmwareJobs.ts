@@ -1,6 +1,7 @@
 /** The rules of firmware jobs. A robot has one at most: a retry replaces the last. */
 import { randomUUID } from 'node:crypto';
-import { every, type Cancel } from '../../protocol/clock';
+import type { FastifyBaseLogger } from 'fastify';
+import { every, systemClock, type Cancel } from '../../protocol/clock';
 import type { Report } from '../../protocol/commands';
 import {
   isLaterVersion,
@@ -10,18 +11,24 @@ import {
   type FirmwareJob,
 } from '../../protocol/records';
 import type { InstallProgress } from '../../protocol/sockets';
+import type { Database } from '../db/Database';
+import { precompile } from '../db/precompile';
+import type { StoredJob } from '../db/tables';
+import type { Devices, OwnedDevice } from '../devices/Devices';
+import { createJob, listUpdatingDevices, toFirmwareJob, updateJob } from '../firmware/jobStore';
+import { listReleases, updateFor } from '../firmware/releases';
 import { Refusal } from '../Refusal';
 import type { AccountStates } from './AccountStates';
 import { KeyedQueue } from './KeyedQueue';
-import type { OnlineDevice } from './OnlineDevice';
-import type { BoundDevice, RelayPorts, StoredJob } from './ports';
+import type { Presences } from './Presences';
 
-export type FirmwareJobsPorts = Pick<
-  RelayPorts,
-  'clock' | 'devices' | 'jobs' | 'log' | 'onError'
-> & {
-  accounts: Pick<AccountStates, 'refresh'>;
-  findOnline: (deviceId: string) => OnlineDevice | undefined;
+type JobServices = {
+  db: Database;
+  devices: Devices;
+  presences: Presences;
+  accounts: AccountStates;
+  log: FastifyBaseLogger;
+  onError: (error: unknown) => void;
 };
 
 type JobChange = Partial<Pick<StoredJob, 'state' | 'progressPct' | 'error'>>;
@@ -32,11 +39,6 @@ const STALL_CHECK_MS = 5000;
 const JOBS_PER_TURN = 20;
 
 const DONE: JobChange = { state: 'done', progressPct: 100, error: null };
-
-export function toFirmwareJob(job: StoredJob): FirmwareJob {
-  const { id, deviceId, targetVersion, state, progressPct, error, createdAt } = job;
-  return { id, deviceId, targetVersion, state, progressPct, error: error ?? undefined, createdAt };
-}
 
 /** By semver's order, in which `v1.1.0` and `1.1.0+7` are 1.1.0 too. */
 const hasTarget = (version: string | null, { targetVersion }: StoredJob): boolean =>
@@ -55,32 +57,39 @@ function restartError(job: StoredJob, version: string | null): string {
 export class FirmwareJobs {
   private readonly queue = new KeyedQueue();
   /** When each running job last advanced, by device id, on the monotonic clock. */
-  private readonly running = new Map<string, { device: BoundDevice; advancedAt: number }>();
+  private readonly running = new Map<string, { device: OwnedDevice; advancedAt: number }>();
   private checkingStalls?: Promise<void>;
-  readonly stop: Cancel;
+  private readonly findJob: (deviceId: string) => Promise<StoredJob | undefined>;
+  readonly stop: Cancel = every(systemClock, STALL_CHECK_MS, () => this.failStalledJobs());
 
-  constructor(private readonly ports: FirmwareJobsPorts) {
-    this.stop = every(ports.clock, STALL_CHECK_MS, () => this.failStalledJobs());
+  constructor(private readonly services: JobServices) {
+    const { db, onError } = services;
+    const jobs = precompile(
+      db,
+      db.selectFrom('firmwareJobs').selectAll().where('deviceId', '=', ''),
+    );
+    this.findJob = async deviceId => (await jobs(deviceId))[0];
     // The time that the backend was down does not count against a job.
-    ports.jobs
-      .listUpdatingDevices()
-      .then(devices => devices.forEach(device => this.markAdvanced(device)), ports.onError);
+    listUpdatingDevices(db).then(
+      devices => devices.forEach(one => this.markAdvanced(one)),
+      onError,
+    );
   }
 
   /** Asking again while a job runs returns that job, and repeats the order to the robot. */
-  start(device: BoundDevice): Promise<FirmwareJob> {
+  start(device: OwnedDevice): Promise<FirmwareJob> {
     return this.queue.run(device.id, async () => {
       await this.failIfStalled(device);
-      const earlier = await this.ports.jobs.findJob(device.id);
+      const earlier = await this.findJob(device.id);
       const job = earlier && isRunning(earlier) ? earlier : await this.create(device);
       await this.sendOrder(job);
       return toFirmwareJob(job);
     });
   }
 
-  handleProgress(device: BoundDevice, progress: InstallProgress): Promise<void> {
+  handleProgress(device: OwnedDevice, progress: InstallProgress): Promise<void> {
     return this.queue.run(device.id, async () => {
-      const job = await this.ports.jobs.findJob(device.id);
+      const job = await this.findJob(device.id);
       if (job?.id !== progress.jobId || !isRunning(job)) {
         return;
       }
@@ -96,7 +105,7 @@ export class FirmwareJobs {
   }
 
   /** Takes the robot's own report, when it connects or changes its version. */
-  handleReport(device: BoundDevice, { boot, status }: Report): Promise<void> {
+  handleReport(device: OwnedDevice, { boot, status }: Report): Promise<void> {
     return this.queue.run(device.id, async () => {
       const job = await this.completeIfInstalled(device, status.firmwareVersion);
       if (job && isRunning(job) && boot > job.boot) {
@@ -112,7 +121,7 @@ export class FirmwareJobs {
   /** Tells each robot whose release has been withdrawn to stop. */
   cancelWithdrawn(): Promise<void> {
     return this.forEachOf([...this.running.values()], async device => {
-      const job = await this.ports.jobs.findJob(device.id);
+      const job = await this.findJob(device.id);
       if (job && isRunning(job) && job.error === 'withdrawn') {
         await this.sendOrder(job);
       }
@@ -121,21 +130,21 @@ export class FirmwareJobs {
 
   /** Whether a job that began before `heardAt` is still waiting to hear of this version. */
   async isAwaited(deviceId: string, version: string | null, heardAt: string): Promise<boolean> {
-    const job = await this.ports.jobs.findJob(deviceId);
+    const job = await this.findJob(deviceId);
     return !!job && job.state !== 'done' && job.createdAt <= heardAt && hasTarget(version, job);
   }
 
   /** Takes a version that a phone heard over Bluetooth. */
-  async handleVersion(device: BoundDevice, version: string | null): Promise<void> {
+  async handleVersion(device: OwnedDevice, version: string | null): Promise<void> {
     await this.queue.run(device.id, () => this.completeIfInstalled(device, version));
   }
 
   /** Completes even a job that had stalled. Returns the job if it is still not done. */
   private async completeIfInstalled(
-    device: BoundDevice,
+    device: OwnedDevice,
     version: string | null,
   ): Promise<StoredJob | null> {
-    const job = await this.ports.jobs.findJob(device.id);
+    const job = await this.findJob(device.id);
     if (!job || job.state === 'done') {
       return null;
     }
@@ -146,9 +155,9 @@ export class FirmwareJobs {
     return null;
   }
 
-  private async create(device: BoundDevice): Promise<StoredJob> {
-    const { jobs, accounts, findOnline } = this.ports;
-    const online = findOnline(device.id);
+  private async create(device: OwnedDevice): Promise<StoredJob> {
+    const { db, accounts, presences } = this.services;
+    const online = presences.findOnline(device.id);
     if (!online) {
       throw new Refusal('not_on_wifi');
     }
@@ -157,7 +166,8 @@ export class FirmwareJobs {
     if (blocker) {
       throw new Refusal(blocker);
     }
-    const release = await jobs.findUpdate(report.status.firmwareVersion, serial);
+    const { firmwareVersion } = report.status;
+    const release = updateFor({ serial, firmwareVersion }, await listReleases(db));
     if (!release) {
       throw new Refusal('up_to_date');
     }
@@ -171,7 +181,7 @@ export class FirmwareJobs {
       boot: report.boot,
       createdAt: new Date().toISOString(),
     };
-    await jobs.createJob(job);
+    await createJob(db, job);
     this.markAdvanced(device);
     accounts.refresh(device.ownerId);
     return job;
@@ -179,8 +189,10 @@ export class FirmwareJobs {
 
   /** A repeated order can start an install too, so it must pass the same battery gate. */
   private async sendOrder(job: StoredJob): Promise<void> {
-    const release = await this.ports.jobs.findRelease(job.targetVersion);
-    const online = this.ports.findOnline(job.deviceId);
+    const release = (await listReleases(this.services.db)).find(
+      ({ version, withdrawnAt }) => version === job.targetVersion && !withdrawnAt,
+    );
+    const online = this.services.presences.findOnline(job.deviceId);
     const blockers = updateBlockers('wifi', online?.state.report.status.batteryPct);
     if (!release || job.error === 'withdrawn') {
       online?.connection.send({ type: 'cancel_install', jobId: job.id });
@@ -190,36 +202,37 @@ export class FirmwareJobs {
     }
   }
 
-  private async update(device: BoundDevice, job: StoredJob, change: JobChange): Promise<void> {
+  private async update(device: OwnedDevice, job: StoredJob, change: JobChange): Promise<void> {
     const updated = { ...job, ...change };
     // Before the write, so that a full disk does not turn progress into a stall.
     if (isRunning(updated)) {
       this.markAdvanced(device);
     }
-    const { accounts, devices, jobs, log } = this.ports;
-    if (!(await jobs.updateJob(updated, job.state))) {
+    const { db, accounts, devices, log } = this.services;
+    // A change that a power cut loses is found again when the robot reconnects.
+    if (!(await updateJob(db.unsynced, updated, job.state))) {
       return;
     }
     accounts.refresh(device.ownerId);
     if (!isRunning(updated)) {
       const { id: jobId, targetVersion: version, state, error } = updated;
       const { serial } = await devices.findDevice(device.ownerId, device.id);
-      log({ serial, jobId, version, state, error }, 'firmware job ended');
+      log.info({ serial, jobId, version, state, error }, 'firmware job ended');
     }
   }
 
-  private markAdvanced(device: BoundDevice): void {
-    this.running.set(device.id, { device, advancedAt: this.ports.clock.now() });
+  private markAdvanced(device: OwnedDevice): void {
+    this.running.set(device.id, { device, advancedAt: systemClock.now() });
   }
 
   private isOverdue(deviceId: string): boolean {
     const advancedAt = this.running.get(deviceId)?.advancedAt ?? Infinity;
-    return this.ports.clock.now() - advancedAt > STALL_MS;
+    return systemClock.now() - advancedAt > STALL_MS;
   }
 
-  private async failIfStalled(device: BoundDevice): Promise<void> {
+  private async failIfStalled(device: OwnedDevice): Promise<void> {
     if (this.isOverdue(device.id)) {
-      const job = await this.ports.jobs.findJob(device.id);
+      const job = await this.findJob(device.id);
       if (job && isRunning(job)) {
         await this.update(device, job, { state: 'failed', error: 'stalled' });
       }
@@ -228,13 +241,13 @@ export class FirmwareJobs {
   }
 
   private async forEachOf(
-    jobs: { device: BoundDevice }[],
-    work: (device: BoundDevice) => Promise<void>,
+    jobs: { device: OwnedDevice }[],
+    work: (device: OwnedDevice) => Promise<void>,
   ): Promise<void> {
     for (const [index, { device }] of jobs.entries()) {
       await this.queue.run(device.id, () => work(device));
       if ((index + 1) % JOBS_PER_TURN === 0) {
-        await new Promise<void>(resume => this.ports.clock.after(1, resume));
+        await new Promise<void>(resume => systemClock.after(1, resume));
       }
     }
   }
@@ -242,7 +255,7 @@ export class FirmwareJobs {
   private failStalledJobs(): void {
     const overdue = [...this.running.values()].filter(({ device }) => this.isOverdue(device.id));
     this.checkingStalls ??= this.forEachOf(overdue, device => this.failIfStalled(device))
-      .catch(this.ports.onError)
+      .catch(this.services.onError)
       .finally(() => {
         this.checkingStalls = undefined;
       });
