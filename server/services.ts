@@ -10,7 +10,6 @@ import type { Database } from './db/Database';
 import { Devices } from './devices/Devices';
 import { DeviceWriteBuffer } from './devices/DeviceWriteBuffer';
 import { Downloads } from './firmware/Downloads';
-import { createJobStore } from './firmware/jobStore';
 import { RateLimiter } from './RateLimiter';
 import { AccountStates } from './relay/AccountStates';
 import { FirmwareJobs } from './relay/FirmwareJobs';
@@ -59,26 +58,10 @@ export function createServices(
   const presences = new Presences();
   const accounts = new AccountStates(devices, presences, onError);
   const shared = { db, writeBuffer, devices, presences, accounts, onError, warn: robotLog(log) };
-  const firmware = new FirmwareJobs({
-    ...shared,
-    jobs: createJobStore(db),
-    /*COMPAT*/ clock: systemClock,
-    findOnline: id => presences.findOnline(id),
-    log: Object.assign((fields, message) => log.info(fields, message), {
-      info: log.info.bind(log),
-    }) /*END*/,
-  });
+  const firmware = new FirmwareJobs({ ...shared, log });
   const robots = new RobotGateway({ ...shared, firmware });
   const phones = new PhoneGateway(sessions, accounts, onError);
-  const relay = {
-    accounts,
-    firmware,
-    phones,
-    robots,
-    presences,
-    deviceRemoved: id => robots.tellUnbound(id),
-  };
-  const changes = new ChangeWatcher(db, sessions, relay, onError);
+  const changes = new ChangeWatcher(db, sessions, { accounts, firmware, phones, robots }, onError);
   const downloads = new Downloads(db);
   const stopConnectionLog = every(systemClock, LOG_CONNECTIONS_MS, () =>
     log.info({ robots: robots.count, phones: phones.count }, 'connected'),
@@ -86,7 +69,6 @@ export function createServices(
 
   return {
     ...shared,
-    relay,
     config,
     sessions,
     firmware,

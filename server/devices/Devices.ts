@@ -5,9 +5,9 @@ import type { AccountState, Device } from '../../protocol/records';
 import type { Snapshot } from '../../protocol/settings';
 import { precompile } from '../db/precompile';
 import { fromJson, type Db, type Tables } from '../db/tables';
+import { toFirmwareJob } from '../firmware/jobStore';
 import { listReleases, updateFor } from '../firmware/releases';
 import { accountDeleted, Refusal } from '../Refusal';
-import { toFirmwareJob } from '../relay/FirmwareJobs';
 import type { CurrentDevice, DeviceWriteBuffer } from './DeviceWriteBuffer';
 
 export type AccountData = Omit<AccountState, 'revision'>;
