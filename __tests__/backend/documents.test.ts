@@ -1,13 +1,14 @@
-import { readFileSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { REFUSALS } from '../../protocol/http';
-import { startWorld } from './support/world';
+import { startWorld, tempFolder } from './support/world';
 
 const doc = readFileSync(join(__dirname, '../../docs/api.md'), 'utf8').replace(/ +/g, ' ');
 
 let openApi;
 beforeEach(async () => {
-  const world = await startWorld();
+  const world = await startWorld({ prefix: '/api' });
   openApi = (await world.anonymous('GET', '/openapi.json')).body;
 });
 
@@ -42,7 +43,21 @@ test('OpenAPI is made from the schemas that validate', () => {
   expect(image.security).toEqual([{ downloadToken: [] }]);
   const headers = openApi.paths['/support'].post.parameters.map(({ name }) => name);
   expect(headers).toEqual(['Request-Id', 'Request-Number']);
-  expect(openApi.servers).toEqual([{ url: '/' }]);
+  expect(openApi.servers).toEqual([{ url: '/api' }]);
+  expect(openApi.paths['/devices/{id}/key'].get.operationId).toBe('getDevicesByIdKey');
+});
+
+test('OpenAPI passes a strict linter', () => {
+  const file = join(tempFolder(), 'openapi.json');
+  writeFileSync(file, JSON.stringify(openApi));
+  // The project has no licence to name.
+  const rules = ['--extends=recommended-strict', '--skip-rule=info-license'];
+  const { status, stdout } = spawnSync(
+    process.execPath,
+    [require.resolve('@redocly/cli/bin/cli.js'), 'lint', file, '--format=stylish', ...rules],
+    { env: { REDOCLY_TELEMETRY: 'off', REDOCLY_SUPPRESS_UPDATE_NOTICE: 'true' }, encoding: 'utf8' },
+  );
+  expect({ status, stdout }).toEqual({ status: 0, stdout: '' });
 });
 
 test('docs/api.md lists every route and every refusal', () => {
