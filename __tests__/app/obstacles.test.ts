@@ -45,10 +45,13 @@ test('several troubles are told one at a time, the same on every screen', async 
   await expectGone('home-problem');
 });
 
-test('a battery that was nearly flat is given as the likely cause of Offline', async () => {
+test('a low battery is told, with no sun, and is then the likely cause of Offline', async () => {
   const robot = await startWithRobot();
-  robot.adjust({ batteryPct: 3 });
+  const showsSun = () => screen.UNSAFE_queryAllByProps({ name: 'sunny-outline' }).length > 0;
+  expect(showsSun()).toBe(true);
+  robot.adjust({ batteryPct: 3, charging: 'none' });
   await expectMessage('battery_low');
+  expect([textIn('home-charging'), showsSun()]).toEqual([en.home.none, false]);
   robot.adjust({ wifiUp: false, bleInRange: false });
   await expectMessage('battery_flat');
 });
