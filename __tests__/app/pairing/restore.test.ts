@@ -8,6 +8,7 @@ import {
   readToasts,
   relaunch,
   slide,
+  sliderValue,
   startWithRobot,
   switchToNewPhone,
   tap,
@@ -117,6 +118,28 @@ test('settings that got no answer are sent again when a link returns, but not ov
   robot.dropBluetooth();
   await expectRestoreEnded();
   expect(robot.memory.settings).toMatchObject({ ...TUNED, talkativeness: 3 });
+});
+
+test('a setting that was changed while the app was away is left as it is', async () => {
+  const robot = await tunedAndReset();
+  await beginWithCommandsLost(robot);
+  await quit();
+  robot.adjust({ acks: 'normal' });
+  robot.remember({ settings: { ...robot.memory.settings, talkativeness: 1 }, revision: 1 });
+  launch();
+  await expectRestoreEnded();
+  expect(robot.memory.settings).toMatchObject({ ...TUNED, talkativeness: 1 });
+});
+
+test("the owner's change that is still on its way is not replaced when a link changes", async () => {
+  const robot = await tunedAndReset();
+  await beginWithCommandsLost(robot);
+  await tap('tile-conversation');
+  slide('talkativeness', 0);
+  await eventually(() => expect(robot.commands.entries.at(-1).patch).toEqual({ talkativeness: 1 }));
+  robot.adjust({ wifiUp: false });
+  await elapse(200);
+  expect(sliderValue('talkativeness')).toBe(1);
 });
 
 test('a change since the restore stands on every phone, even if the backend never heard of its end', async () => {

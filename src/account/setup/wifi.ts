@@ -69,7 +69,7 @@ export function wifiJoin(
       if (failed || asks > QUICK_ASKS) {
         inDoubt = true;
         message = askResult;
-        report('unknown', failed ? connection : 'disconnected');
+        report('unknown', 'disconnected');
         await wait(clock, { signal, ms: MIN_WAIT_MS });
       }
       if (failed) {

@@ -1,7 +1,9 @@
 /** The end of a first setup: the robot's name, its language, and how to wake it. */
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { RadioGroup } from '../../components/RadioGroup';
@@ -40,6 +42,7 @@ function LanguageCard({ deviceId, pairing }: Omit<Props, 'onFinished'>): ReactEl
 
 export function NameStep({ deviceId, pairing, onFinished }: Props): ReactElement {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const word = useSetting(deviceId, 'wakeWord').value;
   const isOffWifi = useLiveStatus(deviceId)?.wifi?.ssid === null;
   return (
@@ -50,7 +53,14 @@ export function NameStep({ deviceId, pairing, onFinished }: Props): ReactElement
       {/* These arrive from the robot a moment later, so they come after the field. */}
       {pairing.languages.length > 0 && <LanguageCard deviceId={deviceId} pairing={pairing} />}
       {pairing.joinedWifi && isOffWifi && (
-        <Notice kind="error" message={t('add.wifiLost')} testID="wifi-lost" />
+        <Notice kind="error" message={t('add.wifiLost')} testID="wifi-lost">
+          <Button
+            kind="secondary"
+            label={t('wifi.change')}
+            onPress={() => navigate('WifiChange')}
+            testID="wifi-change"
+          />
+        </Notice>
       )}
       {!!word && (
         <Notice icon="mic-outline" message={t('add.wakeWord', { word })} testID="setup-wake-word" />
