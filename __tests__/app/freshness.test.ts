@@ -93,8 +93,10 @@ test('an install that ends off Wi-Fi is done as soon as Bluetooth says so, and s
   await tap('firmware-update');
   await expectShown('firmware-progress', 'Installing');
   robot.adjust({ wifiUp: false });
+  await tap('back');
+  await expectShown('toast', t('toast.updateDone', { name: 'Sunny' }));
+  await tap('tile-device');
   await expectShown('firmware-progress', 'Done');
-  await expectShown('toast', 'has its new firmware');
   await elapse(150_000);
   expect([textIn('firmware-progress'), shows('toast')]).toEqual([
     expect.stringMatching('Done'),
@@ -135,16 +137,16 @@ describe('a wake-word test', () => {
   });
 
   test.each([
-    ['muted during the test', robot => robot.adjust({ micMuted: true })],
-    ['restarted during the test', robot => robot.restart()],
-    ['No result came', robot => robot.adjust({ powered: false })],
-  ])('ends with “%s”', async (cause, interrupt) => {
+    ['muted', robot => robot.adjust({ micMuted: true })],
+    ['restarted', robot => robot.restart()],
+    ['no_result', robot => robot.adjust({ powered: false })],
+  ])('can end as %s', async (cause, interrupt) => {
     const robot = await startListening();
     interrupt(robot);
     await elapse(500);
     robot.adjust({ micMuted: false });
     await elapse(14_000);
-    await expectShown('wake-test-result', cause);
+    await expectShown('wake-test-result', t(`wakeTest.${cause}`));
   });
 });
 
