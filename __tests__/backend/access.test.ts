@@ -145,6 +145,13 @@ describe('the live socket', () => {
     expect(live.inbox).toEqual([]);
   });
 
+  test('closes at the first ping after its session has expired', async () => {
+    const live = await world.watch(ada);
+    later(91 * 86_400_000);
+    live.send({ type: 'ping' });
+    expect([await live.closed, live.inbox]).toEqual([4401, []]);
+  });
+
   test('tells another account nothing, even if it then shows a second token', async () => {
     const bobs = await world.watch(await world.signIn('bob'));
     const adas = await world.watch(ada);

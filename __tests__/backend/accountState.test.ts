@@ -7,7 +7,7 @@ import { deleteAccount } from '../../server/accounts/accounts';
 import { publishRelease } from '../../server/firmware/releases';
 import { bindBody, caller, numbered, openSocket, outcome, watch } from './support/client';
 import { asRobot, FIRST_REPORT, reportWith } from './support/robots';
-import { later, skip, startWorld } from './support/world';
+import { later, skip, slowOnce, startWorld } from './support/world';
 
 let world, ada;
 beforeEach(async () => {
@@ -62,6 +62,14 @@ describe('the revision', () => {
     expect((await live.untaken()).filter(({ type }) => type !== 'presence')).toEqual([]);
     expect((await world.watch(ada, revision)).account).toBeUndefined();
     expect((await world.watch(ada, revision - 1)).account).toMatchObject({ revision });
+  });
+
+  test('never puts an older state above a newer one, however slow its read', async () => {
+    const begun = slowOnce(world.services.devices, 'readAccount');
+    const slow = stateOf(ada);
+    await begun;
+    const renamed = await ada.call('PATCH', ada.path, { name: 'Kit' }, numbered(1));
+    expect((await slow).revision).toBeLessThan(renamed.body.account.revision);
   });
 
   test('goes on rising after a restart, even if the clock was set back', async () => {

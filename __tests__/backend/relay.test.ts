@@ -1,6 +1,6 @@
-import { outcome, until } from './support/client';
+import { bindBody, outcome, until } from './support/client';
 import { ackOf, asRobot, FIRST_REPORT, setting, timed } from './support/robots';
-import { everyRow, skip, startWorld } from './support/world';
+import { everyRow, skip, slowOnce, startWorld } from './support/world';
 
 let world;
 beforeEach(async () => {
@@ -107,7 +107,10 @@ describe('with the stand-in', () => {
     expect((await upload(ada, at(5, 50))).body.revision).toBe(0);
     robot.adjust({ wifiUp: false });
     await goneOffline(live);
-    await Promise.all([upload(ada, at(3, 30)), upload(ada, at(2, 20)), upload(ada, at(1, 10))]);
+    const begun = slowOnce(world.services.writeBuffer, 'writeNow', { before: true });
+    const slow = upload(ada, at(2, 20));
+    await begun;
+    await Promise.all([slow, upload(ada, at(3, 30)), upload(ada, at(1, 10))]);
     expect((await upload(ada, at(3, 99))).body).toMatchObject({ revision: 3, volume: 30 });
     expect(outcome(await upload(ada, { ...at(9, 90), binding: 2 }))).toBe('409 wrong_binding');
     expect(robot.commands.entries).toEqual([]);
@@ -188,10 +191,12 @@ describe("in the robot's place", () => {
   });
 
   test('a robot that is ahead of a restored database is not handed to the old owner', async () => {
-    const ownership = { binding: 2, phase: 'owned', ticketId: null };
-    const report = { ...FIRST_REPORT, snapshot: { ...FIRST_REPORT.snapshot, binding: 2 } };
+    const staleProof = await bindBody(ada, ada.credentials, true);
+    const ownership = { binding: 3, phase: 'owned', ticketId: null };
+    const report = { ...FIRST_REPORT, snapshot: { ...FIRST_REPORT.snapshot, binding: 3 } };
     const resold = await asRobot(world.url, ada.credentials, { ownership, report });
-    expect(await resold.take('ownership')).toMatchObject({ binding: 2, bound: false });
+    expect(await resold.take('ownership')).toMatchObject({ binding: 3, bound: false });
+    expect(outcome(await ada.call('POST', '/devices', staleProof))).toBe('403 invalid_proof');
     expect((await ada.call('GET', '/devices')).body).toEqual([]);
   });
 });

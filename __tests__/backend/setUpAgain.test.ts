@@ -131,6 +131,20 @@ describe("in the robot's place", () => {
     expect([await isOnline(ada), (await deviceOf(ada)).settings]).toEqual([false, chosen]);
   });
 
+  test('of several tickets one is used, and none of their numbers is given out again', async () => {
+    const ticket = () => bindBody(ada, ada.credentials, true);
+    const [earlier, used] = [await ticket(), await ticket(), await ticket()];
+    const older = { ...chosen, revision: 6, volume: 60 };
+    const { body } = await ada.call('POST', '/devices', { ...used, settings: older });
+    expect(body).toMatchObject({ binding: 3, settingsToRestore: chosen });
+    expect(outcome(await ada.call('POST', '/devices', earlier))).toBe('403 invalid_proof');
+
+    await ada.call('DELETE', ada.path);
+    const bob = await world.signIn('bob');
+    const bobs = await bob.call('POST', '/devices', await bindBody(bob, ada.credentials));
+    expect(bobs.body.binding).toBe(5);
+  });
+
   test("the last binding's socket is dropped, and its settings hold up none of the new", async () => {
     const { body } = await ada.call('POST', '/devices', await bindBody(ada, ada.credentials, true));
     expect(body).toMatchObject({ binding: 2, settings: null, settingsToRestore: chosen });

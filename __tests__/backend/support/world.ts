@@ -24,6 +24,19 @@ export async function skip(ms) {
 /** Moves the date alone, for what expires. */
 export const later = ms => jest.setSystemTime(Date.now() + ms);
 
+/** Makes the next call of an async method slow, after (or `before`) it has done its work. */
+export function slowOnce(object, method, { before = false } = {}) {
+  const real = object[method].bind(object);
+  return new Promise(begun =>
+    jest.spyOn(object, method).mockImplementationOnce(async (...args) => {
+      const done = before ? undefined : await real(...args);
+      begun(undefined);
+      await sleep(50);
+      return before ? real(...args) : done;
+    }),
+  );
+}
+
 export async function everyRow(db) {
   // These hold rows only for a moment.
   const tables = (await db.introspection.getTables()).filter(
