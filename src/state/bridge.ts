@@ -69,10 +69,12 @@ function connectRobot(set: SetAtom, robot: RobotSession): Cancel {
       nearby: connection.value !== null,
     })),
     derive(atoms.statusState(id), [status.latest], () => status.latest.value?.status ?? null),
-    derive(atoms.lastSeenState(id), [status.latest, status.lastSeenAt], () => ({
-      robotAt: status.lastSeenAt.value,
-      statusAt: status.latest.value?.at ?? null,
-    })),
+    // It shows only while the robot is offline. Otherwise each acknowledgement would redraw the page.
+    derive(atoms.lastSeenState(id), [status.latest, status.lastSeenAt, presence, connection], () =>
+      robot.link === 'offline'
+        ? { robotAt: status.lastSeenAt.value, statusAt: status.latest.value?.at ?? null }
+        : { robotAt: null, statusAt: null },
+    ),
     copy(atoms.capabilitiesState(id), capabilities.current),
     copy(atoms.capabilitiesProgressState(id), capabilities.progress),
     ...(Object.keys(Settings.entries) as (keyof Settings)[]).map(key =>
