@@ -122,6 +122,19 @@ test('with the service hanging, the write that went out is repeated and the rest
   expect(world.network.count('PUT /accessories/sprout')).toBe(0);
 });
 
+test('a tap is not called failed while an earlier one on its control may still land', async () => {
+  await startWithRobot('style');
+  const release = world.network.hold(EDIT);
+  world.network.faults['PUT /accessories/sprout'] = 502;
+  await tap('color-c2', 'accessory-add-sprout', 'color-c4');
+  await elapse(3000);
+  expect((await readToasts()).join()).not.toMatch(t('outcome.failed.color', { name: 'Sunny' }));
+  release();
+  world.network.faults = {};
+  await elapse(9000);
+  await expectStored({ bodyColor: 'c4' });
+});
+
 test('a rename with the service down fails at once, and never lands', async () => {
   await startWithRobot('device');
   world.network.setReachable(false);

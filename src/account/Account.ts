@@ -1,5 +1,4 @@
 /** Builds, starts and stops everything that lives from sign-in to sign-out. */
-import type { Cancel } from '../../protocol/clock';
 import type { SupportBody } from '../../protocol/http';
 import { BackendConnection, type BackendPorts } from '../api/BackendConnection';
 import { deleteSession, postSupport } from '../api/routes';
@@ -52,7 +51,6 @@ export class Account {
   readonly firmware: FirmwareUpdates;
   readonly setup: RobotSetup;
   private readonly writes: WriteQueue;
-  private readonly stopSavingKeys: Cancel;
 
   constructor(
     secrets: Secrets,
@@ -86,9 +84,7 @@ export class Account {
     this.firmware = new FirmwareUpdates(parts);
     this.setup = new RobotSetup(parts);
 
-    this.stopSavingKeys = keys.byDevice.subscribe(ownerKeys =>
-      ports.saveSecrets({ ...secrets, ownerKeys }),
-    );
+    keys.byDevice.subscribe(ownerKeys => ports.saveSecrets({ ...secrets, ownerKeys }));
     store.data.subscribe(data => ports.cache.writeData(data));
   }
 
@@ -133,7 +129,6 @@ export class Account {
   }
 
   private erase(): void {
-    this.stopSavingKeys();
     this.ports.cache.close();
     this.ports.cache.erase();
     this.ports.clearSecrets();

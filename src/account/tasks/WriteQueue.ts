@@ -17,7 +17,7 @@ import {
   Problem,
   type ProblemCode,
 } from '../../utils/problem';
-import { unlessAborted, wait } from '../../utils/waiting';
+import { throwIfAborted, unlessAborted, wait } from '../../utils/waiting';
 import type { AccountStore } from '../AccountStore';
 import type { Task } from './types';
 
@@ -28,15 +28,13 @@ type Ports = {
   store: AccountStore;
 };
 
-type Write<Result> = (call: Client) => Promise<Result>;
-
 export class WriteQueue {
   /** The first is being sent. */
   private readonly line = new Observable<Task[]>([]);
   /** Why the first is still unanswered after a repeat. Those behind it then fail unsent. */
   private readonly blockedBy = new Observable<ProblemCode | null>(null);
-  /** The control whose last request may yet land. A write that replaces it inherits the doubt. */
-  private unansweredKey?: string;
+  /** The controls with a request that may yet land. A write that replaces one inherits the doubt. */
+  private readonly inDoubt = new Set<string>();
   private lastNumber = 0;
 
   constructor(private readonly ports: Ports) {}
@@ -44,22 +42,31 @@ export class WriteQueue {
   /** Rejects only if the write was refused or never sent. */
   async send<Result>(
     task: Task,
-    write: Write<Result>,
+    write: (call: Client) => Promise<Result>,
     { waitsForConnection = false } = {},
   ): Promise<Result> {
+    const { key, signal, report } = task;
+    let call: Client | undefined;
     this.line.set([...this.line.value, task]);
     try {
-      for (;;) {
+      for (let failures = 0; ; failures += 1) {
         try {
           await this.waitForTurn(task);
-          task.report('running');
-          return await this.sendUntilAnswered(task, write);
+          call ??= this.nextNumberedClient();
+          return await this.sendOnce(task, write(call));
         } catch (error) {
-          if (!waitsForConnection || !isConnectivityProblem(codeOf(error))) {
+          throwIfAborted(signal);
+          const code = codeOf(error);
+          if (error instanceof Refusal && error.body.lastNumber !== undefined) {
+            // An earlier run of the app got further, so the phone's clock has been set back.
+            this.lastNumber = error.body.lastNumber;
+            call = undefined;
+          } else if (this.inDoubt.has(key) || (waitsForConnection && isConnectivityProblem(code))) {
+            report(this.inDoubt.has(key) ? 'unknown' : 'waiting', code);
+            await this.pause(task, failures, code);
+          } else {
             throw error;
           }
-          task.report('waiting', codeOf(error));
-          await this.ports.backend.waitToRetry(1, task.signal);
         }
       }
     } finally {
@@ -70,7 +77,7 @@ export class WriteQueue {
   private async waitForTurn(task: Task): Promise<void> {
     const { line, blockedBy } = this;
     const { clock, backend } = this.ports;
-    const { signal } = task;
+    const { key, signal } = task;
     const obstacle = (): ProblemCode | null =>
       line.value[0]?.signal.aborted ? null : blockedBy.value;
     const until = (): boolean => line.value[0] === task || !!obstacle();
@@ -79,50 +86,53 @@ export class WriteQueue {
       throw new Problem(obstacle() ?? 'unreachable');
     }
     // When the backend seems to be down, a harmless request goes first, so that a failure is certain.
-    if (backend.status.value !== 'up' && this.unansweredKey !== task.key) {
-      const problem = await unlessAborted(
-        signal,
-        getHealth(backend.call).then(() => null, codeOf),
-      );
+    if (backend.status.value !== 'up' && !this.inDoubt.has(key)) {
+      const problem = await unlessAborted(signal, getHealth(backend.call)).then(() => null, codeOf);
       if (problem && isConnectivityProblem(problem)) {
         throw new Problem(problem);
       }
     }
+    throwIfAborted(signal);
   }
 
-  private async sendUntilAnswered<Result>(task: Task, write: Write<Result>): Promise<Result> {
+  private async sendOnce<Result>(
+    { key, signal, report }: Task,
+    reply: Promise<Result>,
+  ): Promise<Result> {
+    const isRepeat = this.inDoubt.has(key);
+    if (!isRepeat) {
+      report('running');
+    }
+    this.inDoubt.add(key);
+    try {
+      const result = await unlessAborted(signal, reply);
+      // Once the backend has taken a number, it refuses every earlier one.
+      this.inDoubt.clear();
+      return result;
+    } catch (error) {
+      if (error instanceof Refusal) {
+        this.inDoubt.clear();
+      } else if (!isRepeat && !isUncertain(error) && !signal.aborted) {
+        this.inDoubt.delete(key);
+      }
+      throw error;
+    }
+  }
+
+  private async pause(task: Task, failures: number, code: ProblemCode): Promise<void> {
     const { clock, backend, foreground } = this.ports;
-    const { key, signal } = task;
-    let inDoubt = this.unansweredKey === key;
-    let call = this.nextNumberedClient();
-    for (let failures = 0; ; failures += 1) {
-      this.unansweredKey = key;
-      try {
-        const result = await unlessAborted(signal, write(call));
-        this.unansweredKey = undefined;
-        return result;
-      } catch (error) {
-        const code = codeOf(error);
-        const refusal = error instanceof Refusal ? error.body : undefined;
-        inDoubt ||= isUncertain(error);
-        if (refusal?.lastNumber !== undefined) {
-          // An earlier run of the app got further, so the phone's clock has been set back.
-          this.lastNumber = refusal.lastNumber;
-          call = this.nextNumberedClient();
-        } else if (inDoubt && !refusal && !signal.aborted) {
-          task.report('unknown', code);
-          this.blockedBy.set(failures > 0 ? code : null);
-          try {
-            await backend.waitToRetry(Math.min(failures - 2, 2), signal);
-            // A deletion must not be repeated out of sight.
-            await wait(clock, { signal, watching: [foreground], until: () => foreground.value });
-          } finally {
-            this.blockedBy.set(null);
-          }
-        } else {
-          this.unansweredKey = signal.aborted ? key : undefined;
-          throw error;
-        }
+    const { signal } = task;
+    const blocks = failures > 0 && this.line.value[0] === task;
+    if (blocks) {
+      this.blockedBy.set(code);
+    }
+    try {
+      await backend.waitToRetry(Math.min(failures - 2, 2), signal);
+      // A deletion must not be repeated out of sight.
+      await wait(clock, { signal, watching: [foreground], until: () => foreground.value });
+    } finally {
+      if (blocks) {
+        this.blockedBy.set(null);
       }
     }
   }
