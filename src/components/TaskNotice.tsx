@@ -12,8 +12,6 @@ type Props = {
   children?: ReactNode;
 };
 
-const LOST_BLUETOOTH = ['disconnected', 'out_of_reach', 'bluetooth_off', 'robot_silent'];
-
 /** True once a request has gone out, after which leaving no longer cancels it. */
 export const isUnderWay = (state: TaskState | undefined): boolean =>
   state?.phase === 'running' || state?.phase === 'unknown';
@@ -22,7 +20,7 @@ export function taskMessage(state: TaskState | undefined, t: TFunction): string 
   if (!state?.problem) {
     return undefined;
   }
-  if (state.phase === 'unknown' && LOST_BLUETOOTH.includes(state.problem)) {
+  if (state.phase === 'unknown' && state.problem === 'disconnected') {
     return t('task.joinUnknown');
   }
   const reason = t(`problem.${state.problem}`);
