@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { CONTROL_RADIUS } from '../theme/palette';
-import { paletteStyles } from '../theme/usePalette';
+import { paletteStyles, usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
 import { useAnnouncement } from './useAnnouncement';
 
 type Props = TextInputProps & {
   label: string;
+  /** Shows the label in the empty field, where height is scarce. */
+  labelInside?: boolean;
   hint?: string;
   /** Takes the place of the hint. */
   error?: string;
@@ -17,6 +19,7 @@ type Props = TextInputProps & {
 
 export function TextField({
   label,
+  labelInside,
   hint,
   error,
   errorTestID,
@@ -24,16 +27,21 @@ export function TextField({
   ...input
 }: Props): ReactElement {
   const styles = useStyles();
+  const { quiet } = usePalette();
   useAnnouncement(error);
   return (
     <View style={styles.field}>
-      <AppText kind="description" tone="text" aria-hidden>
-        {label}
-      </AppText>
+      {!labelInside && (
+        <AppText kind="description" tone="text" aria-hidden>
+          {label}
+        </AppText>
+      )}
       <View style={[styles.frame, !!error && styles.invalid]}>
         <TextInput
           {...input}
           aria-label={label}
+          placeholder={labelInside ? label : undefined}
+          placeholderTextColor={quiet}
           style={[styles.input, input.multiline && styles.tall]}
         />
         {trailing}
