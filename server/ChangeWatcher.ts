@@ -7,24 +7,17 @@ import { every, systemClock, type Cancel } from '../protocol/clock';
 import type { Sessions } from './accounts/Sessions';
 import type { Database } from './db/Database';
 import type { Tables } from './db/tables';
-import type { AccountStates } from './relay/AccountStates';
-import type { FirmwareJobs } from './relay/FirmwareJobs';
-import type { PhoneGateway } from './relay/PhoneGateway';
-import type { RobotGateway } from './relay/RobotGateway';
+import type { Services } from './services';
 
-type Relay = {
-  accounts: AccountStates;
-  firmware: FirmwareJobs;
-  phones: PhoneGateway;
-  robots: RobotGateway;
-};
+type Relay = Pick<Services, 'accounts' | 'firmware' | 'phones' | 'robots'>;
 
 const POLL_MS = 250;
+// Litestream keeps the log in use for good, and empties it itself.
+const CHECKPOINT_TRIES = 20;
 
 export class ChangeWatcher {
   private appliedId = 0;
-  private deletedId = 0;
-  private cleaning?: Promise<void>;
+  private checkpointTries = 0;
   readonly stop: Cancel;
 
   constructor(
@@ -34,6 +27,7 @@ export class ChangeWatcher {
     private readonly onError: (error: unknown) => void,
   ) {
     this.stop = every(systemClock, POLL_MS, () => {
+      this.eraseDeleted().catch(onError);
       this.apply().catch(onError);
     });
   }
@@ -47,6 +41,9 @@ export class ChangeWatcher {
       .where('id', '>', this.appliedId)
       .orderBy('id')
       .execute();
+    if (changes.length === 0) {
+      return;
+    }
     this.appliedId = Math.max(this.appliedId, changes.at(-1)?.id ?? 0);
     const ofKind = (kind: Tables['changes']['kind']): typeof changes =>
       changes.filter(change => change.kind === kind);
@@ -67,33 +64,22 @@ export class ChangeWatcher {
         accounts.refresh(ownerId);
       }
     }
-    this.cleanUp();
+    if (removedDevices.length + ofKind('account_deleted').length > 0) {
+      this.checkpointTries = CHECKPOINT_TRIES;
+    }
+    // Not awaited, since it needs the write lock.
+    const applied = this.db.unsynced.deleteFrom('changes').where('id', '<=', this.appliedId);
+    applied.execute().catch(this.onError);
     await Promise.all(resets);
   }
 
-  /** In the background, since it needs the write lock. The next poll retries what fails. */
-  private cleanUp(): void {
-    this.cleaning ??= this.deleteApplied()
-      .catch(this.onError)
-      .finally(() => {
-        this.cleaning = undefined;
-      });
-  }
-
-  private async deleteApplied(): Promise<void> {
-    const { appliedId } = this;
-    if (appliedId > this.deletedId) {
-      const { unsynced } = this.db;
-      const deleted = await unsynced
-        .deleteFrom('changes')
-        .where('id', '<=', appliedId)
-        .returning('kind')
-        .execute();
-      this.deletedId = appliedId;
-      // Until a checkpoint, the file and its log still hold what was deleted.
-      if (deleted.some(({ kind }) => kind === 'account_deleted' || kind === 'device_removed')) {
-        await sql`pragma wal_checkpoint(truncate)`.execute(unsynced);
-      }
+  /** Until a checkpoint, the file and its log hold what was deleted. Another process can block one. */
+  private async eraseDeleted(): Promise<void> {
+    if (this.checkpointTries > 0) {
+      const { rows } = await sql<{ busy: number }>`pragma wal_checkpoint(truncate)`.execute(
+        this.db,
+      );
+      this.checkpointTries = rows[0]?.busy ? this.checkpointTries - 1 : 0;
     }
   }
 }

@@ -18,7 +18,8 @@ beforeEachWithCli(async setup => {
 const SUPPORT = { message: 'It hums at night', appVersion: '0.1.0', phoneModel: 'Phone 9' };
 const byHand = statement => withSqlite(database, sqlite => sqlite.exec(statement));
 const isFree = robot => until(() => robot.memory.ownership.phase === 'free');
-const goneFromFile = secrets => until(() => !secrets.some(one => bytesOf(database).includes(one)));
+const goneFromFile = secrets =>
+  until(() => skip(250).then(() => !secrets.some(one => bytesOf(database).includes(one))));
 
 test.each([
   ['the app', async ada => expect(outcome(await ada.call('DELETE', '/account'))).toBe('204')],
@@ -143,6 +144,7 @@ test('a release goes to named robots, then to all, and can be withdrawn for an e
   expect(outcome(await bob.call('POST', `${bob.path}/firmware`))).toBe('409 up_to_date');
   const job = (await ada.call('POST', `${ada.path}/firmware`)).body;
 
+  expect((await operate('firmware', 'offer', '12.0.0')).stderr).toContain('or --all');
   expect(await records('firmware', 'offer', '12.0.0', '--all')).toMatchObject([
     { offeredTo: null },
   ]);

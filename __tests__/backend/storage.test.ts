@@ -66,8 +66,9 @@ test('jobs that stall together, even across a restart, fail a few at a time', as
   await startWorld({ database });
   const stalled = () => countIn(database, "firmware_jobs where error = 'stalled'");
 
-  await skip(120_000);
-  jest.advanceTimersByTime(5000);
+  await skip(119_000);
+  expect(stalled()).toBe(0);
+  await skip(1010);
   expect(await until(stalled)).toBeLessThan(50);
   await until(() => skip(1).then(() => stalled() === 100));
 });

@@ -102,7 +102,6 @@ test('a clock that is set forward stalls no job, and one set back limits no requ
   const job = (await ada.call('POST', `${ada.path}/firmware`)).body;
 
   await backend.probe('shiftDate', HOUR_MS);
-  // Asking again checks for a stall first.
   expect((await ada.call('POST', `${ada.path}/firmware`)).body).toEqual(job);
 
   await until(async () => (await ada.call('GET', '/devices')).status === 429);

@@ -12,10 +12,7 @@ import {
 import { moveAccounts, type Move } from '../accounts/issuers';
 import { listSupportRequests } from '../accounts/support';
 import { lockDatabase } from '../db/open';
-import { secureUrl, subcommand, withDatabase, type DatabaseOptions } from './options';
-import { printRecords } from './output';
-
-type MoveOptions = DatabaseOptions & Omit<Move, 'subjects'> & { subjects?: string };
+import { printing, secureUrl, subcommand } from './options';
 
 const Subjects = v.record(v.string(), v.pipe(v.string(), v.nonEmpty()));
 
@@ -31,50 +28,39 @@ function readSubjects(file: string): Map<string, string> {
 export const accountsCommand = new Command('accounts').description("manage owners' accounts");
 
 subcommand(accountsCommand, 'list', 'print each account with its robots, oldest first').action(
-  (options: DatabaseOptions) =>
-    withDatabase(options, async db => printRecords(await listAccounts(db))),
+  printing(db => listAccounts(db)),
 );
 
 subcommand(accountsCommand, 'sign-out <id>', 'end every session of an account').action(
-  (id: string, options: DatabaseOptions) =>
-    withDatabase(options, async db => {
-      const account = await describeAccount(db, id.trim());
-      await printRecords([{ ...account, sessionsEnded: await signOutEverywhere(db, account.id) }]);
-    }),
+  printing(async (db, id) => {
+    const account = await describeAccount(db, id.trim());
+    return { ...account, sessionsEnded: await signOutEverywhere(db, account.id) };
+  }),
 );
 
 subcommand(accountsCommand, 'delete <id>', 'delete an account, and reset its robots').action(
-  (id: string, options: DatabaseOptions) =>
-    withDatabase(options, async db => {
-      const account = await describeAccount(db, id.trim());
-      await deleteAccount(db, account.id);
-      await printRecords([{ ...account, deleted: true }]);
-    }),
+  printing(async (db, id) => {
+    const account = await describeAccount(db, id.trim());
+    await deleteAccount(db, account.id);
+    return { ...account, deleted: true };
+  }),
 );
 
-subcommand(
-  accountsCommand,
-  'move',
-  'carry accounts to another issuer or client, while serve is off',
-)
+subcommand(accountsCommand, 'move', 'carry accounts to another issuer or client id')
   .requiredOption('--from <url>', 'the issuer that the accounts have now')
   .requiredOption('--to <url>', 'the new issuer', secureUrl)
   .option('--client-id <id>', 'the new client id, if it changes')
-  .option('--subjects <file>', 'a JSON object of old subject to new, if the subjects change')
-  .action((options: MoveOptions) =>
-    withDatabase(options, async db => {
-      const { from, to } = options;
-      const subjects = options.subjects ? readSubjects(options.subjects) : undefined;
+  .option('--subjects <file>', 'a JSON object of old subject to new, if they change', readSubjects)
+  .action(
+    printing<Move>(async (db, _, move) => {
       // A running backend would give the moved owners new, empty accounts.
-      const unlock = lockDatabase(options.database);
-      const moved = await moveAccounts(db, { ...options, subjects }).finally(unlock);
-      await printRecords([{ from, to, moved }]);
+      const unlock = lockDatabase(move.database);
+      return { from: move.from, to: move.to, moved: await moveAccounts(db, move).finally(unlock) };
     }),
   );
 
 export const supportCommand = new Command('support').description("read owners' support requests");
 
 subcommand(supportCommand, 'list', 'print each request, oldest first').action(
-  (options: DatabaseOptions) =>
-    withDatabase(options, async db => printRecords(await listSupportRequests(db))),
+  printing(listSupportRequests),
 );

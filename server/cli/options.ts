@@ -1,23 +1,45 @@
 /** Options and helpers that several commands share. */
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import { DEFAULTS } from '../config';
-import type { Database } from '../db/Database';
 import { openCurrentDatabase } from '../db/open';
+import type { Db } from '../db/tables';
+import { printRecords } from './output';
 
 export type DatabaseOptions = { database: string };
 
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 
-/** An option that can also be given as SMART_COMPANION_ plus its name. */
-export function setting(flags: string, description: string): Option {
-  const option = new Option(flags, description);
-  return option.env(`SMART_COMPANION_${option.name().replaceAll('-', '_').toUpperCase()}`);
+/** An option that can also be given as SMART_COMPANION_ plus its name. Its default is in DEFAULTS. */
+export function setting(
+  flags: string,
+  description: string,
+  parse: (typed: string) => unknown = String,
+): Option {
+  const option = new Option(flags, description).argParser(parse);
+  const defaults: Record<string, unknown> = DEFAULTS;
+  return option
+    .env(`SMART_COMPANION_${option.name().replaceAll('-', '_').toUpperCase()}`)
+    .default(defaults[option.attributeName()]);
 }
 
-export const databaseOption = (): Option =>
-  setting('--database <file>', 'the SQLite database').default(DEFAULTS.database);
+export const databaseOption = (): Option => setting('--database <file>', 'the SQLite database');
 
-/** Adds a subcommand that works on the database. */
+export type Run<Options> = (
+  db: Db,
+  argument: string,
+  options: Options & DatabaseOptions,
+) => Promise<object>;
+
+/** A command's action, which opens the database and prints the record or records that `run` gives. */
+export const printing = <Options>(run: Run<Options>) =>
+  async function (this: Command): Promise<void> {
+    const options = this.opts<Options & DatabaseOptions>();
+    const db = openCurrentDatabase(options.database);
+    const records = await run(db, this.processedArgs[0], options).finally(() => db.destroy());
+    await printRecords([records].flat());
+  };
+
+/** Adds a subcommand that takes `--database`. */
 export const subcommand = (parent: Command, usage: string, description: string): Command =>
   parent.command(usage).description(description).addOption(databaseOption());
 
@@ -42,14 +64,6 @@ export function secureUrl(typed: string): string {
     throw new InvalidArgumentError('Give an https URL.');
   }
   return typed;
-}
-
-export async function withDatabase(
-  { database }: DatabaseOptions,
-  work: (db: Database) => Promise<unknown>,
-): Promise<void> {
-  const db = openCurrentDatabase(database);
-  await work(db).finally(() => db.destroy());
 }
 
 export function closeOnSignal(close: () => Promise<unknown>): void {

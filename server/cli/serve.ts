@@ -9,6 +9,7 @@ import { closeOnSignal, databaseOption, secureUrl, setting, wholeNumber } from '
 type ServeOptions = Omit<BackendConfig, 'realm' | 'prefix' | 'issuer' | 'clientId'> &
   Partial<BackendConfig> & { host: string; port: number };
 
+const LOG_LEVELS = ['info', 'warn', 'error', 'silent'];
 const PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
 /** An empty value trusts none. */
@@ -53,50 +54,21 @@ async function serve({ issuer, clientId, host, port, ...rest }: ServeOptions): P
 }
 
 const count = wholeNumber(1, 1e9);
+const days = wholeNumber(1, 3650);
 
-export const serveCommand = new Command('serve')
-  .description('run the backend')
-  .addOption(
-    setting('--issuer <url>', "the OpenID Connect provider's issuer (required)").argParser(
-      secureUrl,
-    ),
-  )
-  .addOption(setting('--client-id <id>', "the app's client id at that provider (required)"))
-  .addOption(
-    setting('--privacy-policy-url <url>', "the page that the app's Settings links to").argParser(
-      secureUrl,
-    ),
-  )
-  .addOption(databaseOption())
-  .addOption(setting('--host <address>', 'the address to listen on').default('127.0.0.1'))
-  .addOption(
-    setting('--port <number>', 'the port to listen on')
-      .argParser(wholeNumber(0, 65535))
-      .default(8080),
-  )
-  .addOption(
-    setting('--trust-proxy <addresses>', 'the proxies whose X-Forwarded-For is believed')
-      .argParser(proxies)
-      .default(DEFAULTS.trustProxy),
-  )
-  .addOption(
-    setting('--requests-per-minute <number>', 'for each account, or each address without one')
-      .argParser(count)
-      .default(DEFAULTS.requestsPerMinute),
-  )
-  .addOption(
-    setting('--robot-connects-per-minute <number>', 'for each address')
-      .argParser(count)
-      .default(DEFAULTS.robotConnectsPerMinute),
-  )
-  .addOption(
-    setting('--session-days <number>', 'how long a sign-in lasts after its last use')
-      .argParser(wholeNumber(1, 3650))
-      .default(DEFAULTS.sessionDays),
-  )
-  .addOption(
-    setting('--log-level <level>', 'the least important log line to write')
-      .choices(['info', 'warn', 'error', 'silent'])
-      .default(DEFAULTS.logLevel),
-  )
-  .action(serve);
+const SETTINGS = [
+  setting('--issuer <url>', "the OpenID Connect provider's issuer (required)", secureUrl),
+  setting('--client-id <id>', "the app's client id at that provider (required)"),
+  setting('--privacy-policy-url <url>', "the page that the app's Settings links to", secureUrl),
+  databaseOption(),
+  setting('--host <address>', 'the address to listen on').default('127.0.0.1'),
+  setting('--port <number>', 'the port to listen on', wholeNumber(0, 65535)).default(8080),
+  setting('--trust-proxy <addresses>', 'the proxies whose X-Forwarded-For is believed', proxies),
+  setting('--requests-per-minute <number>', 'for each account, or address without one', count),
+  setting('--robot-connects-per-minute <number>', 'for each address', count),
+  setting('--session-days <number>', 'how long a sign-in lasts after its last use', days),
+  setting('--log-level <level>', 'the least important line to write').choices(LOG_LEVELS),
+];
+
+export const serveCommand = new Command('serve').description('run the backend').action(serve);
+SETTINGS.forEach(option => serveCommand.addOption(option));

@@ -17,6 +17,9 @@ const LOCK_WAIT_MS = 5000;
 type Config = SqliteDialectConfig & { onFailure: () => void };
 
 class SharedFileDriver extends SqliteDriver {
+  private lastTurn = Promise.resolve();
+  private endTurn?: () => void;
+
   constructor(private readonly config: Config) {
     super(config);
   }
@@ -27,14 +30,32 @@ class SharedFileDriver extends SqliteDriver {
   }
 
   override async acquireConnection(): Promise<DatabaseConnection> {
-    const connection = await super.acquireConnection();
+    const connection = await this.takeTurn();
     return {
       executeQuery: query => this.whenUnlocked(() => connection.executeQuery(query)),
       streamQuery: connection.streamQuery.bind(connection),
     };
   }
 
-  /** SQLite's own wait blocks the process, and so every owner's commands. */
+  override async releaseConnection(): Promise<void> {
+    const { endTurn } = this;
+    await super.releaseConnection();
+    endTurn?.();
+  }
+
+  /** Kysely wakes every waiter at each release: 4 s when 10,000 robots return together. */
+  private async takeTurn(): Promise<DatabaseConnection> {
+    const earlier = this.lastTurn;
+    let endTurn;
+    this.lastTurn = new Promise(resolve => {
+      endTurn = resolve;
+    });
+    await earlier;
+    this.endTurn = endTurn;
+    return super.acquireConnection();
+  }
+
+  /** SQLite's own wait blocks the process: beside a long lock, each write stops all commands 5 s. */
   private async whenUnlocked<T>(execute: () => Promise<T>): Promise<T> {
     const deadline = systemClock.now() + LOCK_WAIT_MS;
     for (;;) {
@@ -49,7 +70,7 @@ class SharedFileDriver extends SqliteDriver {
       // No transaction is open, so reads can have the connection meanwhile.
       await this.releaseConnection();
       await sleep(RETRY_MS);
-      await super.acquireConnection();
+      await this.takeTurn();
     }
   }
 }

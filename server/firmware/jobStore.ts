@@ -1,4 +1,5 @@
 /** Firmware jobs, in the database. */
+import { randomUUID } from 'node:crypto';
 import { isRunning, type FirmwareJob } from '../../protocol/records';
 import { isoTime, type Db, type StoredJob } from '../db/tables';
 import { Refusal } from '../Refusal';
@@ -9,37 +10,44 @@ export function toFirmwareJob(job: StoredJob): FirmwareJob {
 }
 
 /** Replaces the device's last job. */
-export async function createJob(db: Db, job: StoredJob): Promise<void> {
-  const row = { ...job, updatedAt: isoTime() };
+export function createJob(
+  db: Db,
+  deviceId: string,
+  targetVersion: string,
+  boot: number,
+): Promise<StoredJob> {
+  const start = {
+    state: 'pending',
+    progressPct: 0,
+    createdAt: isoTime(),
+    updatedAt: isoTime(),
+  } as const;
+  return db
+    .replaceInto('firmwareJobs')
+    .values({ id: randomUUID(), deviceId, targetVersion, boot, ...start })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateJob(
+  db: Db,
+  { id, state, progressPct, error }: StoredJob,
+): Promise<void> {
+  // Progress must not wipe the mark of a withdrawal that came meanwhile.
+  const outcome = isRunning({ state }) ? {} : { error };
   await db
-    .insertInto('firmwareJobs')
-    .values(row)
-    .onConflict(earlier => earlier.column('deviceId').doUpdateSet(row))
+    .updateTable('firmwareJobs')
+    .set({ state, progressPct, ...outcome, updatedAt: isoTime() })
+    .where('id', '=', id)
     .execute();
 }
 
-/** Resolves false, and changes nothing, unless the stored job is still in `fromState`. */
-export async function updateJob(
-  db: Db,
-  job: StoredJob,
-  fromState: StoredJob['state'],
-): Promise<boolean> {
-  const { id, state, progressPct, error } = job;
-  // Progress must not wipe the mark of a withdrawal that came meanwhile.
-  const outcome = isRunning(job) ? {} : { error };
-  const { numUpdatedRows } = await db
-    .updateTable('firmwareJobs')
-    .set({ state, progressPct, ...outcome, updatedAt: isoTime() })
-    .where(row => row.and({ id, state: fromState }))
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
-}
-
-export function listUpdatingDevices(db: Db): Promise<{ id: string; ownerId: string }[]> {
+export function listRunningJobs(db: Db): Promise<(StoredJob & { ownerId: string })[]> {
   return db
     .selectFrom('firmwareJobs')
     .innerJoin('devices', 'devices.id', 'firmwareJobs.deviceId')
-    .select(['devices.id', 'ownerId'])
+    .selectAll('firmwareJobs')
+    .select('ownerId')
     .where('state', 'not in', ['done', 'failed'])
     .execute();
 }

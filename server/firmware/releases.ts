@@ -101,7 +101,11 @@ export async function publishRelease(
 }
 
 /** Offers a release to these robots alone, or to all. */
-export async function offerRelease(db: Db, version: string, serials?: string[]): Promise<void> {
+export async function offerRelease(
+  db: Db,
+  version: string,
+  serials?: string[],
+): Promise<StoredRelease> {
   if ((await describeRelease(db, version)).withdrawnAt) {
     throw new Error(`Version ${version} has been withdrawn. Publish it again to offer it.`);
   }
@@ -110,10 +114,11 @@ export async function offerRelease(db: Db, version: string, serials?: string[]):
     .set({ offeredTo: serials ? JSON.stringify(serials) : null })
     .where('version', '=', version)
     .execute();
+  return describeRelease(db, version);
 }
 
 /** Its running jobs are marked, not ended: a robot that has the whole image may still install it. */
-export async function withdrawRelease(db: Db, version: string): Promise<void> {
+export async function withdrawRelease(db: Db, version: string): Promise<StoredRelease> {
   await db.transaction().execute(async transaction => {
     await transaction
       .updateTable('firmwareReleases')
@@ -129,6 +134,7 @@ export async function withdrawRelease(db: Db, version: string): Promise<void> {
       .execute();
   });
   await deleteImage(db, version);
+  return describeRelease(db, version);
 }
 
 /** The image from `offset` to the end of its chunk. Rejects once the release is withdrawn. */

@@ -1,7 +1,6 @@
 /** The rules of firmware jobs. A robot has one at most: a retry replaces the last. */
-import { randomUUID } from 'node:crypto';
 import type { FastifyBaseLogger } from 'fastify';
-import { every, systemClock, type Cancel } from '../../protocol/clock';
+import { systemClock, type Cancel } from '../../protocol/clock';
 import type { Report } from '../../protocol/commands';
 import {
   isLaterVersion,
@@ -15,8 +14,8 @@ import type { Database } from '../db/Database';
 import { precompile } from '../db/precompile';
 import type { StoredJob } from '../db/tables';
 import type { Devices, OwnedDevice } from '../devices/Devices';
-import { createJob, listUpdatingDevices, toFirmwareJob, updateJob } from '../firmware/jobStore';
-import { listReleases, updateFor } from '../firmware/releases';
+import { createJob, listRunningJobs, toFirmwareJob, updateJob } from '../firmware/jobStore';
+import { describeRelease, listReleases, updateFor } from '../firmware/releases';
 import { Refusal } from '../Refusal';
 import type { AccountStates } from './AccountStates';
 import { KeyedQueue } from './KeyedQueue';
@@ -31,20 +30,15 @@ type JobServices = {
   onError: (error: unknown) => void;
 };
 
-type JobChange = Partial<Pick<StoredJob, 'state' | 'progressPct' | 'error'>>;
+const STALL_MS = 2 * 60_000;
+const DONE = { state: 'done', progressPct: 100, error: null } as const;
 
-export const STALL_MS = 2 * 60_000;
-const STALL_CHECK_MS = 5000;
-/** Many jobs are handled in small batches, with room for commands between. */
-const JOBS_PER_TURN = 20;
-
-const DONE: JobChange = { state: 'done', progressPct: 100, error: null };
-
-/** By semver's order, in which `v1.1.0` and `1.1.0+7` are 1.1.0 too. */
-const hasTarget = (version: string | null, { targetVersion }: StoredJob): boolean =>
+/** Even a job that had stalled. By semver's order, `v1.1.0` and `1.1.0+7` are 1.1.0 too. */
+const isCompletedBy = (job: StoredJob, version: string | null): boolean =>
+  job.state !== 'done' &&
   version !== null &&
-  !needsUpdate(version, targetVersion) &&
-  !isLaterVersion(version, targetVersion);
+  !needsUpdate(version, job.targetVersion) &&
+  !isLaterVersion(version, job.targetVersion);
 
 /** Why a job failed whose robot has restarted without the new version. */
 function restartError(job: StoredJob, version: string | null): string {
@@ -56,31 +50,26 @@ function restartError(job: StoredJob, version: string | null): string {
 
 export class FirmwareJobs {
   private readonly queue = new KeyedQueue();
-  /** When each running job last advanced, by device id, on the monotonic clock. */
-  private readonly running = new Map<string, { device: OwnedDevice; advancedAt: number }>();
-  private checkingStalls?: Promise<void>;
-  private readonly findJob: (deviceId: string) => Promise<StoredJob | undefined>;
-  readonly stop: Cancel = every(systemClock, STALL_CHECK_MS, () => this.failStalledJobs());
+  private readonly stallTimers = new Map<string, Cancel>();
+  private readonly jobsOfDevice: (deviceId: string) => Promise<StoredJob[]>;
 
   constructor(private readonly services: JobServices) {
     const { db, onError } = services;
-    const jobs = precompile(
+    this.jobsOfDevice = precompile(
       db,
       db.selectFrom('firmwareJobs').selectAll().where('deviceId', '=', ''),
     );
-    this.findJob = async deviceId => (await jobs(deviceId))[0];
-    // The time that the backend was down does not count against a job.
-    listUpdatingDevices(db).then(
-      devices => devices.forEach(one => this.markAdvanced(one)),
+    // The time that the backend was down does not count, and the jobs must not all stall at once.
+    listRunningJobs(db).then(
+      jobs =>
+        jobs.forEach(({ deviceId: id, ownerId }, n) => this.awaitProgress({ id, ownerId }, n)),
       onError,
     );
   }
 
   /** Asking again while a job runs returns that job, and repeats the order to the robot. */
   start(device: OwnedDevice): Promise<FirmwareJob> {
-    return this.queue.run(device.id, async () => {
-      await this.failIfStalled(device);
-      const earlier = await this.findJob(device.id);
+    return this.withJob(device, async earlier => {
       const job = earlier && isRunning(earlier) ? earlier : await this.create(device);
       await this.sendOrder(job);
       return toFirmwareJob(job);
@@ -88,8 +77,7 @@ export class FirmwareJobs {
   }
 
   handleProgress(device: OwnedDevice, progress: InstallProgress): Promise<void> {
-    return this.queue.run(device.id, async () => {
-      const job = await this.findJob(device.id);
+    return this.withJob(device, async job => {
       if (job?.id !== progress.jobId || !isRunning(job)) {
         return;
       }
@@ -97,20 +85,23 @@ export class FirmwareJobs {
       const progressPct = progress.progressPct ?? job.progressPct;
       // Saying the same again is no progress, and must not keep a stuck job from failing.
       if (state !== job.state || progressPct !== job.progressPct) {
+        // Before the write, so that a full disk does not turn progress into a stall.
+        this.awaitProgress(device);
         // A withdrawal marks the running job, and is the cause when its robot gives up.
-        const error = job.error ?? (state === 'failed' ? progress.error : null) ?? null;
-        await this.update(device, job, { state, progressPct, error });
+        const error = job.error ?? progress.error ?? null;
+        await this.save(device, { ...job, state, progressPct, error });
       }
     });
   }
 
   /** Takes the robot's own report, when it connects or changes its version. */
   handleReport(device: OwnedDevice, { boot, status }: Report): Promise<void> {
-    return this.queue.run(device.id, async () => {
-      const job = await this.completeIfInstalled(device, status.firmwareVersion);
-      if (job && isRunning(job) && boot > job.boot) {
+    return this.withJob(device, async job => {
+      if (job && isCompletedBy(job, status.firmwareVersion)) {
+        await this.save(device, { ...job, ...DONE });
+      } else if (job && isRunning(job) && boot > job.boot) {
         const error = restartError(job, status.firmwareVersion);
-        await this.update(device, job, { state: 'failed', error });
+        await this.save(device, { ...job, state: 'failed', error });
       } else if (job && (isRunning(job) || job.error === 'stalled')) {
         // The order or its outcome may have been lost with the last socket.
         await this.sendOrder(job);
@@ -118,41 +109,34 @@ export class FirmwareJobs {
     });
   }
 
-  /** Tells each robot whose release has been withdrawn to stop. */
-  cancelWithdrawn(): Promise<void> {
-    return this.forEachOf([...this.running.values()], async device => {
-      const job = await this.findJob(device.id);
-      if (job && isRunning(job) && job.error === 'withdrawn') {
-        await this.sendOrder(job);
+  /** Takes a version that a phone heard over Bluetooth. */
+  handleVersion(device: OwnedDevice, version: string | null): Promise<void> {
+    return this.withJob(device, async job => {
+      if (job && isCompletedBy(job, version)) {
+        await this.save(device, { ...job, ...DONE });
       }
     });
   }
 
   /** Whether a job that began before `heardAt` is still waiting to hear of this version. */
   async isAwaited(deviceId: string, version: string | null, heardAt: string): Promise<boolean> {
-    const job = await this.findJob(deviceId);
-    return !!job && job.state !== 'done' && job.createdAt <= heardAt && hasTarget(version, job);
+    const [job] = await this.jobsOfDevice(deviceId);
+    return !!job && isCompletedBy(job, version) && job.createdAt <= heardAt;
   }
 
-  /** Takes a version that a phone heard over Bluetooth. */
-  async handleVersion(device: OwnedDevice, version: string | null): Promise<void> {
-    await this.queue.run(device.id, () => this.completeIfInstalled(device, version));
+  /** Tells each robot whose release has been withdrawn to stop. */
+  async cancelWithdrawn(): Promise<void> {
+    const jobs = await listRunningJobs(this.services.db);
+    jobs.filter(({ error }) => error === 'withdrawn').forEach(job => this.sendCancel(job));
   }
 
-  /** Completes even a job that had stalled. Returns the job if it is still not done. */
-  private async completeIfInstalled(
-    device: OwnedDevice,
-    version: string | null,
-  ): Promise<StoredJob | null> {
-    const job = await this.findJob(device.id);
-    if (!job || job.state === 'done') {
-      return null;
-    }
-    if (!hasTarget(version, job)) {
-      return job;
-    }
-    await this.update(device, job, DONE);
-    return null;
+  stop(): void {
+    this.stallTimers.forEach(cancel => cancel());
+  }
+
+  /** One piece of work at a time for each device, so that none acts on a job that has changed. */
+  private withJob<T>(device: OwnedDevice, work: (job?: StoredJob) => Promise<T>): Promise<T> {
+    return this.queue.run(device.id, async () => work((await this.jobsOfDevice(device.id))[0]));
   }
 
   private async create(device: OwnedDevice): Promise<StoredJob> {
@@ -171,93 +155,58 @@ export class FirmwareJobs {
     if (!release) {
       throw new Refusal('up_to_date');
     }
-    const job: StoredJob = {
-      id: randomUUID(),
-      deviceId: device.id,
-      targetVersion: release.version,
-      state: 'pending',
-      progressPct: 0,
-      error: null,
-      boot: report.boot,
-      createdAt: new Date().toISOString(),
-    };
-    await createJob(db, job);
-    this.markAdvanced(device);
+    const job = await createJob(db, device.id, release.version, report.boot);
+    this.awaitProgress(device);
     accounts.refresh(device.ownerId);
     return job;
   }
 
   /** A repeated order can start an install too, so it must pass the same battery gate. */
   private async sendOrder(job: StoredJob): Promise<void> {
-    const release = (await listReleases(this.services.db)).find(
-      ({ version, withdrawnAt }) => version === job.targetVersion && !withdrawnAt,
-    );
-    const online = this.services.presences.findOnline(job.deviceId);
+    const { db, presences } = this.services;
+    const { version, sha256, size, withdrawnAt } = await describeRelease(db, job.targetVersion);
+    const online = presences.findOnline(job.deviceId);
     const blockers = updateBlockers('wifi', online?.state.report.status.batteryPct);
-    if (!release || job.error === 'withdrawn') {
-      online?.connection.send({ type: 'cancel_install', jobId: job.id });
+    if (withdrawnAt || job.error === 'withdrawn') {
+      this.sendCancel(job);
     } else if (isRunning(job) && blockers.length === 0) {
-      const { version, sha256, size } = release;
       online?.connection.send({ type: 'install', jobId: job.id, version, sha256, size });
     }
   }
 
-  private async update(device: OwnedDevice, job: StoredJob, change: JobChange): Promise<void> {
-    const updated = { ...job, ...change };
-    // Before the write, so that a full disk does not turn progress into a stall.
-    if (isRunning(updated)) {
-      this.markAdvanced(device);
-    }
+  private sendCancel({ id: jobId, deviceId }: StoredJob): void {
+    this.services.presences
+      .findOnline(deviceId)
+      ?.connection.send({ type: 'cancel_install', jobId });
+  }
+
+  private async save(device: OwnedDevice, job: StoredJob): Promise<void> {
     const { db, accounts, devices, log } = this.services;
     // A change that a power cut loses is found again when the robot reconnects.
-    if (!(await updateJob(db.unsynced, updated, job.state))) {
-      return;
-    }
+    await updateJob(db.unsynced, job);
     accounts.refresh(device.ownerId);
-    if (!isRunning(updated)) {
-      const { id: jobId, targetVersion: version, state, error } = updated;
+    if (!isRunning(job)) {
+      const { id: jobId, targetVersion: version, state, error } = job;
       const { serial } = await devices.findDevice(device.ownerId, device.id);
       log.info({ serial, jobId, version, state, error }, 'firmware job ended');
     }
   }
 
-  private markAdvanced(device: OwnedDevice): void {
-    this.running.set(device.id, { device, advancedAt: systemClock.now() });
-  }
-
-  private isOverdue(deviceId: string): boolean {
-    const advancedAt = this.running.get(deviceId)?.advancedAt ?? Infinity;
-    return systemClock.now() - advancedAt > STALL_MS;
-  }
-
-  private async failIfStalled(device: OwnedDevice): Promise<void> {
-    if (this.isOverdue(device.id)) {
-      const job = await this.findJob(device.id);
-      if (job && isRunning(job)) {
-        await this.update(device, job, { state: 'failed', error: 'stalled' });
+  /** Fails the device's job if it is still running when the time is up, unless called again. */
+  private awaitProgress(device: OwnedDevice, extraMs = 0): void {
+    const failIfStalled = async (job?: StoredJob): Promise<void> => {
+      if (job && isRunning(job) && !this.stallTimers.has(device.id)) {
+        await this.save(device, { ...job, state: 'failed', error: 'stalled' });
       }
-      this.running.delete(device.id);
-    }
-  }
-
-  private async forEachOf(
-    jobs: { device: OwnedDevice }[],
-    work: (device: OwnedDevice) => Promise<void>,
-  ): Promise<void> {
-    for (const [index, { device }] of jobs.entries()) {
-      await this.queue.run(device.id, () => work(device));
-      if ((index + 1) % JOBS_PER_TURN === 0) {
-        await new Promise<void>(resume => systemClock.after(1, resume));
-      }
-    }
-  }
-
-  private failStalledJobs(): void {
-    const overdue = [...this.running.values()].filter(({ device }) => this.isOverdue(device.id));
-    this.checkingStalls ??= this.forEachOf(overdue, device => this.failIfStalled(device))
-      .catch(this.services.onError)
-      .finally(() => {
-        this.checkingStalls = undefined;
+    };
+    const onTimeUp = (): void => {
+      this.stallTimers.delete(device.id);
+      this.withJob(device, failIfStalled).catch(error => {
+        this.services.onError(error);
+        this.awaitProgress(device);
       });
+    };
+    this.stallTimers.get(device.id)?.();
+    this.stallTimers.set(device.id, systemClock.after(STALL_MS + extraMs, onTimeUp));
   }
 }
