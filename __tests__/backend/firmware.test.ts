@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import { downloadToken } from '../../protocol/keys';
 import { isRunning } from '../../protocol/records';
 import { publishRelease } from '../../server/firmware/releases';
-import { outcome, until } from './support/client';
+import { caller, outcome, until } from './support/client';
 import { asRobot, FIRST_REPORT, reportWith } from './support/robots';
 import { skip, startWorld } from './support/world';
 
@@ -218,6 +219,8 @@ describe("in the robot's place", () => {
     await progress(job, 10);
     await idle();
     expect(await read(job)).toMatchObject({ state: 'failed', error: 'stalled' });
+    const asItsRobot = caller(world.url, downloadToken(ada.credentials, job.id));
+    expect(outcome(await asItsRobot('GET', `/firmware/${job.id}/image`))).toBe('410 job_ended');
 
     await reconnect(2, '1.1.0');
     const late = await read(job);
