@@ -119,6 +119,11 @@ export class Sessions {
     return session;
   }
 
+  /** A session that has ended is not. */
+  isCached({ tokenHash }: Session): boolean {
+    return this.cache.has(tokenHash);
+  }
+
   async revoke({ tokenHash }: Session): Promise<void> {
     await this.db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
   }

@@ -91,7 +91,7 @@ export function addHooks(
   api.addHook('preHandler', async request => {
     const { config, url } = request.routeOptions;
     // The session may have ended while the body was on its way.
-    if (request.body !== undefined && !config.public) {
+    if (!config.public && !sessions.isCached(sessionOf(request))) {
       await sessions.require(bearerOf(request));
     }
     if (url?.includes('/devices/:id')) {
@@ -108,8 +108,10 @@ export function addHooks(
   api.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions, session } = request;
     const ms = Math.round(reply.elapsedTime);
-    const line = { method, route: routeOptions.url, status: reply.statusCode, ms };
-    api.log.info({ ...line, userId: session?.userId, ...request.logFields }, 'request');
+    const [route, status, userId] = [routeOptions.url, reply.statusCode, session?.userId];
+    // No spreading, which is slow on the path of every command.
+    const { serial, code, reason, result } = request.logFields;
+    api.log.info({ method, route, status, ms, userId, serial, code, reason, result }, 'request');
     done();
   });
 }
