@@ -112,6 +112,21 @@ describe('on a Chinese phone', () => {
     expect(robot.memory.settings).toMatchObject({ language: 'en-US', voiceId: 'nova' });
   });
 
+  test('a language that is chosen elsewhere before the lists arrive stays', async () => {
+    const robot = await reachWifiStep();
+    const sendLists = jest.spyOn(robot, 'sendCapabilities').mockImplementation(() => {});
+    await tap('wifi-skip');
+    await expectShown('setup-wake-word');
+    const chosen = { language: 'de-DE', voiceId: 'atlas' };
+    robot.remember({ settings: { ...robot.memory.settings, ...chosen }, revision: 1 });
+    robot.broadcast();
+    sendLists.mockRestore();
+    await elapse(11_000);
+    await tap('device-name-save', 'tile-conversation');
+    await expectChecked('voice-atlas');
+    expect(robot.commands.entries).toEqual([]);
+  });
+
   test('the robot gets it even if the owner finishes before its lists arrive', async () => {
     const robot = await reachWifiStep();
     const release = world.network.hold('GET /devices/:id/key');

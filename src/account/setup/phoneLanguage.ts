@@ -15,15 +15,16 @@ export async function applyPhoneLanguage(
     return [];
   }
   const { capabilities, settings, connection, presence } = robot;
-  await wait(clock, {
-    signal: new AbortController().signal,
-    watching: [capabilities.current, settings.view, connection, presence],
-    until: () =>
-      robot.link !== 'offline' && !!capabilities.current.value && !!settings.view.value.values,
-  });
-  const before = settings.view.value.values?.language;
+  const { signal } = new AbortController();
+  const watching = [capabilities.current, settings.view, connection, presence];
+  const current = (): string | null | undefined => settings.view.value.values?.language;
+  await wait(clock, { signal, watching, until: () => current() !== undefined });
+  const before = current();
+  const until = (): boolean => robot.link !== 'offline' && !!capabilities.current.value;
+  await wait(clock, { signal, watching, until });
   const language = robot.voices.suggest(phoneLocale);
-  if (!language) {
+  // Another phone may have chosen a language meanwhile.
+  if (!language || current() !== before) {
     return [];
   }
   robot.voices.chooseLanguage(language.tag);

@@ -75,7 +75,7 @@ export function restoreSettings(robot: RobotSession, backend: BackendConnection)
         agree(defaults, confirmed, field) &&
         !isIn('saved', field) &&
         !agree(defaults, wanted, field) &&
-        !(sent.has(field) && REFUSALS.includes(settings.failures.value[field]?.reason)),
+        !REFUSALS.includes(settings.failures.value[field]?.reason),
     );
     remembered.update({
       unrestored: { binding: defaults.binding, revision: 0, ...pick(defaults, left) },
