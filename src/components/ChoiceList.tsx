@@ -6,8 +6,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { ChoiceSheet, type SheetProps } from './ChoiceSheet';
 import { layout } from './layout';
-import { RadioGroup, ROW_HEIGHT, type Choice } from './RadioGroup';
-import { useIsNarrow } from './useIsNarrow';
+import { RadioGroup, type Choice } from './RadioGroup';
 
 /** A null `value` is one that the app does not understand. */
 type Props = Omit<SheetProps, 'choices'> & {
@@ -23,6 +22,7 @@ export function ChoiceList({
   choices,
   valueLabel,
   inline,
+  lines,
   onChange,
   ...list
 }: Props): ReactElement {
@@ -43,7 +43,7 @@ export function ChoiceList({
     }
   };
   return (
-    <View style={[layout.row, { minHeight: ROW_HEIGHT }]}>
+    <View style={layout.row}>
       <View style={layout.fill}>
         {value === null && (
           <AppText kind="description" tone="text" testID={`unknown-${id}`}>
@@ -54,8 +54,7 @@ export function ChoiceList({
           {...list}
           // The open sheet has its own row for the current choice.
           choices={isOpen ? [] : [...missing, ...listed.filter(one => inline || one === current)]}
-          // One line each keeps the card's height, but large text needs the room.
-          lines={useIsNarrow() ? undefined : 1}
+          lines={lines}
           hideRing={!inline}
           onChange={inline ? choose : () => setAsked(canOpen)}
         />

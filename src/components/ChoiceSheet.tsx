@@ -11,10 +11,11 @@ import { Button } from './Button';
 import { TapBlocker } from './DoubleTapGuard';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { layout } from './layout';
-import { RadioRow, type Choice, type RadioGroupProps } from './RadioGroup';
+import { RadioRow, useRowHeight, type Choice, type RadioGroupProps } from './RadioGroup';
 import { ObstacleBanner } from './robot/ObstacleBanner';
 import { TextField } from './TextField';
 import { ToastBar } from './ToastBar';
+import { useIsNarrow } from './useIsNarrow';
 
 export type SheetProps = RadioGroupProps & {
   searchLabel?: string;
@@ -34,6 +35,9 @@ export function ChoiceSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // Rows of one height need no measuring, so a fling can go far. Large text must wrap instead.
+  const wraps = useIsNarrow();
+  const length = useRowHeight();
   const listRef = useRef<FlatList<Choice>>(null);
   const [query, setQuery] = useState('');
   const search = useMemo(() => createSearch(choices), [choices]);
@@ -68,6 +72,7 @@ export function ChoiceSheet({
             </View>
             <TextField
               label={searchLabel ?? t('choices.search')}
+              labelInside
               onChangeText={text => {
                 setQuery(text);
                 listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -86,8 +91,16 @@ export function ChoiceSheet({
             // Keyed by place, so that a letter rewrites the rows and does not build them anew.
             keyExtractor={(_, place) => String(place)}
             renderItem={({ item }) => (
-              <RadioRow {...row} choice={item} checked={item.value === value} />
+              <RadioRow
+                {...row}
+                choice={item}
+                checked={item.value === value}
+                {...(!wraps && { lines: 1, height: length })}
+              />
             )}
+            getItemLayout={
+              wraps ? undefined : (_, index) => ({ index, length, offset: length * index })
+            }
             initialNumToRender={14}
             windowSize={2}
             keyboardShouldPersistTaps="handled"
@@ -122,6 +135,6 @@ const useStyles = paletteStyles(palette =>
       backgroundColor: palette.card,
     },
     header: { paddingHorizontal: GUTTER, paddingVertical: 8 },
-    rows: { paddingHorizontal: GUTTER, paddingBottom: 8, gap: 4 },
+    rows: { paddingHorizontal: GUTTER, paddingBottom: 8 },
   }),
 );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { paletteStyles } from '../theme/usePalette';
 import { AppText } from './AppText';
+import { useLineHeight } from './FixedHeightText';
 import { layout } from './layout';
 import { Touchable } from './Touchable';
 
@@ -20,8 +21,10 @@ type RowOptions = {
   /** Begins each row's test id, as in `voice-nova`. */
   id: string;
   disabled?: boolean;
-  /** Cuts label and hint to this many lines each. */
+  /** Cuts the label to this many lines, and the hint to one. */
   lines?: number;
+  /** The least height. */
+  height?: number;
   /** For a row that stands alone. */
   hideRing?: boolean;
   /** A button at the end of each row. */
@@ -31,18 +34,22 @@ type RowOptions = {
 
 export const ROW_HEIGHT = 48;
 
+/** The height of a row with a hint, and a label of this many lines. */
+export const useRowHeight = (lines: number = 1): number =>
+  Math.max(ROW_HEIGHT, lines * useLineHeight('label') + useLineHeight('hint') + 8);
+
 export function RadioRow({
   id,
   choice,
   checked,
   disabled,
   lines,
+  height = ROW_HEIGHT,
   hideRing,
   renderTrailing,
   onChange,
 }: RowOptions & { choice: Choice; checked: boolean }): ReactElement {
   const styles = useStyles();
-  const text = { numberOfLines: lines, style: styles.text };
   return (
     <View style={layout.row}>
       <Touchable
@@ -51,7 +58,7 @@ export function RadioRow({
         testID={`${id}-${choice.value}`}
         disabled={disabled}
         onPress={() => onChange(choice.value)}
-        style={[layout.row, styles.row]}
+        style={[layout.row, styles.row, { minHeight: height }]}
       >
         {!hideRing && (
           <View style={[styles.ring, checked && styles.ringChecked]}>
@@ -59,9 +66,11 @@ export function RadioRow({
           </View>
         )}
         <View style={layout.fill}>
-          <AppText {...text}>{choice.label}</AppText>
+          <AppText numberOfLines={lines} style={styles.text}>
+            {choice.label}
+          </AppText>
           {!!choice.hint && (
-            <AppText {...text} kind="hint">
+            <AppText kind="hint" numberOfLines={lines && 1} style={styles.text}>
               {choice.hint}
             </AppText>
           )}
@@ -90,7 +99,7 @@ export function RadioGroup({ label, choices, value, ...row }: RadioGroupProps): 
 
 const useStyles = paletteStyles(palette =>
   StyleSheet.create({
-    row: { flex: 1, minHeight: ROW_HEIGHT, paddingVertical: 4 },
+    row: { flex: 1, paddingVertical: 4 },
     // Arabic and Hebrew would otherwise sit at the far edge.
     text: { textAlign: 'left' },
     ring: {

@@ -6,7 +6,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { TOUCH_SIZE } from '../theme/palette';
 import { paletteStyles } from '../theme/usePalette';
 import { AppText } from './AppText';
+import { useLineHeight } from './FixedHeightText';
 import { layout } from './layout';
+import { useIsNarrow } from './useIsNarrow';
 
 type Props = {
   label: string;
@@ -16,7 +18,7 @@ type Props = {
   value: number | null;
   /** Says what a value means. It follows the thumb during a drag. */
   describe: (value: number) => string;
-  /** A button beside the description. Null keeps its room. */
+  /** A button beside the description. Null keeps its room, and that of a long description. */
   trailing?: ReactNode;
   disabled?: boolean;
   onChange: (value: number) => void;
@@ -47,6 +49,7 @@ export function Slider({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const minHeight = Math.max(TOUCH_SIZE, useLineHeight('description') * (useIsNarrow() ? 3 : 2));
   const width = useRef(0);
   const [drag, setDrag] = useState<{ to: number; releasedFrom?: number | null } | null>(null);
   // The thumb stays where it was let go until the new value arrives, which is one render later.
@@ -140,7 +143,7 @@ export function Slider({
           </View>
         </View>
       </GestureDetector>
-      <View style={[layout.row, trailing !== undefined && styles.withButton]}>
+      <View style={[layout.row, trailing !== undefined && { minHeight }]}>
         <AppText aria-hidden kind="description" tone="text" style={layout.fill}>
           {description}
         </AppText>
@@ -165,7 +168,6 @@ const dot = (size: number) =>
 const useStyles = paletteStyles(palette =>
   StyleSheet.create({
     touchArea: { height: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: THUMB / 2 },
-    withButton: { minHeight: TOUCH_SIZE },
     track: {
       height: TRACK,
       borderRadius: TRACK / 2,

@@ -23,10 +23,6 @@ export class VoiceChooser {
     });
   }
 
-  get context(): VoiceChooser {
-    return this;
-  }
-
   /** The robot's closest language to the phone's, unless it already speaks one as close. */
   suggest(phoneLocale: string): OfferedLanguage | undefined {
     const inUse = this.shown?.language;

@@ -1,10 +1,11 @@
 /** Language and voice: two cards, but one field, so they save or roll back together. */
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { ChoiceList } from '../../components/ChoiceList';
-import { ROW_HEIGHT, type Choice } from '../../components/RadioGroup';
+import { useRowHeight, type Choice } from '../../components/RadioGroup';
 import { SettingCard } from '../../components/robot/SettingCards';
+import { useIsNarrow } from '../../components/useIsNarrow';
 import {
   useChooseLanguage,
   useChooseVoice,
@@ -22,7 +23,9 @@ const MAX_ROWS_ON_CARD = 3;
 
 export function VoiceCards({ deviceId }: { deviceId: string }): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const nameLines = useIsNarrow() ? 3 : 1;
+  const languageHeight = useRowHeight(nameLines);
+  const voiceHeight = useRowHeight();
   const { value: language, disabled } = useSetting(deviceId, 'language');
   const { value: voiceId, state } = useSetting(deviceId, 'voiceId');
   const { voiceName, languageName, withdrawn } = useCurrentVoice(deviceId);
@@ -57,31 +60,35 @@ export function VoiceCards({ deviceId }: { deviceId: string }): ReactElement {
     const sample = patchFor(value);
     return sample && renderHear(value, label, sample);
   };
-  // The card is laid out for the robot's longest list, so that a change of language moves nothing.
+  // The cards have room for the longest name and list, so that a change of language moves nothing.
   const longest = Math.max(1, ...(index?.languages.map(one => one.voices.length) ?? []));
   const inline = !!index?.find(language) && longest <= MAX_ROWS_ON_CARD;
   const list = { disabled, incomplete: index?.lists.incomplete };
   return (
     <>
       <SettingCard deviceId={deviceId} setting="language" id="language">
-        <ChoiceList
-          {...list}
-          id="language"
-          label={t('setting.language')}
-          searchLabel={t('conversation.searchLanguages')}
-          choices={languages}
-          value={index?.find(language)?.tag ?? language}
-          valueLabel={languageName}
-          onChange={tag => {
-            setKnownId(voiceId);
-            chooseLanguage(tag);
-          }}
-        />
+        <View style={{ minHeight: languageHeight }}>
+          <ChoiceList
+            {...list}
+            lines={nameLines}
+            id="language"
+            label={t('setting.language')}
+            searchLabel={t('conversation.searchLanguages')}
+            choices={languages}
+            value={index?.find(language)?.tag ?? language}
+            valueLabel={languageName}
+            onChange={tag => {
+              setKnownId(voiceId);
+              chooseLanguage(tag);
+            }}
+          />
+        </View>
       </SettingCard>
       <SettingCard deviceId={deviceId} setting="voiceId" id="voice">
-        <View style={{ minHeight: (inline ? longest : 1) * ROW_HEIGHT * fontScale }}>
+        <View style={{ minHeight: (inline ? longest : 1) * voiceHeight }}>
           <ChoiceList
             {...{ ...list, inline, renderTrailing }}
+            lines={1}
             id="voice"
             label={t('setting.voiceId')}
             searchLabel={t('conversation.searchVoices')}

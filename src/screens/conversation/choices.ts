@@ -25,7 +25,9 @@ function numberNamesakes<T extends Choice>(choices: T[]): T[] {
 
 function sortByLabel<T extends Choice>(choices: T[]): T[] {
   const { compare } = new Intl.Collator(i18next.language, { numeric: true });
-  return [...choices].sort((a, b) => compare(a.label, b.label));
+  // Without its last bracket, "Chinese (China)" comes before "Chinese (China, Henan)".
+  const key = ({ label }: Choice): string => label.replace(/[)）]$/, '');
+  return [...choices].sort((a, b) => compare(key(a), key(b)));
 }
 
 /** The best match for the phone comes first, then that language's other regions, then the rest. */
