@@ -1,6 +1,7 @@
 /** Voice, language and talkativeness through the screen, whatever the links do. */
 import { fireEvent } from '@testing-library/react-native/pure';
 import { AccessibilityInfo } from 'react-native';
+import { en } from '../../src/i18n/en';
 import {
   addRobot,
   expectBluetooth,
@@ -67,32 +68,25 @@ describe.each([
     );
   });
 
-  test('a change that is never answered rolls back at 5 s, and Retry saves it', async () => {
-    robot.adjust({ acks: 'drop-command' });
+  test('an unanswered change rolls back at 5 s and never lands, and Retry saves it', async () => {
+    robot.adjust({ commandDelayMs: 6000 });
     slide('talkativeness', 1);
     await elapse(5200);
     expect(sliderValue('talkativeness')).toBe(3);
     expect(shows('failed-talkativeness')).toBe(true);
     expect(textIn('toast')).toMatch('Talkativeness was not saved on Sunny');
+    await elapse(9000);
+    expect(robot.commands.entries[0]).toMatchObject({ via, applied: false });
+    expect([appliedBy(robot), sliderValue('talkativeness')]).toEqual([[], 3]);
 
-    robot.adjust({ acks: 'normal' });
+    robot.adjust({ commandDelayMs: 0 });
     await tap('toast-retry');
     await expectShown('saved-talkativeness');
     expect(shows('toast')).toBe(false);
     expect(robot.memory.settings.talkativeness).toBe(5);
   });
 
-  test('a change that was rolled back does not land later', async () => {
-    robot.adjust({ commandDelayMs: 6000 });
-    await tap('voice-pip');
-    await elapse(15_000);
-    expect(robot.commands.entries[0]).toMatchObject({ via, applied: false });
-    expect(appliedBy(robot)).toEqual([]);
-    expect(robot.memory.settings.voiceId).toBe('nova');
-    expect(stateOf('voice-nova').checked).toBe(true);
-  });
-
-  test('a later change overtakes an earlier one, and stays', async () => {
+  test('an overtaken change and a lost acknowledgement each end right, with no error', async () => {
     robot.adjust({ commandDelayMs: 2000 });
     await tap('voice-pip');
     await elapse(300);
@@ -104,15 +98,13 @@ describe.each([
     expect(robot.memory.settings.voiceId).toBe('atlas');
     expect(stateOf('voice-atlas').checked).toBe(true);
     expect(shows('toast')).toBe(false);
-  });
 
-  test('a lost acknowledgement is found out, with no error', async () => {
     robot.adjust({ acks: 'drop-ack' });
     await tap('voice-pip');
     await elapse(5300);
     expect(stateOf('voice-pip').checked).toBe(true);
     expect(shows('toast')).toBe(false);
-    expect(appliedBy(robot)).toHaveLength(1);
+    expect(appliedBy(robot)).toHaveLength(2);
   });
 });
 
@@ -169,22 +161,19 @@ test('a language that forces another voice says so, and both roll back or save t
   );
 });
 
-test('a drag of 100 moves sends one command, and the last value lands', async () => {
+test('a drag of 100 moves sends one command, and a screen reader can work the slider', async () => {
   const robot = await startWithRobot('conversation');
   robot.adjust({ ackDelayMs: 300 });
   slide('talkativeness', ...Array.from({ length: 100 }, (_, move) => (move % 10) / 10), 0.25);
   await expectShown('saved-talkativeness');
   expect(robot.commands.entries).toMatchObject([{ patch: { talkativeness: 2 }, applied: true }]);
-});
 
-test('a screen reader can work the slider, and hears what the level means', async () => {
-  const robot = await startWithRobot('conversation');
   fireEvent(screen.getByTestId('talkativeness'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
+  await eventually(() => expect(robot.memory.settings.talkativeness).toBe(3));
   await expectShown('saved-talkativeness');
-  expect(robot.memory.settings.talkativeness).toBe(4);
-  expect(screen.getByTestId('talkativeness').props['aria-valuetext']).toMatch('Chatty');
+  expect(screen.getByTestId('talkativeness').props['aria-valuetext']).toBe(en.talk.level3);
 });
 
 test('4 outlives a reconnect, restarts of app, robot and backend, and a reinstall', async () => {

@@ -125,6 +125,23 @@ test('a pick that was rolled back does not come back with a language', async () 
   await expectSaved(robot, 'de-DE', 'pip');
 });
 
+test('the phone remembers the voices of the last 12 languages only', async () => {
+  const robot = await startWithRobot(null, { voiceCount: 100 });
+  const voices = new Map(robot.library.lists.voices.map(voice => [voice.languages[0], voice.id]));
+  for (const [language, voiceId] of voices) {
+    const { settings, revision } = robot.memory;
+    robot.remember({ settings: { ...settings, language, voiceId }, revision: revision + 1 });
+    robot.broadcast();
+    await elapse(20);
+  }
+  await eventually(() => {
+    const stored = [...world.phone.storage.values()].find(text => text.includes('voiceByLanguage'));
+    const { voiceByLanguage } = JSON.parse(stored).remembered;
+    expect(Object.entries(voiceByLanguage)).toEqual([...voices].slice(-12));
+  });
+  expect(voices.size).toBeGreaterThan(12);
+});
+
 describe('Retry', () => {
   test.each([
     ['es-ES', 'sol', ['language-more', 'language-es-ES', 'voice-sol']],

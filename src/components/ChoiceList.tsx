@@ -31,6 +31,10 @@ export function ChoiceList({
   const [asked, setAsked] = useState(false);
   const canOpen = !inline && !list.disabled && !!choices;
   const isOpen = asked && !!choices;
+  // A list that is being replaced closes, and must not open again by itself.
+  if (asked && !choices) {
+    setAsked(false);
+  }
 
   const listed = choices?.filter(choice => !choice.searchOnly) ?? [];
   const current = listed.find(choice => choice.value === value);

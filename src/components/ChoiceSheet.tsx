@@ -40,6 +40,7 @@ export function ChoiceSheet({
   const length = useRowHeight();
   const listRef = useRef<FlatList<Choice>>(null);
   const [query, setQuery] = useState('');
+  const [scrolled, setScrolled] = useState(false);
   const search = useMemo(() => createSearch(choices), [choices]);
   const found = query.trim() ? search(query) : choices.filter(choice => !choice.searchOnly);
   const note = incomplete ? 'incomplete' : found.length === 0 && 'noMatch';
@@ -101,8 +102,10 @@ export function ChoiceSheet({
             getItemLayout={
               wraps ? undefined : (_, index) => ({ index, length, offset: length * index })
             }
-            initialNumToRender={14}
-            windowSize={2}
+            initialNumToRender={12}
+            // Rows beyond the view would slow each letter, so they wait for the first scroll.
+            windowSize={scrolled ? 3 : 1}
+            onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
             keyboardShouldPersistTaps="handled"
             ListHeaderComponent={
               note ? (

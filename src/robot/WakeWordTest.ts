@@ -52,7 +52,7 @@ export class WakeWordTest {
   private readStatus(): void {
     const { test } = this;
     const { status, stamp } = this.status.latest.value ?? {};
-    // With the microphone off, "The robot heard you" is no longer news of the robot as it is.
+    // An earlier "The robot heard you" would contradict "The microphone is off".
     if (status?.micMuted && (this.result.value === 'heard' || this.result.value === 'not_heard')) {
       this.clear();
     }

@@ -46,9 +46,9 @@ type Change = {
 };
 
 const SAVED_SHOWN_MS = 4000;
-export const FAILURE_SHOWN_MS = 60_000;
+const FAILURE_SHOWN_MS = 60_000;
 /** After the background, how long a link has to come back and tell what happened. */
-export const RESUME_GRACE_MS = 3000;
+const RESUME_GRACE_MS = 3000;
 
 const holds = (snapshot: Snapshot, patch: Patch): boolean =>
   keysOf(patch).every(key => patch[key] === snapshot[key]);

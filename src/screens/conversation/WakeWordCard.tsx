@@ -16,8 +16,11 @@ function WakeWordTest({ deviceId }: { deviceId: string }): ReactElement {
   const muted = !!useLiveStatus(deviceId)?.micMuted;
   const result = useWakeTestResult(deviceId);
   const endTest = useEndWakeTest(deviceId);
-  // On the next visit, the result would pass for a new one.
-  useEffect(() => endTest, [endTest]);
+  // A result from an earlier visit would pass for a new one.
+  useEffect(() => {
+    endTest();
+    return endTest;
+  }, [endTest]);
   return (
     <ScrollIntoView trigger={result === 'listening'}>
       <CommandButton
