@@ -161,7 +161,7 @@ export class AppController {
 
   private notify({ deviceId, name, news }: UpdateNews): void {
     if (this.preferences.values.value.notifications) {
-      const notice = { deviceId, title: t('firmware.title'), body: t(`toast.${news}`, { name }) };
+      const notice = { deviceId, title: t('firmware.title'), body: t(`news.${news}`, { name }) };
       this.notifications.schedule(notice).catch(ignore);
     }
   }

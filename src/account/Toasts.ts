@@ -1,21 +1,12 @@
 /** Short messages for the owner. They belong to the account, so they outlive any screen. */
 import type { Action } from '../../protocol/commands';
 import type { Settings } from '../../protocol/settings';
+import type { account as text } from '../i18n/en/account';
 import { Observable } from '../utils/Observable';
 import type { ProblemCode } from '../utils/problem';
 import type { NamedAccessory, TaskLabel } from './tasks/types';
 
-export type News =
-  | 'alreadyYours'
-  | 'setUpAgain'
-  | 'wifiChanged'
-  | 'unbound'
-  | 'unboundNotReset'
-  | 'removed'
-  | 'takenOff'
-  | 'updateDone'
-  | 'updateStalled'
-  | 'updateFailed';
+export type News = keyof typeof text.news;
 
 /** A toast replaces the earlier one with the same key, and no other. */
 export type Toast = { key: string } & (

@@ -10,6 +10,6 @@ export function AccountDeletedBanner(): ReactElement | null {
     return null;
   }
   const list = auth.deleted.notReset.join(t('common.separator'));
-  const message = list ? t('settings.deletedNotReset', { list }) : t('settings.deleted');
+  const message = list ? t('settings.deletedNotReset', { list }) : t('outcome.done.deleteAccount');
   return <Banner icon="checkmark-circle" message={message} testID="account-deleted" />;
 }

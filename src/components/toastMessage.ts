@@ -18,7 +18,7 @@ export function toastMessage(toast: Toast, t: TFunction): string {
   const name = toast.robotName;
   switch (toast.kind) {
     case 'news':
-      return t(`toast.${toast.news}`, { name, item: toast.accessory?.name });
+      return t(`news.${toast.news}`, { name, item: toast.accessory?.name });
     case 'setting':
       return because(t('toast.setting', { name, setting: t(`setting.${toast.setting}`) }));
     case 'command': {

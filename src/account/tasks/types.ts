@@ -1,17 +1,8 @@
 /** A task is something the owner starts and waits for: a write to the account, or a Wi-Fi join. */
+import type { account as text } from '../../i18n/en/account';
 import type { ProblemCode } from '../../utils/problem';
 
-export type TaskName =
-  | 'bind'
-  | 'unbind'
-  | 'wifi'
-  | 'rename'
-  | 'color'
-  | 'fit'
-  | 'own'
-  | 'update'
-  | 'support'
-  | 'deleteAccount';
+type TaskName = keyof typeof text.outcome.done;
 
 /** One key for each control. A later task under a key replaces the earlier. */
 export const taskKey = (name: TaskName, ...ids: string[]): string => [name, ...ids].join('/');

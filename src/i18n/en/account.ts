@@ -68,7 +68,6 @@ export const account = {
     deleteAsk: 'Delete your account?',
     deleteWarning:
       'Your robots are unbound, and each is reset as soon as it can be reached. This cannot be undone.',
-    deleted: 'Your account was deleted.',
     deletedNotReset:
       'Your account was deleted. {{list}} may not have reset yet, and will when next online or set up.',
   },
@@ -150,9 +149,11 @@ export const account = {
     withReason: '{{what}} {{reason}}',
     more: '{{message}} (+{{n}}\u00a0more)',
     setting: '{{setting}} was not saved on {{name}}.',
+    wifiUnconfirmed: '{{name}} may not have joined the network.',
+  },
+  news: {
     alreadyYours: '{{name}} is already on your account.',
     setUpAgain: '{{name}} is set up again.',
-    wifiUnconfirmed: '{{name}} may not have joined the network.',
     wifiChanged: '{{name}} joined the new network.',
     unbound: '{{name}} was unbound and reset.',
     unboundNotReset:

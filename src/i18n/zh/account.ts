@@ -68,7 +68,6 @@ export const account: typeof english = {
     deleteLead: '注销后，账号及其全部数据将被删除。',
     deleteAsk: '确定注销账号？',
     deleteWarning: '所有机器人将被解绑，并在连接后恢复出厂设置。注销后无法恢复。',
-    deleted: '账号已注销。',
     deletedNotReset: '账号已注销。“{{list}}”尚未确认恢复出厂设置，将在下次联网或被添加时完成。',
   },
   support: {
@@ -149,9 +148,11 @@ export const account: typeof english = {
     withReason: '{{what}}{{reason}}',
     more: '{{message}}（还有 {{n}} 条）',
     setting: '“{{name}}”的{{setting}}未保存。',
+    wifiUnconfirmed: '“{{name}}”可能没有连上网络。',
+  },
+  news: {
     alreadyYours: '“{{name}}”已在你的账号中。',
     setUpAgain: '“{{name}}”已重新配置。',
-    wifiUnconfirmed: '“{{name}}”可能没有连上网络。',
     wifiChanged: '“{{name}}”已连接新网络。',
     unbound: '“{{name}}”已解绑并恢复出厂设置。',
     unboundNotReset: '“{{name}}”已解绑。如尚未恢复出厂设置，将在下次联网或被添加时完成。',
