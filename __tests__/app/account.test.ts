@@ -157,16 +157,12 @@ const dials = () => world.network.count('SOCKET /live');
 
 test('phones that lose the backend together come back spread over a second', () => {
   const pauses = Array.from({ length: 200 }, () => {
-    let pauseMs;
-    let drop;
-    new LiveSocket({
-      clock: { after: ms => ((pauseMs = ms), () => {}) },
-      dial: ({ closed }) => ((drop = closed), { send() {}, close() {} }),
-      network: { value: 'wifi' },
-      heldRevision: () => undefined,
-    }).connect();
-    drop(1006);
-    return pauseMs;
+    const after = jest.fn(() => () => {});
+    const dial = jest.fn(() => ({ send() {}, close() {} }));
+    const network = { value: 'wifi' };
+    new LiveSocket({ clock: { after }, dial, network, heldRevision: () => undefined }).connect();
+    dial.mock.lastCall[0].closed(1006);
+    return after.mock.lastCall[0];
   });
   expect(new Set(pauses.map(ms => Math.floor(ms / 250)))).toEqual(new Set([0, 1, 2, 3]));
 });

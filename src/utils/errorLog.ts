@@ -19,7 +19,8 @@ export function recordError(error: unknown, screen: string = 'logic'): void {
     }
     recorded.add(error);
     const [, afterMessage = ''] = error.stack?.split(String(error)) ?? [];
-    description = error.name + afterMessage.replace(/\n\s*/g, '\n');
+    // Without indents and folders, more frames fit.
+    description = error.name + afterMessage.replace(/^ +|[^\s(]*\//gm, '');
   }
   const record = `${new Date().toISOString()} ${screen} ${description}`;
   errorLog.set([...errorLog.value, record.slice(0, MAX_SUPPORT_ERROR_LENGTH)].slice(-KEPT));

@@ -2,7 +2,7 @@
 import type { account as text } from '../../i18n/en/account';
 import type { ProblemCode } from '../../utils/problem';
 
-type TaskName = keyof typeof text.outcome.done;
+export type TaskName = keyof typeof text.outcome.done;
 
 /** One key for each control. A later task under a key replaces the earlier. */
 export const taskKey = (name: TaskName, ...ids: string[]): string => [name, ...ids].join('/');
