@@ -17,6 +17,13 @@ import {
 import { elapse, eventually } from './support/time';
 import { world } from './support/world';
 
+/** Winds the clock through the robot's download and install. */
+const expectLater = (testId, text) =>
+  eventually(async () => {
+    await elapse(300);
+    expect(textIn(testId)).toMatch(text);
+  });
+
 beforeEach(() => world.publish('1.1.0'));
 
 test.each([
@@ -25,12 +32,12 @@ test.each([
 ])('%s is failed, and Retry works', async (_, fault) => {
   await startWithRobot('device', fault);
   await tap('firmware-update');
-  await expectShown('firmware-progress', 'keeps its old version');
+  await expectLater('firmware-progress', 'keeps its old version');
   expect(textIn('firmware-version')).toBe('1.0.0');
   expect(textIn('firmware-update')).toBe('Retry');
   expect(shows('toast')).toBe(false);
   await tap('firmware-update');
-  await expectShown('firmware-version', '1.1.0');
+  await expectLater('firmware-version', '1.1.0');
   expect(world.phone.notifications.scheduled.value).toEqual([]);
 });
 
@@ -60,7 +67,10 @@ test('a result that came while the app was closed is announced at the next openi
   await tap('tab-home', 'tile-device', 'firmware-update');
   await expectShown('firmware-progress', 'Downloading');
   await quit();
-  await eventually(() => expect(robot.memory.firmwareVersion).toBe('1.1.0'));
+  await eventually(async () => {
+    await elapse(300);
+    expect(robot.memory.firmwareVersion).toBe('1.1.0');
+  });
 
   launch();
   await expectShown('toast', 'Sunny has its new firmware');
@@ -75,14 +85,14 @@ test("a tap on an update's notice opens that robot's Device page, and keeps a dr
   await tap('tab-settings', 'notifications');
   await expectChecked('notifications');
   await tap('tab-home', 'tile-device', 'firmware-update');
-  await expectShown('firmware-progress', 'Done');
+  await expectLater('firmware-progress', 'Done');
   await tap('back');
   await addRobot('Bolt');
   await tap('tab-settings');
   await type('support-message', 'It hums.');
   const { notifications } = world.phone;
   notifications.tap(notifications.scheduled.value[0]);
-  await expectShown('firmware-progress', 'Done');
+  await expectLater('firmware-progress', 'Done');
   expect(textIn('page-subtitle')).toBe('Sunny');
   await tap('back', 'tab-settings');
   expect(typedIn('support-message')).toBe('It hums.');
@@ -91,12 +101,12 @@ test("a tap on an update's notice opens that robot's Device page, and keeps a dr
 test('an earlier version that replaces a withdrawn one is offered, and installs', async () => {
   await startWithRobot('device');
   await tap('firmware-update');
-  await expectShown('firmware-version', '1.1.0');
+  await expectLater('firmware-version', '1.1.0');
   await withdrawRelease(world.db, '1.1.0');
   await world.publish('1.0.5');
   await relaunch();
   await tap('tile-device', 'firmware-update');
-  await expectShown('firmware-version', '1.0.5');
+  await expectLater('firmware-version', '1.0.5');
 });
 
 test('a withdrawal is called a stop only once the robot has stopped', async () => {

@@ -89,8 +89,9 @@ describe('a lost reply', () => {
     await startWithRobot('device');
     world.network.faults['POST /devices/:id/firmware'] = 'lose-reply';
     await tap('firmware-update');
-    await expectShown('firmware-progress', 'Done');
+    await expectShown('firmware-progress');
     await elapse(11_000);
+    await expectShown('firmware-progress', 'Done');
     await expectGone('finding-out');
     expect([shows('firmware-error'), await readToasts()]).toEqual([false, []]);
   });
