@@ -94,7 +94,7 @@ test('an install that ends off Wi-Fi is done as soon as Bluetooth says so, and s
   await expectShown('firmware-progress', 'Installing');
   robot.adjust({ wifiUp: false });
   await tap('back');
-  await expectShown('toast', t('toast.updateDone', { name: 'Sunny' }));
+  await expectShown('toast', t('news.updateDone', { name: 'Sunny' }));
   await tap('tile-device');
   await expectShown('firmware-progress', 'Done');
   await elapse(150_000);
