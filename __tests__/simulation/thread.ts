@@ -47,7 +47,11 @@ export async function startThread(mutations: Mutation[] = []): Promise<Thread> {
     define: { __DEV__: 'false' },
     plugins: [withSwitches(mutations)],
   });
-  const worker = new Worker(outputFiles[0].text, { eval: true, execArgv: [] });
+  const worker = new Worker(outputFiles[0].text, {
+    eval: true,
+    execArgv: [],
+    resourceLimits: { maxYoungGenerationSizeMb: 128 },
+  });
   return {
     run: async batch => {
       worker.postMessage(batch);

@@ -8,7 +8,7 @@ import { addHooks } from '../../../server/http/hooks';
 import { createServices, type Services } from '../../../server/services';
 import { BackendAudit } from '../checks/BackendAudit';
 import type { Write } from '../checks/Write';
-import { db, REALM } from './database';
+import { db, prepare, REALM } from './database';
 import { tokenHash, UNITS } from './household';
 import { Process } from './Process';
 import { Router, type Reply, type Request } from './Router';
@@ -17,13 +17,14 @@ import type { World } from './World';
 
 const CONFIG = { ...DEFAULTS, issuer: 'https://accounts.invalid', clientId: 'app', realm: REALM };
 const POLL_MS = 250;
+/** These have nothing to do with the account, and take time. */
+const FIXED_REPLIES: Record<string, object> = { '/health': { status: 'ok' }, '/catalog': [] };
 
 export class Backend {
   readonly store: Store;
   readonly audit: BackendAudit;
   process!: Process;
   services!: Services;
-  private polledAt = 0;
   private router!: Router;
 
   constructor(private readonly world: World) {
@@ -49,7 +50,7 @@ export class Backend {
     };
     this.process = process;
     this.services = createServices(CONFIG, db, log);
-    // Its idle polls would take a third of the run, so `check` polls only after a write.
+    // Its idle polls would take a third of the run, so it polls only after something is deleted.
     this.services.changes.stop();
     this.poll();
     this.router = new Router();
@@ -70,12 +71,12 @@ export class Backend {
   }
 
   /** As the operator's command does, from outside the backend. */
-  async revoke(token: string): Promise<void> {
+  revoke(token: string): void {
     if (this.store.hasSession(token)) {
       this.world.trace('backend', () => `revokes ${token}'s session`);
       this.audit.revoked.add(token);
-      this.process.hasRun = true;
-      await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash(token)).execute();
+      prepare('delete from sessions where token_hash = ?').run(tokenHash(token));
+      this.poll();
     }
   }
 
@@ -84,10 +85,13 @@ export class Backend {
   }
 
   async handle(token: string, request: Request, write?: Write): Promise<Reply> {
-    if (request.path === '/health') {
-      return { status: 200, data: { status: 'ok' } };
+    if (request.path in FIXED_REPLIES) {
+      return { status: 200, data: FIXED_REPLIES[request.path] };
     }
     this.process.hasRun = true;
+    if (request.method === 'DELETE') {
+      this.poll();
+    }
     const answered = this.audit.arrived(token, write, request.headers?.[REQUEST_ID_HEADER]);
     const headers = { ...request.headers, authorization: `Bearer ${token}` };
     const reply = await this.router.handle({ ...request, headers });
@@ -97,14 +101,9 @@ export class Backend {
 
   /** Call after each event. */
   check(): void {
-    const { process, store } = this;
-    if (process.hasRun) {
-      process.hasRun = false;
+    if (this.process.hasRun) {
+      this.process.hasRun = false;
       this.audit.storeChanged();
-      if (store.writes !== this.polledAt) {
-        this.polledAt = store.writes;
-        this.poll();
-      }
     }
   }
 

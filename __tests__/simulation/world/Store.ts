@@ -48,8 +48,7 @@ export const differences = (a: Facts, b: Facts): string[] =>
 export class Store {
   /** Oldest first. */
   readonly history: Facts[] = [];
-  /** How many rows have been written. */
-  writes = -1;
+  private writes = -1;
   private json = '';
 
   constructor(private readonly world: World) {

@@ -76,8 +76,8 @@ let stored: Promise<void> | undefined;
 export async function resetDatabase(units: Unit[]): Promise<void> {
   await (stored ??= storeHousehold());
   prepare('begin').run();
-  sqlite.exec('pragma defer_foreign_keys = on');
-  TABLES.forEach(table => prepare(`delete from ${table}`).run());
+  // A table refers only to those made before it, but for a device's lists.
+  ['devices', ...TABLES.toReversed()].forEach(table => prepare(`delete from ${table}`).run());
   TABLES.forEach(table => prepare(`insert into ${table} select * from first_${table}`).run());
   UNITS.slice(units.length).forEach(({ id }) =>
     prepare('delete from devices where id = ?').run(id),
