@@ -73,6 +73,8 @@ describe('with the stand-in', () => {
       binding: 3,
       revision: 0,
     });
+    await clear('');
+    expect((await deviceOf(ada)).settingsToRestore).toBeNull();
   });
 
   test('a lapsed try is refused, and another works even after the reset button', async () => {

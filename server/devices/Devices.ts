@@ -1,5 +1,5 @@
-/** Reads robots and devices, with what they have reported and is not yet written. */
-import { sql } from 'kysely';
+/** Robots and devices in the database. Reads include what is reported and not yet written. */
+import { sql, type UpdateObject } from 'kysely';
 import { ACCESSORIES } from '../../protocol/catalog/accessories';
 import type { AccountState, Device } from '../../protocol/records';
 import type { Snapshot } from '../../protocol/settings';
@@ -38,6 +38,19 @@ export function deviceIn({ devices }: AccountData, id: string): Device {
     throw new Refusal('not_found');
   }
   return device;
+}
+
+export async function editDevice(
+  db: Db,
+  device: OwnedDevice,
+  edit: UpdateObject<Tables, 'devices'>,
+): Promise<void> {
+  await db
+    .updateTable('devices')
+    .set(edit)
+    .where(row => row.and(device))
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
 }
 
 function prepareQueries(db: Db) {

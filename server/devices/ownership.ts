@@ -32,7 +32,7 @@ async function checkBindable(db: Db, userId: string, serial: string): Promise<De
 }
 
 /** No later ticket has this number, and an unbind resets a robot that holds it. True if it is new. */
-async function useUpBinding(db: Db, serial: string, binding: number): Promise<boolean> {
+async function spendBinding(db: Db, serial: string, binding: number): Promise<boolean> {
   const { numUpdatedRows } = await db
     .updateTable('robots')
     .set({ binding })
@@ -87,7 +87,7 @@ export async function issueTicket(
     .execute();
   // The robot keeps the number even if the owner stops half way, or presses its reset button.
   if (owned) {
-    await useUpBinding(transaction, serial, terms.binding);
+    await spendBinding(transaction, serial, terms.binding);
   }
   return { ticket: { ...terms, mac: ticketMac(robot, nonce, terms) }, proofHash };
 }
@@ -133,7 +133,7 @@ export async function bind(
   const { binding } = pairing;
   const id = owned?.id ?? randomUUID();
   await voidTickets(transaction, serial);
-  await useUpBinding(transaction, serial, binding);
+  await spendBinding(transaction, serial, binding);
   if (owned) {
     const toRestore = settingsToRestore(buffer.overlay(owned), settings);
     await transaction
@@ -149,26 +149,6 @@ export async function bind(
       .execute();
   }
   return { deviceId: id, created: !owned };
-}
-
-/** A late call about an earlier `binding` leaves the settings of a later setup alone. */
-export async function clearSettingsToRestore(
-  db: Db,
-  device: OwnedDevice,
-  binding?: string,
-): Promise<void> {
-  const stored = await db
-    .selectFrom('devices')
-    .select('binding')
-    .where(row => row.and(device))
-    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-  if (!binding || Number(binding) === stored.binding) {
-    await db
-      .updateTable('devices')
-      .set({ settingsToRestore: null })
-      .where('id', '=', device.id)
-      .execute();
-  }
 }
 
 /** Removes the device with its settings, and any ticket for setting it up again. */
@@ -196,7 +176,7 @@ export async function applyOwnership(db: Db, serial: string, held: Ownership): P
   if (held.phase === 'owned' || held.phase === 'free') {
     // Only a restored backup can be behind a robot, and the owner that it names is out of date.
     await db.transaction().execute(async transaction => {
-      if (await useUpBinding(transaction, serial, held.binding)) {
+      if (await spendBinding(transaction, serial, held.binding)) {
         await transaction.deleteFrom('devices').where('serial', '=', serial).execute();
         await voidTickets(transaction, serial);
       }

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { Ack, Command } from '../../protocol/commands';
 import { DeviceEdit } from '../../protocol/http';
 import { Device } from '../../protocol/records';
-import { Refusal } from '../Refusal';
+import { editDevice } from '../devices/Devices';
 import type { Services } from '../services';
 import { userOf } from './hooks';
 import { ById, type Api } from './schemas';
@@ -20,14 +20,7 @@ export function deviceRoutes(api: Api, services: Services): void {
   addWriteRoute(api, services, 'PATCH /devices/:id', {
     summary: 'Rename a robot or record its shell',
     body: DeviceEdit,
-    change: async (transaction, { ownerId, id, body }) => {
-      await transaction
-        .updateTable('devices')
-        .set(body)
-        .where(row => row.and({ ownerId, id }))
-        .returning('id')
-        .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-    },
+    change: (transaction, { ownerId, id, body }) => editDevice(transaction, { ownerId, id }, body),
     plain: THE_DEVICE,
   });
 

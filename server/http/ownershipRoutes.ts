@@ -1,4 +1,5 @@
 /** Pairing a robot, setting it up again, and letting it go. */
+import { sql } from 'kysely';
 import * as v from 'valibot';
 import {
   BindBody,
@@ -9,8 +10,8 @@ import {
   UnbindReply,
 } from '../../protocol/http';
 import { Device } from '../../protocol/records';
-import { deviceIn } from '../devices/Devices';
-import { bind, clearSettingsToRestore, issueTicket, keyOf, unbind } from '../devices/ownership';
+import { deviceIn, editDevice } from '../devices/Devices';
+import { bind, issueTicket, keyOf, unbind } from '../devices/ownership';
 import type { Services } from '../services';
 import { sessionOf, userOf } from './hooks';
 import { ById, type Api } from './schemas';
@@ -79,7 +80,10 @@ export function ownershipRoutes(api: Api, services: Services): void {
   addWriteRoute(api, services, 'DELETE /devices/:id/settings-to-restore', {
     summary: 'Say that the settings from before a reset have been put back',
     querystring: v.object({ binding: v.optional(v.pipe(v.string(), v.digits())) }),
-    change: (transaction, { ownerId, id, query }) =>
-      clearSettingsToRestore(transaction, { ownerId, id }, query.binding),
+    change: (transaction, { ownerId, id, query: { binding } }) => {
+      // A late call about an earlier binding leaves the settings of a later setup alone.
+      const kept = sql<string>`iif(binding = ${Number(binding)}, null, settings_to_restore)`;
+      return editDevice(transaction, { ownerId, id }, { settingsToRestore: binding ? kept : null });
+    },
   });
 }

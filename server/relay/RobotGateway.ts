@@ -77,6 +77,7 @@ export class RobotGateway {
     return reply;
   }
 
+  /** Call once a bind is stored. What the robot reported under an earlier binding is dropped. */
   async tellBound(serial: string, deviceId: string): Promise<void> {
     await this.tellOwnership(this.bySerial.get(serial));
     if (!this.services.presences.findOnline(deviceId)) {
@@ -84,7 +85,7 @@ export class RobotGateway {
     }
   }
 
-  /** Resolves true if the robot was connected and has reset. */
+  /** Call once an unbind is stored. Resolves true if the robot was connected and has reset. */
   tellUnbound(deviceId: string): Promise<boolean> {
     this.services.presences.forget(deviceId);
     return this.tellOwnership([...this.robots].find(robot => robot.deviceId === deviceId));
