@@ -25,7 +25,8 @@ const FLUSH_MS = 1000;
 // A write blocks the process, so it is kept short and commands pass between two.
 const ROWS_PER_WRITE = 10;
 // Past this, robots take turns, and all that one says while it waits costs a single write.
-const ROWS_PER_FLUSH = 1000;
+// Every 1,000 rows bring a checkpoint, which stops commands for tens of milliseconds.
+const ROWS_PER_FLUSH = 200;
 
 const UPDATE_DEVICE = `
   update devices set
@@ -63,7 +64,7 @@ export class DeviceWriteBuffer {
   ) {
     this.stop = every(systemClock, FLUSH_MS, () => {
       if (!this.flushing) {
-        this.flush(ROWS_PER_FLUSH).catch(onError);
+        this.flushOldest().catch(onError);
       }
     });
   }
@@ -97,11 +98,17 @@ export class DeviceWriteBuffer {
     };
   }
 
-  /** Writes the devices that have waited longest. */
-  async flush(maxRows: number = Infinity): Promise<void> {
+  /** Writes everything in one transaction, as at shutdown. */
+  async flush(): Promise<void> {
+    if (this.pending.size > 0) {
+      await this.writeRows([...this.pending.keys()]);
+    }
+  }
+
+  private async flushOldest(): Promise<void> {
     this.flushing = true;
     try {
-      const ids = [...this.pending.keys()].slice(0, maxRows);
+      const ids = [...this.pending.keys()].slice(0, ROWS_PER_FLUSH);
       for (let start = 0; start < ids.length; start += ROWS_PER_WRITE) {
         if (start > 0) {
           await nextTurn();

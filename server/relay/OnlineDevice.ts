@@ -2,7 +2,7 @@
 import { fetchCapabilities, type CapabilitiesPage } from '../../protocol/capabilities';
 import { systemClock } from '../../protocol/clock';
 import { HEARTBEAT_MS, REQUEST_MS } from '../../protocol/limits';
-import type { Db } from '../db/tables';
+import type { Database } from '../db/Database';
 import { saveCapabilities } from '../devices/capabilityLists';
 import type { BoundDevice, Devices } from '../devices/Devices';
 import type { DeviceWriteBuffer } from '../devices/DeviceWriteBuffer';
@@ -13,7 +13,7 @@ import type { RobotConnection, RobotState } from './RobotConnection';
 import type { RobotLog } from './robotLog';
 
 export type RobotServices = {
-  db: Db;
+  db: Database;
   devices: Devices;
   writeBuffer: DeviceWriteBuffer;
   presences: Presences;
@@ -110,7 +110,8 @@ export class OnlineDevice {
         page => this.requestPage(page),
         list => warn('robot message trimmed', { ...fault, fields: [list] }),
       );
-      await saveCapabilities(db, this.device.id, this.state.capabilities);
+      // After a power cut the stored id differs, and the robot is asked again.
+      await saveCapabilities(db.unsynced, this.device.id, this.state.capabilities);
       this.state.capabilities = undefined;
       this.capabilitiesAttemptsLeft = 0;
       accounts.refresh(this.device.ownerId);
