@@ -1,5 +1,6 @@
 /** Published firmware. Images live in the database, so that one backup holds everything. */
 import { hash } from 'node:crypto';
+import { CompiledQuery } from 'kysely';
 import { isLaterVersion, needsUpdate } from '../../protocol/records';
 import { inBatches } from '../db/inBatches';
 import { fromJson, isoTime, type Db, type Release, type Tables } from '../db/tables';
@@ -13,9 +14,12 @@ export type StoredRelease = Omit<Tables['firmwareReleases'], 'offeredTo'> & {
 const CHUNK_BYTES = 64 * 1024;
 const CHUNKS_PER_WRITE = 8;
 
+// Each read of an account runs this, and building a query costs more than running it.
+const ALL_RELEASES = CompiledQuery.raw('select * from firmware_releases');
+
 /** Every release, withdrawn ones too, from the earliest version. */
 export async function listReleases(db: Db): Promise<StoredRelease[]> {
-  const rows = await db.selectFrom('firmwareReleases').selectAll().execute();
+  const { rows } = await db.executeQuery<Tables['firmwareReleases']>(ALL_RELEASES);
   return rows
     .map(row => ({ ...row, offeredTo: fromJson<string[]>(row.offeredTo) }))
     .sort((a, b) => (isLaterVersion(a.version, b.version) ? 1 : -1));
