@@ -41,7 +41,10 @@ const BY_FILE: Record<string, Row[]> = {
   'src/api/BackendConnection.ts': [
     ['A', 'the probe after a failed request', 'isConnectivityProblem(codeOf(error))'],
     ['A', 'the reconnect on resume', 'Date.now() - this.leftAt < HEARTBEAT_MS', 'true'],
-    ['ending', "the 401's word on deletion", '!!error.body.accountDeleted', 'true'],
+    ['ending', "the 401's word on deletion", '!!error.body.accountDeleted'],
+  ],
+  'src/api/LiveSocket.ts': [
+    ['ending', "the socket's word on deletion", 'reason === ACCOUNT_DELETED', 'true'],
   ],
   'src/account/RobotSessions.ts': [[6, 'the upload retry on pong', 'robot.backendSync.upload()']],
   'src/account/AccountStore.ts': [
@@ -72,8 +75,6 @@ const BY_FILE: Record<string, Row[]> = {
   'server/relay/AccountStates.ts': [
     ['revision', 'a new revision for a change', 'version?.fingerprint !== fingerprint', '!version'],
     ['revision', 'revisions that outlive a restart', 'Date.now()', '0'],
-  ],
-  'server/relay/PhoneGateway.ts': [
     ['revision', 'pushing only news', 'account.revision > phone.revision', 'true'],
   ],
   'server/accounts/Writes.ts': [

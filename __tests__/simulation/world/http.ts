@@ -25,6 +25,8 @@ type Ends = {
 
 const NO_REPLY = { status: 0 };
 const BAD_GATEWAY = { status: 502 };
+/** What proxies say of a request that they may have passed on. The last two are Cloudflare's. */
+const PROXY_FAILURES = [502, 502, 504, 520, 524];
 const RATE_LIMITED = { status: 429, data: { code: 'rate_limited' } };
 const MAX_HELD_MS = 2 * REQUEST_MS;
 
@@ -67,11 +69,11 @@ export function httpTransport(world: World, { phone, caller, backend, witness }:
           backend.handle(phone.name, request, write).then(answer);
         }
       };
-      // A proxy's queue holds it, perhaps past the app's time-out, or past the proxy's own 502.
+      // A proxy's queue holds it, perhaps past the app's time-out, or past the proxy's own.
       const hold = (): void => {
         world.after(random.between(0, MAX_HELD_MS), arrive);
         if (random.chance(0.3)) {
-          answer(BAD_GATEWAY);
+          answer({ status: random.pick(PROXY_FAILURES) });
         }
       };
 
