@@ -39,6 +39,7 @@ async function check(name, source) {
   writeFileSync(join(folder, 'package.json'), '{}');
   await npm(folder, 'install', '--no-audit', '--no-fund', source);
   await expectServes(folder, ['demo'], ['/', '/app', '/api/health', '/standin/robots']);
+  await npm(folder, 'exec', '--no', 'smart-companion', 'init');
   await expectServes(
     folder,
     ['serve', '--issuer', 'http://127.0.0.1', '--client-id', 'app'],
