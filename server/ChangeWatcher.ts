@@ -7,9 +7,17 @@ import { every, systemClock, type Cancel } from '../protocol/clock';
 import type { Sessions } from './accounts/Sessions';
 import type { Database } from './db/Database';
 import type { Tables } from './db/tables';
-import type { Services } from './services';
+import type { AccountStates } from './relay/AccountStates';
+import type { FirmwareJobs } from './relay/FirmwareJobs';
+import type { PhoneGateway } from './relay/PhoneGateway';
+import type { RobotGateway } from './relay/RobotGateway';
 
-type Relay = Pick<Services, 'accounts' | 'firmware' | 'phones' | 'robots'>;
+type Relay = {
+  accounts: AccountStates;
+  firmware: FirmwareJobs;
+  phones: PhoneGateway;
+  robots: RobotGateway;
+};
 
 const POLL_MS = 250;
 // Litestream keeps the log in use for good, and empties it itself.
