@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { ChoiceSheet, type SheetProps } from './ChoiceSheet';
 import { layout } from './layout';
-import { RadioGroup, type Choice } from './RadioGroup';
+import { RadioGroup, useRowHeight, type Choice } from './RadioGroup';
 
 /** A null `value` is one that the app does not understand. */
 type Props = Omit<SheetProps, 'choices'> & {
@@ -16,6 +16,8 @@ type Props = Omit<SheetProps, 'choices'> & {
   valueLabel?: string;
   /** The choices show on the card, with no sheet. */
   inline?: boolean;
+  /** Keeps room for this many rows, each of `lines` lines, so that what follows stays put. */
+  minRows?: number;
 };
 
 export function ChoiceList({
@@ -23,6 +25,7 @@ export function ChoiceList({
   valueLabel,
   inline,
   lines,
+  minRows = 1,
   onChange,
   ...list
 }: Props): ReactElement {
@@ -48,7 +51,7 @@ export function ChoiceList({
   };
   return (
     <View style={layout.row}>
-      <View style={layout.fill}>
+      <View style={[layout.fill, { minHeight: minRows * useRowHeight(lines) }]}>
         {value === null && (
           <AppText kind="description" tone="text" testID={`unknown-${id}`}>
             {t('choices.unknown')}

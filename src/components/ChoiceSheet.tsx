@@ -1,5 +1,5 @@
 /** A searchable list over the page. It is open for as long as it is rendered. */
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { startTransition, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -75,7 +75,8 @@ export function ChoiceSheet({
               label={searchLabel ?? t('choices.search')}
               labelInside
               onChangeText={text => {
-                setQuery(text);
+                // The letter shows at once, and the rows follow without holding up the next.
+                startTransition(() => setQuery(text));
                 listRef.current?.scrollToOffset({ offset: 0, animated: false });
               }}
               autoCapitalize="none"

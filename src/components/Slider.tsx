@@ -18,7 +18,7 @@ type Props = {
   value: number | null;
   /** Says what a value means. It follows the thumb during a drag. */
   describe: (value: number) => string;
-  /** A button beside the description. Null keeps its room, and that of a long description. */
+  /** A button beside the description. The row then keeps room for a long one. */
   trailing?: ReactNode;
   disabled?: boolean;
   onChange: (value: number) => void;

@@ -1,4 +1,5 @@
 /** A robot's settings: the confirmed values under the optimistic changes, and how to change them. */
+import { useMemo } from 'react';
 import { useRecoilValue } from 'recoil';
 import type { Patch, Settings } from '../../protocol/settings';
 import { languageName } from '../i18n/languageNames';
@@ -50,10 +51,14 @@ export function useCurrentVoice(deviceId: string): CurrentVoice {
   const voiceId = useSetting(deviceId, 'voiceId').value;
   const tag = useSetting(deviceId, 'language').value;
   const voice = index?.lists.voices.find(({ id }) => id === voiceId);
-  const isOffered = !!voice && (!tag || !!index?.find(tag)?.voices.includes(voice));
+  const language = index?.find(tag);
+  const isOffered = !!voice && (!tag || !!language?.voices.includes(voice));
   return {
     voiceName: voice?.name,
-    languageName: tag ? languageName(tag, index?.find(tag)?.name) : undefined,
+    languageName: useMemo(
+      () => (tag ? languageName(tag, language?.name) : undefined),
+      [tag, language],
+    ),
     withdrawn: !!voiceId && !!index && !index.lists.incomplete && !isOffered,
   };
 }

@@ -7,22 +7,21 @@ import { useHearButton } from './useHearButton';
 
 type Level = 1 | 2 | 3 | 4 | 5;
 
-export function TalkativenessCard({ deviceId }: { deviceId: string }): ReactElement {
+function HearLevel({ deviceId }: { deviceId: string }): ReactElement | null {
   const { t } = useTranslation();
+  const renderHear = useHearButton(deviceId);
   const talkativeness = useSetting(deviceId, 'talkativeness').value;
   const voiceId = useSetting(deviceId, 'voiceId').value;
   const language = useSetting(deviceId, 'language').value;
   // Other firmware would say the same line at every level.
   const hasSamples = useCapabilities(deviceId)?.features.includes('say_talkativeness');
-  const renderHear = useHearButton(deviceId);
-  const hear =
-    hasSamples && talkativeness && voiceId && language
-      ? renderHear('talkativeness', t('setting.talkativeness'), {
-          voiceId,
-          language,
-          talkativeness,
-        })
-      : null;
+  return hasSamples && talkativeness && voiceId && language
+    ? renderHear('talkativeness', t('setting.talkativeness'), { voiceId, language, talkativeness })
+    : null;
+}
+
+export function TalkativenessCard({ deviceId }: { deviceId: string }): ReactElement {
+  const { t } = useTranslation();
   return (
     <SliderCard
       deviceId={deviceId}
@@ -31,7 +30,7 @@ export function TalkativenessCard({ deviceId }: { deviceId: string }): ReactElem
       min={1}
       max={5}
       describe={level => t(`talk.level${level as Level}`)}
-      trailing={hear}
+      trailing={<HearLevel deviceId={deviceId} />}
     />
   );
 }

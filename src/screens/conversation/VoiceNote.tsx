@@ -1,12 +1,35 @@
 /** The news under the voices. Its room is kept, so that it moves no control. */
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FixedHeightText } from '../../components/FixedHeightText';
 import { ProgressBar } from '../../components/ProgressBar';
+import type { Choice } from '../../components/RadioGroup';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useIsNarrow } from '../../components/useIsNarrow';
 import { useCapabilities, useCapabilitiesProgress } from '../../state/robot';
+import { useSetting } from '../../state/settings';
+
+type Seen = { id?: string | null; replacedId?: string | null; tappedId?: string };
+
+/** Says each change of voice that the owner did not tap. A rollback has its toast instead. */
+export function useVoiceNews(
+  deviceId: string,
+  voices: Choice[] | undefined,
+): { news?: string; noteTap: (voiceId: string) => void } {
+  const { t } = useTranslation();
+  const { value: id, state } = useSetting(deviceId, 'voiceId');
+  const [seen, setSeen] = useState<Seen>({ id });
+  if (id !== seen.id) {
+    setSeen(id === seen.tappedId || state === 'failed' ? { id } : { id, replacedId: seen.id });
+  }
+  const [from, to] = [seen.replacedId, id].map(one => voices?.find(({ value }) => value === one));
+  const key = from?.searchOnly ? 'conversation.voiceForced' : 'conversation.voiceChanged';
+  return {
+    news: seen.replacedId && to ? t(key, { from: from?.label, to: to.label }) : undefined,
+    noteTap: tappedId => setSeen({ id, tappedId }),
+  };
+}
 
 export function VoiceNote({ deviceId, news }: { deviceId: string; news?: string }): ReactElement {
   const { t } = useTranslation();
