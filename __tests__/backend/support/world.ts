@@ -70,6 +70,7 @@ export async function startWorld(settings = {}) {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   const folder = tempFolder();
   const issuer = await startIssuer();
+  afterTest(() => issuer.close());
   const config = {
     ...DEFAULTS,
     database: join(folder, 'backend.db'),
@@ -88,7 +89,6 @@ export async function startWorld(settings = {}) {
   const standIns = new StandInRobots(join(folder, 'robots'), url);
   afterTest(async () => {
     standIns.stop();
-    issuer.close();
     server.server.closeAllConnections();
     await server.close();
   });
