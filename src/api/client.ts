@@ -59,7 +59,8 @@ function problemOf({ status, data }: HttpResponse): Problem {
     return new Refusal(code, v.is(RefusalBody, data) ? data : {});
   }
   // A proxy may have passed the request on, and a success that cannot be read may be a real one.
-  return new Problem(code, code === 'unreachable' || status < 300);
+  const isFromProxy = status >= 500 && !v.is(RefusalBody, data);
+  return new Problem(code, code === 'unreachable' || isFromProxy || status < 300);
 }
 
 export function createClient({ transport, clock, network }: ClientPorts): Client {
