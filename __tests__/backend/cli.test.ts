@@ -29,7 +29,7 @@ test('--help lists the commands, and the docs have every setting of serve', asyn
 
 const PROVIDER = ['--issuer', 'https://127.0.0.1:1', '--client-id', 'app'];
 
-test.each([
+const MISTAKES = [
   ['SMART_COMPANION_ISSUER', ['serve']],
   ['SMART_COMPANION_CLIENT_ID', ['serve', ...PROVIDER.slice(0, 2)]],
   ['Give an https URL', ['serve', '--issuer', 'http://127.0.0.9', '--client-id', 'app']],
@@ -40,9 +40,12 @@ test.each([
   ['There is no database', ['robots', 'add']],
   ['Give serials', ['firmware', 'offer', '1.2.0', '--to', '']],
   ['There is no database', ['backup', 'copy.db']],
-])('a wrong command line says "%s" and leaves no database', async (advice, args) => {
-  const { status, stderr } = await cli.run(args);
-  expect([status, stderr]).toEqual([1, expect.stringContaining(advice)]);
+];
+
+test('a wrong command line says what to give, and leaves no database', async () => {
+  expect(await Promise.all(MISTAKES.map(([, args]) => cli.run(args)))).toMatchObject(
+    MISTAKES.map(([advice]) => ({ status: 1, stderr: expect.stringContaining(advice) })),
+  );
   expect(existsSync(join(cli.folder, 'smart-companion.db'))).toBe(false);
 });
 

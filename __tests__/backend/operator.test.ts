@@ -2,7 +2,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { withSqlite } from '../../server/db/open';
-import { outcome, until } from './support/client';
+import { bindBody, outcome, until } from './support/client';
 import { beforeEachWithCli, bytesOf } from './support/processes';
 import { asRobot, claim, pair, reportWith, setting } from './support/robots';
 import { skip, startWorld } from './support/world';
@@ -113,6 +113,13 @@ test('a released robot leaves its owner, resets, and can be bound by its buyer',
   expect(outcome(command)).toBe('404 not_found');
   const bob = await world.signIn('bob');
   expect((await pair(bob, robot)).device.ownerId).toBe(bob.user.id);
+});
+
+test('release voids a ticket from before it', async () => {
+  const [ada, [robot]] = [await world.signIn('ada'), await world.register(1)];
+  const body = await bindBody(ada, robot);
+  await records('robots', 'release', robot.serial);
+  expect(outcome(await ada.call('POST', '/devices', body))).toBe('403 invalid_proof');
 });
 
 test('release also frees a robot whose binding is ahead of a restored backup', async () => {

@@ -32,6 +32,16 @@ test('health fails while the disk is full, and passes again once there is room',
 const countIn = (database, rows) =>
   withSqlite(database, sqlite => sqlite.prepare(`select count(*) from ${rows}`).pluck().get());
 
+test('no other process can write between what a transaction reads and what it writes', async () => {
+  const { db, config } = (await startWorld()).services;
+  const meddle = () =>
+    withSqlite(config.database, sqlite => sqlite.exec('pragma busy_timeout = 0; begin immediate'));
+  await db.transaction().execute(async transaction => {
+    await transaction.selectFrom('users').selectAll().execute();
+    expect(meddle).toThrow('locked');
+  });
+});
+
 test("the operator's long writes are whole, and free the lock on the way", async () => {
   const { db, config } = (await startWorld()).services;
   const expectInSteps = async (writing, table, before, after) => {

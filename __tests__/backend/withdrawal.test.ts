@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { downloadToken } from '../../protocol/keys';
 import { isRunning } from '../../protocol/records';
+import { updateJob } from '../../server/firmware/jobStore';
 import { offerRelease, publishRelease, withdrawRelease } from '../../server/firmware/releases';
 import { outcome, until } from './support/client';
 import { asRobot, FIRST_REPORT, reportWith } from './support/robots';
@@ -55,6 +56,8 @@ test('a robot that installs it anyway is never said to have stopped', async () =
   await start(world.ownerOfPuppet());
   await withdraw();
   await ada.uplink.take('cancel_install');
+  // As progress would be that had waited for the withdrawal's lock.
+  await updateJob(db, { ...job, state: 'downloading', error: null });
   ada.uplink.send({
     type: 'install_progress',
     jobId: job.id,

@@ -24,6 +24,13 @@ const insertRobots = (db: Db, robots: RobotCredentials[]): Promise<void> =>
       .execute(),
   );
 
+function deleteRobots(db: Db, robots: RobotCredentials[]): Promise<void> {
+  const serials = robots.map(({ serial }) => serial).sort();
+  return inBatches(serials, ROBOTS_PER_WRITE, batch =>
+    db.deleteFrom('robots').where('serial', 'in', batch).execute(),
+  );
+}
+
 /** `deliver` gets the secrets once all are stored. If either step fails, the robots are taken back. */
 export async function registerRobots(
   db: Db,
@@ -38,16 +45,7 @@ export async function registerRobots(
     await insertRobots(db, robots);
     await deliver?.(robots);
   } catch (error) {
-    const outcome = await inBatches(robots.toSorted(bySerial), ROBOTS_PER_WRITE, batch =>
-      db
-        .deleteFrom('robots')
-        .where(
-          'serial',
-          'in',
-          batch.map(({ serial }) => serial),
-        )
-        .execute(),
-    ).then(
+    const outcome = await deleteRobots(db, robots).then(
       () => 'No robot was registered.',
       () => 'Some robots may stay registered, unused.',
     );
