@@ -7,14 +7,14 @@ const { join } = require('node:path');
 const { pathToFileURL } = require('node:url');
 const { promisify } = require('node:util');
 
+const COMMAND = 'node_modules/.bin/smart-companion';
 const root = join(__dirname, '..');
 const scratch = mkdtempSync(join(tmpdir(), 'smart-companion-'));
 const npm = (cwd, ...args) => promisify(execFile)('npm', args, { cwd });
 
 /** Starts a command, fetches each path from the address that it prints, and stops it. */
 async function expectServes(folder, args, paths) {
-  const command = join(folder, 'node_modules/.bin/smart-companion');
-  const child = spawn(command, [...args, '--port', '0'], {
+  const child = spawn(join(folder, COMMAND), [...args, '--port', '0'], {
     cwd: folder,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -39,7 +39,7 @@ async function check(name, source) {
   writeFileSync(join(folder, 'package.json'), '{}');
   await npm(folder, 'install', '--no-audit', '--no-fund', source);
   await expectServes(folder, ['demo'], ['/', '/app', '/api/health', '/standin/robots']);
-  await npm(folder, 'exec', '--no', 'smart-companion', 'init');
+  await promisify(execFile)(join(folder, COMMAND), ['init'], { cwd: folder });
   await expectServes(
     folder,
     ['serve', '--issuer', 'http://127.0.0.1', '--client-id', 'app'],
