@@ -57,6 +57,15 @@ const storedUnder = part =>
     .filter(([key]) => key.includes(part))
     .map(([, json]) => JSON.parse(json));
 
+test("lists that format 1 had only in a robot's record are kept too", async () => {
+  const storage = Object.entries(sample.storage).filter(([key]) => !key.includes('/robot/'));
+  launchOffline({ ...sample, storage: Object.fromEntries(storage) });
+  await expectShown('home-name', 'Bolt');
+  await relaunch();
+  await tap('tile-conversation');
+  await expectShown('voice-atlas', 'Deep and unhurried');
+});
+
 test('lists of format 1 move out of the robots, one copy of each, and nothing else is lost', async () => {
   const before = Object.entries(withLists.storage)
     .filter(([key]) => key.includes('/robot/'))

@@ -8,11 +8,14 @@ import type { PhoneStorage } from '../platform/storage';
 import type { CapabilitiesByHash } from '../robot/CapabilitiesStore';
 import { RobotCache } from '../robot/robotCache';
 
-// Storage format 1 had no revision, and kept a robot's lists beside its status.
+// Storage format 1 had no revision, and kept a robot's lists in its record and beside its status.
 const StoredAccount = v.object({
   revision: v.optional(Revision, 0),
   devices: listOf(Device),
   accessories: listOf(Accessory),
+});
+const RecordedLists = v.object({
+  devices: listOf(v.object({ id: Id, capabilities: Capabilities })),
 });
 const StoredRobot = v.object({ ...RobotCache.entries, capabilities: orAbsent(Capabilities) });
 
@@ -51,9 +54,11 @@ export class AccountCache {
     ]);
     const devices = data?.devices ?? [];
     const lists: CapabilitiesByHash = {};
+    const old = data?.revision === 0 ? await storage.read(prefix + DATA_KEY, RecordedLists) : null;
+    const recorded = (id: string) => old?.devices.find(device => device.id === id)?.capabilities;
     const robots = new Map(
       await Promise.all(
-        devices.map(async ({ id }) => [id, await this.readRobot(id, lists)] as const),
+        devices.map(async ({ id }) => [id, await this.readRobot(id, lists, recorded(id))] as const),
       ),
     );
     const named = devices.flatMap(({ id, capabilitiesHash }) => [
@@ -97,16 +102,18 @@ export class AccountCache {
   }
 
   /** Moves lists of format 1 to a key of their own, and adds them to `lists`. */
-  private async readRobot(deviceId: string, lists: CapabilitiesByHash): Promise<RobotCache | null> {
+  private async readRobot(
+    deviceId: string,
+    lists: CapabilitiesByHash,
+    recorded?: Capabilities,
+  ): Promise<RobotCache | null> {
     const stored = await this.storage.read(this.prefix + robotKey(deviceId), StoredRobot);
-    if (!stored?.capabilities) {
+    const { capabilities = recorded, ...rest } = stored ?? v.parse(StoredRobot, {});
+    if (!capabilities || rest.lists) {
       return stored;
     }
     // The id is dropped so that the robot is asked again: lower limits may have cut these lists.
-    const {
-      capabilities: { id: _id, ...moved },
-      ...rest
-    } = stored;
+    const { id: _id, ...moved } = capabilities;
     const hash = hashCapabilities(moved);
     const cache = { ...rest, lists: { hash, id: null } };
     lists[hash] = moved;
