@@ -29,7 +29,7 @@ test('acceptance 1: browsing shows the faces, and Play asks to sign in', async (
   expect(screen.getAllByTestId(/^face-/).length).toBeGreaterThanOrEqual(24);
 
   await tap('dance-play-sway');
-  await expectShown('sign-in-prompt', 'Sign in and add a device');
+  await expectShown('sign-in-prompt', 'Sign in and add your robot');
   await tap('prompt-go');
   await expectShown('sign-in-provider');
   expect(world.phone.radio.clientsCreated).toBe(0);
@@ -65,7 +65,7 @@ test('acceptance 7: a voice that is never acknowledged rolls back at 5 s, with a
 test('acceptance 8: at 20% battery, Update is disabled and says why', async () => {
   await publish();
   await startWithRobot('device', { batteryPct: 20 });
-  await expectShown('firmware-blocked', 'battery of 30% or more');
+  await expectShown('firmware-blocked', 'Charge the robot to 30%');
   expect(stateOf('firmware-update').disabled).toBe(true);
 });
 
@@ -113,7 +113,7 @@ test("acceptance 10: after switching, every screen shows the second robot's valu
 
 test('acceptance 11: Conversation shows the muted state and disables the wake-word test', async () => {
   await startWithRobot('conversation', { micMuted: true });
-  await expectShown('mic-muted', 'Only the mute key');
+  await expectShown('mic-muted', 'Press its mute key');
   expect(stateOf('wake-test').disabled).toBe(true);
 });
 

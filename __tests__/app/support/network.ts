@@ -59,6 +59,11 @@ export async function startNetwork(port) {
     const body = await buffer(incoming).catch(() => '');
     network.log.push({ line, body: String(body) });
     const fault = await network.faults[line];
+    // A 500 is the backend's own, which is final. Any other status is a proxy's.
+    if (fault === 500) {
+      const refusal = JSON.stringify({ code: 'internal', message: 'It failed.' });
+      return outgoing.writeHead(fault, { 'content-type': 'application/json' }).end(refusal);
+    }
     if (typeof fault === 'number') {
       return outgoing.writeHead(fault).end();
     }

@@ -12,6 +12,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { App } from '../../../App';
 import { APP_REDIRECT_URL } from '../../../protocol/http';
 import { hashText, randomHex } from '../../../protocol/keys';
+import { pairPhone } from './pairedPhone';
 import { providerLogin } from './providerLogin';
 import { elapse, eventually } from './time';
 import { allVisible, visible } from './visible';
@@ -142,10 +143,12 @@ export async function addRobot(name, controls) {
   return robot;
 }
 
-/** Signs in, adds a robot called Sunny, and opens one of Home's tiles if one is named. */
+/** Launches the app with a robot called Sunny, and opens one of Home's tiles if one is named. */
 export async function startWithRobot(tile, controls) {
-  await start();
-  const robot = await addRobot('Sunny', controls);
+  const robot = await pairPhone('Sunny', controls);
+  launch();
+  await expectShown('home-link', 'Wi-Fi');
+  await expectBluetooth(robot);
   if (tile) {
     await tap(`tile-${tile}`);
   }
