@@ -127,8 +127,8 @@ describe("Xcode's bundling phase", () => {
 describe('Xcode 27', () => {
   test("pods' resource bundles get React Native's deployment target, which it accepts", () => {
     const helpers = readText('node_modules/react-native/scripts/cocoapods/helpers.rb');
-    const [, target] = helpers.match(/min_ios_version_supported\s+return '([\d.]+)'/)!;
-    expect(Number(target)).toBeGreaterThanOrEqual(15);
+    const [, version] = helpers.match(/min_ios_version_supported\s+return '([\d.]+)'/)!;
+    expect(Number(version)).toBeGreaterThanOrEqual(15);
     expect(readText('ios/Podfile')).toMatch(
       /resource_bundle_targets.*\n.*'IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/,
     );

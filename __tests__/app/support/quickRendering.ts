@@ -6,7 +6,7 @@ Error.stackTraceLimit = 6;
 // The preset's native view makes six mock functions for each instance, and a face has dozens.
 jest.mock('react-native/jest/mockNativeComponent', () => {
   const { Component, createElement } = require('react');
-  const methods = require('react-native/jest/MockNativeMethods').default;
+  const methods = jest.requireActual('react-native/jest/MockNativeMethods').default;
   let lastTag = 0;
   return {
     __esModule: true,
