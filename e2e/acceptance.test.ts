@@ -47,7 +47,7 @@ test('acceptance 5: a robot of account A is refused to account B, and nothing is
   const phone = await newOwner();
   await phone.tap('add-device');
   await phone.chooseRobot(serial);
-  await phone.sees('bind-error', 'bound to another account');
+  await phone.sees('bind-error', 'belongs to another account');
   await phone.page.reload();
   await phone.sees('home-empty');
   assert.equal((await demo.robot(serial)).phase, 'owned');

@@ -4,15 +4,15 @@ import { isAfter } from '../../protocol/commands';
 import type { Client } from '../api/client';
 import { postCommand, putRobotInfo, putSnapshot } from '../api/routes';
 import { ignore } from '../utils/problem';
-import { recordedName } from './CapabilitiesLoader';
+import { recordedName, type CapabilitiesLoader } from './CapabilitiesLoader';
 import { requestId } from './requestId';
-import type { RobotSession } from './RobotSession';
+import type { SessionState } from './sessionTypes';
 
 export class BackendSync {
   private uploadedInfo?: unknown;
 
   constructor(
-    private readonly robot: RobotSession,
+    private readonly robot: SessionState & { capabilities: CapabilitiesLoader },
     private readonly call: Client,
   ) {}
 

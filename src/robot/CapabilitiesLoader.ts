@@ -9,7 +9,7 @@ import { ignore } from '../utils/problem';
 import type { Connection } from './bluetooth/Connection';
 import { readCapabilities } from './bluetooth/readCapabilities';
 import type { ListsName } from './robotCache';
-import type { SessionPorts } from './RobotSession';
+import type { SessionPorts } from './sessionTypes';
 
 /** What the robot said on a Bluetooth connection. `done` once the radio has nothing to add. */
 type Greeting = { connection: Connection; id?: string; done: boolean; progress: number };

@@ -3,7 +3,7 @@ import type { Ack, Action, Command } from '../../protocol/commands';
 import { ROLLBACK_MS } from '../../protocol/limits';
 import { postCommand } from '../api/routes';
 import { codeOf, ignore, Problem, type ProblemCode } from '../utils/problem';
-import type { RobotSession, SessionPorts } from './RobotSession';
+import type { SessionPorts, SessionState } from './sessionTypes';
 import { Delivery, type SendCommand } from './settings/Delivery';
 import { RobotClock } from './settings/RobotClock';
 
@@ -17,7 +17,7 @@ export class CommandSender {
   private readonly copiedActIds = new Set<string>();
 
   constructor(
-    private readonly robot: RobotSession,
+    private readonly robot: SessionState,
     private readonly ports: SessionPorts,
   ) {}
 

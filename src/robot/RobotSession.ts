@@ -1,29 +1,20 @@
 /** One robot as this phone knows it: which link reaches it, and where its messages go. */
 import type { RobotReply } from '../../protocol/bluetooth';
-import type { Clock } from '../../protocol/clock';
 import type { Action, Report } from '../../protocol/commands';
 import type { Device, Link } from '../../protocol/records';
 import { fieldOf, type Patch, type Settings, type Snapshot } from '../../protocol/settings';
 import type { Presence } from '../../protocol/sockets';
-import type { BackendConnection } from '../api/BackendConnection';
 import { Observable, observableData, subscribeAll } from '../utils/Observable';
 import { BackendSync } from './BackendSync';
 import type { Connection } from './bluetooth/Connection';
 import { CapabilitiesLoader } from './CapabilitiesLoader';
-import type { CapabilitiesStore } from './CapabilitiesStore';
 import { CommandSender } from './CommandSender';
 import type { Remembered, RobotCache } from './robotCache';
+import type { SessionPorts } from './sessionTypes';
 import { SettingsSync } from './settings/SettingsSync';
 import { VoiceChooser } from './settings/VoiceChooser';
 import { StatusTracker } from './StatusTracker';
 import { WakeWordTest } from './WakeWordTest';
-
-export type SessionPorts = {
-  clock: Clock;
-  backend: BackendConnection;
-  lists: CapabilitiesStore;
-  save: (cache: RobotCache) => void;
-};
 
 export class RobotSession {
   readonly device: Observable<Device>;
