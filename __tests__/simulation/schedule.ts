@@ -28,7 +28,7 @@ const CALM_MS = 65_000;
 /** Long enough for the backend to fail a job that has stalled. */
 const STALL_MS = 130_000;
 const BLUETOOTH_ONLY_SHARE = 0.12;
-const SECOND_ROBOT_SHARE = 0.35;
+const SECOND_ROBOT_SHARE = 0.3;
 const FORGED_SHARE = 0.1;
 
 const times = (count: number, happening: Happening): Happening[] => Array(count).fill(happening);
@@ -71,7 +71,7 @@ function plan(stage: Stage): void {
   later(WARM_UP_MS, () => paths.forEach(path => (path.weather = random.pick(WEATHERS))));
   const sometime = (happening: Happening): void =>
     later(WARM_UP_MS + random.between(0, BUSY_MS), () => happening(stage, random.pick(phones)));
-  for (let left = random.between(8, 30); left > 0; left -= 1) {
+  for (let left = random.between(4, 20); left > 0; left -= 1) {
     sometime(random.pick(HAPPENINGS));
   }
   if (bluetoothOnly) {

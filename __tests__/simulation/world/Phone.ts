@@ -11,6 +11,9 @@ import { Path } from './Path';
 import type { Robot } from './Robot';
 import type { World } from './World';
 
+/** By then the robots have greeted the backend, which saves pushing each step of that. */
+const FIRST_OPEN_MS = 300;
+
 export class Phone {
   readonly internet: Path;
   readonly radio: Path;
@@ -32,7 +35,7 @@ export class Phone {
     this.internet = new Path(`net ${name}`, 'internet', world);
     this.radio = new Path(`ble ${name}`, 'bluetooth', world);
     this.secrets = { token: name, user: OWNER, ownerKeys: OWNER_KEYS };
-    world.after(0, () => this.open());
+    world.after(FIRST_OPEN_MS, () => this.open());
   }
 
   get hasNetwork(): boolean {
