@@ -29,7 +29,7 @@ const CALM_MS = 65_000;
 const STALL_MS = 130_000;
 const BLUETOOTH_ONLY_SHARE = 0.12;
 const SECOND_ROBOT_SHARE = 0.3;
-const FORGED_SHARE = 0.1;
+const FORGED_SHARE = 0.2;
 
 const times = (count: number, happening: Happening): Happening[] => Array(count).fill(happening);
 

@@ -87,7 +87,7 @@ export const revokeSession: Happening = ({ backend }, phone) => backend.revoke(p
 
 const MISHAPS = [
   ...[losePath, losePath, losePath, loseNetwork, switchNetwork, loseWifi, silenceBluetooth],
-  ...[limitRate, leaveApp, leaveApp, restartApp, restartRobot, restartBackend],
+  ...[limitRate, leaveApp, leaveApp, restartApp, restartRobot, restartBackend, restartBackend],
 ];
 
 export const mishap: Happening = (stage, phone) => stage.world.random.pick(MISHAPS)(stage, phone);
