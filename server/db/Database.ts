@@ -54,6 +54,8 @@ export class Database extends Kysely<Tables> {
   ) {
     const probe = { passedAt: -Infinity };
     super(configFor(syncedSqlite, probe));
+    // A checkpoint stops commands: for 30 ms after SQLite's usual 1,000 pages, and 5 ms after 100.
+    unsyncedSqlite.pragma('wal_autocheckpoint = 100');
     this.unsynced = unsyncedSqlite.memory ? this : new Kysely(configFor(unsyncedSqlite, probe));
     this.probe = probe;
   }

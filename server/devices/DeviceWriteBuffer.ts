@@ -25,7 +25,6 @@ const FLUSH_MS = 1000;
 // A write blocks the process, so it is kept short and commands pass between two.
 const ROWS_PER_WRITE = 10;
 // Past this, robots take turns, and all that one says while it waits costs a single write.
-// Every 1,000 rows bring a checkpoint, which stops commands for tens of milliseconds.
 const ROWS_PER_FLUSH = 200;
 
 const UPDATE_DEVICE = `
