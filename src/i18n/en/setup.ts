@@ -42,7 +42,7 @@ export const setup = {
     lead: 'Set the robot up again if it misbehaves. Unbind it before you give it away.',
     ask: 'Set up {{name}} again?',
     warning:
-      'It keeps its name, style and settings, but forgets its Wi-Fi networks and its paired phones. Stay near it, with this phone online.',
+      'It keeps its name, style and settings, but forgets its Wi-Fi networks. Stay near it, with this phone online.',
   },
   name: {
     label: 'Name',

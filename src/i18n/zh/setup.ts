@@ -41,8 +41,7 @@ export const setup: typeof english = {
     title: '重新配置',
     lead: '机器人异常时可重新配置。转让他人前请先解绑。',
     ask: '重新配置“{{name}}”？',
-    warning:
-      '名称、装扮和设置都会保留，已存的 Wi-Fi 和手机配对将被清除。请靠近机器人，并保持手机联网。',
+    warning: '名称、装扮和设置都会保留，已存的 Wi-Fi 将被清除。请靠近机器人，并保持手机联网。',
   },
   name: {
     label: '名称',
