@@ -237,6 +237,18 @@ test('a change in flight stays with its robot when the owner leaves and switches
   expect(stateOf('voice-nova').checked).toBe(true);
 });
 
+test('switching away and straight back with a change in flight keeps Bluetooth', async () => {
+  await startWithRobot();
+  const bolt = await addRobot('Bolt');
+  bolt.adjust({ wifiUp: false, ackDelayMs: 3000 });
+  await tap('tile-conversation', 'voice-pip', 'back');
+  await pressRow('robot-choice', 'Sunny');
+  await pressRow('robot-choice', 'Bolt');
+  await elapse(10_000);
+  await expectShown('home-link', 'Bluetooth');
+  expect([shows('toast'), bolt.memory.settings.voiceId]).toEqual([false, 'pip']);
+});
+
 test('a change in flight at sign-out shows nothing to the next account', async () => {
   const robot = await startWithRobot('conversation');
   robot.adjust({ acks: 'drop-command' });
