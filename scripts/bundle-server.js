@@ -21,6 +21,8 @@ buildSync({
   splitting: true,
   format: 'esm',
   platform: 'node',
-  external: Object.keys({ ...dependencies, ...devDependencies }).filter(name => !BUNDLED.includes(name)),
+  external: Object.keys({ ...dependencies, ...devDependencies }).filter(
+    name => !BUNDLED.includes(name),
+  ),
   target: 'node20',
 });
